@@ -1,0 +1,71 @@
+import type {NoticeTarget} from '@kushalam/domain/contract/notices';
+import type {Language} from '@kushalam/domain/language';
+
+// A rejected promise means "outcome unknown": the server repeats the call with the same key.
+
+export interface Sms {
+  /** E.164 number. */
+  to: string;
+  text: string;
+  /** With `language` and `variables`, identifies the template registered with the carrier. */
+  template: string;
+  language: Language;
+  variables: Record<string, string>;
+  idempotencyKey: string;
+}
+
+export interface SmsSender {
+  sendSms(sms: Sms): Promise<void>;
+}
+
+export interface ChargeRequest {
+  /** The payment's id. A repeated key returns the first charge in its current state. */
+  idempotencyKey: string;
+  amountPaise: number;
+  method: 'upi' | 'card';
+}
+
+export interface Charge {
+  gatewayRef: string;
+  state: 'pending' | 'success' | 'failed';
+  /** A `upi://` link or the gateway's own page, which the app opens. */
+  checkoutUrl?: string;
+}
+
+export interface RefundRequest {
+  /** The refund's id. A repeated key moves no more money. */
+  idempotencyKey: string;
+  gatewayRef: string;
+  amountPaise: number;
+}
+
+export interface PaymentGateway {
+  createCharge(request: ChargeRequest): Promise<Charge>;
+  getCharge(gatewayRef: string): Promise<Charge>;
+  /** Resolves once the gateway has accepted the refund. */
+  refundCharge(request: RefundRequest): Promise<{refundRef: string}>;
+}
+
+export interface PushNotification {
+  userId: string;
+  /** Also the idempotency key. */
+  noticeId: string;
+  title: string;
+  body: string;
+  target: NoticeTarget;
+}
+
+export interface Notifier {
+  sendNotification(notification: PushNotification): Promise<void>;
+}
+
+export interface Clock {
+  now(): Date;
+}
+
+export interface Adapters {
+  smsSender: SmsSender;
+  paymentGateway: PaymentGateway;
+  notifier: Notifier;
+  clock: Clock;
+}

@@ -1,0 +1,117 @@
+import {z} from 'zod';
+import {languageSchema} from '../language';
+import {roleSchema} from '../roles';
+import {
+  genderSchema,
+  idSchema,
+  oneTimeCodeSchema,
+  personNameSchema,
+  phoneSchema,
+  plainDateSchema,
+  timestampSchema,
+} from './fields';
+import {defineRoute} from './route';
+
+export const verificationSchema = z.enum(['pending', 'verified', 'rejected']);
+export type Verification = z.infer<typeof verificationSchema>;
+
+export const userSchema = z.object({
+  id: idSchema,
+  phone: z.string(),
+  /** Null until a new account holder creates a profile. */
+  name: z.string().nullable(),
+  dob: plainDateSchema.nullable(),
+  gender: genderSchema.nullable(),
+  language: languageSchema,
+  role: roleSchema,
+  /** Null for the patient role. */
+  verification: verificationSchema.nullable(),
+  createdAt: timestampSchema,
+});
+export type User = z.infer<typeof userSchema>;
+
+const tokensSchema = z.object({token: z.string(), refreshToken: z.string()});
+export type Tokens = z.infer<typeof tokensSchema>;
+
+const refreshTokenBodySchema = z.object({refreshToken: z.string().max(200)});
+
+export const profileSchema = z.object({
+  name: personNameSchema,
+  dob: plainDateSchema,
+  gender: genderSchema,
+  /**
+   * The answer to "Is this you?" after a `patient_match_found` problem:
+   * a candidate's id, or null for none of them.
+   */
+  patientId: idSchema.nullish(),
+});
+
+/** `details` of the `patient_match_found` problem. */
+export const patientMatchSchema = z.object({
+  candidates: z.array(z.object({patientId: idSchema, name: z.string()})),
+});
+export type PatientMatch = z.infer<typeof patientMatchSchema>;
+
+export const authRoutes = {
+  requestOtp: defineRoute({
+    method: 'POST',
+    path: '/auth/otp/request',
+    summary: 'Send a sign-in code by SMS',
+    access: 'public',
+    body: z.object({phone: phoneSchema, language: languageSchema.default('en')}),
+    response: z.object({phone: z.string(), expiresInSeconds: z.int()}),
+  }),
+  verifyOtp: defineRoute({
+    method: 'POST',
+    path: '/auth/otp/verify',
+    summary: 'Exchange a sign-in code for tokens',
+    access: 'public',
+    body: z.object({
+      phone: phoneSchema,
+      code: oneTimeCodeSchema,
+      language: languageSchema.optional(),
+    }),
+    response: tokensSchema.extend({user: userSchema}),
+  }),
+  refreshSession: defineRoute({
+    method: 'POST',
+    path: '/auth/refresh',
+    summary: 'Rotate the refresh token and issue a new access token',
+    access: 'public',
+    body: refreshTokenBodySchema,
+    response: tokensSchema,
+  }),
+  signOut: defineRoute({
+    method: 'POST',
+    path: '/auth/sign-out',
+    summary: 'End the session that a refresh token belongs to',
+    access: 'public',
+    body: refreshTokenBodySchema,
+    response: 'empty',
+  }),
+  getCurrentUser: defineRoute({
+    method: 'GET',
+    path: '/me',
+    summary: 'Get the signed-in user',
+    access: 'session',
+    response: userSchema,
+  }),
+  createProfile: defineRoute({
+    method: 'POST',
+    path: '/me/profile',
+    summary: "Save a new account holder's details",
+    access: 'session',
+    idempotent: true,
+    body: profileSchema,
+    response: userSchema,
+    status: 201,
+  }),
+  updateCurrentUser: defineRoute({
+    method: 'PATCH',
+    path: '/me',
+    summary: "Change the signed-in user's language",
+    access: 'session',
+    body: z.object({language: languageSchema}),
+    response: userSchema,
+  }),
+};
