@@ -34,19 +34,35 @@ module.exports = {
   forbidden: [
     {name: 'no-cycles', severity: 'error', from: {}, to: {circular: true}},
     forbidImports('resolvable', '.', {couldNotResolve: true}),
-    forbidImports('product-without-dev', '^(domain|backend|frontend)/', {path: '^(dev|e2e|bench)/|^[^/]+/test/'}),
-    forbidImports('domain-is-pure', '^domain/', {pathNot: '^domain/|node_modules/(zod|dayjs|libphonenumber-js)/'}),
+    forbidImports('product-without-dev', '^(domain|backend|frontend)/', {
+      path: '^(dev|e2e|bench)/|^[^/]+/test/',
+    }),
+    forbidImports('domain-is-pure', '^domain/', {
+      pathNot: '^domain/|node_modules/(zod|dayjs|libphonenumber-js)/',
+    }),
     forbidImports('server-without-app', '^backend/', {path: '^frontend/'}),
     forbidImports('app-without-server', '^frontend/', {path: '^backend/'}),
-    forbidImports('screens-use-hooks', '^frontend/(screens|components)/', {path: '^frontend/api/'}),
-    forbidImports('hooks-without-views', '^frontend/(hooks|api)/', {path: '^frontend/(screens|components)/'}),
-    forbidImports('api-without-hooks', '^frontend/api/', {path: '^frontend/hooks/'}),
-    forbidImports('device-is-injected', '^frontend/(?!index\\.ts|device/phone/)', {path: '^frontend/device/phone/'}),
+    forbidImports('screens-use-hooks', '^frontend/(screens|components)/', {
+      path: '^frontend/api/',
+    }),
+    forbidImports('hooks-without-views', '^frontend/(hooks|api)/', {
+      path: '^frontend/(screens|components)/',
+    }),
+    forbidImports('api-without-hooks', '^frontend/api/', {
+      path: '^frontend/hooks/',
+    }),
+    forbidImports(
+      'device-is-injected',
+      '^frontend/(?!index\\.ts|device/phone/)',
+      {path: '^frontend/device/phone/'},
+    ),
     ...layerRules,
   ],
   options: {
     doNotFollow: {path: 'node_modules'},
-    exclude: {path: '^(?!.*node_modules).*(/dist/|/\\.expo/|test-results)|^dev/data/'},
+    exclude: {
+      path: '^(?!.*node_modules).*(/dist/|/\\.expo/|test-results)|^dev/data/',
+    },
     tsPreCompilationDeps: true,
     enhancedResolveOptions: {
       exportsFields: ['exports'],

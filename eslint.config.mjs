@@ -6,7 +6,11 @@ const TEST_FILES = ['**/test/**', 'e2e/**', '**/*.config.{ts,mts}'];
 
 export default defineConfig([
   globalIgnores(['**/dist/', '**/.expo/', 'dev/data/', '**/test-results/']),
-  {files: ['frontend/**', 'dev/preview/**'].map(directory => `${directory}/*.{js,ts,tsx}`), extends: [expoConfig],
+  {
+    files: ['frontend/**', 'dev/preview/**'].map(
+      directory => `${directory}/*.{js,ts,tsx}`,
+    ),
+    extends: [expoConfig],
     rules: {
       // The type checker and dependency-cruiser resolve imports.
       'import/namespace': 'off',
@@ -24,7 +28,10 @@ export default defineConfig([
       eqeqeq: 'error',
       'no-nested-ternary': 'error',
       '@typescript-eslint/consistent-type-imports': 'error',
-      '@typescript-eslint/no-unused-vars': ['error', {argsIgnorePattern: '^_', ignoreRestSiblings: true}],
+      '@typescript-eslint/no-unused-vars': [
+        'error',
+        {argsIgnorePattern: '^_', ignoreRestSiblings: true},
+      ],
     },
   },
   {
@@ -34,13 +41,20 @@ export default defineConfig([
     languageOptions: {parserOptions: {projectService: true}},
     rules: {
       'max-lines': ['error', {max: 300, skipBlankLines: true}],
-      '@typescript-eslint/explicit-function-return-type': ['error', {allowExpressions: true}],
+      '@typescript-eslint/explicit-function-return-type': [
+        'error',
+        {allowExpressions: true},
+      ],
       '@typescript-eslint/no-non-null-assertion': 'error',
     },
   },
   {
     // Tables of data and translations grow with their content.
-    files: ['frontend/locales/**', 'domain/src/contract/problems/**', '**/data/**'],
+    files: [
+      'frontend/locales/**',
+      'domain/src/contract/problems/**',
+      '**/data/**',
+    ],
     rules: {'max-lines': 'off'},
   },
 ]);

@@ -25,9 +25,7 @@ function getDayPeriod(hour: number): Record<'hi' | 'te', string> {
   if (hour < 12) {
     return {hi: 'सुबह', te: 'ఉదయం'};
   }
-  return hour < 16
-    ? {hi: 'दोपहर', te: 'మధ్యాహ్నం'}
-    : {hi: 'शाम', te: 'సాయంత్రం'};
+  return hour < 16 ? {hi: 'दोपहर', te: 'మధ్యాహ్నం'} : {hi: 'शाम', te: 'సాయంత్రం'};
 }
 
 /** "7:15 am", in India time. */

@@ -3,7 +3,8 @@ const TELUGU_DIGITS = '౦౧౨౩౪౫౬౭౮౯';
 const INDIC_DIGITS = DEVANAGARI_DIGITS + TELUGU_DIGITS;
 
 // ZWJ and ZWNJ (U+200C, U+200D) are kept: they change how Indic conjuncts render.
-const INVISIBLE_CHARACTERS = /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]|\p{Cs}/gu;
+const INVISIBLE_CHARACTERS =
+  /[\u200B\u200E\u200F\u202A-\u202E\u2066-\u2069\uFEFF]|\p{Cs}/gu;
 
 /** Converts Devanagari and Telugu digits to ASCII digits. */
 export function normalizeDigits(text: string): string {

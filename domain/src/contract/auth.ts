@@ -58,7 +58,10 @@ export const authRoutes = {
     path: '/auth/otp/request',
     summary: 'Send a sign-in code by SMS',
     access: 'public',
-    body: z.object({phone: phoneSchema, language: languageSchema.default('en')}),
+    body: z.object({
+      phone: phoneSchema,
+      language: languageSchema.default('en'),
+    }),
     response: z.object({phone: z.string(), expiresInSeconds: z.int()}),
   }),
   verifyOtp: defineRoute({

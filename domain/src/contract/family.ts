@@ -32,7 +32,12 @@ export const FAMILY_RELATIONS = [
 export const relationSchema = z.enum(['self', ...FAMILY_RELATIONS]);
 export type Relation = z.infer<typeof relationSchema>;
 
-export const consentStateSchema = z.enum(['not_required', 'pending', 'granted', 'revoked']);
+export const consentStateSchema = z.enum([
+  'not_required',
+  'pending',
+  'granted',
+  'revoked',
+]);
 export type ConsentState = z.infer<typeof consentStateSchema>;
 
 export const consentMethodSchema = z.enum(['app', 'code', 'in_person']);
@@ -123,7 +128,8 @@ export const familyRoutes = {
   recordInPersonConsent: defineRoute({
     method: 'POST',
     path: '/members/:id/consent/in-person',
-    summary: 'Record that an adult without a phone agreed or withdrew in person',
+    summary:
+      'Record that an adult without a phone agreed or withdrew in person',
     access: ['patient'],
     params: idParamsSchema,
     body: z.object({agreed: z.boolean()}),
@@ -132,7 +138,8 @@ export const familyRoutes = {
   listConsents: defineRoute({
     method: 'GET',
     path: '/consents',
-    summary: "List the requests to, and the consents given from, the user's number",
+    summary:
+      "List the requests to, and the consents given from, the user's number",
     access: ['patient'],
     response: z.object({items: z.array(consentSchema)}),
   }),

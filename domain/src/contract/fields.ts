@@ -15,7 +15,10 @@ export const plainDateSchema = z.iso
 
 /** One normalized line of user text, which may be empty. */
 export function createTextSchema(maxLength: number): z.ZodString {
-  return z.string('required').overwrite(normalizeText).max(maxLength, 'too_long');
+  return z
+    .string('required')
+    .overwrite(normalizeText)
+    .max(maxLength, 'too_long');
 }
 
 export function createRequiredTextSchema(maxLength: number): z.ZodString {
@@ -36,9 +39,15 @@ const digitStringSchema = createRequiredTextSchema(40).overwrite(input =>
   normalizeDigits(input).replace(/[\s-]/g, ''),
 );
 
-export const oneTimeCodeSchema = digitStringSchema.regex(/^\d{6}$/, 'invalid_code');
+export const oneTimeCodeSchema = digitStringSchema.regex(
+  /^\d{6}$/,
+  'invalid_code',
+);
 
-export const pinCodeSchema = digitStringSchema.regex(/^[1-9]\d{5}$/, 'invalid_pin_code');
+export const pinCodeSchema = digitStringSchema.regex(
+  /^[1-9]\d{5}$/,
+  'invalid_pin_code',
+);
 
 export const GENDERS = ['female', 'male', 'other'] as const;
 export const genderSchema = z.enum(GENDERS, 'required');
