@@ -1,0 +1,128 @@
+import {z} from 'zod';
+import {
+  idParamsSchema,
+  idSchema,
+  personNameSchema,
+  timestampSchema,
+} from './fields';
+import {reasonSchema} from './reports';
+import {checkedRowSchema, resultSchema} from './results';
+import {defineRoute} from './route';
+
+export const CRITICAL_REPEAT_MINUTES = 15;
+export const CRITICAL_ATTENTION_MINUTES = 30;
+
+export const criticalValueSchema = resultSchema.pick({
+  test: true,
+  loinc: true,
+  value: true,
+  unit: true,
+  range: true,
+  flag: true,
+});
+export type CriticalValue = z.infer<typeof criticalValueSchema>;
+
+/** The critical values that a lab marked together, and that the family acknowledges together. */
+const baseSchema = z.object({
+  id: idSchema,
+  bookingId: idSchema,
+  patientName: z.string(),
+  values: z.array(criticalValueSchema),
+  raisedAt: timestampSchema,
+  acknowledgedAt: timestampSchema.nullable(),
+  acknowledgedByName: z.string().nullable(),
+});
+
+export const criticalResultSchema = baseSchema.extend({
+  memberId: idSchema,
+  /** Null until a report is published. */
+  recordId: idSchema.nullable(),
+  providerName: z.string(),
+  providerPhone: z.string(),
+});
+export type CriticalResult = z.infer<typeof criticalResultSchema>;
+
+export const criticalCallSchema = z.object({
+  /** Who at the lab phoned. */
+  callerName: personNameSchema,
+  /** Whom they phoned. */
+  calleeName: personNameSchema,
+  outcome: z.enum(['reached', 'no_answer'], 'required'),
+});
+
+export const labCriticalResultSchema = baseSchema.extend({
+  /** True from the repeat until somebody acknowledges or a call reaches somebody. */
+  needsCall: z.boolean(),
+  /** The booking's call-back number, then the patient's own. */
+  phones: z.array(z.string()),
+  calls: z.array(criticalCallSchema.extend({calledAt: timestampSchema})),
+});
+export type LabCriticalResult = z.infer<typeof labCriticalResultSchema>;
+
+export const criticalResultRoutes = {
+  listCriticalResults: defineRoute({
+    method: 'GET',
+    path: '/critical-results',
+    summary: "List the family's unacknowledged critical results, oldest first",
+    access: ['patient'],
+    response: z.object({items: z.array(criticalResultSchema)}),
+  }),
+  getCriticalResult: defineRoute({
+    method: 'GET',
+    path: '/critical-results/:id',
+    summary: 'Get one critical result, acknowledged or not',
+    access: ['patient'],
+    params: idParamsSchema,
+    response: criticalResultSchema,
+  }),
+  acknowledgeCriticalResult: defineRoute({
+    method: 'POST',
+    path: '/critical-results/:id/acknowledge',
+    summary: 'Acknowledge a critical result for the whole family',
+    access: ['patient'],
+    params: idParamsSchema,
+    response: criticalResultSchema,
+  }),
+  markCriticalResult: defineRoute({
+    method: 'POST',
+    path: '/bookings/:id/critical-results',
+    summary: 'Tell the family of a critical value, with or without a report',
+    access: ['lab'],
+    idempotent: true,
+    params: idParamsSchema,
+    body: checkedRowSchema.extend({
+      value: checkedRowSchema.shape.value.min(1, 'required'),
+    }),
+    response: labCriticalResultSchema,
+    status: 201,
+  }),
+  listLabCriticalResults: defineRoute({
+    method: 'GET',
+    path: '/provider/critical-results',
+    summary:
+      "List the lab's critical results that nobody has confirmed, or all of one booking",
+    access: ['lab'],
+    query: z.object({bookingId: idSchema.optional()}),
+    response: z.object({items: z.array(labCriticalResultSchema)}),
+  }),
+  recordCriticalCall: defineRoute({
+    method: 'POST',
+    path: '/critical-results/:id/calls',
+    summary: 'Record who phoned whom about a critical result',
+    access: ['lab'],
+    idempotent: true,
+    params: idParamsSchema,
+    body: criticalCallSchema,
+    response: labCriticalResultSchema,
+    status: 201,
+  }),
+  withdrawCriticalResult: defineRoute({
+    method: 'POST',
+    path: '/critical-results/:id/withdrawal',
+    summary: 'Withdraw a critical result that was marked in error',
+    access: ['lab'],
+    params: idParamsSchema,
+    body: z.object({reason: reasonSchema}),
+    response: 'empty',
+  }),
+};
