@@ -81,6 +81,8 @@ export interface Device {
   haptics: Haptics;
   notifications: Notifications;
   createUuid: () => string;
+  /** Returns the system's preferred languages, most preferred first, such as `['te-IN', 'en-IN']`. */
+  getLanguageTags: () => readonly string[];
   /** A hook that returns the system's text size as a factor: 2 at 200%. */
   useFontScale: () => number;
   PdfView: ComponentType<PdfViewProps>;
