@@ -40,7 +40,7 @@ export interface UploadRequest extends TransferRequest {
 }
 
 export interface DownloadRequest extends TransferRequest {
-  /** Segments joined by `/`, such as `memberId/recordId/fileId`. No key is a prefix of another. */
+  /** Segments of letters, digits, `.`, `-` and `_`, joined by `/`: `memberId/recordId/fileId`. */
   key: string;
 }
 
@@ -63,10 +63,19 @@ export interface FileStore {
   downloadFile: (request: DownloadRequest) => Promise<DownloadResponse>;
   /** Returns the URI of the file stored under `key`, or null. */
   findFile: (key: string) => Promise<string | null>;
-  /** Returns the stored keys under `prefix`, which is whole segments, or empty for all. */
+  /** Returns the stored keys for which `hasKeyPrefix(key, prefix)` is true. */
   listKeys: (prefix: string) => Promise<string[]>;
   /** Removes the files that `listKeys(prefix)` returns. */
   removeFiles: (prefix: string) => Promise<void>;
+}
+
+/** `prefix` is whole segments. An empty prefix matches every key. */
+export function hasKeyPrefix(key: string, prefix: string): boolean {
+  const segments = key.split('/');
+  return prefix
+    .split('/')
+    .filter(Boolean)
+    .every((segment, index) => segment === segments[index]);
 }
 
 /** Each function resolves when the share sheet closes, and rejects if it cannot open. */

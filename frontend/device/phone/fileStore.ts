@@ -1,0 +1,82 @@
+import {Directory, File, Paths, UploadType} from 'expo-file-system';
+import {fetch} from 'expo/fetch';
+import {Platform} from 'react-native';
+import BlobUtil from 'react-native-blob-util';
+import {hasKeyPrefix, UPLOAD_FIELD_NAME, type FileStore} from '../files';
+import {createTemporaryPath, removeTemporaryFiles} from './temporaryFiles';
+
+const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
+/** Replaces `/` in a key, so that all files are in one directory. */
+const SEPARATOR = '~';
+const DIRECTORY_NAME = 'files';
+
+const directory = new Directory(Paths.document, DIRECTORY_NAME);
+
+function getFile(key: string): File {
+  return new File(directory, key.replaceAll('/', SEPARATOR));
+}
+
+function listKeys(prefix: string): string[] {
+  return (directory.exists ? directory.list() : [])
+    .map(file => file.name.replaceAll(SEPARATOR, '/'))
+    .filter(key => hasKeyPrefix(key, prefix));
+}
+
+function removeFiles(prefix: string): void {
+  const keys = listKeys(prefix);
+  keys.forEach(key => getFile(key).delete());
+  if (keys.length > 0 || prefix === '') {
+    removeTemporaryFiles('shared');
+  }
+  if (prefix === '') {
+    removeTemporaryFiles('picked');
+    removeTemporaryFiles('downloading');
+  }
+}
+
+async function storeFile(key: string, bytes: Uint8Array): Promise<string> {
+  directory.create({idempotent: true});
+  if (Platform.OS === 'ios') {
+    await BlobUtil.ios.excludeFromBackupKey(
+      `${BlobUtil.fs.dirs.DocumentDir}/${DIRECTORY_NAME}`,
+    );
+  }
+  const temporaryFile = createTemporaryPath('downloading', 'file');
+  temporaryFile.write(bytes);
+  const file = getFile(key);
+  await temporaryFile.move(file, {overwrite: true});
+  return file.uri;
+}
+
+export const fileStore: FileStore = {
+  uploadFile: ({url, headers, signal, file, onProgress}) =>
+    new File(file.uri).upload(url, {
+      uploadType: UploadType.MULTIPART,
+      fieldName: UPLOAD_FIELD_NAME,
+      mimeType: file.mimeType,
+      headers,
+      signal,
+      // A background session on iOS waits for a connection instead of failing.
+      sessionType: 'foreground',
+      onProgress: ({bytesSent, totalBytes}) =>
+        onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
+    }),
+  // File.downloadFileAsync rejects an error response without its status or body.
+  downloadFile: async ({url, headers, signal, key}) => {
+    const timeout = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
+    const response = await fetch(url, {
+      headers,
+      signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
+    });
+    const {status} = response;
+    return status === 200
+      ? {status, body: '', uri: await storeFile(key, await response.bytes())}
+      : {status, body: await response.text(), uri: null};
+  },
+  findFile: key => {
+    const file = getFile(key);
+    return Promise.resolve(file.exists ? file.uri : null);
+  },
+  listKeys: prefix => Promise.resolve(prefix).then(listKeys),
+  removeFiles: prefix => Promise.resolve(prefix).then(removeFiles),
+};

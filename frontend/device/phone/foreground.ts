@@ -1,0 +1,11 @@
+import {AppState} from 'react-native';
+import type {Unsubscribe} from '../Device';
+
+export function subscribeToForeground(listener: () => void): Unsubscribe {
+  const subscription = AppState.addEventListener('change', state => {
+    if (state === 'active') {
+      listener();
+    }
+  });
+  return () => subscription.remove();
+}
