@@ -1,0 +1,70 @@
+import type {BookingStatus, Party} from '../contract/bookings';
+import type {PaymentMethod} from '../contract/payments';
+import type {LocalizedText} from '../language';
+
+/** A copy of a catalogue entry, so that a catalogue change never alters a booking. */
+export interface JourneyItem {
+  id: string;
+  name: LocalizedText;
+  pricePaise: number;
+  /** From the start of the service to its record. */
+  turnaroundHours: number;
+  isDelivered: boolean;
+  isRefunded: boolean;
+}
+
+/** The part of a booking that the journey's rules read and write. */
+export interface JourneyState {
+  /** A key of the journey's `stages`. Several stages share one status. */
+  stage: string;
+  status: BookingStatus;
+  lastStep: string;
+  items: JourneyItem[];
+  amountPaise: number;
+  isPaid: boolean;
+  /** The amount paid, less the refunds started. */
+  retainedPaise: number;
+  providerId: string | null;
+  recordId: string | null;
+  createdAt: Date;
+  startsAt: Date;
+  endsAt: Date;
+  /** For a lab booking, the newest collection. */
+  serviceStartedAt: Date | null;
+  finishedAt: Date | null;
+  /** Who owes the next step. Null, with the three times below, once finished. */
+  waitOwner: Party | null;
+  dueAt: Date | null;
+  firstDueAt: Date | null;
+  /** When the server takes the wait's overdue or timeout step. */
+  deadlineAt: Date | null;
+  isOverdue: boolean;
+  isProviderAtFault: boolean;
+  isFasting: boolean;
+  missedVisitCount: number;
+}
+
+/** What a step records. Stored as JSON with its event. */
+export interface StepDetail {
+  amountPaise?: number;
+  method?: PaymentMethod;
+  refundRef?: string;
+  hasPendingRefunds?: boolean;
+  /** Free text from a provider or operations. */
+  reason?: string;
+  /** A key of the journey's `reasons`. */
+  reasonCode?: string;
+  providerId?: string;
+  hasOtherProviders?: boolean;
+  visitorName?: string;
+  sampleNumber?: string;
+  dueAt?: string;
+  window?: {startsAt: string; endsAt: string};
+  recordId?: string;
+  deliveredItemIds?: string[];
+}
+
+/** True while the family may choose a remedy: a promise has passed or a step has gone wrong. */
+export function needsRemedy(state: JourneyState): boolean {
+  return state.isPaid && (state.isOverdue || state.waitOwner === 'family');
+}

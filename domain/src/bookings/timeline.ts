@@ -1,0 +1,146 @@
+import type {NextStep, Party, TimelineEntry} from '../contract/bookings';
+import {createLocalizedText} from '../language';
+import {OPERATIONS_NAME} from './data/checkoutTexts';
+import {getStepDetailText, getStepTitle} from './describeStep';
+import {getEntry, type Journey, type StageText} from './journey';
+import type {JourneyState, StepDetail} from './journeyState';
+
+export interface BookingEvent {
+  sequence: number;
+  step: string;
+  party: Party;
+  actorName: string | null;
+  detail: StepDetail;
+  occurredAt: string;
+}
+
+export function getStageText(journey: Journey, state: JourneyState): StageText {
+  const {wait} = getEntry(journey.stages, state.stage);
+  const overdueText =
+    wait && state.isOverdue
+      ? getEntry(journey.texts.waits, wait.step).overdue
+      : undefined;
+  return overdueText ?? getEntry(journey.texts.stages, state.stage);
+}
+
+function describeWait(
+  journey: Journey,
+  wait: Omit<NextStep, 'title' | 'hint'>,
+): NextStep {
+  const {title, hint, overdue} = getEntry(journey.texts.waits, wait.step);
+  return {
+    ...wait,
+    title,
+    hint: wait.isOverdue && overdue ? overdue.hint : hint,
+  };
+}
+
+/** Returns null for a finished booking. */
+export function getNextStep(
+  journey: Journey,
+  state: JourneyState,
+): NextStep | null {
+  const {wait} = getEntry(journey.stages, state.stage);
+  if (!wait || !state.dueAt || !state.firstDueAt) {
+    return null;
+  }
+  return describeWait(journey, {
+    step: wait.step,
+    owner: wait.owner,
+    dueAt: state.dueAt.toISOString(),
+    firstDueAt: state.firstDueAt.toISOString(),
+    isOverdue: state.isOverdue,
+  });
+}
+
+/** A refund is tracked apart from the stage, because it can be pending in any of them. */
+export function getRefundStep(
+  journey: Journey,
+  refundDueAt: Date,
+  now: Date,
+): NextStep {
+  return describeWait(journey, {
+    step: 'refund_completed',
+    owner: 'system',
+    dueAt: refundDueAt.toISOString(),
+    firstDueAt: refundDueAt.toISOString(),
+    isOverdue: refundDueAt <= now,
+  });
+}
+
+export function listRemainingMilestones(
+  journey: Journey,
+  state: JourneyState,
+): readonly string[] {
+  const {nextMilestone} = getEntry(journey.stages, state.stage);
+  return nextMilestone
+    ? journey.milestones.slice(journey.milestones.indexOf(nextMilestone))
+    : [];
+}
+
+export function listPastEntries(
+  journey: Journey,
+  state: JourneyState,
+  events: BookingEvent[],
+): TimelineEntry[] {
+  return events.flatMap(({step, detail, party, actorName, ...event}) => {
+    const title = getStepTitle(journey, step, detail);
+    if (!title) {
+      return [];
+    }
+    const userName = actorName ? createLocalizedText(() => actorName) : null;
+    return {
+      key: String(event.sequence),
+      step,
+      state: 'done',
+      isProblem: getEntry(journey.steps, step).isProblem ?? false,
+      title,
+      detail: getStepDetailText(journey, state.items, detail),
+      actorName: party === 'operations' ? OPERATIONS_NAME : userName,
+      occurredAt: new Date(event.occurredAt).toISOString(),
+      dueAt: null,
+      // The steps of a withdrawn record open nothing.
+      recordId: detail.recordId === state.recordId ? state.recordId : null,
+    };
+  });
+}
+
+/** Appends what is to come: the waits, merged with the remaining milestones. */
+export function buildTimeline(
+  journey: Journey,
+  pastEntries: TimelineEntry[],
+  waits: NextStep[],
+  milestones: readonly string[],
+): TimelineEntry[] {
+  const otherSteps = waits
+    .map(wait => wait.step)
+    .filter(step => !milestones.includes(step));
+  const upcomingEntries = [...otherSteps, ...milestones].flatMap<TimelineEntry>(
+    step => {
+      const text = getEntry(journey.texts.steps, step);
+      const title = text.upcomingTitle ?? text.title;
+      if (!title) {
+        return [];
+      }
+      return {
+        key: step,
+        step,
+        state: 'upcoming',
+        isProblem: false,
+        title,
+        detail: null,
+        actorName: null,
+        occurredAt: null,
+        dueAt: waits.find(wait => wait.step === step)?.dueAt ?? null,
+        recordId: null,
+      };
+    },
+  );
+  const currentEntry = upcomingEntries.length > 0 && pastEntries.at(-1);
+  return [
+    ...pastEntries.map<TimelineEntry>(entry =>
+      entry === currentEntry ? {...entry, state: 'current'} : entry,
+    ),
+    ...upcomingEntries,
+  ];
+}
