@@ -1,0 +1,55 @@
+import {buffer} from 'node:stream/consumers';
+import PDFDocument from 'pdfkit';
+import {addBlock, addText, type PdfBlock} from './blocks';
+import {createPageFlow} from './pageFlow';
+import {PDF_COLORS, PDF_TEXT_STYLES} from './styles';
+
+export type {PdfBlock, PdfColumn, PdfField, PdfTableRow} from './blocks';
+
+export interface PdfContent {
+  /** The name in the letterhead. Defaults to Kushalam. */
+  issuer?: string;
+  title: string;
+  subtitle?: string;
+  blocks: PdfBlock[];
+  /** Small print after the last block. */
+  footer?: string;
+  createdAt: Date;
+}
+
+/** Renders an A4 document. Any text may mix English, Hindi and Telugu. */
+export function createPdf({
+  issuer = 'Kushalam',
+  title,
+  subtitle,
+  blocks,
+  footer,
+  createdAt,
+}: PdfContent): Promise<Buffer> {
+  const document = new PDFDocument({
+    size: 'A4',
+    info: {Title: title, Creator: issuer, CreationDate: createdAt},
+  });
+  const flow = createPageFlow(document);
+
+  flow.addRow({
+    verticalPadding: 4,
+    borderColor: PDF_COLORS.forest,
+    cells: [{text: issuer, widthRatio: 1, style: PDF_TEXT_STYLES.brand}],
+  });
+  flow.addSpace(8);
+  addText(flow, title, PDF_TEXT_STYLES.title);
+  if (subtitle) {
+    addText(flow, subtitle, PDF_TEXT_STYLES.label);
+  }
+  for (const block of blocks) {
+    addBlock(flow, block);
+  }
+  if (footer) {
+    flow.addSpace(14);
+    addText(flow, footer, PDF_TEXT_STYLES.footer);
+  }
+
+  document.end();
+  return buffer(document);
+}

@@ -1,0 +1,109 @@
+import {
+  getFont,
+  replaceMissingGlyphs,
+  splitByScript,
+  type FontWeight,
+} from './fonts';
+
+export interface TextStyle {
+  size: number;
+  weight: FontWeight;
+  color: string;
+  align?: 'left' | 'right';
+}
+
+/** Text wrapped to `width`, ready to be drawn. */
+export interface TextBox {
+  lines: string[];
+  width: number;
+  height: number;
+  style: TextStyle;
+}
+
+// Multiples of the font size. Indic vowel signs extend above and below Latin glyphs.
+const LINE_HEIGHT = 1.55;
+const BASELINE_OFFSET = 1.1;
+
+const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
+
+function measureText(
+  document: PDFKit.PDFDocument,
+  text: string,
+  style: TextStyle,
+): number {
+  let width = 0;
+  for (const run of splitByScript(text)) {
+    document.font(getFont(run.script, style.weight), style.size);
+    width += document.widthOfString(run.text);
+  }
+  return width;
+}
+
+function packLines(
+  pieces: string[],
+  separator: string,
+  fits: (line: string) => boolean,
+): string[] {
+  const lines: string[] = [];
+  for (const piece of pieces) {
+    const lastLine = lines.at(-1);
+    if (lastLine !== undefined && fits(lastLine + separator + piece)) {
+      lines[lines.length - 1] = lastLine + separator + piece;
+    } else {
+      lines.push(piece);
+    }
+  }
+  return lines;
+}
+
+/** Wraps `text` at spaces, and between graphemes in a word wider than `width`. */
+export function createTextBox(
+  document: PDFKit.PDFDocument,
+  text: string,
+  width: number,
+  style: TextStyle,
+): TextBox {
+  const fits = (line: string): boolean =>
+    measureText(document, line, style) <= width;
+  const splitWord = (word: string): string[] =>
+    packLines(
+      Array.from(graphemeSegmenter.segment(word), ({segment}) => segment),
+      '',
+      fits,
+    );
+  const lines = replaceMissingGlyphs(text)
+    .split('\n')
+    .flatMap(paragraph => {
+      const words = paragraph
+        .split(/\s+/)
+        .flatMap(word => (fits(word) ? word : splitWord(word)));
+      return packLines(words, ' ', fits);
+    });
+  return {lines, width, height: lines.length * style.size * LINE_HEIGHT, style};
+}
+
+export function drawTextBox(
+  document: PDFKit.PDFDocument,
+  {lines, width, style}: TextBox,
+  left: number,
+  top: number,
+): void {
+  document.fillColor(style.color);
+  lines.forEach((line, lineIndex) => {
+    const baseline =
+      top + (lineIndex * LINE_HEIGHT + BASELINE_OFFSET) * style.size;
+    let x =
+      style.align === 'right'
+        ? left + width - measureText(document, line, style)
+        : left;
+    for (const run of splitByScript(line)) {
+      document
+        .font(getFont(run.script, style.weight), style.size)
+        .text(run.text, x, baseline, {
+          baseline: 'alphabetic',
+          lineBreak: false,
+        });
+      x += document.widthOfString(run.text);
+    }
+  });
+}
