@@ -4,6 +4,7 @@ import {plainDateSchema} from '../contract/fields';
 export const UNREAD_REASONS = [
   'no_text',
   'no_rows',
+  'multiple_patients',
   'password_protected',
   'damaged',
   'too_many_pages',
