@@ -1,4 +1,5 @@
 import {z} from 'zod';
+import {printedRowSchema} from '../results/row';
 import {
   idParamsSchema,
   idSchema,
@@ -6,28 +7,18 @@ import {
   timestampSchema,
 } from './fields';
 import {reasonSchema} from './reports';
-import {checkedRowSchema, resultSchema} from './results';
+import {resultSchema} from './results';
 import {defineRoute} from './route';
 
 export const CRITICAL_REPEAT_MINUTES = 15;
 export const CRITICAL_ATTENTION_MINUTES = 30;
-
-export const criticalValueSchema = resultSchema.pick({
-  test: true,
-  loinc: true,
-  value: true,
-  unit: true,
-  range: true,
-  flag: true,
-});
-export type CriticalValue = z.infer<typeof criticalValueSchema>;
 
 /** The critical values that a lab marked together, and that the family acknowledges together. */
 const baseSchema = z.object({
   id: idSchema,
   bookingId: idSchema,
   patientName: z.string(),
-  values: z.array(criticalValueSchema),
+  values: z.array(resultSchema),
   raisedAt: timestampSchema,
   acknowledgedAt: timestampSchema.nullable(),
   acknowledgedByName: z.string().nullable(),
@@ -90,8 +81,8 @@ export const criticalResultRoutes = {
     access: ['lab'],
     idempotent: true,
     params: idParamsSchema,
-    body: checkedRowSchema.extend({
-      value: checkedRowSchema.shape.value.min(1, 'required'),
+    body: printedRowSchema.extend({
+      value: printedRowSchema.shape.value.min(1, 'required'),
     }),
     response: labCriticalResultSchema,
     status: 201,

@@ -1,6 +1,8 @@
 import {z} from 'zod';
 import {localizedTextSchema, type Language} from '../language';
+import {nameMatchSchema} from '../results/patientName';
 import {readingSchema} from '../results/reading';
+import {MAX_ROW_COUNT, printedRowSchema} from '../results/row';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -11,12 +13,7 @@ import {
 } from './fields';
 import {fileUrlSchema, storedFileSchema} from './files';
 import {createPageSchema, pageQuerySchema} from './page';
-import {
-  checkedRowSchema,
-  MAX_ROW_COUNT,
-  previousResultSchema,
-  resultSchema,
-} from './results';
+import {previousResultSchema, resultSchema} from './results';
 import {defineRoute} from './route';
 
 export const RECORD_TYPES = [
@@ -53,6 +50,7 @@ export const recordSchema = z.object({
   isUnread: z.boolean(),
   resultCount: z.int(),
   outsideRangeCount: z.int(),
+  inRangeCount: z.int(),
 });
 export type HealthRecord = z.infer<typeof recordSchema>;
 
@@ -63,18 +61,12 @@ export function getRecordTitle(
   return record.localizedTitle?.[language] ?? record.title;
 }
 
-const printedValueSchema = resultSchema.pick({
-  value: true,
-  unit: true,
-  range: true,
-});
-
 /** `before` is null for an added row, and `after` for a removed one. */
 export const resultChangeSchema = z.object({
   test: z.string(),
-  loinc: z.string().nullable(),
-  before: printedValueSchema.nullable(),
-  after: printedValueSchema.nullable(),
+  analyteCode: z.string().nullable(),
+  before: printedRowSchema.nullable(),
+  after: printedRowSchema.nullable(),
 });
 export type ResultChange = z.infer<typeof resultChangeSchema>;
 
@@ -133,14 +125,10 @@ export const recordDetailSchema = recordSchema.extend({
 });
 export type RecordDetail = z.infer<typeof recordDetailSchema>;
 
-/** `unknown`: the file has no readable name, or the two names cannot be compared. */
-export const nameCheckSchema = z.enum(['match', 'mismatch', 'unknown']);
-export type NameCheck = z.infer<typeof nameCheckSchema>;
-
 export const recordDraftSchema = z.object({
   file: storedFileSchema,
   reading: readingSchema,
-  nameCheck: nameCheckSchema,
+  nameCheck: nameMatchSchema,
 });
 export type RecordDraft = z.infer<typeof recordDraftSchema>;
 
@@ -153,11 +141,13 @@ export const recordFieldsSchema = z.object({
 /** Only a `lab_report` keeps rows, and only its file's name is checked. */
 const recordRowsShape = {
   rows: z
-    .array(checkedRowSchema)
+    .array(printedRowSchema)
     .max(MAX_ROW_COUNT, 'too_many_rows')
     .optional(),
   confirmNameMismatch: z.boolean().default(false),
 };
+
+export const MAX_VISIBILITY_BATCH_SIZE = 500;
 
 export const recordRoutes = {
   listRecords: defineRoute({
@@ -172,6 +162,17 @@ export const recordRoutes = {
       search: createTextSchema(100).optional(),
     }),
     response: createPageSchema(recordSchema),
+  }),
+  listVisibleRecords: defineRoute({
+    method: 'POST',
+    path: '/records/visibility',
+    summary:
+      'Say which cached records the user may still see, without opening them',
+    access: ['patient'],
+    body: z.object({
+      recordIds: z.array(idSchema).max(MAX_VISIBILITY_BATCH_SIZE),
+    }),
+    response: z.object({recordIds: z.array(idSchema)}),
   }),
   getNewestReport: defineRoute({
     method: 'GET',

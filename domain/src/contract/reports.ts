@@ -1,5 +1,5 @@
 import {z} from 'zod';
-import {readingRowSchema} from '../results/reading';
+import {MAX_ROW_COUNT, printedRowSchema} from '../results/row';
 import {
   createRequiredTextSchema,
   genderSchema,
@@ -14,15 +14,12 @@ import {
   reportTestSchema,
   reportVersionSchema,
 } from './records';
-import {checkedRowSchema, MAX_ROW_COUNT} from './results';
 import {defineRoute} from './route';
 
-export const reportRowSchema = checkedRowSchema.extend({
+export const reportRowSchema = printedRowSchema.extend({
   isCritical: z.boolean().default(false),
 });
 export type ReportRow = z.infer<typeof reportRowSchema>;
-
-const draftRowSchema = readingRowSchema.extend({isCritical: z.boolean()});
 
 export const reportDraftSchema = z.object({
   bookingId: idSchema,
@@ -40,7 +37,7 @@ export const reportDraftSchema = z.object({
       recordId: idSchema,
       version: z.int(),
       status: reportStatusSchema,
-      rows: z.array(draftRowSchema),
+      rows: z.array(reportRowSchema),
       /** Newest first. */
       versions: z.array(reportVersionSchema),
     })
@@ -53,7 +50,7 @@ export const reportDraftSchema = z.object({
    * The rows to check. To publish: the file's rows, else the empty rows of the tests still owed.
    * To correct: the published rows, updated with the file's.
    */
-  rows: z.array(draftRowSchema),
+  rows: z.array(reportRowSchema),
 });
 export type ReportDraft = z.infer<typeof reportDraftSchema>;
 

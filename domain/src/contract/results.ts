@@ -1,50 +1,13 @@
 import {z} from 'zod';
 import {languageSchema} from '../language';
-import {normalizeDigits} from '../text';
-import {
-  createRequiredTextSchema,
-  createTextSchema,
-  idSchema,
-  plainDateSchema,
-} from './fields';
+import {rowInterpretationSchema} from '../results/interpretRow';
+import {printedRowSchema} from '../results/row';
+import {idSchema, plainDateSchema} from './fields';
 import {MAX_PAGE_SIZE, pageQuerySchema} from './page';
 import {defineRoute} from './route';
 
-export const MAX_ROW_COUNT = 500;
-
-/** A row as a person checked it against the report. An empty `value` is not a result. */
-export const checkedRowSchema = z.object({
-  test: createRequiredTextSchema(160),
-  value: createTextSchema(160).overwrite(normalizeDigits),
-  unit: createTextSchema(60).default(''),
-  range: createTextSchema(600).overwrite(normalizeDigits).default(''),
-});
-export type CheckedRow = z.infer<typeof checkedRowSchema>;
-
-/** `unknown` covers a missing range and a value that cannot be judged. It is never "in range". */
-export const resultFlagSchema = z.enum([
-  'low',
-  'high',
-  'abnormal',
-  'normal',
-  'unknown',
-]);
-export type ResultFlag = z.infer<typeof resultFlagSchema>;
-
-/** `test`, `value`, `unit` and `range` are as printed. */
-export const resultSchema = z.object({
-  test: z.string(),
-  value: z.string(),
-  unit: z.string(),
-  range: z.string(),
-  /** The matched analyte's LOINC code. Null for an unknown or doubtful test. */
-  loinc: z.string().nullable(),
-  flag: resultFlagSchema,
-  /** In the printed unit. Null unless the value is an exact number. */
-  numericValue: z.number().nullable(),
-  /** The limits that apply to this patient, in the printed unit. */
-  rangeLow: z.number().nullable(),
-  rangeHigh: z.number().nullable(),
+export const resultSchema = printedRowSchema.extend({
+  ...rowInterpretationSchema.shape,
   isCritical: z.boolean(),
 });
 export type Result = z.infer<typeof resultSchema>;
@@ -66,7 +29,7 @@ export const datedResultSchema = resultSchema.extend({
 export type DatedResult = z.infer<typeof datedResultSchema>;
 
 export const latestResultSchema = datedResultSchema.extend({
-  loinc: z.string(),
+  analyteCode: z.string(),
   previous: previousResultSchema.nullable(),
 });
 export type LatestResult = z.infer<typeof latestResultSchema>;
@@ -84,10 +47,10 @@ export const resultRoutes = {
   }),
   getTrend: defineRoute({
     method: 'GET',
-    path: '/results/trends/:loinc',
+    path: '/results/trends/:analyteCode',
     summary: "List one analyte's results across labs, newest first",
     access: ['patient'],
-    params: z.object({loinc: z.string().regex(/^\d{1,7}-\d$/)}),
+    params: z.object({analyteCode: z.string().regex(/^\d{1,7}-\d$/)}),
     query: memberQuerySchema.extend({
       cursor: pageQuerySchema.shape.cursor,
       limit: pageQuerySchema.shape.limit.unwrap().default(MAX_PAGE_SIZE),

@@ -27,9 +27,9 @@ export const HEALTH_PROBLEMS = {
   },
   record_not_editable: {
     status: 403,
-    en: 'Only the person who uploaded a record, or the patient, can change it. A record from a lab or doctor cannot be changed.',
-    hi: 'रिकॉर्ड को सिर्फ़ उसे अपलोड करने वाले या मरीज़ ही बदल सकते हैं। लैब या डॉक्टर का रिकॉर्ड बदला नहीं जा सकता।',
-    te: 'రికార్డును అప్‌లోడ్ చేసినవారు లేదా రోగి మాత్రమే మార్చగలరు. ల్యాబ్ లేదా డాక్టర్ ఇచ్చిన రికార్డును మార్చలేరు.',
+    en: 'Only the person who uploaded a record can change it. A record from a lab or doctor cannot be changed.',
+    hi: 'रिकॉर्ड को सिर्फ़ उसे अपलोड करने वाले ही बदल सकते हैं। लैब या डॉक्टर का रिकॉर्ड बदला नहीं जा सकता।',
+    te: 'రికార్డును అప్‌లోడ్ చేసినవారు మాత్రమే మార్చగలరు. ల్యాబ్ లేదా డాక్టర్ ఇచ్చిన రికార్డును మార్చలేరు.',
   },
   record_already_added: {
     status: 409,
