@@ -1,0 +1,91 @@
+import type {Line} from '../layout/lines';
+import {isHeaderLabel} from '../syntax/headings';
+import {createAlternation, getWords} from '../syntax/patterns';
+import {findLabelledValue, findStackedCell} from './labelledValues';
+
+const PATIENT_LABEL =
+  /^(?:(?:patient|pt)\W{0,2}s?\s?(?:full )?name|name of (?:the )?patient)\b|^patient(?=\s?(?::|$))/i;
+const NAME_LABEL = /^(?:(?:full|customer) )?name(?=\s?(?::|-|$))/i;
+
+const TITLE =
+  /^(?:mr|mrs|ms|miss|master|mast|baby|smt|shri|sri|kum|kumari)\b\.?/i;
+const AGE_OR_SEX =
+  /^(?:age|sex|gender)\b|^\d{1,3}\s?(?:y[a-z]*\.?)?\s?[/,]\s?(?:m|f|male|female)\b|^(?:fe)?male\s?[/,]\s?\d/i;
+
+const NEXT_LABEL = createAlternation(String.raw`
+  age sex gender male female dob uhid mrn pid id ref referred reg lab date sample barcode bill
+  collected collection received reported registered patient\s(?:id|no)
+`);
+// What may follow the name in its cell: "(45Y/M)", "45 Yrs", "Age : 45".
+const TRAILING_DETAILS = new RegExp(
+  String.raw`[\s,/(-]*(?:\d|\b${NEXT_LABEL}\b|\([mf]\)).*$`,
+  'i',
+);
+const PERSON_NAME = /^\p{L}[\p{L}\p{M}\p{Join_C} .,'’/()-]{1,79}$/u;
+const NOT_A_PATIENT =
+  /^dr\b|\b(?:labs?|laborator\w+|diagnostics?|patholog\w+|hospitals?|clinic|cent(?:re|er)|report|patient|details|information|self)\b/i;
+
+function parseName(text: string): string | null {
+  const name = text.replace(TRAILING_DETAILS, '').trim();
+  return PERSON_NAME.test(name) ? name : null;
+}
+
+function findLabelledName(lines: Line[]): string | null {
+  // A bare "Name" also heads test columns and signature blocks.
+  const hasPatientDetails = lines.some(line =>
+    line.some(
+      cell =>
+        AGE_OR_SEX.test(cell.text) || /\d\s?y\w*\s?\/\s?[mf]/i.test(cell.text),
+    ),
+  );
+  return (
+    findLabelledValue(lines, PATIENT_LABEL, parseName) ??
+    findLabelledValue(lines, NAME_LABEL, text =>
+      isHeaderLabel(text) || (!hasPatientDetails && NOT_A_PATIENT.test(text))
+        ? null
+        : parseName(text),
+    )
+  );
+}
+
+/** Finds a name without a label: it has a title, or is printed above or before the age and sex. */
+function findUnlabelledName(lines: Line[]): string | null {
+  const titledCells = lines
+    .flatMap(line => line.slice(0, 1))
+    .filter(cell => TITLE.test(cell.text));
+  const cellsNearAge = lines.flatMap((line, lineIndex) =>
+    line.flatMap((cell, cellIndex) => {
+      if (!AGE_OR_SEX.test(cell.text)) {
+        return [];
+      }
+      const above = findStackedCell(cell, lines.slice(0, lineIndex).reverse());
+      return [above ?? [], cellIndex === 1 ? line.slice(0, 1) : []].flat();
+    }),
+  );
+  const candidates = [...cellsNearAge, ...titledCells].filter(
+    cell => !NOT_A_PATIENT.test(cell.text) && !isHeaderLabel(cell.text),
+  );
+  return candidates.map(cell => parseName(cell.text)).find(Boolean) ?? null;
+}
+
+/** Allows for a title, and for a name that a narrower page header truncates. */
+function isSamePerson(first: string, second: string): boolean {
+  const includesName = (name: string, part: string): boolean =>
+    getWords(part.replace(TITLE, '')).every(word =>
+      getWords(name).some(other => other.startsWith(word)),
+    );
+  return includesName(first, second) || includesName(second, first);
+}
+
+/** Returns the name of each distinct patient in the report, as first printed. */
+export function findPatientNames(pages: Line[][]): string[] {
+  const labelledNames = pages.flatMap(lines => findLabelledName(lines) ?? []);
+  if (labelledNames.length === 0) {
+    const name = findUnlabelledName(pages[0] ?? []);
+    return name ? [name] : [];
+  }
+  return labelledNames.filter(
+    (name, index) =>
+      labelledNames.findIndex(other => isSamePerson(name, other)) === index,
+  );
+}

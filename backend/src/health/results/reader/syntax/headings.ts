@@ -1,0 +1,74 @@
+import {createAlternation, createVocabularyMatcher, getWords} from './patterns';
+
+/** A `remark` column holds words that are not read. An `unknown` column may also hold numbers. */
+export type ColumnRole =
+  'test' | 'value' | 'unit' | 'range' | 'remark' | 'unknown';
+
+export const isHeaderLabel = createVocabularyMatcher(`
+  tests? names? investigations? descriptions? parameters? examinations? analytes? particulars components? (?:bio)?markers? assay
+  results? values? observed observations? obtained findings? readings? measured current your patients? actual
+  units? uom measure(?:ment)? bio biological ref reference ranges? intervals? normals? abnormal limits? expected standard
+  min(?:imum)? max(?:imum)? lower upper low high
+  methods? methodology technology technique specimen sample type flags? status remarks? comments? interpretation indicator
+  previous prev prior last code sr sl no s in out outside within of and with done lab
+`);
+
+// The first match decides.
+const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
+  ['unknown', /\b(?:prev|prior|last|code|no\b)/],
+  [
+    'test',
+    /^(?:test (?:name|description)|investigation|parameter)s?(?! (?:result|value))\b/,
+  ],
+  ['value', /^(?:result|value)s? (?:and |with )?(?:flag|unit)/],
+  [
+    'remark',
+    /method|techn|specimen|sample|flag|status|remark|comment|interpretation|indicator/,
+  ],
+  ['value', /abnormal|\b(?:in|within|out of|outside) range/],
+  [
+    'range',
+    /\b(?:ref|bio\b|biological|range|interval|normal|limit|expected|standard|min|max|low|high|upper)/,
+  ],
+  ['value', /result|value|observ|finding|reading|current/],
+  ['unit', /unit|uom/],
+  [
+    'test',
+    /test|name|description|parameter|examination|analyte|particulars|component|marker|assay|investigation/,
+  ],
+];
+
+const NOTES_TERM = createAlternation(String.raw`
+  interpretations? notes? comments? remarks? impression advice disclaimer limitations? references? guidelines?
+  clinical\s(?:significance|use|notes?|information) (?:bio\.?\s)?ref(?:erence|\.)?\s(?:ranges?|intervals?|values?)
+  expected\svalues causes end\sof\s(?:the\s)?report
+`);
+const NOTES_HEADING = new RegExp(
+  String.raw`^\W*(?:(?:please|test|result|important)\s)?${NOTES_TERM}\b`,
+  'i',
+);
+
+const LEGEND_TERM = createAlternation(`
+  interpretation category classification risk levels? conditions? causes? stage group status range
+  desirable optimal borderline goals? targets? trimester increased decreased remarks? comments? meaning pattern
+`);
+const LEGEND_LABEL = new RegExp(String.raw`\b${LEGEND_TERM}\b`, 'i');
+
+export function getColumnRole(label: string): ColumnRole {
+  if (!isHeaderLabel(label)) {
+    return 'unknown';
+  }
+  const words = getWords(label).join(' ');
+  return (
+    ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown'
+  );
+}
+
+export function isNotesHeading(text: string): boolean {
+  return NOTES_HEADING.test(text);
+}
+
+/** Matches a column label of a legend: a table that explains results instead of reporting them. */
+export function isLegendLabel(text: string): boolean {
+  return LEGEND_LABEL.test(text);
+}

@@ -1,0 +1,138 @@
+import {
+  findNearest,
+  getGap,
+  mergeBoxes,
+  type TextBox,
+} from '../layout/geometry';
+import type {ColumnRole} from '../syntax/headings';
+import {isNumber} from '../syntax/values';
+import {matchByForm} from './calibrateColumns';
+import type {Column} from './header';
+import type {TableLine} from './table';
+import type {Token} from './tokens';
+
+interface Placement {
+  token: Token;
+  role: ColumnRole;
+}
+
+const MAX_COLUMN_DISTANCE_EM = 2;
+const MAX_WORD_DISTANCE_EM = 1.5;
+
+// Words that are a value on their own, and a flag beside another value.
+const AMBIGUOUS_FLAG = /^(?:normal|abnormal|a)$/i;
+
+/** Returns the role of a token that belongs with the token before it, wherever it is printed. */
+function getRoleFromPrevious(
+  token: Token,
+  previous: Placement,
+  nearestRole: ColumnRole,
+): ColumnRole | undefined {
+  const isAdjacent =
+    getGap(previous.token, token) <= MAX_WORD_DISTANCE_EM * token.fontSize;
+  switch (previous.role) {
+    case 'test':
+      return isAdjacent &&
+        (nearestRole === 'test' || token.kind === 'punctuation')
+        ? 'test'
+        : undefined;
+    case 'value':
+      if (token.kind === 'unit') {
+        return 'unit';
+      }
+      return isAdjacent && nearestRole === 'unknown' && token.kind === 'text'
+        ? 'value'
+        : undefined;
+    case 'range': {
+      const isRangePart = ['interval', 'labelledRange', 'punctuation'].includes(
+        token.kind,
+      );
+      const isUnclaimed =
+        nearestRole === 'unknown' &&
+        (token.kind === 'unit' || (isAdjacent && token.kind === 'number'));
+      return isRangePart || isUnclaimed ? 'range' : undefined;
+    }
+    default:
+      return undefined;
+  }
+}
+
+function getRoleFromPosition(token: Token, columns: Column[]): ColumnRole {
+  const column = findNearest(token, columns);
+  // An unheaded flag or prose may be printed just beside the range.
+  const mustOverlap =
+    column?.role === 'range' &&
+    ['flag', 'text', 'qualitative'].includes(token.kind);
+  const maxGap = mustOverlap ? 0 : MAX_COLUMN_DISTANCE_EM * token.fontSize;
+  return column && getGap(token, column) <= maxGap ? column.role : 'unknown';
+}
+
+function placeTokens(line: Token[], columns: Column[]): Placement[] {
+  const isComplete = ['unit', 'interval'].every(kind =>
+    line.some(token => token.kind === kind),
+  );
+  const matches = isComplete ? matchByForm(line, columns) : undefined;
+  const placements: Placement[] = [];
+  for (const token of line) {
+    const previous = placements.at(-1);
+    const nearestRole = getRoleFromPosition(token, columns);
+    const role =
+      matches?.get(token)?.role ??
+      (previous && getRoleFromPrevious(token, previous, nearestRole)) ??
+      nearestRole;
+    placements.push({token, role});
+  }
+  return placements;
+}
+
+function mergeTokens(tokens: TextBox[]): TextBox | undefined {
+  return tokens.length > 0 ? tokens.reduce(mergeBoxes) : undefined;
+}
+
+function isContent(token: Token): boolean {
+  return token.kind !== 'flag' && token.kind !== 'punctuation';
+}
+
+function removeFlags(tokens: Token[]): Token[] {
+  const content = tokens.filter(isContent);
+  const unambiguous = content.filter(token => !AMBIGUOUS_FLAG.test(token.text));
+  return unambiguous.length > 0 ? unambiguous : content.slice(0, 1);
+}
+
+function mergeRange(tokens: Token[], columns: Column[]): TextBox | undefined {
+  const hasLimitColumns =
+    columns.filter(column => column.role === 'range').length === 2;
+  const [lower, upper] = tokens.filter(token => isNumber(token.text));
+  if (hasLimitColumns && lower) {
+    // A single limit would lose the column that says which side it bounds.
+    return (
+      upper && {
+        ...mergeBoxes(lower, upper),
+        text: `${lower.text} - ${upper.text}`,
+      }
+    );
+  }
+  const start = tokens.findIndex(token => /[\p{L}\d]/u.test(token.text));
+  return start < 0 ? undefined : mergeTokens(tokens.slice(start));
+}
+
+/** Sorts the tokens of a line into test, value, unit and range, and drops flags and other columns. */
+export function assignFields(line: Token[], columns: Column[]): TableLine {
+  const placements = placeTokens(line, columns);
+  const getTokens = (role: ColumnRole): Token[] =>
+    placements
+      .filter(placement => placement.role === role)
+      .map(({token}) => token);
+
+  return {
+    tokens: line,
+    test: mergeTokens(getTokens('test')),
+    value: mergeTokens(removeFlags(getTokens('value'))),
+    unit: mergeTokens(
+      getTokens('unit').filter(
+        token => isContent(token) && !AMBIGUOUS_FLAG.test(token.text),
+      ),
+    ),
+    range: mergeRange(getTokens('range'), columns),
+  };
+}

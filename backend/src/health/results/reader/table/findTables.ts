@@ -1,0 +1,101 @@
+import type {Line} from '../layout/lines';
+import {isTestName} from '../syntax/testNames';
+import {readHeader, type Column, type Header} from './header';
+import {splitSideBySide} from './sideBySide';
+import type {Section, Table} from './table';
+import {tokenizeLine, type Token} from './tokens';
+
+const MAX_COLUMN_DRIFT = 2;
+
+function findHeaders(lines: Line[]): Header[] {
+  const headers: Header[] = [];
+  let lineIndex = 0;
+  while (lineIndex < lines.length) {
+    const header = readHeader(lines, lineIndex);
+    if (header) {
+      headers.push(header);
+    }
+    lineIndex = header?.end ?? lineIndex + 1;
+  }
+  return headers;
+}
+
+function hasSameColumns(table: Table, columns: Column[]): boolean {
+  return (
+    table.columns.length === columns.length &&
+    table.columns.every(({role, left}, index) => {
+      const column = columns[index];
+      return (
+        column?.role === role &&
+        Math.abs(column.left - left) <= MAX_COLUMN_DRIFT
+      );
+    })
+  );
+}
+
+/** Returns the columns of a line that reads as a name, a number, a unit and an interval. */
+function inferColumns(line: Token[]): Column[] | undefined {
+  const [test, value, ...others] = line.filter(
+    ({kind}) => kind !== 'flag' && kind !== 'punctuation',
+  );
+  const unit = others.find(token => token.kind === 'unit');
+  const range = others.find(
+    token => token.kind === 'interval' || token.kind === 'labelledRange',
+  );
+  if (
+    test?.kind !== 'text' ||
+    !isTestName(test.text) ||
+    value?.kind !== 'number' ||
+    !unit ||
+    !range
+  ) {
+    return undefined;
+  }
+  const columns: Column[] = [
+    {...test, role: 'test'},
+    {...value, role: 'value'},
+    {...unit, role: 'unit'},
+    {...range, role: 'range'},
+  ];
+  return columns.sort((a, b) => a.left - b.left);
+}
+
+function findHeaderlessTables(pages: Line[][]): Table[] {
+  const sections = pages.map(lines => createSection(lines, false));
+  const columns = sections
+    .flatMap(section => section.lines)
+    .map(inferColumns)
+    .find(Boolean);
+  return columns ? [{columns, sections}] : [];
+}
+
+function createSection(lines: Line[], followsHeader: boolean): Section {
+  return {lines: lines.map(tokenizeLine), followsHeader};
+}
+
+/** Divides a report into tables. A table runs on, across pages, until a different header. */
+export function findTables(pages: Line[][]): Table[] {
+  const tables: Table[] = [];
+  for (const lines of pages) {
+    const headers = findHeaders(lines);
+    tables
+      .at(-1)
+      ?.sections.push(createSection(lines.slice(0, headers[0]?.start), false));
+
+    headers.forEach(({columns, end}, headerIndex) => {
+      const section = createSection(
+        lines.slice(end, headers[headerIndex + 1]?.start),
+        true,
+      );
+      const table = tables.at(-1);
+      if (table && hasSameColumns(table, columns)) {
+        table.sections.push(section);
+      } else {
+        tables.push({columns, sections: [section]});
+      }
+    });
+  }
+  return tables.length > 0
+    ? tables.flatMap(splitSideBySide)
+    : findHeaderlessTables(pages);
+}

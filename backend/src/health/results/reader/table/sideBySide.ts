@@ -1,0 +1,34 @@
+import {hasRole} from './header';
+import {filterTokens, type Table} from './table';
+import type {Token} from './tokens';
+
+/** Splits a table whose header repeats across the page into one table per repetition. */
+export function splitSideBySide(table: Table): Table[] {
+  const {columns} = table;
+  const splitIndex = columns.findIndex(
+    ({role}, index) =>
+      role === 'test' &&
+      hasRole(columns.slice(0, index), 'value') &&
+      hasRole(columns.slice(index), 'value'),
+  );
+  const lastLeftColumn = columns[splitIndex - 1];
+  const firstRightColumn = columns[splitIndex];
+  if (!lastLeftColumn || !firstRightColumn) {
+    return [table];
+  }
+  // A short name may end before its centred header begins.
+  const isOnRight = (token: Token): boolean =>
+    token.right > firstRightColumn.left ||
+    (token.kind === 'text' && token.left > lastLeftColumn.right);
+
+  return [
+    {
+      columns: columns.slice(0, splitIndex),
+      sections: filterTokens(table, token => !isOnRight(token)),
+    },
+    ...splitSideBySide({
+      columns: columns.slice(splitIndex),
+      sections: filterTokens(table, isOnRight),
+    }),
+  ];
+}

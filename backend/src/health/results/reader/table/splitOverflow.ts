@@ -1,0 +1,33 @@
+import {getGap, sliceBox} from '../layout/geometry';
+import type {Column} from './header';
+import {tokenizeLine, type Token} from './tokens';
+
+// Positions inside a token are estimates.
+const MAX_EDGE_ERROR_EM = 2;
+
+function splitToken(token: Token, columns: Column[]): Token[] {
+  const [, nextColumn] = columns.filter(column => getGap(token, column) < 0);
+  if (token.kind !== 'text' || !nextColumn) {
+    return [token];
+  }
+  const splits = Array.from(token.text.matchAll(/ /g), ({index}) => {
+    const tail = sliceBox(token, index + 1);
+    return {
+      edgeError: Math.abs(tail.left - nextColumn.left),
+      tokens: tokenizeLine([sliceBox(token, 0, index), tail]),
+    };
+  });
+  const split = splits
+    .filter(({edgeError}) => edgeError <= MAX_EDGE_ERROR_EM * token.fontSize)
+    .sort((a, b) => a.edgeError - b.edgeError)
+    .find(({tokens}) => tokens.some(({kind}) => kind !== 'text'));
+  return split?.tokens ?? [token];
+}
+
+/** Separates the text of two columns where a full cell leaves no more than a space between them. */
+export function splitOverflow(line: Token[], columns: Column[]): Token[] {
+  // Text that is alone on its line and crosses columns is a sentence.
+  return line.length > 1
+    ? line.flatMap(token => splitToken(token, columns))
+    : line;
+}

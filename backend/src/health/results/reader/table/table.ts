@@ -1,0 +1,35 @@
+import type {ReadingRow} from '@kushalam/domain/results/reading';
+import type {TextBox} from '../layout/geometry';
+import type {Column} from './header';
+import type {Token} from './tokens';
+
+/** Consecutive lines of one page, which start below a header or at the top of the page. */
+export interface Section {
+  lines: Token[][];
+  followsHeader: boolean;
+}
+
+export interface Table {
+  columns: Column[];
+  sections: Section[];
+}
+
+export type Field = keyof ReadingRow;
+
+/** One printed line, with its text sorted into the fields of a result. */
+export interface TableLine extends Partial<Record<Field, TextBox>> {
+  tokens: Token[];
+  secondResult?: ReadingRow;
+}
+
+export function filterTokens(
+  table: Table,
+  isIncluded: (token: Token) => boolean,
+): Section[] {
+  return table.sections.map(section => ({
+    ...section,
+    lines: section.lines
+      .map(line => line.filter(isIncluded))
+      .filter(line => line.length > 0),
+  }));
+}
