@@ -1,0 +1,74 @@
+import MaterialIcons from '@expo/vector-icons/MaterialIcons';
+import {QueryClientProvider} from '@tanstack/react-query';
+import {useFonts} from 'expo-font';
+import type {ReactElement} from 'react';
+import {I18nextProvider} from 'react-i18next';
+import {
+  initialWindowMetrics,
+  SafeAreaProvider,
+} from 'react-native-safe-area-context';
+import {removeStoredQueries, reportStorageError} from './api/queryPersistence';
+import ErrorBoundary from './components/ErrorBoundary';
+import ToastHost from './components/ToastHost';
+import type {Device} from './device/Device';
+import {DeviceContext} from './device/DeviceContext';
+import {ServicesContext} from './hooks/useServices';
+import {useStartup} from './hooks/useStartup';
+import {i18n} from './locales';
+import RootNavigator from './navigation/RootNavigator';
+import CrashScreen from './screens/system/CrashScreen';
+import StartupScreen from './screens/system/StartupScreen';
+import {FONT_FILES} from './theme/fonts';
+
+interface AppProps {
+  device: Device;
+  apiUrl: string;
+}
+
+function AppContent({device, apiUrl}: AppProps): ReactElement {
+  const services = useStartup(device, apiUrl);
+  if (!services) {
+    return <StartupScreen />;
+  }
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>
+        <RootNavigator />
+        <ToastHost />
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}
+
+/** A stored response may be what crashed the app. Offline it is kept, being the only copy at hand. */
+async function prepareRestart(device: Device): Promise<void> {
+  if (device.network.isOnline()) {
+    await removeStoredQueries(device.keyValueStore).catch(reportStorageError);
+  }
+}
+
+export default function App({device, apiUrl}: AppProps): ReactElement | null {
+  const [areFontsLoaded, fontError] = useFonts({
+    ...FONT_FILES,
+    ...(MaterialIcons.font as Record<string, number>),
+  });
+  if (!areFontsLoaded && !fontError) {
+    return null;
+  }
+  return (
+    <DeviceContext value={device}>
+      <I18nextProvider i18n={i18n}>
+        <SafeAreaProvider initialMetrics={initialWindowMetrics}>
+          <ErrorBoundary
+            renderFallback={reset => (
+              <CrashScreen
+                onRestart={() => void prepareRestart(device).then(reset)}
+              />
+            )}>
+            <AppContent device={device} apiUrl={apiUrl} />
+          </ErrorBoundary>
+        </SafeAreaProvider>
+      </I18nextProvider>
+    </DeviceContext>
+  );
+}

@@ -1,0 +1,68 @@
+import type {LiveEvents} from '@kushalam/domain/contract/events';
+import type {QueryClient} from '@tanstack/react-query';
+import {io, type Socket} from 'socket.io-client';
+import type {Device} from '../device/Device';
+import {restoreLanguage} from '../locales';
+import {createCachePolicy, type CachePolicy} from './cachePolicy';
+import {createApiClient, type ApiClient} from './client';
+import {createConnectionStore, type ConnectionStore} from './connection';
+import {createQueryClient} from './queries';
+import {persistQueries, reportStorageError} from './queryPersistence';
+import {createSessionStore, type SessionStore} from './session';
+
+export type LiveEventListener = <Name extends keyof LiveEvents>(
+  name: Name,
+  payload: LiveEvents[Name],
+) => void;
+
+export interface Services {
+  client: ApiClient;
+  queryClient: QueryClient;
+  socket: Socket;
+  sessionStore: SessionStore;
+  connectionStore: ConnectionStore;
+  cachePolicy: CachePolicy;
+}
+
+/** Restores the language, the session and the offline cache. Makes no request. */
+export async function createServices(
+  device: Device,
+  apiUrl: string,
+): Promise<Services> {
+  const queryClient = createQueryClient();
+  const [sessionStore] = await Promise.all([
+    createSessionStore(device),
+    restoreLanguage(device),
+    persistQueries(queryClient, device.keyValueStore),
+  ]);
+  // Created after the restore, which must not count as the server confirming consent.
+  const cachePolicy = await createCachePolicy(queryClient, device);
+  await (sessionStore.getState().session
+    ? cachePolicy.evictExpiredMembers()
+    : cachePolicy.clearCache());
+
+  sessionStore.subscribe(({session}, {session: previous}) => {
+    const hasLostAccess = session
+      ? previous?.user.verification === 'verified' &&
+        session.user.verification !== 'verified'
+      : previous !== null;
+    if (hasLostAccess) {
+      cachePolicy.clearCache().catch(reportStorageError);
+    }
+  });
+
+  const connectionStore = createConnectionStore();
+  return {
+    queryClient,
+    sessionStore,
+    connectionStore,
+    cachePolicy,
+    client: createApiClient({apiUrl, device, sessionStore, connectionStore}),
+    socket: io(apiUrl, {
+      transports: ['websocket'],
+      autoConnect: false,
+      reconnectionDelayMax: 15_000,
+      auth: send => send({token: sessionStore.getState().session?.token}),
+    }),
+  };
+}

@@ -1,0 +1,19 @@
+import type {ReactElement} from 'react';
+import type {IconName} from '../theme';
+import Icon from './Icon';
+import Row from './Row';
+import Text from './Text';
+
+interface IconLineProps {
+  icon: IconName;
+  text: string;
+}
+
+export default function IconLine({icon, text}: IconLineProps): ReactElement {
+  return (
+    <Row>
+      <Icon name={icon} size={22} color="forest" />
+      <Text>{text}</Text>
+    </Row>
+  );
+}

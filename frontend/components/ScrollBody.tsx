@@ -1,0 +1,36 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {
+  RefreshControl,
+  ScrollView,
+  StyleSheet,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import {usePullToRefresh} from '../hooks/usePullToRefresh';
+import {spacing} from '../theme';
+
+interface ScrollBodyProps extends PropsWithChildren {
+  onRefresh?: () => Promise<unknown>;
+  style?: StyleProp<ViewStyle>;
+}
+
+export default function ScrollBody({
+  onRefresh,
+  style,
+  children,
+}: ScrollBodyProps): ReactElement {
+  const pullToRefresh = usePullToRefresh(onRefresh);
+  return (
+    <ScrollView
+      tabIndex={0}
+      keyboardShouldPersistTaps="handled"
+      refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}
+      contentContainerStyle={[styles.content, style]}>
+      {children}
+    </ScrollView>
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {padding: spacing.lg, gap: spacing.md},
+});

@@ -1,0 +1,33 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {spacing} from '../theme';
+import Button from './Button';
+import Row from './Row';
+import Text from './Text';
+
+interface SectionTitleProps {
+  title: string;
+  actionLabel?: string;
+  onAction?: () => void;
+}
+
+export default function SectionTitle({
+  title,
+  actionLabel,
+  onAction,
+}: SectionTitleProps): ReactElement {
+  return (
+    <Row justify="space-between" style={styles.row}>
+      <Text variant="heading" headingLevel={2}>
+        {title}
+      </Text>
+      {actionLabel && onAction ? (
+        <Button variant="link" label={actionLabel} onPress={onAction} />
+      ) : null}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {paddingTop: spacing.xs, paddingHorizontal: spacing.xs},
+});

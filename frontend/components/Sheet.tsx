@@ -1,0 +1,95 @@
+import {useIsFocused} from '@react-navigation/native';
+import {
+  useContext,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {useTranslation} from 'react-i18next';
+import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {colors, radii, spacing} from '../theme';
+import EmergencyBanner from './emergency/EmergencyBanner';
+import IconButton from './IconButton';
+import Row from './Row';
+import {BannerOffsetContext} from './ScreenFrame';
+import ScrollBody from './ScrollBody';
+import Text from './Text';
+
+interface SheetProps extends PropsWithChildren {
+  isVisible: boolean;
+  title: string;
+  onClose: () => void;
+  footer?: ReactNode;
+}
+
+/** A modal bottom sheet. A modal blocks the screen's emergency banner, so it draws its own. */
+export default function Sheet({
+  isVisible,
+  title,
+  onClose,
+  footer,
+  children,
+}: SheetProps): ReactElement | null {
+  const {t} = useTranslation();
+  const insets = useSafeAreaInsets();
+  const bannerOffset = useContext(BannerOffsetContext);
+  // A modal would also cover a screen opened from it, such as the emergency screen.
+  const isFocused = useIsFocused();
+  if (!isVisible || !isFocused) {
+    return null;
+  }
+
+  return (
+    <Modal
+      aria-label={title}
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType="fade"
+      onRequestClose={onClose}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, {paddingTop: insets.top}]}>
+        <View style={[styles.bannerOffset, {height: bannerOffset}]} />
+        <EmergencyBanner variant="strip" />
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={styles.backdrop}
+        />
+        <View style={[styles.sheet, {paddingBottom: insets.bottom}]}>
+          <Row justify="space-between" style={styles.header}>
+            <Text variant="title" headingLevel={1} maxFontSizeMultiplier={1.3}>
+              {title}
+            </Text>
+            <IconButton
+              icon="close"
+              variant="mist"
+              label={t('common.close')}
+              onPress={onClose}
+            />
+          </Row>
+          <ScrollBody style={styles.body}>{children}</ScrollBody>
+          {footer ? <View style={styles.footer}>{footer}</View> : null}
+        </View>
+      </KeyboardAvoidingView>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  scrim: {flex: 1, backgroundColor: colors.scrim},
+  // Collapses before the sheet has to scroll.
+  bannerOffset: {flexShrink: 1000},
+  backdrop: {flexGrow: 1, minHeight: spacing.md},
+  sheet: {
+    flexShrink: 1,
+    borderTopLeftRadius: radii.card,
+    borderTopRightRadius: radii.card,
+    backgroundColor: colors.white,
+  },
+  header: {paddingHorizontal: spacing.lg, paddingTop: spacing.lg},
+  body: {paddingTop: spacing.sm},
+  footer: {gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.xs},
+});

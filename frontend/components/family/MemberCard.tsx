@@ -1,0 +1,64 @@
+import {hasConsent, type Member} from '@kushalam/domain/contract/family';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import {spacing} from '../../theme';
+import {
+  getConsentStatus,
+  getNextConsentAction,
+} from '../../utils/consentStatus';
+import Avatar from '../Avatar';
+import Badge from '../Badge';
+import Card from '../Card';
+import Icon from '../Icon';
+import Row from '../Row';
+import Text from '../Text';
+
+export default function MemberCard({member}: {member: Member}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isConsented = hasConsent(member);
+  const statusLabel = t(`family.status.${getConsentStatus(member)}`);
+
+  return (
+    <Card
+      onPress={() =>
+        navigation.navigate('MemberConsent', {memberId: member.id})
+      }
+      style={styles.card}>
+      <Row>
+        <Avatar name={member.name} tone={isConsented ? 'sage' : 'amber'} />
+        <View style={styles.identity}>
+          <Text variant="heading">{member.name}</Text>
+          <Row wrap gap={2} style={styles.details}>
+            <Text variant="small" color="muted">
+              {format.memberSummary(member)}
+            </Text>
+            {isConsented && <Badge label={statusLabel} />}
+          </Row>
+        </View>
+        <Icon name="chevron-right" />
+      </Row>
+      {!isConsented && (
+        <Card isInner tone="amber" style={styles.nextAction}>
+          <Text variant="smallStrong" color="amber">
+            {statusLabel}
+          </Text>
+          <Text variant="small" color="amber">
+            {t(`family.nextAction.${getNextConsentAction(member)}`)}
+          </Text>
+        </Card>
+      )}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  identity: {flex: 1, gap: 2},
+  details: {columnGap: spacing.sm},
+  nextAction: {gap: 0},
+});

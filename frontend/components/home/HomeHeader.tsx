@@ -1,0 +1,37 @@
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {spacing} from '../../theme';
+import NoticeBell from '../notices/NoticeBell';
+import Row from '../Row';
+import Text from '../Text';
+import SettingsButton from './SettingsButton';
+
+export default function HomeHeader({
+  children,
+}: PropsWithChildren): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <>
+      <Row gap={0} style={styles.bar}>
+        <Text
+          variant="headline"
+          color="forest"
+          headingLevel={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.title}>
+          {t('common.appName')}
+        </Text>
+        <NoticeBell variant="plain" />
+        <SettingsButton variant="plain" />
+      </Row>
+      {children ? <View style={styles.content}>{children}</View> : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  bar: {padding: spacing.sm, paddingLeft: 22},
+  title: {flex: 1},
+  content: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
+});

@@ -1,0 +1,34 @@
+export const home = {
+  switchTo: 'Switch to {{name}}',
+  switchProfile: 'Switch profile',
+  emptyFamily: {
+    title: 'Who do you look after?',
+    message:
+      'Add parents or children to book their tests and keep their reports here.',
+  },
+  reviewRequest: 'Review request',
+  provider: {
+    roles: {
+      doctor: 'Doctor',
+      nutritionist: 'Nutritionist',
+      lab: 'Lab partner',
+      care_assistant: 'Care assistant',
+      pharmacy: 'Pharmacy partner',
+    },
+    pending: {
+      title: 'We are checking your registration',
+      message:
+        'Jobs will appear here as soon as the Kushalam team has verified you.',
+    },
+    rejected: {
+      title: 'This account is not verified',
+      message:
+        'You cannot take jobs or see patients. Speak to your contact at Kushalam to have it looked at again.',
+    },
+    verified: {
+      title: 'No jobs for you right now',
+      message:
+        'Your account is verified. Families can book only lab tests at present.',
+    },
+  },
+};

@@ -1,0 +1,27 @@
+import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
+import type {ComponentType, ReactElement} from 'react';
+import {AREAS} from './areas';
+import type {TabParamList} from './routes';
+import TabBar from './TabBar';
+
+const Tabs = createBottomTabNavigator<TabParamList>();
+
+const TAB_NAMES = ['Home', 'Bookings', 'Records', 'Family'] as const;
+
+export default function FamilyTabs(): ReactElement {
+  return (
+    <Tabs.Navigator
+      screenOptions={{headerShown: false}}
+      tabBar={props => <TabBar {...props} />}>
+      {TAB_NAMES.flatMap(name =>
+        AREAS.flatMap(area => area.tabs?.[name] ?? []).map(component => (
+          <Tabs.Screen
+            key={name}
+            name={name}
+            component={component as ComponentType}
+          />
+        )),
+      )}
+    </Tabs.Navigator>
+  );
+}

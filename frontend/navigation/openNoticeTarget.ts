@@ -1,0 +1,21 @@
+import type {NoticeTarget} from '@kushalam/domain/contract/notices';
+import {navigationRef} from './navigationRef';
+
+export function openNoticeTarget(target: NoticeTarget): void {
+  switch (target.type) {
+    case 'booking':
+      return navigationRef.navigate('BookingDetail', {bookingId: target.id});
+    case 'job':
+      return navigationRef.navigate('JobDetail', {bookingId: target.id});
+    case 'record':
+      return navigationRef.navigate('RecordDetail', {recordId: target.id});
+    case 'critical_result':
+      return navigationRef.navigate('CriticalResult', {
+        criticalResultId: target.id,
+      });
+    case 'family':
+      return navigationRef.navigate('Tabs', {screen: 'Family'}, {pop: true});
+    case 'consents':
+      return navigationRef.navigate('Consents');
+  }
+}

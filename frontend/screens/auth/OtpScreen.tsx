@@ -1,0 +1,67 @@
+import {formatPhone} from '@kushalam/domain/phone';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import CodeField from '../../components/CodeField';
+import CooldownCallout from '../../components/CooldownCallout';
+import ErrorText from '../../components/ErrorText';
+import Screen from '../../components/Screen';
+import Text from '../../components/Text';
+import {useOtpSignIn} from '../../hooks/useOtpSignIn';
+import type {ScreenProps} from '../../navigation/routes';
+import {isRetryable} from '../../utils/apiError';
+
+export default function OtpScreen({route}: ScreenProps<'Otp'>): ReactElement {
+  const {t} = useTranslation();
+  const {phone} = route.params;
+  const {form, cooldown, resend} = useOtpSignIn(phone);
+
+  const resendControl = resend.delay.isRunning ? (
+    <Text variant="small" color="muted">
+      {t('auth.otp.resendIn', {time: resend.delay.label})}
+    </Text>
+  ) : (
+    <Button
+      variant="link"
+      icon="refresh"
+      isCompact
+      label={t('auth.otp.resend')}
+      isLoading={resend.isPending}
+      onPress={resend.sendCode}
+    />
+  );
+
+  return (
+    <Screen
+      title={t('auth.phone.title')}
+      footer={
+        <Button
+          label={t(
+            isRetryable(form.submitError) ? 'common.retry' : 'auth.otp.verify',
+          )}
+          isLoading={form.isSubmitting}
+          disabled={cooldown.isRunning}
+          onPress={form.submit}
+        />
+      }>
+      <Text variant="headline" headingLevel={2}>
+        {t('auth.otp.heading')}
+      </Text>
+      <Text color="muted">
+        {t('auth.otp.message', {phone: formatPhone(phone)})}
+      </Text>
+      <CodeField
+        control={form.control}
+        name="code"
+        label={t('auth.otp.label')}
+        autoComplete="one-time-code"
+        autoFocus
+        readOnly={cooldown.isRunning}
+        onComplete={form.submit}
+      />
+      <ErrorText error={resend.error ?? form.submitError} />
+      <CooldownCallout cooldown={cooldown} />
+      {!cooldown.isRunning && resendControl}
+    </Screen>
+  );
+}

@@ -1,0 +1,124 @@
+import {
+  FAMILY_RELATIONS,
+  familyRoutes,
+  hasConsent,
+  newMemberSchema,
+} from '@kushalam/domain/contract/family';
+import {isAdult} from '@kushalam/domain/time';
+import type {ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
+import BirthDateField from '../../components/BirthDateField';
+import Button from '../../components/Button';
+import Callout from '../../components/Callout';
+import ChoiceField from '../../components/ChoiceField';
+import DiscardGuard from '../../components/DiscardGuard';
+import ErrorText from '../../components/ErrorText';
+import GenderField from '../../components/GenderField';
+import Screen from '../../components/Screen';
+import TextField from '../../components/TextField';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useNow} from '../../hooks/useNow';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {LANGUAGE_OPTIONS} from '../../locales';
+import type {ScreenProps} from '../../navigation/routes';
+import {showToast} from '../../utils/toast';
+
+type NewMember = z.input<typeof newMemberSchema>;
+
+export default function AddMemberScreen({
+  navigation,
+}: ScreenProps<'AddMember'>): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const now = useNow();
+  const isChild = (dob: string): boolean => dob !== '' && !isAdult(dob, now);
+  // The phone field may be blank, and is hidden for a child.
+  const schema = z.preprocess(
+    (values: NewMember) => ({
+      ...values,
+      phone: isChild(values.dob) ? null : values.phone?.trim() || null,
+    }),
+    newMemberSchema,
+  );
+  const addMember = useApiMutation(familyRoutes.addMember);
+  const form = useSchemaForm(schema, {
+    defaultValues: {name: '', dob: '', phone: '', language},
+    async onSubmit(body) {
+      const member = await addMember.mutateAsync({body});
+      if (hasConsent(member)) {
+        showToast({title: t('family.add.added', {name: member.name})});
+        navigation.goBack();
+      } else {
+        navigation.replace('MemberConsent', {memberId: member.id});
+      }
+    },
+  });
+  const {control} = form;
+  const dob = useWatch({control, name: 'dob'});
+
+  return (
+    <Screen
+      title={t('family.add.title')}
+      footer={
+        <>
+          <ErrorText error={form.submitError} />
+          <Button
+            label={t('family.add.submit')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      <TextField
+        control={control}
+        name="name"
+        label={t('common.fields.name')}
+        hint={t('common.fields.nameHint')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <BirthDateField control={control} name="dob" />
+      <ChoiceField
+        control={control}
+        name="relation"
+        label={t('family.add.relation')}
+        options={FAMILY_RELATIONS.map(value => ({
+          value,
+          label: t(`family.relations.${value}`),
+        }))}
+      />
+      <GenderField
+        control={control}
+        name="gender"
+        label={t('family.add.gender')}
+      />
+      {isChild(dob) ? (
+        <Callout
+          tone="mint"
+          icon="verified-user"
+          message={t('family.add.guardian')}
+        />
+      ) : (
+        <>
+          <TextField
+            control={control}
+            name="phone"
+            label={t('family.add.phone')}
+            hint={t('family.add.phoneHint')}
+            inputMode="tel"
+          />
+          <ChoiceField
+            control={control}
+            name="language"
+            label={t('family.add.language')}
+            options={LANGUAGE_OPTIONS}
+          />
+        </>
+      )}
+      <DiscardGuard when={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

@@ -1,0 +1,46 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import ConsentsRow from '../../components/family/ConsentsRow';
+import MemberCard from '../../components/family/MemberCard';
+import EmptyFamilyPrompt from '../../components/home/EmptyFamilyPrompt';
+import ListGroup from '../../components/ListGroup';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import {useMembers} from '../../hooks/useMembers';
+import type {TabProps} from '../../navigation/routes';
+
+export default function FamilyScreen({
+  navigation,
+}: TabProps<'Family'>): ReactElement {
+  const {t} = useTranslation();
+  const members = useMembers();
+  return (
+    <Screen
+      title={t('family.title')}
+      subtitle={t('family.subtitle')}
+      query={members}>
+      <QueryView query={members}>
+        {({items}) => (
+          <>
+            {items.map(member => (
+              <MemberCard key={member.id} member={member} />
+            ))}
+            {items.length === 1 ? (
+              <EmptyFamilyPrompt />
+            ) : (
+              <Button
+                icon="person-add"
+                label={t('family.addMember')}
+                onPress={() => navigation.navigate('AddMember')}
+              />
+            )}
+            <ListGroup>
+              <ConsentsRow />
+            </ListGroup>
+          </>
+        )}
+      </QueryView>
+    </Screen>
+  );
+}

@@ -1,0 +1,49 @@
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
+import ConsentReminders from '../../components/home/ConsentReminders';
+import EmptyFamilyPrompt from '../../components/home/EmptyFamilyPrompt';
+import HomeHeader from '../../components/home/HomeHeader';
+import ProfileSwitcher from '../../components/home/ProfileSwitcher';
+import QueryView from '../../components/QueryView';
+import ScreenFrame from '../../components/ScreenFrame';
+import ScrollBody from '../../components/ScrollBody';
+import {useDevice} from '../../device/DeviceContext';
+import {useMembers, useSelectedMember} from '../../hooks/useMembers';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
+import {spacing} from '../../theme';
+
+/** In a shorter window, at the default text size, the switcher scrolls to leave room for content. */
+const PINNED_SWITCHER_HEIGHT = 660;
+
+export default function HomeScreen(): ReactElement {
+  const {useFontScale} = useDevice();
+  const isSwitcherPinned =
+    useWindowDimensions().height / useFontScale() >= PINNED_SWITCHER_HEIGHT;
+  const members = useMembers();
+  const member = useSelectedMember();
+  const refreshAll = useRefreshAll();
+  const switcher = member && <ProfileSwitcher member={member} />;
+
+  return (
+    <ScreenFrame
+      isHome
+      query={members}
+      header={<HomeHeader>{isSwitcherPinned && switcher}</HomeHeader>}>
+      <ScrollBody onRefresh={refreshAll} style={styles.body}>
+        {!isSwitcherPinned && switcher}
+        <QueryView query={members}>
+          {({items}) => (
+            <>
+              <ConsentReminders members={items} />
+              {items.length === 1 && <EmptyFamilyPrompt />}
+            </>
+          )}
+        </QueryView>
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
+
+const styles = StyleSheet.create({
+  body: {paddingTop: spacing.xs},
+});

@@ -1,0 +1,43 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../../components/EmptyState';
+import SettingsButton from '../../components/home/SettingsButton';
+import NoticeBell from '../../components/notices/NoticeBell';
+import Screen from '../../components/Screen';
+import {useUser} from '../../hooks/useSession';
+
+const PICTURES = {
+  pending: 'search',
+  rejected: 'error',
+  verified: 'shield',
+} as const;
+
+export default function ProviderHomeScreen(): ReactElement | null {
+  const {t} = useTranslation();
+  const user = useUser();
+  if (!user || user.role === 'patient') {
+    return null;
+  }
+
+  const verification = user.verification ?? 'pending';
+  const headerProps = {
+    title: user.name ?? t('common.appName'),
+    subtitle: t(`home.provider.roles.${user.role}`),
+    actions: (
+      <>
+        {verification === 'verified' && <NoticeBell variant="onDark" />}
+        <SettingsButton variant="onDark" />
+      </>
+    ),
+  };
+
+  return (
+    <Screen {...headerProps}>
+      <EmptyState
+        picture={PICTURES[verification]}
+        title={t(`home.provider.${verification}.title`)}
+        message={t(`home.provider.${verification}.message`)}
+      />
+    </Screen>
+  );
+}

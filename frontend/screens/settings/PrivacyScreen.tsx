@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import PrivacyNotice from '../../components/auth/PrivacyNotice';
+import Screen from '../../components/Screen';
+
+export default function PrivacyScreen(): ReactElement {
+  const {t} = useTranslation();
+  return (
+    <Screen title={t('auth.privacy.title')}>
+      <PrivacyNotice />
+    </Screen>
+  );
+}
