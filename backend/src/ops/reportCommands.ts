@@ -1,5 +1,6 @@
 import {readFile} from 'node:fs/promises';
 import {resolve} from 'node:path';
+import {matchAnalyte} from '@kushalam/domain/results/matchAnalyte';
 import type {Command} from 'commander';
 import {createReportReader} from '../health/results/reader/reportReader';
 
@@ -16,7 +17,11 @@ async function printReading(
   const reader = createReportReader();
   const reading = await reader.read(pdf);
   reader.close();
-  console.log(JSON.stringify(reading, null, 2));
+  const rows = reading.rows.map(row => ({
+    ...row,
+    loincCode: matchAnalyte(row)?.code ?? null,
+  }));
+  console.log(JSON.stringify({...reading, rows}, null, 2));
 }
 
 export function addReportCommands(program: Command): void {

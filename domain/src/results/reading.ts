@@ -21,6 +21,8 @@ export const readingRowSchema = z.object({
   value: z.string(),
   unit: z.string(),
   range: z.string(),
+  /** The title of the row's panel, such as "Urine routine". */
+  section: z.string().optional(),
 });
 export type ReadingRow = z.infer<typeof readingRowSchema>;
 

@@ -1,6 +1,7 @@
 import {
   createEmptyReading,
   type Reading,
+  type ReadingRow,
 } from '@kushalam/domain/results/reading';
 import {extractText} from './layout/extractText';
 import {groupIntoLines, type Line} from './layout/lines';
@@ -12,6 +13,15 @@ import {readTable} from './table/readTable';
 // A scanner app adds a line of its own, such as its name or a page number.
 const MAX_LINES_ON_SCANNED_PAGE = 2;
 
+/** A panel runs on, across pages, until the next title. */
+function carrySectionsForward(rows: ReadingRow[]): ReadingRow[] {
+  let section: string | undefined;
+  return rows.map(row => {
+    section = row.section ?? section;
+    return {...row, section};
+  });
+}
+
 function readPages(pages: Line[][]): Reading {
   const patientNames = findPatientNames(pages);
   const details = {
@@ -22,7 +32,7 @@ function readPages(pages: Line[][]): Reading {
   if (patientNames.length > 1) {
     return {...details, rows: [], unreadReason: 'multiple_patients'};
   }
-  const rows = findTables(pages).flatMap(readTable);
+  const rows = carrySectionsForward(findTables(pages).flatMap(readTable));
   if (rows.length > 0) {
     return {...details, rows, unreadReason: null};
   }

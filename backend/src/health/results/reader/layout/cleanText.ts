@@ -1,4 +1,5 @@
 import {getMedian, sliceBox, type TextBox} from './geometry';
+import {decodeSymbolFonts} from './symbolFonts';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 const MAX_SCRIPT_SIZE_RATIO = 0.9;
@@ -54,5 +55,5 @@ export function cleanText(boxes: TextBox[]): TextBox[] {
   const content = boxes.filter(
     box => box.fontSize < MIN_WATERMARK_SIZE_RATIO * medianFontSize,
   );
-  return inlineScripts(content).flatMap(splitAtSeparators);
+  return inlineScripts(decodeSymbolFonts(content)).flatMap(splitAtSeparators);
 }

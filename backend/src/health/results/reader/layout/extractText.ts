@@ -7,14 +7,7 @@ type Matrix = [number, number, number, number, number, number];
 type Extraction =
   {pages: TextBox[][]} | {unreadReason: UnreadReason; pageCount?: number};
 
-const SYMBOL_FONT_OFFSET = 0xf000;
 const MAX_BASELINE_SLOPE = 0.03;
-
-function decodeSymbolFont(text: string): string {
-  return text.replace(/[\uF020-\uF0FF]/g, character =>
-    String.fromCharCode(character.charCodeAt(0) - SYMBOL_FONT_OFFSET),
-  );
-}
 
 /** Returns the horizontal text of a page. Slanted and vertical text is a watermark or a margin note. */
 async function extractPageText(
@@ -38,7 +31,7 @@ async function extractPageText(
       return [];
     }
     return {
-      text: decodeSymbolFont(item.str),
+      text: item.str,
       left,
       right: left + item.width,
       baseline,

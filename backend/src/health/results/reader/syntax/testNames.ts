@@ -32,6 +32,14 @@ export function isMethod(text: string): boolean {
   return METHOD.test(text) && !isNameQualifier(text);
 }
 
+/** Stricter than `isMethod`: a name may mention its method, as "LDL, Calculated" does. */
+export function isOnlyMethod(text: string): boolean {
+  return (
+    /^(?:method\b|\([^()]*\)$)/i.test(text) ||
+    getWords(text).every(word => METHOD.test(word))
+  );
+}
+
 /** Removes a serial number or bullet before the name, and a colon after it. */
 export function cleanTestName(text: string): string {
   return text

@@ -6,6 +6,7 @@ import type {Section, Table} from './table';
 import {tokenizeLine, type Token} from './tokens';
 
 const MAX_COLUMN_DRIFT = 2;
+const TITLE_LINE_COUNT = 2;
 
 function findHeaders(lines: Line[]): Header[] {
   const headers: Header[] = [];
@@ -61,7 +62,7 @@ function inferColumns(line: Token[]): Column[] | undefined {
 }
 
 function findHeaderlessTables(pages: Line[][]): Table[] {
-  const sections = pages.map(lines => createSection(lines, false));
+  const sections = pages.map(lines => createSection(lines));
   const columns = sections
     .flatMap(section => section.lines)
     .map(inferColumns)
@@ -69,8 +70,12 @@ function findHeaderlessTables(pages: Line[][]): Table[] {
   return columns ? [{columns, sections}] : [];
 }
 
-function createSection(lines: Line[], followsHeader: boolean): Section {
-  return {lines: lines.map(tokenizeLine), followsHeader};
+function createSection(lines: Line[], linesAboveHeader?: Line[]): Section {
+  return {
+    lines: lines.map(tokenizeLine),
+    followsHeader: linesAboveHeader !== undefined,
+    linesAboveHeader: linesAboveHeader?.map(tokenizeLine) ?? [],
+  };
 }
 
 /** Divides a report into tables. A table runs on, across pages, until a different header. */
@@ -80,12 +85,12 @@ export function findTables(pages: Line[][]): Table[] {
     const headers = findHeaders(lines);
     tables
       .at(-1)
-      ?.sections.push(createSection(lines.slice(0, headers[0]?.start), false));
+      ?.sections.push(createSection(lines.slice(0, headers[0]?.start)));
 
-    headers.forEach(({columns, end}, headerIndex) => {
+    headers.forEach(({columns, start, end}, headerIndex) => {
       const section = createSection(
         lines.slice(end, headers[headerIndex + 1]?.start),
-        true,
+        lines.slice(0, start).slice(-TITLE_LINE_COUNT),
       );
       const table = tables.at(-1);
       if (table && hasSameColumns(table, columns)) {

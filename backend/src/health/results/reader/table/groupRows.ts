@@ -1,35 +1,23 @@
 import type {TextBox} from '../layout/geometry';
 import {isIncompleteValue} from '../syntax/values';
+import {
+  BASELINE_TOLERANCE_EM,
+  findCellLines,
+  getAlignedBaseline,
+  getCellLeading,
+  isNextLine,
+  type Alignment,
+} from './cellLines';
 import {isMainLine, startsLegend, startsNotes} from './lineKinds';
 import type {Field, TableLine} from './table';
 
-export const ALIGNMENTS = ['top', 'middle', 'bottom'] as const;
-export type Alignment = (typeof ALIGNMENTS)[number];
-
 /** A row of the table, with the printed lines of each of its cells. */
-export interface TableRow extends Record<Field, TextBox[]> {
-  mainLine: TableLine;
-}
+export type TableRow = RowAnchor & Record<Field, TextBox[]>;
 
 interface RowAnchor {
   mainLine: TableLine;
   value: TextBox[];
   baseline: number;
-}
-
-const BASELINE_TOLERANCE_EM = 0.35;
-const MAX_LINE_SPACING_EM = 1.9;
-
-function getAlignedBaseline(boxes: TextBox[], alignment: Alignment): number {
-  const top = boxes[0]?.baseline ?? NaN;
-  const bottom = boxes.at(-1)?.baseline ?? NaN;
-  return {top, middle: (top + bottom) / 2, bottom}[alignment];
-}
-
-function isNextLine(upper: TextBox, lower: TextBox): boolean {
-  return (
-    lower.baseline - upper.baseline <= MAX_LINE_SPACING_EM * upper.fontSize
-  );
 }
 
 function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
@@ -62,30 +50,33 @@ function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
   return anchors;
 }
 
-/** Returns the longest run of consecutive lines in `boxes` that is aligned with `baseline`. */
-function findAlignedRun(
-  boxes: TextBox[],
-  baseline: number,
+/** Returns the lines of `field` that belong to each of `anchors`. */
+function groupColumn(
+  lines: TableLine[],
+  field: Field,
+  anchors: RowAnchor[],
   alignment: Alignment,
-): TextBox[] {
-  let longestRun: TextBox[] = [];
-  boxes.forEach((first, start) => {
-    const run: TextBox[] = [];
-    for (const box of boxes.slice(start)) {
-      if (!isNextLine(run.at(-1) ?? box, box)) {
-        break;
-      }
-      run.push(box);
-      const offset = Math.abs(getAlignedBaseline(run, alignment) - baseline);
-      if (
-        offset <= BASELINE_TOLERANCE_EM * first.fontSize &&
-        run.length > longestRun.length
-      ) {
-        longestRun = [...run];
-      }
-    }
+): TextBox[][] {
+  let unassigned = lines.flatMap(line => line[field] ?? []);
+  const cellLeading = getCellLeading(unassigned);
+
+  return anchors.map(({baseline}, index) => {
+    const upperLimit = anchors[index - 1]?.baseline ?? -Infinity;
+    const lowerLimit = anchors[index + 1]?.baseline ?? Infinity;
+    const candidates = unassigned.filter(
+      box =>
+        Math.min(box.baseline - upperLimit, lowerLimit - box.baseline) >
+        BASELINE_TOLERANCE_EM * box.fontSize,
+    );
+    const cellLines = findCellLines(
+      candidates,
+      baseline,
+      alignment,
+      cellLeading,
+    );
+    unassigned = unassigned.filter(box => !cellLines.includes(box));
+    return cellLines;
   });
-  return longestRun;
 }
 
 /** Groups the lines of a section into rows, assuming that cells are aligned vertically by `alignment`. */
@@ -94,31 +85,13 @@ export function groupRows(
   alignment: Alignment,
 ): TableRow[] {
   const anchors = findAnchors(lines, alignment);
-  const assignedBoxes = new Set<TextBox>();
-
-  return anchors.map(({mainLine, value, baseline}, index) => {
-    const upperLimit = anchors[index - 1]?.baseline ?? -Infinity;
-    const lowerLimit = anchors[index + 1]?.baseline ?? Infinity;
-    const isAvailable = (box: TextBox | undefined): box is TextBox =>
-      box !== undefined &&
-      Math.min(box.baseline - upperLimit, lowerLimit - box.baseline) >
-        BASELINE_TOLERANCE_EM * box.fontSize &&
-      !assignedBoxes.has(box);
-    const takeCell = (field: Field): TextBox[] => {
-      const run = findAlignedRun(
-        lines.map(line => line[field]).filter(isAvailable),
-        baseline,
-        alignment,
-      );
-      run.forEach(box => assignedBoxes.add(box));
-      return run;
-    };
-    return {
-      mainLine,
-      value,
-      test: takeCell('test'),
-      unit: takeCell('unit'),
-      range: takeCell('range'),
-    };
-  });
+  const tests = groupColumn(lines, 'test', anchors, alignment);
+  const units = groupColumn(lines, 'unit', anchors, alignment);
+  const ranges = groupColumn(lines, 'range', anchors, alignment);
+  return anchors.map((anchor, index) => ({
+    ...anchor,
+    test: tests[index] ?? [],
+    unit: units[index] ?? [],
+    range: ranges[index] ?? [],
+  }));
 }

@@ -43,7 +43,7 @@ export function readRow(
   row: TableRow,
   nameWrapEdge: number,
 ): ReadingRow | undefined {
-  const test = readTestName(row.test, nameWrapEdge);
+  const test = readTestName(row, nameWrapEdge);
   const printedValue = getTexts(row.value).join(' ');
   const value = isPendingNotice(printedValue) ? '' : printedValue;
   const unit = readUnit(row.unit);

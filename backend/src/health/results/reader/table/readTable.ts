@@ -5,6 +5,7 @@ import {calibrateColumns} from './calibrateColumns';
 import {detectAlignment} from './detectAlignment';
 import {groupRows} from './groupRows';
 import type {Column} from './header';
+import {findPanelTitles} from './panelTitles';
 import {readRow} from './readRow';
 import {splitSecondResult} from './secondResult';
 import {selectResults} from './selectResults';
@@ -63,21 +64,27 @@ export function readTable(printedTable: Table): ReadingRow[] {
     lines: section.lines.map(line => createTableLine(line, columns)),
   }));
   const sectionLines = sections.map(section => section.lines);
-  const alignment = detectAlignment(sectionLines);
   const nameWrapEdge = getNameWrapEdge(sectionLines.flat(), columns);
+  const alignment = detectAlignment(sectionLines, nameWrapEdge);
 
-  return sections.flatMap(({lines, followsHeader}) => {
+  return sections.flatMap(({lines, linesAboveHeader, followsHeader}) => {
     const rowsByLine = new Map(
       groupRows(lines, alignment).map(row => [
         row.mainLine,
         readRow(row, nameWrapEdge),
       ]),
     );
-    return selectResults(lines, rowsByLine, followsHeader).flatMap(
-      ([{secondResult}, row]) =>
-        secondResult
-          ? [row, {...secondResult, test: secondResult.test || row.test}]
-          : row,
+    const results = selectResults(lines, rowsByLine, followsHeader);
+    const titles = findPanelTitles(
+      [...linesAboveHeader.map(tokens => ({tokens})), ...lines],
+      new Map(results.map(([line, row]) => [line, row.test])),
     );
+    return results.flatMap(([line, row]) => {
+      const second = line.secondResult && {
+        ...line.secondResult,
+        test: line.secondResult.test || row.test,
+      };
+      return [{...row, section: titles.get(line)}, second ?? []].flat();
+    });
   });
 }

@@ -1,7 +1,15 @@
 import type {TextBox} from '../layout/geometry';
-import {cleanTestName, isMethod, isNameQualifier} from '../syntax/testNames';
+import {
+  cleanTestName,
+  isMethod,
+  isNameQualifier,
+  isOnlyMethod,
+} from '../syntax/testNames';
+import {BASELINE_TOLERANCE_EM} from './cellLines';
+import type {TableRow} from './groupRows';
 
 const MAX_WRAP_SPACING_EM = 1.6;
+const MIN_NAME_SIZE_RATIO = 0.85;
 const UNFINISHED_LINE = /(?:[,/&-]|\([^)]*)$/;
 
 function isUpperCase(text: string): boolean {
@@ -26,7 +34,7 @@ function continuesName(
   if (UNFINISHED_LINE.test(previous.text)) {
     return true;
   }
-  if (isMethod(next.text)) {
+  if (isMethod(next.text) || isOnlyMethod(previous.text)) {
     return false;
   }
   const isTitle =
@@ -44,12 +52,39 @@ function continuesName(
   );
 }
 
-/** Returns the name in the lines of a test cell. Names wrap no further left than `wrapEdge`. */
-export function readTestName(lines: TextBox[], wrapEdge: number): string {
-  const endIndex = lines.findIndex((line, index) => {
+function splitIntoPhrases(lines: TextBox[], wrapEdge: number): TextBox[][] {
+  const phrases: TextBox[][] = [];
+  for (const [index, line] of lines.entries()) {
     const previous = lines[index - 1];
-    return previous && !continuesName(previous, line, wrapEdge);
-  });
-  const nameLines = endIndex < 0 ? lines : lines.slice(0, endIndex);
-  return cleanTestName(nameLines.map(line => line.text).join(' '));
+    if (previous && continuesName(previous, line, wrapEdge)) {
+      phrases.at(-1)?.push(line);
+    } else {
+      phrases.push([line]);
+    }
+  }
+  return phrases;
+}
+
+/**
+ * Returns the name among the lines of a test cell, which may include a panel's title and a method.
+ * Names wrap no further left than `wrapEdge`.
+ */
+export function readTestName(
+  {test, baseline}: TableRow,
+  wrapEdge: number,
+): string {
+  const largestSize = Math.max(
+    ...test
+      .filter(line => line.baseline <= baseline + line.fontSize / 2)
+      .map(line => line.fontSize),
+  );
+  const nameLines = splitIntoPhrases(test, wrapEdge).findLast(
+    ([first]) =>
+      first !== undefined &&
+      first.baseline <= baseline + BASELINE_TOLERANCE_EM * first.fontSize &&
+      first.fontSize >= MIN_NAME_SIZE_RATIO * largestSize &&
+      !isOnlyMethod(first.text) &&
+      (first === test[0] || !isMethod(first.text)),
+  );
+  return cleanTestName(nameLines?.map(line => line.text).join(' ') ?? '');
 }

@@ -7,6 +7,8 @@ import type {Token} from './tokens';
 export interface Section {
   lines: Token[][];
   followsHeader: boolean;
+  /** Where a panel's title may be printed. */
+  linesAboveHeader: Token[][];
 }
 
 export interface Table {
@@ -14,7 +16,7 @@ export interface Table {
   sections: Section[];
 }
 
-export type Field = keyof ReadingRow;
+export type Field = 'test' | 'value' | 'unit' | 'range';
 
 /** One printed line, with its text sorted into the fields of a result. */
 export interface TableLine extends Partial<Record<Field, TextBox>> {

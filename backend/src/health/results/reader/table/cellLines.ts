@@ -1,0 +1,94 @@
+import type {TextBox} from '../layout/geometry';
+import {isMethod} from '../syntax/testNames';
+
+/** How the cells of a row are aligned vertically when some of them have several lines. */
+export const ALIGNMENTS = ['top', 'middle', 'bottom'] as const;
+export type Alignment = (typeof ALIGNMENTS)[number];
+
+export const BASELINE_TOLERANCE_EM = 0.35;
+const MAX_LINE_SPACING_EM = 1.9;
+const ASCENT_EM = 0.9;
+const DESCENT_EM = 0.25;
+const LEADING_TOLERANCE = 1.1;
+
+// A top-aligned cell ends where the next row starts. A centred cell that took a line
+// from the rows above and below it would contain two breaks.
+const MAX_BREAK_COUNTS: Record<Alignment, number> = {
+  top: Infinity,
+  middle: 1,
+  bottom: 0,
+};
+const MAX_CELL_LINE_COUNT = 14;
+
+export function getAlignedBaseline(
+  lines: TextBox[],
+  alignment: Alignment,
+): number {
+  const top = lines[0]?.baseline ?? NaN;
+  const bottom = lines.at(-1)?.baseline ?? NaN;
+  return {top, middle: (top + bottom) / 2, bottom}[alignment];
+}
+
+export function isNextLine(upper: TextBox, lower: TextBox): boolean {
+  return (
+    lower.baseline - upper.baseline <= MAX_LINE_SPACING_EM * upper.fontSize
+  );
+}
+
+function getLeading(upper: TextBox, lower: TextBox): number {
+  return (
+    lower.baseline -
+    ASCENT_EM * lower.fontSize -
+    (upper.baseline + DESCENT_EM * upper.fontSize)
+  );
+}
+
+/** Returns the space between the lines of one cell, taken to be the smallest in the column. */
+export function getCellLeading(columnLines: TextBox[]): number {
+  return Math.min(
+    ...columnLines
+      .slice(1)
+      .map((line, index) => getLeading(columnLines[index] ?? line, line)),
+  );
+}
+
+/** Matches what usually separates two rows: extra space, or a name after a method. */
+function isBreak(upper: TextBox, lower: TextBox, cellLeading: number): boolean {
+  return (
+    getLeading(upper, lower) > cellLeading + LEADING_TOLERANCE ||
+    (isMethod(upper.text) && !isMethod(lower.text))
+  );
+}
+
+/** Returns the longest run of consecutive `candidates` that is aligned with `baseline`. */
+export function findCellLines(
+  candidates: TextBox[],
+  baseline: number,
+  alignment: Alignment,
+  cellLeading: number,
+): TextBox[] {
+  let longestRun: TextBox[] = [];
+  candidates.forEach((first, start) => {
+    const run: TextBox[] = [];
+    let breakCount = 0;
+    for (const line of candidates.slice(start, start + MAX_CELL_LINE_COUNT)) {
+      const previous = run.at(-1);
+      breakCount += previous && isBreak(previous, line, cellLeading) ? 1 : 0;
+      if (
+        !isNextLine(previous ?? line, line) ||
+        breakCount > MAX_BREAK_COUNTS[alignment]
+      ) {
+        break;
+      }
+      run.push(line);
+      const offset = Math.abs(getAlignedBaseline(run, alignment) - baseline);
+      if (
+        offset <= BASELINE_TOLERANCE_EM * first.fontSize &&
+        run.length > longestRun.length
+      ) {
+        longestRun = [...run];
+      }
+    }
+  });
+  return longestRun;
+}
