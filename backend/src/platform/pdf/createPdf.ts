@@ -17,17 +17,17 @@ export interface PdfContent {
   createdAt: Date;
 }
 
-/** Renders an A4 document. Any text may mix English, Hindi and Telugu. */
-export function createPdf({
+function drawDocument({
   issuer = 'Kushalam',
   title,
   subtitle,
   blocks,
   footer,
   createdAt,
-}: PdfContent): Promise<Buffer> {
+}: PdfContent): PDFKit.PDFDocument {
   const document = new PDFDocument({
     size: 'A4',
+    bufferPages: true,
     info: {Title: title, Creator: issuer, CreationDate: createdAt},
   });
   const flow = createPageFlow(document);
@@ -50,6 +50,16 @@ export function createPdf({
     addText(flow, footer, PDF_TEXT_STYLES.footer);
   }
 
+  return document;
+}
+
+export function countPdfPages(content: PdfContent): number {
+  return drawDocument(content).bufferedPageRange().count;
+}
+
+/** Renders an A4 document. Any text may mix English, Hindi and Telugu. */
+export function createPdf(content: PdfContent): Promise<Buffer> {
+  const document = drawDocument(content);
   document.end();
   return buffer(document);
 }

@@ -1,5 +1,6 @@
+import {readFileSync} from 'node:fs';
 import {createRequire} from 'node:module';
-import {openSync} from 'fontkit';
+import {create as parseFont} from 'fontkit';
 
 export type FontWeight = 'regular' | 'bold';
 type Script = 'latin' | 'devanagari' | 'telugu';
@@ -44,7 +45,7 @@ export function getFont(
 ): PDFKit.Mixins.PDFFontSource {
   const key = `${script}:${weight}`;
   if (!fontCache.has(key)) {
-    fontCache.set(key, openSync(getFontPath(script, weight)));
+    fontCache.set(key, parseFont(readFileSync(getFontPath(script, weight))));
   }
   // pdfkit accepts a fontkit font, which @types/pdfkit does not declare.
   return fontCache.get(key) as PDFKit.Mixins.PDFFontSource;
