@@ -1,0 +1,81 @@
+import {createHash} from 'node:crypto';
+import {pipeline} from 'node:stream/promises';
+import type {Route} from '@kushalam/domain/contract/route';
+import type {Request, RequestHandler, Response} from 'express';
+import type {IdempotencyKey} from '../idempotency';
+import {createFieldProblem} from '../problemError';
+import {authorizeRequest} from './authorizeRequest';
+import type {Authenticator, Download, Endpoint} from './endpoint';
+import {parseInput} from './parseInput';
+
+const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+
+function readIdempotencyKey(
+  request: Request,
+  userId: string,
+  input: unknown,
+): IdempotencyKey | undefined {
+  const key = request.get('Idempotency-Key');
+  if (!key) {
+    return undefined;
+  }
+  if (key.length > MAX_IDEMPOTENCY_KEY_LENGTH) {
+    throw createFieldProblem('Idempotency-Key', 'too_long');
+  }
+  const requestHash = createHash('sha256')
+    .update(JSON.stringify([request.method, request.path, input]))
+    .digest('hex');
+  return {userId, key, requestHash};
+}
+
+async function sendDownload(
+  response: Response,
+  download: Download,
+): Promise<void> {
+  response.attachment(download.fileName).type(download.contentType);
+  if (Buffer.isBuffer(download.content)) {
+    response.send(download.content);
+    return;
+  }
+  if (download.byteSize !== undefined) {
+    response.setHeader('Content-Length', download.byteSize);
+  }
+  await pipeline(download.content, response);
+}
+
+async function sendResult(
+  response: Response,
+  route: Route,
+  result: unknown,
+): Promise<void> {
+  if (route.response === 'file') {
+    await sendDownload(response, result as Download);
+  } else if (route.response === 'empty') {
+    response.status(204).end();
+  } else {
+    response.status(route.status ?? 200).json(result);
+  }
+}
+
+export function createRequestHandler(
+  endpoint: Endpoint,
+  authenticate: Authenticator,
+): RequestHandler {
+  const {route} = endpoint;
+  return async (request, response) => {
+    response.locals.routePath = route.path;
+    const user = await authorizeRequest(request, route.access, authenticate);
+    const input = parseInput(route, request);
+    const idempotencyKey =
+      route.idempotent && user
+        ? readIdempotencyKey(request, user.id, input)
+        : undefined;
+    const result = await endpoint.handle({
+      ...input,
+      user,
+      idempotencyKey,
+      http: {request, response},
+    });
+    await sendResult(response, route, result);
+  };
+}

@@ -1,0 +1,23 @@
+import {fileURLToPath} from 'node:url';
+import {runner} from 'node-pg-migrate';
+import type {Logger} from 'pino';
+
+const MIGRATIONS_DIRECTORY = fileURLToPath(
+  new URL('../../migrations', import.meta.url),
+);
+
+export async function migrateDatabase(
+  databaseUrl: string,
+  logger: Logger,
+): Promise<void> {
+  await runner({
+    databaseUrl,
+    dir: MIGRATIONS_DIRECTORY,
+    direction: 'up',
+    migrationsTable: 'schema_migrations',
+    singleTransaction: true,
+    // Several servers may start at once.
+    advisoryLockMode: 'wait',
+    logger,
+  });
+}

@@ -1,0 +1,49 @@
+import type {Route} from '@kushalam/domain/contract/route';
+import {systemRoutes} from '@kushalam/domain/contract/system';
+import type {Context} from './context';
+import type {Feature} from './feature';
+import {createOpenApiDocument} from './http/createOpenApiDocument';
+import {createEndpoint} from './http/endpoint';
+import {ProblemError} from './problemError';
+
+async function getHealth({database, logger}: Context): Promise<{status: 'ok'}> {
+  try {
+    await database.query('SELECT 1');
+  } catch (error) {
+    logger.error({error}, 'health check failed');
+    throw new ProblemError('service_unavailable');
+  }
+  return {status: 'ok'};
+}
+
+export function createPlatformFeature(
+  context: Context,
+  featureRoutes: Route[],
+): Feature {
+  let openApiDocument: {openapi: string} | undefined;
+
+  function getOpenApiDocument(): Promise<{openapi: string}> {
+    openApiDocument ??= createOpenApiDocument([
+      ...featureRoutes,
+      ...Object.values(systemRoutes),
+    ]);
+    return Promise.resolve(openApiDocument);
+  }
+
+  return {
+    endpoints: [
+      createEndpoint(context, systemRoutes.getHealth, getHealth),
+      createEndpoint(
+        context,
+        systemRoutes.getOpenApiDocument,
+        getOpenApiDocument,
+      ),
+    ],
+    expiringTables: [
+      'idempotency_keys',
+      'live_events',
+      'one_time_codes',
+      'rate_limits',
+    ],
+  };
+}

@@ -1,0 +1,3 @@
+import type {Clock} from '../adapters';
+
+export const systemClock: Clock = {now: () => new Date()};

@@ -1,0 +1,91 @@
+import type {Context} from '../context';
+import type {Feature} from '../feature';
+import {deleteExpiredRows} from './deleteExpiredRows';
+import {deliverDueMessages} from './outbox';
+import {runSweep} from './sweep';
+
+const POLL_INTERVAL_MS = 1_000;
+const EXPIRY_INTERVAL_MS = 60_000;
+
+export interface Worker {
+  /** Resolves when no sweep or outbox message is due. */
+  runDueWork(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+interface Task {
+  intervalMs: number;
+  /** Returns the number of items that it handled. */
+  runBatch(): Promise<number>;
+}
+
+function listTasks(context: Context, feature: Feature): Task[] {
+  const {sweeps = [], outboxHandlers = [], expiringTables = []} = feature;
+  return [
+    ...sweeps.map(sweep => ({
+      intervalMs: POLL_INTERVAL_MS,
+      runBatch: () => runSweep(context, sweep),
+    })),
+    ...outboxHandlers.map(handler => ({
+      intervalMs: POLL_INTERVAL_MS,
+      runBatch: () => deliverDueMessages(context, handler),
+    })),
+    ...expiringTables.map(table => ({
+      intervalMs: EXPIRY_INTERVAL_MS,
+      runBatch: () => deleteExpiredRows(context, table),
+    })),
+  ];
+}
+
+/** Polls each task on its own timer, so that a slow gateway delays no SMS and no deadline. */
+export function startWorker(context: Context, features: Feature[]): Worker {
+  const tasks = features.flatMap(feature => listTasks(context, feature));
+  const activeRuns = new Map<Task, Promise<void>>();
+  let completedBatchCount = 0;
+  let isStopped = false;
+
+  async function runBatches(task: Task): Promise<void> {
+    while (!isStopped && (await task.runBatch()) > 0) {
+      completedBatchCount += 1;
+    }
+  }
+
+  /** Starts the task, or joins its active run. */
+  function drainTask(task: Task): Promise<void> {
+    let run = activeRuns.get(task);
+    if (!run) {
+      run = runBatches(task).finally(() => activeRuns.delete(task));
+      activeRuns.set(task, run);
+    }
+    return run;
+  }
+
+  // One task can make another due, so passes repeat until one finds nothing.
+  async function runDueWork(): Promise<void> {
+    let previousBatchCount: number;
+    do {
+      previousBatchCount = completedBatchCount;
+      for (const task of tasks) {
+        // An active run may have read the clock before it moved.
+        await activeRuns.get(task);
+        await drainTask(task);
+      }
+    } while (completedBatchCount > previousBatchCount);
+  }
+
+  const timers = tasks.map(task =>
+    setInterval(() => {
+      drainTask(task).catch((error: unknown) =>
+        context.logger.error({error}, 'background task failed'),
+      );
+    }, task.intervalMs),
+  );
+
+  async function stop(): Promise<void> {
+    isStopped = true;
+    timers.forEach(clearInterval);
+    await Promise.allSettled(activeRuns.values());
+  }
+
+  return {runDueWork, stop};
+}
