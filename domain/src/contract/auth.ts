@@ -33,7 +33,7 @@ export type User = z.infer<typeof userSchema>;
 const tokensSchema = z.object({token: z.string(), refreshToken: z.string()});
 export type Tokens = z.infer<typeof tokensSchema>;
 
-const refreshTokenBodySchema = z.object({refreshToken: z.string().max(200)});
+const refreshTokenBodySchema = z.object({refreshToken: z.string().max(500)});
 
 export const profileSchema = z.object({
   name: personNameSchema,

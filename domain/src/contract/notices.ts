@@ -11,7 +11,7 @@ export const noticeTargetSchema = z.union([
     type: z.enum(['booking', 'job', 'record', 'critical_result']),
     id: idSchema,
   }),
-  z.object({type: z.enum(['family', 'consents'])}),
+  z.object({type: z.enum(['family', 'consents', 'worklist'])}),
 ]);
 export type NoticeTarget = z.infer<typeof noticeTargetSchema>;
 

@@ -1,5 +1,134 @@
 import type {FieldErrorTable, ProblemTable} from './definition';
 
-export const PEOPLE_PROBLEMS = {} satisfies ProblemTable;
+export const PEOPLE_PROBLEMS = {
+  otp_wrong: {
+    status: 401,
+    en: 'That code is not right. Check the SMS and try again.',
+    hi: 'यह कोड सही नहीं है। SMS देखकर फिर से डालें।',
+    te: 'ఈ కోడ్ సరైనది కాదు. SMS చూసి మళ్లీ ఇవ్వండి.',
+  },
+  otp_expired: {
+    status: 401,
+    en: 'That code has expired. Ask for a new one.',
+    hi: 'इस कोड का समय ख़त्म हो गया। नया कोड मँगाएँ।',
+    te: 'ఈ కోడ్ గడువు ముగిసింది. కొత్త కోడ్ అడగండి.',
+  },
+  code_locked: {
+    status: 429,
+    en: 'Too many wrong codes. Wait up to 15 minutes, then ask for a new one.',
+    hi: 'बहुत बार ग़लत कोड डाला गया। 15 मिनट तक रुकें, फिर नया कोड मँगाएँ।',
+    te: 'చాలాసార్లు తప్పు కోడ్ ఇచ్చారు. 15 నిమిషాల వరకు ఆగి, కొత్త కోడ్ అడగండి.',
+  },
+  sms_unavailable: {
+    status: 503,
+    en: 'We could not send the SMS. Try again in a minute.',
+    hi: 'SMS नहीं भेजा जा सका। एक मिनट बाद फिर से कोशिश करें।',
+    te: 'SMS పంపలేకపోయాం. ఒక నిమిషం తర్వాత మళ్లీ ప్రయత్నించండి.',
+  },
+  profile_required: {
+    status: 403,
+    en: 'Tell us your name and date of birth first.',
+    hi: 'पहले अपना नाम और जन्म की तारीख़ बताएँ।',
+    te: 'ముందుగా మీ పేరు, పుట్టిన తేదీ చెప్పండి.',
+  },
+  profile_exists: {
+    status: 409,
+    en: 'Your details are already saved.',
+    hi: 'आपकी जानकारी पहले से सेव है।',
+    te: 'మీ వివరాలు ఇప్పటికే సేవ్ అయ్యాయి.',
+  },
+  patient_match_found: {
+    status: 409,
+    en: 'Somebody with this number and date of birth is already on Kushalam. Is this you?',
+    hi: 'इस नंबर और जन्म की तारीख़ से कोई पहले से कुशलम पर है। क्या ये आप हैं?',
+    te: 'ఈ నంబర్, పుట్టిన తేదీతో ఒకరు ఇప్పటికే కుశలంలో ఉన్నారు. అది మీరేనా?',
+  },
+  provider_not_verified: {
+    status: 403,
+    en: 'Your account is not verified. Contact Kushalam operations.',
+    hi: 'आपका खाता वेरिफ़ाई नहीं है। कुशलम की टीम से संपर्क करें।',
+    te: 'మీ ఖాతా వెరిఫై కాలేదు. కుశలం బృందాన్ని సంప్రదించండి.',
+  },
+  consent_required: {
+    status: 403,
+    en: 'You need their consent to manage their care. Ask for it in Family.',
+    hi: 'उनकी देखभाल सँभालने के लिए उनकी सहमति चाहिए। परिवार में जाकर सहमति माँगें।',
+    te: 'వారి ఆరోగ్యం చూసుకోవడానికి వారి అనుమతి కావాలి. కుటుంబం పేజీలో అడగండి.',
+  },
+  consent_state_changed: {
+    status: 409,
+    en: 'This consent has changed since you opened it. Refresh to see where it stands.',
+    hi: 'यह सहमति इस बीच बदल गई है। अभी की स्थिति देखने के लिए रीफ़्रेश करें।',
+    te: 'ఈలోగా ఈ అనుమతి మారింది. ఇప్పటి స్థితి కోసం రిఫ్రెష్ చేయండి.',
+  },
+  consent_code_wrong: {
+    status: 422,
+    en: 'That code is not right. Ask them to read it out again.',
+    hi: 'यह कोड सही नहीं है। उनसे दोबारा पढ़कर सुनाने को कहें।',
+    te: 'ఈ కోడ్ సరైనది కాదు. మళ్లీ చదివి చెప్పమని అడగండి.',
+  },
+  consent_code_expired: {
+    status: 422,
+    en: 'That code has expired. Ask for consent again to send a new one.',
+    hi: 'इस कोड का समय ख़त्म हो गया। नया कोड भेजने के लिए फिर से सहमति माँगें।',
+    te: 'ఈ కోడ్ గడువు ముగిసింది. కొత్తది పంపడానికి మళ్లీ అనుమతి అడగండి.',
+  },
+  consent_needs_phone: {
+    status: 409,
+    en: 'They have a phone, so they give or withdraw consent from that number.',
+    hi: 'उनके पास फ़ोन है, इसलिए सहमति उसी नंबर से दी या वापस ली जाएगी।',
+    te: 'వారికి ఫోన్ ఉంది, కాబట్టి అనుమతి ఇవ్వడం, వెనక్కి తీసుకోవడం ఆ నంబర్ నుంచే జరగాలి.',
+  },
+  consent_dob_mismatch: {
+    status: 409,
+    en: 'This request is for somebody with another date of birth, so it cannot be approved as your own.',
+    hi: 'यह अनुरोध किसी दूसरी जन्म तारीख़ वाले व्यक्ति के लिए है, इसलिए इसे अपने लिए मंज़ूर नहीं कर सकते।',
+    te: 'ఈ అభ్యర్థన వేరే పుట్టిన తేదీ ఉన్నవారి కోసం, కాబట్టి దీన్ని మీదిగా ఆమోదించలేరు.',
+  },
+  member_exists: {
+    status: 409,
+    en: 'This person is already in the family list.',
+    hi: 'ये पहले से परिवार की सूची में हैं।',
+    te: 'వీరు ఇప్పటికే కుటుంబ జాబితాలో ఉన్నారు.',
+  },
+  member_limit_reached: {
+    status: 409,
+    en: 'A family can have up to 20 people.',
+    hi: 'एक परिवार में ज़्यादा से ज़्यादा 20 लोग हो सकते हैं।',
+    te: 'ఒక కుటుంబంలో గరిష్ఠంగా 20 మంది ఉండవచ్చు.',
+  },
+  address_limit_reached: {
+    status: 409,
+    en: 'You can save up to 20 addresses. Delete one first.',
+    hi: 'ज़्यादा से ज़्यादा 20 पते सेव कर सकते हैं। पहले एक हटाएँ।',
+    te: 'గరిష్ఠంగా 20 చిరునామాలు సేవ్ చేయవచ్చు. ముందుగా ఒకటి తొలగించండి.',
+  },
+} satisfies ProblemTable;
 
-export const PEOPLE_FIELD_ERRORS = {} satisfies FieldErrorTable;
+export const PEOPLE_FIELD_ERRORS = {
+  phone_country_not_allowed: {
+    en: 'We cannot send SMS to that country. Use an Indian mobile number.',
+    hi: 'उस देश में SMS नहीं भेज सकते। भारत का मोबाइल नंबर डालें।',
+    te: 'ఆ దేశానికి SMS పంపలేం. భారతీయ మొబైల్ నంబర్ ఇవ్వండి.',
+  },
+  own_phone: {
+    en: 'That is your own number. If they share your phone, leave this empty and they can agree in person.',
+    hi: 'यह आपका ही नंबर है। अगर वे आपका फ़ोन इस्तेमाल करते हैं तो इसे ख़ाली छोड़ें, वे आपके सामने सहमति दे सकते हैं।',
+    te: 'ఇది మీ నంబరే. వారు మీ ఫోనే వాడితే దీన్ని ఖాళీగా వదిలేయండి, వారు స్వయంగా అనుమతి ఇవ్వవచ్చు.',
+  },
+  phone_locked: {
+    en: 'They have confirmed their number, so you cannot change it.',
+    hi: 'वे अपना नंबर पक्का कर चुके हैं, इसलिए आप इसे नहीं बदल सकते।',
+    te: 'వారు తమ నంబర్‌ను నిర్ధారించారు, కాబట్టి మీరు దాన్ని మార్చలేరు.',
+  },
+  phone_in_use: {
+    en: 'This number already has an account.',
+    hi: 'इस नंबर से पहले से खाता है।',
+    te: 'ఈ నంబర్‌కు ఇప్పటికే ఖాతా ఉంది.',
+  },
+  under_age: {
+    en: 'You must be 18 or over. A parent or guardian can add you to their family.',
+    hi: 'आपकी उम्र 18 या ज़्यादा होनी चाहिए। माता-पिता या अभिभावक आपको अपने परिवार में जोड़ सकते हैं।',
+    te: 'మీకు 18 ఏళ్లు నిండి ఉండాలి. తల్లిదండ్రులు లేదా సంరక్షకులు మిమ్మల్ని తమ కుటుంబంలో చేర్చవచ్చు.',
+  },
+} satisfies FieldErrorTable;

@@ -1,0 +1,64 @@
+import {FIELD_ERRORS, PROBLEMS} from '@kushalam/domain/contract/problem';
+import {Command, InvalidArgumentError} from 'commander';
+import type {Clock} from '../adapters';
+import {openDatabase} from '../platform/database';
+import {createLogger} from '../platform/logger';
+import {migrateDatabase} from '../platform/migrateDatabase';
+import {ProblemError} from '../platform/problemError';
+import {addProviderCommands} from './providerCommands';
+import {addReportCommands} from './reportCommands';
+import type {RunTransaction} from './runTransaction';
+
+export interface OpsTarget {
+  databaseUrl: string;
+  clock: Clock;
+}
+
+function describeProblem({code, options}: ProblemError): string {
+  const fieldMessages = options.fieldErrors?.map(
+    fieldError => `${fieldError.field}: ${FIELD_ERRORS[fieldError.code].en}`,
+  );
+  return fieldMessages?.join('\n') ?? PROBLEMS[code].en;
+}
+
+/** Runs the command in `process.argv`. `resolveTarget` is called only if it needs the database. */
+export async function runOpsProgram(
+  resolveTarget: () => OpsTarget | Promise<OpsTarget>,
+): Promise<void> {
+  const runTransaction: RunTransaction = async work => {
+    const {databaseUrl, clock} = await resolveTarget();
+    const logger = createLogger('error', process.stderr);
+    await migrateDatabase(databaseUrl, logger);
+    const database = openDatabase({
+      url: databaseUrl,
+      poolSize: 1,
+      clock,
+      logger,
+    });
+    try {
+      return await database.runTransaction(work);
+    } finally {
+      await database.close();
+    }
+  };
+
+  const program = new Command('ops')
+    .description("Commands for Kushalam's operations staff")
+    .showHelpAfterError();
+  addProviderCommands(program, runTransaction);
+  addReportCommands(program);
+
+  try {
+    await program.parseAsync();
+  } catch (error) {
+    if (!(
+      error instanceof ProblemError || error instanceof InvalidArgumentError
+    )) {
+      throw error;
+    }
+    console.error(
+      error instanceof ProblemError ? describeProblem(error) : error.message,
+    );
+    process.exitCode = 1;
+  }
+}

@@ -1,0 +1,20 @@
+import type {Verification} from '@kushalam/domain/contract/auth';
+import type {Transaction} from '../../platform/database';
+import {publishEvent} from '../../platform/live/publishEvent';
+
+export async function setVerification(
+  transaction: Transaction,
+  providerId: string,
+  verification: Verification,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE providers SET verification = $2 WHERE user_id = $1',
+    [providerId, verification],
+  );
+  await publishEvent(
+    transaction,
+    'account.changed',
+    {},
+    {userIds: [providerId]},
+  );
+}
