@@ -1,0 +1,70 @@
+import {
+  addressRoutes,
+  type Address,
+  type AddressFields,
+} from '@kushalam/domain/contract/addresses';
+import {familyRoutes, type Relation} from '@kushalam/domain/contract/family';
+import type {DevServer} from '../DevServer';
+import {signUp, type AccountHolder, type Person} from './people';
+
+export interface Family {
+  daughter: AccountHolder;
+  father: AccountHolder;
+  /** The daughter's member link to her father, and so the id of his consent. */
+  fatherMemberId: string;
+}
+
+/** Adds `relative` to the manager's family and has them approve. Returns the member id. */
+export async function addConsentedMember(
+  manager: Person,
+  relative: AccountHolder,
+  relation: Exclude<Relation, 'self'> = 'father',
+): Promise<string> {
+  const {name, dob, phone} = relative;
+  const {id} = await manager.call(familyRoutes.addMember, {
+    body: {name, dob, phone, relation},
+  });
+  await relative.call(familyRoutes.approveConsent, {
+    params: {id},
+    body: {asSelf: true},
+  });
+  return id;
+}
+
+export function revokeConsent(
+  relative: Person,
+  memberId: string,
+): Promise<void> {
+  return relative.call(familyRoutes.revokeConsent, {params: {id: memberId}});
+}
+
+/** Signs up Asha and her father Ramarao, who consents to her managing his care. */
+export async function createFamily(server: DevServer): Promise<Family> {
+  const daughter = await signUp(server);
+  const father = await signUp(server, {
+    name: 'Ramarao',
+    dob: '1954-08-15',
+    gender: 'male',
+  });
+  return {
+    daughter,
+    father,
+    fatherMemberId: await addConsentedMember(daughter, father),
+  };
+}
+
+export function saveAddress(
+  owner: Person,
+  fields: Partial<AddressFields> = {},
+): Promise<Address> {
+  return owner.call(addressRoutes.addAddress, {
+    body: {
+      line: '4-12, 3rd Line',
+      locality: 'Brodipet',
+      city: 'Guntur',
+      pinCode: '522002',
+      landmark: 'Opposite the post office',
+      ...fields,
+    },
+  });
+}

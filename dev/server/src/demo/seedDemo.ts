@@ -1,0 +1,48 @@
+import {ConfigurationError} from '@kushalam/backend/settings';
+import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
+import {loadDevState, saveSeedState} from '../database/devState';
+import type {DevServer} from '../DevServer';
+import {seedPeople, type Demo} from './seedPeople';
+
+const HISTORY_MINUTES = 400 * DAY_MINUTES;
+
+/** Deletes all data and creates the demo through the product's own operations, ending at `now`. */
+export async function resetDemo(
+  server: DevServer,
+  now: Date = new Date(),
+): Promise<Demo> {
+  const {database, clock} = server;
+  await server.runDueWork();
+  await saveSeedState(database, false);
+  await database.query(
+    `TRUNCATE users, patients, outbox, sweep_failures, idempotency_keys, rate_limits, one_time_codes CASCADE`,
+  );
+  server.gateway.nextOutcome = 'succeed';
+
+  clock.setTime(addMinutes(now, -HISTORY_MINUTES));
+  const demo = await seedPeople(server, now);
+
+  clock.setTime(now);
+  await server.runDueWork();
+  server.smsSender.clearSms();
+  server.notifier.notifications = [];
+  await saveSeedState(database, true);
+  return demo;
+}
+
+/** Seeds an empty database, or one whose seeding was interrupted. */
+export async function seedDemoOnce(server: DevServer): Promise<void> {
+  const state = await loadDevState(server.database);
+  if (state?.isSeeded) {
+    return;
+  }
+  if (
+    !state &&
+    (await server.database.queryOptional('SELECT id FROM users LIMIT 1'))
+  ) {
+    throw new ConfigurationError(
+      'DATABASE_URL names a database with accounts that the dev server did not create: name another one.',
+    );
+  }
+  await resetDemo(server);
+}
