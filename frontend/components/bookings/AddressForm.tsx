@@ -1,0 +1,95 @@
+import {
+  addressFieldsSchema,
+  addressRoutes,
+} from '@kushalam/domain/contract/addresses';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet} from 'react-native';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {spacing} from '../../theme';
+import Button from '../Button';
+import Card from '../Card';
+import DiscardGuard from '../DiscardGuard';
+import ErrorText from '../ErrorText';
+import TextField from '../TextField';
+
+interface AddressFormProps {
+  onSaved: (addressId: string) => void;
+}
+
+export default function AddressForm({onSaved}: AddressFormProps): ReactElement {
+  const {t} = useTranslation();
+  const addition = useApiMutation(addressRoutes.addAddress, {
+    invalidates: [addressRoutes.listAddresses],
+  });
+  const form = useSchemaForm(addressFieldsSchema, {
+    defaultValues: {
+      line: '',
+      locality: '',
+      city: '',
+      pinCode: '',
+      landmark: '',
+    },
+    async onSubmit(body) {
+      const address = await addition.mutateAsync({body});
+      onSaved(address.id);
+    },
+  });
+
+  return (
+    <Card tone="white" style={styles.card}>
+      <TextField
+        control={form.control}
+        name="line"
+        label={t('bookings.address.line')}
+        autoComplete="street-address"
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('locality')}
+      />
+      <TextField
+        control={form.control}
+        name="locality"
+        label={t('bookings.address.locality')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('city')}
+      />
+      <TextField
+        control={form.control}
+        name="city"
+        label={t('bookings.address.city')}
+        autoCapitalize="words"
+        returnKeyType="next"
+        onSubmitEditing={() => form.setFocus('pinCode')}
+      />
+      <TextField
+        control={form.control}
+        name="pinCode"
+        label={t('bookings.address.pinCode')}
+        autoComplete="postal-code"
+        inputMode="numeric"
+      />
+      <TextField
+        control={form.control}
+        name="landmark"
+        label={t('bookings.address.landmark')}
+        returnKeyType="done"
+        onSubmitEditing={form.submit}
+      />
+      <ErrorText error={form.submitError} />
+      <Button
+        variant="sage"
+        label={t('bookings.address.save')}
+        isLoading={form.isSubmitting}
+        onPress={form.submit}
+      />
+      <DiscardGuard when={form.hasUnsavedChanges} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+});

@@ -1,0 +1,129 @@
+import type {Booking} from '@kushalam/domain/contract/bookings';
+import {findDangerSigns} from '@kushalam/domain/emergency/findDangerSigns';
+import {formatPhone} from '@kushalam/domain/phone';
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {useIsOffline} from '../../hooks/useIsOffline';
+import {
+  filterActions,
+  isBeforeVisit,
+  type CancelAction,
+  type RescheduleAction,
+} from '../../utils/bookings';
+import Button, {type ButtonProps} from '../Button';
+import ButtonRow from '../ButtonRow';
+import DangerCard from '../emergency/DangerCard';
+import BookingShortcuts from './BookingShortcuts';
+import CancelSheet from './CancelSheet';
+import ContactCard from './ContactCard';
+import PaymentDue from './PaymentDue';
+import PaymentPending from './PaymentPending';
+import PreparationCard from './PreparationCard';
+import StatusCard from './StatusCard';
+import Timeline from './Timeline';
+import VisitCard from './VisitCard';
+
+const REMEDY_ACTIONS = [
+  'recollect',
+  'new_window',
+  'change_provider',
+  'refund',
+] as const;
+const CHANGE_ACTIONS = ['reschedule', 'cancel'] as const;
+
+interface BookingTrackerProps {
+  booking: Booking;
+  onPaymentSettled: () => unknown;
+}
+
+export default function BookingTracker({
+  booking,
+  onPaymentSettled,
+}: BookingTrackerProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const [cancelAction, setCancelAction] = useState<CancelAction | null>(null);
+  const {actions, payment, provider, recordId} = booking;
+
+  function openRecord(id: string): void {
+    navigation.navigate('RecordDetail', {recordId: id});
+  }
+
+  function renderAction(
+    action: RescheduleAction | CancelAction,
+    variant: ButtonProps['variant'],
+  ): ReactElement {
+    return (
+      <Button
+        key={action}
+        variant={variant}
+        label={t(`bookings.actions.${action}`)}
+        disabled={isOffline}
+        onPress={() =>
+          action === 'cancel' || action === 'refund'
+            ? setCancelAction(action)
+            : navigation.navigate('Reschedule', {bookingId: booking.id, action})
+        }
+      />
+    );
+  }
+
+  return (
+    <>
+      <StatusCard
+        tracking={booking}
+        headline={format.localize(booking.headline)}>
+        {actions.includes('pay') && (
+          <>
+            <DangerCard signs={findDangerSigns(booking.notes ?? '')} />
+            <PaymentDue key={payment?.id} booking={booking} />
+          </>
+        )}
+        {booking.status === 'created' && payment?.state === 'pending' && (
+          <PaymentPending payment={payment} onSettled={onPaymentSettled} />
+        )}
+        {recordId ? (
+          <Button
+            icon="description"
+            label={t('bookings.detail.openReport')}
+            onPress={() => openRecord(recordId)}
+          />
+        ) : null}
+        {filterActions(actions, REMEDY_ACTIONS).map((action, index) =>
+          renderAction(action, index === 0 && !recordId ? 'primary' : 'white'),
+        )}
+      </StatusCard>
+      {isBeforeVisit(booking) && (
+        <PreparationCard preparation={booking.preparation} />
+      )}
+      <Timeline tracking={booking} onOpenRecord={openRecord} />
+      {provider && (
+        <ContactCard {...provider} caption={formatPhone(provider.phone)} />
+      )}
+      <BookingShortcuts booking={booking} />
+      {!booking.isPayerView && (
+        <VisitCard
+          title={t('bookings.detail.visit')}
+          visit={booking}
+          items={booking.items}
+        />
+      )}
+      <ButtonRow>
+        {filterActions(actions, CHANGE_ACTIONS).map(action =>
+          renderAction(action, 'secondary'),
+        )}
+      </ButtonRow>
+      {cancelAction && (
+        <CancelSheet
+          booking={booking}
+          action={cancelAction}
+          onClose={() => setCancelAction(null)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,51 @@
+import type {Payment} from '@kushalam/domain/contract/payments';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {ActivityIndicator, StyleSheet} from 'react-native';
+import {
+  useOpenCheckout,
+  usePaymentPolling,
+} from '../../hooks/bookings/usePayment';
+import {useFormat} from '../../hooks/useFormat';
+import {colors, spacing} from '../../theme';
+import Button from '../Button';
+import Row from '../Row';
+import Text from '../Text';
+
+interface PaymentPendingProps {
+  payment: Payment;
+  onSettled: () => unknown;
+}
+
+export default function PaymentPending({
+  payment,
+  onSettled,
+}: PaymentPendingProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const openCheckout = useOpenCheckout();
+  usePaymentPolling(payment.id, onSettled);
+  return (
+    <>
+      <Row style={styles.status}>
+        <ActivityIndicator aria-hidden color={colors.ink} />
+        <Text>
+          {t('bookings.payment.checking', {
+            amount: format.money(payment.amountPaise),
+          })}
+        </Text>
+      </Row>
+      {payment.checkoutUrl ? (
+        <Button
+          icon="open-in-new"
+          label={t(`bookings.payment.${payment.method}.open`)}
+          onPress={() => openCheckout(payment)}
+        />
+      ) : null}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  status: {paddingHorizontal: spacing.md},
+});

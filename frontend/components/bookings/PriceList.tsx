@@ -1,0 +1,51 @@
+import type {BookingItem} from '@kushalam/domain/contract/bookings';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useFormat} from '../../hooks/useFormat';
+import Row from '../Row';
+import Text from '../Text';
+
+export type PricedItem = Omit<BookingItem, 'state'> &
+  Partial<Pick<BookingItem, 'state'>>;
+
+export function sumPrices(items: PricedItem[]): number {
+  return items.reduce((sum, item) => sum + item.pricePaise, 0);
+}
+
+/** Items with their prices and total, as rows for a card. */
+export default function PriceList({
+  items,
+}: {
+  items: PricedItem[];
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  return (
+    <>
+      {items.map(({id, name, pricePaise, state}) => (
+        <Row key={id} align="flex-start">
+          <View style={styles.name}>
+            <Text>{format.localize(name)}</Text>
+            {(state === 'delivered' || state === 'refunded') && (
+              <Text variant="small" color="muted">
+                {t(`bookings.items.${state}`)}
+              </Text>
+            )}
+          </View>
+          <Text>{format.money(pricePaise)}</Text>
+        </Row>
+      ))}
+      {items.length > 1 && (
+        <Row justify="space-between">
+          <Text variant="bodyStrong">{t('bookings.items.total')}</Text>
+          <Text variant="bodyStrong">{format.money(sumPrices(items))}</Text>
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  name: {flex: 1},
+});

@@ -1,0 +1,78 @@
+import type {Tracking} from '@kushalam/domain/contract/bookings';
+import type {PropsWithChildren, ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
+import {useAnnouncement} from '../../hooks/useAnnouncement';
+import {tones, type Tone} from '../../theme';
+import {isCancelled, needsAttention} from '../../utils/bookings';
+import Card from '../Card';
+import Icon from '../Icon';
+import Row from '../Row';
+import Text from '../Text';
+
+interface StatusCardProps extends PropsWithChildren {
+  tracking: Tracking;
+  headline: string;
+}
+
+function getTone(tracking: Tracking): Tone {
+  if (needsAttention(tracking)) {
+    return 'amber';
+  }
+  return isCancelled(tracking) ? 'mist' : 'sage';
+}
+
+/** Where a booking stands, what comes next and by when. */
+export default function StatusCard({
+  tracking,
+  headline,
+  children,
+}: StatusCardProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useBookingFormat();
+  const {nextStep} = tracking;
+  const tone = getTone(tracking);
+  useAnnouncement(headline);
+
+  return (
+    <Card tone={tone} style={styles.card}>
+      <Text variant="title" headingLevel={2} color={tones[tone].foreground}>
+        {headline}
+      </Text>
+      {nextStep && (
+        <Card isInner tone={tone === 'sage' ? 'mint' : 'white'}>
+          <Row>
+            <Icon name={nextStep.isOverdue ? 'alarm' : 'schedule'} />
+            <View style={styles.text}>
+              <Text>
+                {t('bookings.dueLabel', {
+                  title: format.localize(nextStep.title),
+                })}{' '}
+                <Text variant="bodyStrong">
+                  {format.dueTime(tracking, nextStep.dueAt)}
+                </Text>
+              </Text>
+              {nextStep.firstDueAt !== nextStep.dueAt && (
+                <Text variant="smallStrong" color="amber">
+                  {t('bookings.firstPromised', {
+                    time: format.deadline(nextStep.firstDueAt),
+                  })}
+                </Text>
+              )}
+              <Text variant="small" color="muted">
+                {format.localize(nextStep.hint)}
+              </Text>
+            </View>
+          </Row>
+        </Card>
+      )}
+      {children}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: 10},
+  text: {flex: 1},
+});

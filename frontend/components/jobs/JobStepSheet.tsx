@@ -1,0 +1,80 @@
+import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useDevice} from '../../device/DeviceContext';
+import type {FormAction, JobStep} from '../../hooks/jobs/useJobActions';
+import {useJob} from '../../hooks/jobs/useJobs';
+import {useFormat} from '../../hooks/useFormat';
+import {joinDetails} from '../../utils/bookings';
+import QueryView from '../QueryView';
+import Sheet from '../Sheet';
+import Text from '../Text';
+import StaleNotice from '../bookings/StaleNotice';
+import CollectSampleForm from '../labs/CollectSampleForm';
+import RejectSampleForm from '../labs/RejectSampleForm';
+import DelayForm from './DelayForm';
+import DropForm from './DropForm';
+import MissedVisitForm from './MissedVisitForm';
+import StartTripForm from './StartTripForm';
+import type {StepFormProps} from './StepSubmit';
+import {useIsMutating} from '@tanstack/react-query';
+
+interface JobStepSheetProps extends JobStep {
+  onClose: () => void;
+}
+
+function renderForm(action: FormAction, props: StepFormProps): ReactElement {
+  switch (action) {
+    case 'start_trip':
+      return <StartTripForm {...props} />;
+    case 'delay':
+      return <DelayForm {...props} />;
+    case 'drop':
+      return <DropForm {...props} />;
+    case 'nobody_home':
+      return <MissedVisitForm {...props} route={jobRoutes.reportNobodyHome} />;
+    case 'not_fasting':
+      return <MissedVisitForm {...props} route={jobRoutes.reportNotFasting} />;
+    case 'collect_sample':
+      return <CollectSampleForm {...props} />;
+    case 'reject_sample':
+      return <RejectSampleForm {...props} />;
+  }
+}
+
+export default function JobStepSheet({
+  bookingId,
+  action,
+  onClose,
+}: JobStepSheetProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const {haptics} = useDevice();
+  const query = useJob(bookingId);
+  // The live event of the form's own step can arrive before its response.
+  const isSubmitting = useIsMutating() > 0;
+
+  function finishStep(): void {
+    haptics.playFeedback('success');
+    onClose();
+  }
+
+  return (
+    <Sheet isVisible title={t(`jobs.actions.${action}`)} onClose={onClose}>
+      <QueryView query={query}>
+        {job => (
+          <>
+            <Text color="muted">
+              {joinDetails([job.patientName, format.localize(job.title)])}
+            </Text>
+            {job.actions.includes(action) || isSubmitting ? (
+              renderForm(action, {job, onDone: finishStep})
+            ) : (
+              <StaleNotice status={job.statusLabel} />
+            )}
+          </>
+        )}
+      </QueryView>
+    </Sheet>
+  );
+}

@@ -1,0 +1,39 @@
+import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import {formatPhone} from '@kushalam/domain/phone';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import Button from '../Button';
+import ErrorText from '../ErrorText';
+import Text from '../Text';
+import ContactCard from '../bookings/ContactCard';
+import type {StepFormProps} from './StepSubmit';
+
+interface MissedVisitFormProps extends StepFormProps {
+  route: typeof jobRoutes.reportNobodyHome | typeof jobRoutes.reportNotFasting;
+}
+
+export default function MissedVisitForm({
+  job,
+  route,
+  onDone,
+}: MissedVisitFormProps): ReactElement {
+  const {t} = useTranslation();
+  const step = useApiMutation(route, {onSuccess: onDone});
+  return (
+    <>
+      <Text>{t('jobs.missedVisit')}</Text>
+      <ContactCard
+        name={t('jobs.detail.family')}
+        caption={formatPhone(job.callbackPhone)}
+        phone={job.callbackPhone}
+      />
+      <ErrorText error={step.error} />
+      <Button
+        label={t('jobs.tellFamily')}
+        isLoading={step.isPending}
+        onPress={() => step.mutate({params: {id: job.id}})}
+      />
+    </>
+  );
+}

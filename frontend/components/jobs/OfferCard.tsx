@@ -1,0 +1,77 @@
+import {jobRoutes, type Offer} from '@kushalam/domain/contract/jobs';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
+import {useFailureToast} from '../../hooks/jobs/useFailureToast';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {joinDetails} from '../../utils/bookings';
+import {showToast} from '../../utils/toast';
+import Button from '../Button';
+import ButtonRow from '../ButtonRow';
+import Card from '../Card';
+import Row from '../Row';
+import Text from '../Text';
+
+export default function OfferCard({offer}: {offer: Offer}): ReactElement {
+  const {t} = useTranslation();
+  const format = useBookingFormat();
+  const navigation = useNavigation();
+  const showFailure = useFailureToast();
+  const params = {id: offer.id};
+  const acceptance = useApiMutation(jobRoutes.acceptOffer, {
+    onSuccess: job =>
+      showToast({
+        title: t('jobs.offer.accepted', {name: job.patientName}),
+        onPress: () => navigation.navigate('JobDetail', {bookingId: job.id}),
+      }),
+  });
+  const refusal = useApiMutation(jobRoutes.declineOffer);
+
+  return (
+    <Card testID="offer">
+      <Row align="flex-start">
+        <Text variant="heading" style={styles.title}>
+          {offer.itemNames.map(format.localize).join(', ')}
+        </Text>
+        <Text variant="heading">{format.money(offer.amountPaise)}</Text>
+      </Row>
+      <View>
+        <Text variant="bodyStrong" color="forest">
+          {format.window(offer)}
+        </Text>
+        <Text>{`${offer.locality}, ${offer.city} ${offer.pinCode}`}</Text>
+        <Text variant="small" color="muted">
+          {joinDetails([
+            offer.isFasting && t('jobs.offer.fasting'),
+            t('jobs.offer.acceptBy', {time: format.deadline(offer.acceptBy)}),
+          ])}
+        </Text>
+      </View>
+      <ButtonRow>
+        <Button
+          variant="secondary"
+          label={t('jobs.offer.decline')}
+          disabled={acceptance.isPending}
+          isLoading={refusal.isPending}
+          onPress={() => void refusal.mutateAsync({params}).catch(showFailure)}
+        />
+        <Button
+          label={t('jobs.offer.accept')}
+          disabled={refusal.isPending}
+          isLoading={acceptance.isPending}
+          onPress={() =>
+            void acceptance
+              .mutateAsync({params, body: {startsAt: offer.startsAt}})
+              .catch(showFailure)
+          }
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  title: {flex: 1},
+});

@@ -1,0 +1,34 @@
+import {jobRoutes, startTripSchema} from '@kushalam/domain/contract/jobs';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import TextField from '../TextField';
+import StepSubmit, {type StepFormProps} from './StepSubmit';
+
+export default function StartTripForm({
+  job,
+  onDone,
+}: StepFormProps): ReactElement {
+  const {t} = useTranslation();
+  const step = useApiMutation(jobRoutes.startTrip, {onSuccess: onDone});
+  const form = useSchemaForm(startTripSchema, {
+    defaultValues: {visitorName: ''},
+    onSubmit: body => step.mutateAsync({params: {id: job.id}, body}),
+  });
+  return (
+    <>
+      <TextField
+        autoFocus
+        control={form.control}
+        name="visitorName"
+        label={t('jobs.trip.visitorName')}
+        hint={t('jobs.trip.hint')}
+        autoCapitalize="words"
+        autoComplete="name"
+        onSubmitEditing={form.submit}
+      />
+      <StepSubmit form={form} label={t('jobs.tellFamily')} />
+    </>
+  );
+}

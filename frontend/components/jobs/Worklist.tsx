@@ -1,0 +1,120 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
+import {useJobActions} from '../../hooks/jobs/useJobActions';
+import {useWorklist} from '../../hooks/jobs/useJobs';
+import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {
+  listWorklistRows,
+  type WorklistRow,
+  type WorklistSection,
+} from '../../utils/worklistRows';
+import Badge from '../Badge';
+import EmptyState from '../EmptyState';
+import ListScreen from '../ListScreen';
+import type {ScreenHeaderProps} from '../ScreenHeader';
+import SearchField from '../SearchField';
+import SectionTitle from '../SectionTitle';
+import CriticalCallList from '../publishing/CriticalCallList';
+import JobCard from './JobCard';
+import JobStepSheet from './JobStepSheet';
+import OfferCard from './OfferCard';
+import WorklistCounts from './WorklistCounts';
+
+/** Provider Home: offers, today's visits by window, reports due, and later and finished jobs. */
+export default function Worklist(headerProps: ScreenHeaderProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useBookingFormat();
+  const [searchText, setSearchText] = useState('');
+  const [section, setSection] = useState<WorklistSection | null>(null);
+  const search = useDebouncedValue(searchText.trim());
+  const query = useWorklist(search);
+  const jobActions = useJobActions();
+  const isSearching = search !== '';
+  const allRows = query.data ? listWorklistRows(query.data) : [];
+  const rows =
+    section && !isSearching
+      ? allRows.filter(row => row.section === section)
+      : allRows;
+
+  function renderRow(row: WorklistRow, index: number): ReactElement {
+    const previousRow = rows[index - 1];
+    const startsSection = row.section !== previousRow?.section;
+    const isVisit = row.section === 'visitsToday';
+    const startsWindow =
+      isVisit &&
+      (startsSection || row.item.startsAt !== previousRow.item.startsAt);
+    return (
+      <>
+        {startsSection && (
+          <SectionTitle
+            title={t(`jobs.sections.${row.section}`)}
+            actionLabel={rows === allRows ? undefined : t('common.seeAll')}
+            onAction={() => setSection(null)}
+          />
+        )}
+        {startsWindow && (
+          <Badge icon="schedule" label={format.window(row.item)} />
+        )}
+        {row.section === 'offers' ? (
+          // The key keeps a request in flight from passing to a recycled card.
+          <OfferCard key={row.item.id} offer={row.item} />
+        ) : (
+          <JobCard
+            job={row.item}
+            showsDueTime={!isVisit}
+            jobActions={jobActions}
+          />
+        )}
+      </>
+    );
+  }
+
+  return (
+    <ListScreen
+      {...headerProps}
+      query={query}
+      items={rows}
+      getKey={row => row.item.id}
+      getItemType={row => row.section}
+      renderItem={renderRow}
+      header={
+        <>
+          <CriticalCallList />
+          <SearchField
+            label={t('jobs.search')}
+            value={searchText}
+            onChange={setSearchText}
+          />
+          {query.data && !isSearching && (
+            <WorklistCounts
+              worklist={query.data}
+              value={section}
+              onChange={setSection}
+            />
+          )}
+        </>
+      }
+      empty={
+        isSearching ? (
+          <EmptyState
+            picture="search"
+            title={t('jobs.noMatchTitle')}
+            message={t('jobs.noMatchMessage')}
+          />
+        ) : (
+          <EmptyState
+            picture="bookings"
+            title={t('jobs.emptyTitle')}
+            message={t('jobs.emptyMessage')}
+            actionLabel={section ? t('common.seeAll') : undefined}
+            onAction={() => setSection(null)}
+          />
+        )
+      }>
+      {jobActions.openStep && (
+        <JobStepSheet {...jobActions.openStep} onClose={jobActions.closeStep} />
+      )}
+    </ListScreen>
+  );
+}

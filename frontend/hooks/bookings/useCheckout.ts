@@ -1,0 +1,80 @@
+import {bookingRoutes, type Booking} from '@kushalam/domain/contract/bookings';
+import type {Payment} from '@kushalam/domain/contract/payments';
+import type {RouteInput} from '@kushalam/domain/contract/route';
+import {useNavigation} from '@react-navigation/native';
+import {useRef} from 'react';
+import {useTranslation} from 'react-i18next';
+import {getErrorMessage} from '../../utils/apiError';
+import {showToast} from '../../utils/toast';
+import {useApiMutation} from '../useApiMutation';
+import {useLanguage} from '../useLanguage';
+import {useStartPayment} from './usePayment';
+
+export type NewBooking = RouteInput<typeof bookingRoutes.createBooking>['body'];
+
+/** What the user agreed to pay. */
+type AgreedPayment = Pick<Payment, 'method' | 'amountPaise'>;
+
+export interface Checkout {
+  /** Creates the booking, starts its payment and opens its detail. Ignored while in flight. */
+  submit: (booking: NewBooking, agreed: AgreedPayment) => void;
+  isSubmitting: boolean;
+  error: unknown;
+  clearError: () => void;
+}
+
+export function useCheckout(): Checkout {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const creation = useApiMutation(bookingRoutes.createBooking);
+  const payment = useStartPayment();
+  const isInFlight = useRef(false);
+
+  async function startPayment(
+    booking: Booking,
+    {method, amountPaise}: AgreedPayment,
+  ): Promise<void> {
+    const title = t('bookings.payment.notConfirmed');
+    if (booking.amountPaise !== amountPaise) {
+      showToast({title, message: t('bookings.payment.priceChanged')});
+      return;
+    }
+    try {
+      await payment.mutateAsync({params: {id: booking.id}, body: {method}});
+    } catch (error) {
+      showToast({title, message: getErrorMessage(error, language)});
+    }
+  }
+
+  // Once the booking exists, its detail owns every payment outcome, so a retry cannot book twice.
+  async function completeCheckout(
+    booking: Booking,
+    agreed: AgreedPayment,
+  ): Promise<void> {
+    await startPayment(booking, agreed);
+    navigation.navigate('Tabs', undefined, {pop: true});
+    navigation.navigate('BookingDetail', {bookingId: booking.id});
+  }
+
+  return {
+    submit(body, agreed) {
+      if (isInFlight.current) {
+        return;
+      }
+      isInFlight.current = true;
+      creation.mutate(
+        {body},
+        {
+          onSuccess: booking => void completeCheckout(booking, agreed),
+          onError: () => {
+            isInFlight.current = false;
+          },
+        },
+      );
+    },
+    isSubmitting: creation.isPending || creation.isSuccess,
+    error: creation.error,
+    clearError: creation.reset,
+  };
+}

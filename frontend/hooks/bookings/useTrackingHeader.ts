@@ -1,0 +1,24 @@
+import type {Tracking} from '@kushalam/domain/contract/bookings';
+import {useTranslation} from 'react-i18next';
+import {joinDetails} from '../../utils/bookings';
+import {useLanguage} from '../useLanguage';
+
+/** The header of a booking's or a job's detail screen. */
+export function useTrackingHeader(tracking: Tracking | undefined): {
+  title: string;
+  subtitle?: string;
+} {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  if (!tracking) {
+    return {title: t('bookings.detail.title')};
+  }
+  const {title, patientName, reference} = tracking;
+  return {
+    title: title[language],
+    subtitle: joinDetails([
+      patientName,
+      t('bookings.detail.reference', {reference}),
+    ]),
+  };
+}

@@ -1,0 +1,98 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import EmptyState from '../../components/EmptyState';
+import IconButton from '../../components/IconButton';
+import ListScreen from '../../components/ListScreen';
+import MemberFilter from '../../components/MemberFilter';
+import SectionTitle from '../../components/SectionTitle';
+import Sheet from '../../components/Sheet';
+import BookingCard from '../../components/bookings/BookingCard';
+import {useBookings} from '../../hooks/bookings/useBookings';
+import type {TabProps} from '../../navigation/routes';
+
+/** The booking types that the app offers. */
+const FILTER_TYPES = ['lab'] as const;
+
+export default function BookingsScreen({
+  route,
+  navigation,
+}: TabProps<'Bookings'>): ReactElement {
+  const {t} = useTranslation();
+  const memberId = route.params?.memberId;
+  const [type, setType] = useState<(typeof FILTER_TYPES)[number]>();
+  const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
+  const query = useBookings({scope: 'all', memberId, type});
+  const {items} = query;
+
+  function openCatalogue(): void {
+    navigation.navigate('LabTests', {memberId});
+  }
+
+  return (
+    <ListScreen
+      title={t('bookings.list.title')}
+      subtitle={t(`bookings.types.${type ?? 'all'}`)}
+      actions={
+        <>
+          <IconButton
+            variant="onDark"
+            icon="filter-list"
+            label={t('bookings.list.filter')}
+            badgeCount={type ? 1 : 0}
+            onPress={() => setIsTypeSheetOpen(true)}
+          />
+          <IconButton
+            icon="add"
+            label={t('labs.book')}
+            onPress={openCatalogue}
+          />
+        </>
+      }
+      query={query}
+      items={items}
+      getKey={booking => booking.id}
+      header={
+        <MemberFilter
+          value={memberId}
+          onChange={id => navigation.setParams({memberId: id})}
+        />
+      }
+      renderItem={(booking, index) => (
+        <>
+          {booking.group !== items[index - 1]?.group && (
+            <SectionTitle title={t(`bookings.list.${booking.group}`)} />
+          )}
+          <BookingCard booking={booking} />
+        </>
+      )}
+      empty={
+        <EmptyState
+          picture="bookings"
+          title={t('bookings.list.emptyTitle')}
+          message={t('bookings.list.emptyMessage')}
+          actionLabel={t('labs.choose')}
+          onAction={openCatalogue}
+        />
+      }>
+      <Sheet
+        isVisible={isTypeSheetOpen}
+        title={t('bookings.list.filter')}
+        onClose={() => setIsTypeSheetOpen(false)}>
+        <ChoiceGroup
+          layout="list"
+          label={t('bookings.list.filter')}
+          options={[undefined, ...FILTER_TYPES].map(value => ({
+            value,
+            label: t(`bookings.types.${value ?? 'all'}`),
+          }))}
+          value={type}
+          onChange={value => {
+            setType(value);
+            setIsTypeSheetOpen(false);
+          }}
+        />
+      </Sheet>
+    </ListScreen>
+  );
+}

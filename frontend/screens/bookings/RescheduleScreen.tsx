@@ -1,0 +1,103 @@
+import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import Callout from '../../components/Callout';
+import ErrorText from '../../components/ErrorText';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import PreparationCard from '../../components/bookings/PreparationCard';
+import StaleNotice from '../../components/bookings/StaleNotice';
+import WindowPicker from '../../components/bookings/WindowPicker';
+import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
+import {useBooking} from '../../hooks/bookings/useBookings';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useApiQuery} from '../../hooks/useApiQuery';
+import type {ScreenProps} from '../../navigation/routes';
+import {findWindow, joinDetails} from '../../utils/bookings';
+
+export default function RescheduleScreen({
+  route,
+  navigation,
+}: ScreenProps<'Reschedule'>): ReactElement {
+  const {bookingId, action} = route.params;
+  const {t} = useTranslation();
+  const format = useBookingFormat();
+  const params = {id: bookingId};
+  const booking = useBooking(bookingId).data;
+  const availability = useApiQuery(
+    bookingRoutes.getBookingAvailability,
+    {params},
+    {persist: false},
+  );
+  const rescheduling = useApiMutation(bookingRoutes.rescheduleBooking, {
+    onSuccess: () => navigation.popTo('BookingDetail', {bookingId}),
+  });
+  const [startsAt, setStartsAt] = useState<string>();
+  const window = findWindow(availability.data, startsAt);
+  const header = {
+    title: t(`bookings.actions.${action}`),
+    subtitle:
+      booking &&
+      joinDetails([booking.patientName, format.localize(booking.title)]),
+  };
+  const isSubmitted = rescheduling.isPending || rescheduling.isSuccess;
+
+  if (booking && !booking.actions.includes(action) && !isSubmitted) {
+    return (
+      <Screen {...header}>
+        <StaleNotice status={booking.headline} />
+        <ErrorText error={rescheduling.error} />
+        <Button label={t('bookings.stale.back')} onPress={navigation.goBack} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen
+      {...header}
+      query={availability}
+      footer={
+        <>
+          <ErrorText error={rescheduling.error} />
+          <Button
+            label={t('bookings.reschedule.confirm')}
+            disabled={!window}
+            isLoading={isSubmitted}
+            onPress={() =>
+              window &&
+              rescheduling.mutate({
+                params,
+                body: {
+                  startsAt: window.startsAt,
+                  changeProvider: action === 'change_provider',
+                },
+              })
+            }
+          />
+        </>
+      }>
+      <Callout
+        tone="cream"
+        icon="event-repeat"
+        title={
+          booking && action === 'reschedule'
+            ? t('bookings.reschedule.current', {window: format.window(booking)})
+            : undefined
+        }
+        message={t(`bookings.reschedule.${action}`)}
+      />
+      <SectionTitle title={t('bookings.checkout.when')} />
+      <QueryView query={availability}>
+        {data => (
+          <WindowPicker
+            availability={data}
+            value={startsAt}
+            onChange={setStartsAt}
+          />
+        )}
+      </QueryView>
+      <PreparationCard preparation={booking?.preparation ?? []} />
+    </Screen>
+  );
+}
