@@ -1,0 +1,8 @@
+declare module 'pdfjs-dist/build/pdf.worker.mjs';
+
+declare module '*.png' {
+  import type {ImageSourcePropType} from 'react-native';
+
+  const source: ImageSourcePropType;
+  export default source;
+}

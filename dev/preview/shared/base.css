@@ -1,0 +1,18 @@
+:root {
+  --ink: #111111;
+  --sage: #a6cfa1;
+  --forest: #37613c;
+  --mint: #e9f4e4;
+  --cream: #fffcec;
+  --mist: #f2f2f2;
+  --muted: #5a5f5a;
+  --line: #d9ddd5;
+  --red: #c62828;
+  --red-tint: #ffeaea;
+  --regular-font:
+    NotoSans_400Regular, NotoSansDevanagari_400Regular,
+    NotoSansTelugu_400Regular, sans-serif;
+  --bold-font:
+    NotoSans_800ExtraBold, NotoSansDevanagari_800ExtraBold,
+    NotoSansTelugu_800ExtraBold, sans-serif;
+}

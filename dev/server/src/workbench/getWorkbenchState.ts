@@ -1,0 +1,31 @@
+import {DEMO_PEOPLE} from '../demo/people';
+import type {DevServer} from '../DevServer';
+import type {WorkbenchPerson, WorkbenchState} from './state';
+
+async function listDemoPeople({
+  database,
+}: DevServer): Promise<WorkbenchPerson[]> {
+  const demoPeople = Object.values(DEMO_PEOPLE);
+  const users = await database.query<
+    Pick<WorkbenchPerson, 'userId' | 'phone' | 'role'>
+  >('SELECT id AS "userId", phone, role FROM users WHERE phone = ANY($1)', [
+    demoPeople.map(person => person.phone),
+  ]);
+  return demoPeople.flatMap(person =>
+    users
+      .filter(user => user.phone === person.phone)
+      .map(user => ({...person, ...user})),
+  );
+}
+
+export async function getWorkbenchState(
+  server: DevServer,
+): Promise<WorkbenchState> {
+  return {
+    people: await listDemoPeople(server),
+    bookings: [],
+    gatewayOutcome: server.gateway.nextOutcome,
+    sms: server.smsSender.listSms().map(({to, text}) => ({to, text})),
+    notifications: server.notifier.notifications,
+  };
+}

@@ -1,0 +1,23 @@
+import {defineConfig} from '@playwright/test';
+import {findChromium} from './support/findChromium';
+
+// Workers inherit the id, so concurrent runs do not delete each other's results.
+process.env.E2E_RUN_ID ??= String(process.pid);
+
+export default defineConfig({
+  testDir: 'journeys',
+  outputDir: `test-results/${process.env.E2E_RUN_ID}`,
+  globalSetup: './support/globalSetup.ts',
+  fullyParallel: true,
+  forbidOnly: true,
+  reporter: 'list',
+  timeout: 120_000,
+  expect: {timeout: 15_000},
+  use: {
+    actionTimeout: 15_000,
+    locale: 'en-IN',
+    timezoneId: 'Asia/Kolkata',
+    screenshot: 'only-on-failure',
+    launchOptions: {executablePath: findChromium()},
+  },
+});

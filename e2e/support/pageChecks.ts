@@ -1,0 +1,28 @@
+import {AxeBuilder} from '@axe-core/playwright';
+import {expect, type Page} from '@playwright/test';
+import path from 'node:path';
+
+const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
+
+export async function expectAccessible(page: Page) {
+  const {violations} = await new AxeBuilder({page})
+    .withTags(WCAG_TAGS)
+    .analyze();
+  const descriptions = violations.flatMap(violation =>
+    violation.nodes.map(
+      node => `${violation.id}: ${node.html}\n${node.failureSummary}`,
+    ),
+  );
+  expect(descriptions, 'axe violations').toEqual([]);
+}
+
+/** Writes `name`.png to SCREENSHOT_DIRECTORY, by default e2e/screenshots. */
+export async function saveScreenshot(page: Page, name: string) {
+  const directory =
+    process.env.SCREENSHOT_DIRECTORY ??
+    path.join(import.meta.dirname, '../screenshots');
+  await page.screenshot({
+    path: path.join(directory, `${name}.png`),
+    animations: 'disabled',
+  });
+}
