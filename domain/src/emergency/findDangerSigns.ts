@@ -1,0 +1,27 @@
+import {DANGER_SIGNS, type DangerSign} from './dangerSigns';
+import {DANGER_RULES} from './matcher/dangerRules';
+import {LONG_AGO, ONGOING} from './matcher/data/qualifiers';
+import {parseText} from './matcher/parseText';
+import {
+  anyOf,
+  findMatches,
+  near,
+  unlessNear,
+  type Pattern,
+} from './matcher/patterns';
+
+function excludePastEvents(rule: Pattern): Pattern {
+  return anyOf(unlessNear(LONG_AGO, rule, 4), near(rule, ONGOING, 1));
+}
+
+/**
+ * Lists the danger signs that `text` describes, in English, Hindi or Telugu, in their own scripts
+ * or romanised. An empty list is not evidence that the person is safe.
+ */
+export function findDangerSigns(text: string): DangerSign[] {
+  const parsedText = parseText(text);
+  return DANGER_SIGNS.filter(
+    sign =>
+      findMatches(excludePastEvents(DANGER_RULES[sign]), parsedText).length > 0,
+  );
+}

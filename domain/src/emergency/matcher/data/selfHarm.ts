@@ -1,0 +1,34 @@
+import {defineConcept} from '../concept';
+import {NAHI} from './grammar';
+
+const ONESELF = 'myself|himself|herself|themselves|themself|myslef|self';
+const WANT =
+  'want*|wanna|wish*|like|plan*|going|decided|ready|tried|tries|trying|try|threaten*|urge*|thinking|thought*|think*';
+
+export const SELF_HARM = defineConcept(
+  `suicid*, suicide~, sucid*, suside, susaid, soosaid, suisaid, self harm*, selfharm*,
+   kill*|harm|harming|harmed|hang*|hung|cutting|cuts|hurting|poisoned|drown|finish ${ONESELF}, kill*|harm*|hang* my|him|her self,
+   ${WANT} to hurt|cut|burn ${ONESELF}, ${WANT} die|dying, ${WANT} to|of|about die|dying|death|jump*, ${WANT} to just die, wish* * was|were|could dead|die,
+   end*|take|taking|took|finish* my|his|her|their|this life, end*|take|taking|took my|his|her|their own life, end|ending life|everything, end|ending it all,
+   ${WANT} to|of|about end|ending it, better off dead, better off without me, better to die, rather die, better if * die*|dead, should just|not die|live, should die,
+   no reason|point|will|desire|wish|interest * live|living|life, no point living, nothing to live, not worth living, tired|sick of living|life, fed up of|with life|living,
+   cut*|slit*|slash* wrist*|vein*, cut*|slit*|slash* my|his|her|their|the|both wrist*|vein*, hanging from * fan|ceiling, hanging from fan|ceiling, found * hanging, noose,
+   never wake up, ${WANT} to hang`,
+  `aatmahatya~, aatmhatya~, aatma|aatm hatya*, khudkushi~, khud kushi|khushi,
+   marna chah*|hai|h, mar jaana|jau*|jaoon|jaun*|jaaung*|jaong*|jane|jaon, marne ka|ki|ke|ko man|mann|dil|ji|khayal*|khyal*|vichar*|koshish|soch*|baat*|ichcha|dhamki,
+   jaan de|dena|dene|dedu*|dunga|dungi, apni jaan le*, khud|aap|apne ko khatam|khatm|maar*|nuksan|chot|kaat*|aag|hurt,
+   zindagi|jindgi|jeevan|life khatam|khatm|samapt, sab khatam|khatm kar*, sab kuch khatam|khatm kar*, zindagi|jindgi|jeene se tang|thak*|ub,
+   jeena ${NAHI}, ${NAHI} jeena, jeena bekar, jee|jeekar|jeeke kar|ke|kya kya|karu*, zinda ${NAHI} rehna|rahna, zinda rehna|rahna ${NAHI},
+   phaansi, phaasi laga*|le*, phanda, phande, pankhe se|pe|par latak*, nas|nase*|kalai|kalaai kaat*`,
+  `aatmahaty*, chanipovaal*, chanipota*, chanipoda*, chanipovad*, chanipote, chachipovaal*, chachipota*, chachipoda*, chachipovad*, chachipote, sachipovaal*, sachipota*,
+   chani|chachi povaal*|pota*|poda*|pote, chaavaal*, chaavad*, chaave, chasta, chastanu, uri vesu*|vesk*|pett*|posu*, urives*, uresu*, uresk*,
+   praanam*|praanaal* teesuk*|teesk*|teeses*, jeevit*|life mugin*|antam|chaalin*|end|virakti, jeevit* meeda virakti, nannu nenu champ*|gaaya*|haani|baadh*|hurt, champuko*, champukun*,
+   cheyi|chey|cheti*|manikattu*|naram|naraal* kosuk*|kosk*|koses*, batik*|bratik*|batakadam|batakatam enduku|vrudha|waste|dandaga|em|laabham, enduku batak*|bratak*`,
+);
+
+/** Dangerous when negated: "I don't want to live". */
+export const WISH_TO_LIVE = defineConcept(
+  'want*|wish* to live|exist, want* to be alive|here, want* to go on, wanna live, like living, go on anymore|living, see * point * living',
+  'jeene ka|ki|ko man|mann|dil|ichcha|chah*|wajah|matlab|fayda|tamanna, jeene ka|ki|ko * man|mann|dil|ichcha|chah*|wajah|matlab|fayda|faida',
+  'batakaal*, bratakaal*, batukaal*, bratukaal*, batkaal*, jeevinchaal*, batiki undaal*, batakaal*|bratakaal* aasha|korika',
+);

@@ -1,0 +1,73 @@
+import type {EmergencyCard} from '@kushalam/domain/contract/emergency';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import DiscardGuard from '../../components/DiscardGuard';
+import CardAddressFields from '../../components/emergency/CardAddressFields';
+import CardContactFields from '../../components/emergency/CardContactFields';
+import CardHealthFields from '../../components/emergency/CardHealthFields';
+import EmptyState from '../../components/EmptyState';
+import ErrorText from '../../components/ErrorText';
+import QueryView from '../../components/QueryView';
+import Screen from '../../components/Screen';
+import {useEmergencyCardForm} from '../../hooks/emergency/useEmergencyCardForm';
+import {useEmergencyCards} from '../../hooks/emergency/useEmergencyCards';
+import type {ScreenProps} from '../../navigation/routes';
+import {showToast} from '../../utils/toast';
+
+function CardForm({card}: {card: EmergencyCard}): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const form = useEmergencyCardForm(card, () => {
+    showToast({title: t('emergency.form.saved')});
+    navigation.goBack();
+  });
+
+  return (
+    <Screen
+      title={t('emergency.form.title')}
+      subtitle={card.name}
+      footer={
+        <>
+          <ErrorText error={form.submitError} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      <CardAddressFields form={form} isOwnCard={card.relation === 'self'} />
+      <CardHealthFields control={form.control} />
+      <CardContactFields control={form.control} />
+      <DiscardGuard when={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}
+
+export default function EditEmergencyCardScreen({
+  route,
+}: ScreenProps<'EditEmergencyCard'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useEmergencyCards();
+  const card = query.data?.items.find(
+    ({memberId}) => memberId === route.params.memberId,
+  );
+
+  return card ? (
+    <CardForm card={card} />
+  ) : (
+    <Screen title={t('emergency.form.title')} query={query}>
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            picture="shield"
+            title={t('emergency.form.unavailableTitle')}
+            message={t('emergency.form.unavailableMessage')}
+          />
+        )}
+      </QueryView>
+    </Screen>
+  );
+}
