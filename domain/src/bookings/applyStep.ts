@@ -111,10 +111,11 @@ export function applyStep<State extends JourneyState>(
   detail: StepDetail,
   now: Date,
 ): State {
-  const {update, restartsWait = false} = getEntry(journey.steps, step);
+  const {by, update, restartsWait = false} = getEntry(journey.steps, step);
   const {transitions} = getEntry(journey.stages, state.stage);
   const transition = getEntry(transitions, step);
-  const updated = {...state, ...update?.(state, detail, now), lastStep: step};
+  const lastStep = by.includes('system') ? state.lastStep : step;
+  const updated = {...state, ...update?.(state, detail, now), lastStep};
   const target =
     typeof transition === 'function'
       ? transition(updated, detail, now)

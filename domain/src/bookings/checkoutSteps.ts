@@ -65,7 +65,7 @@ export const PAYMENT_WAIT: Wait<CheckoutStep> = {
   timeoutStep: 'lapsed',
 };
 
-/** The payment sweep ends this wait, because it must ask the gateway first. */
+/** The payment poll ends this wait, because it must ask the gateway first. */
 export const GATEWAY_WAIT: Wait<CheckoutStep> = {
   step: 'paid',
   owner: 'system',

@@ -23,7 +23,7 @@ export interface Wait<Step extends string = string> {
   getDueAt: (state: JourneyState, now: Date) => Date;
   /** Taken when the first promise passes. `timeoutStep` then follows after a grace period. */
   overdueStep?: Step;
-  /** Closes the booking. Absent only where another sweep ends the wait. */
+  /** Closes the booking. Absent only where the payment poll ends the wait. */
   timeoutStep?: Step;
 }
 

@@ -18,6 +18,7 @@ export interface JourneyState {
   /** A key of the journey's `stages`. Several stages share one status. */
   stage: string;
   status: BookingStatus;
+  /** The newest step that a person took, which identifies a repeated request. */
   lastStep: string;
   items: JourneyItem[];
   amountPaise: number;
@@ -58,6 +59,7 @@ export interface StepDetail {
   hasOtherProviders?: boolean;
   visitorName?: string;
   sampleNumber?: string;
+  identityChecked?: boolean;
   dueAt?: string;
   window?: {startsAt: string; endsAt: string};
   recordId?: string;
@@ -67,4 +69,16 @@ export interface StepDetail {
 /** True while the family may choose a remedy: a promise has passed or a step has gone wrong. */
 export function needsRemedy(state: JourneyState): boolean {
   return state.isPaid && (state.isOverdue || state.waitOwner === 'family');
+}
+
+/** A payer without consent sees every status between payment and cancellation as `paid`. */
+export function toPayerStatus(status: BookingStatus): BookingStatus {
+  return ['created', 'cancelled', 'refunded'].includes(status)
+    ? status
+    : 'paid';
+}
+
+/** True while a paid booking is expected to take place at its booked time. */
+export function isScheduled(state: JourneyState): boolean {
+  return ['paid', 'confirmed'].includes(state.status) && !needsRemedy(state);
 }

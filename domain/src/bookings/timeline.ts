@@ -56,9 +56,12 @@ export function getNextStep(
 /** A refund is tracked apart from the stage, because it can be pending in any of them. */
 export function getRefundStep(
   journey: Journey,
-  refundDueAt: Date,
+  refundDueAt: Date | null,
   now: Date,
-): NextStep {
+): NextStep | null {
+  if (!refundDueAt) {
+    return null;
+  }
   return describeWait(journey, {
     step: 'refund_completed',
     owner: 'system',
@@ -109,9 +112,10 @@ export function listPastEntries(
 export function buildTimeline(
   journey: Journey,
   pastEntries: TimelineEntry[],
-  waits: NextStep[],
+  nextSteps: (NextStep | null)[],
   milestones: readonly string[],
 ): TimelineEntry[] {
+  const waits = nextSteps.filter(nextStep => nextStep !== null);
   const otherSteps = waits
     .map(wait => wait.step)
     .filter(step => !milestones.includes(step));

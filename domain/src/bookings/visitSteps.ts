@@ -3,7 +3,9 @@ import {OVERDUE_GRACE_MINUTES} from './applyStep';
 import {CHECKOUT_STEPS} from './checkoutSteps';
 import {
   CLOSE,
+  getEntry,
   STAY,
+  type Journey,
   type StepDefinition,
   type Target,
   type Wait,
@@ -78,7 +80,7 @@ export const VISIT_STEPS = {
     }),
   },
   declined: {by: ['provider']},
-  declined_by_all: {...RELEASE_STEP, by: ['provider', 'operations']},
+  declined_by_all: {...RELEASE_STEP, by: ['provider']},
   unaccepted: {...RELEASE_STEP, by: ['system']},
   dropped: {...RELEASE_STEP, by: ['provider'], action: 'drop'},
   provider_unverified: {...RELEASE_STEP, by: ['operations']},
@@ -211,3 +213,14 @@ export const MISSED_VISIT_TRANSITIONS = {
   provider_unverified: releaseMissedJob,
   new_window_booked: rebookJob,
 } as const;
+
+/** Returns the step that choosing a new window takes in the booking's present stage. */
+export function getWindowChangeStep(
+  journey: Journey,
+  state: JourneyState,
+): string {
+  if (getEntry(journey.stages, state.stage).transitions.recollection_booked) {
+    return 'recollection_booked';
+  }
+  return needsRemedy(state) ? 'new_window_booked' : 'rescheduled';
+}

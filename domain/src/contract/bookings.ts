@@ -187,6 +187,9 @@ export const bookingSchema = bookingSummarySchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
+const newBookingSchema = z.discriminatedUnion('type', [newLabBookingSchema]);
+export type NewBooking = z.infer<typeof newBookingSchema>;
+
 const bookingRoute = {access: ['patient'], params: idParamsSchema} as const;
 
 export const bookingRoutes = {
@@ -196,7 +199,7 @@ export const bookingRoutes = {
     summary: 'Create an unpaid booking at the catalogue price',
     access: ['patient'],
     idempotent: true,
-    body: z.discriminatedUnion('type', [newLabBookingSchema]),
+    body: newBookingSchema,
     response: bookingSchema,
     status: 201,
   }),

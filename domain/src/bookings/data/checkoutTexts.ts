@@ -240,7 +240,7 @@ export const CHECKOUT_TEXTS = {
   },
   waits: {
     payment_started: {
-      title: {en: 'Pay by', hi: 'भुगतान का आखिरी समय', te: 'చెల్లింపు గడువు'},
+      title: {en: 'Payment due', hi: 'भुगतान का आखिरी समय', te: 'చెల్లింపు గడువు'},
       hint: {
         en: 'An unpaid booking is cancelled after this',
         hi: 'भुगतान न होने पर बुकिंग रद्द हो जाएगी',

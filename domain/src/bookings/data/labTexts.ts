@@ -3,8 +3,8 @@ import type {LocalizedText} from '../../language';
 import type {JourneyTexts} from '../journey';
 import {CHECKOUT_TEXTS, NOTHING_TO_DO} from './checkoutTexts';
 
-const CHOOSE_BY: LocalizedText = {
-  en: 'Choose by',
+const CHOICE_DUE: LocalizedText = {
+  en: 'Your choice is due',
   hi: 'चुनने का आखिरी समय',
   te: 'ఎంచుకోవడానికి గడువు',
 };
@@ -330,7 +330,7 @@ export const LAB_TEXTS = {
       },
     },
     refund_chosen: {
-      title: CHOOSE_BY,
+      title: CHOICE_DUE,
       hint: {
         en: 'Choose a new time, or all your money comes back',
         hi: 'नया समय चुनें, नहीं तो पूरे पैसे वापस मिलेंगे',
@@ -359,7 +359,7 @@ export const LAB_TEXTS = {
       },
     },
     new_window_booked: {
-      title: CHOOSE_BY,
+      title: CHOICE_DUE,
       hint: {
         en: 'One new visit is free. Without it the booking ends with no refund.',
         hi: 'एक नई विज़िट मुफ़्त है। न चुनने पर बुकिंग बिना रिफ़ंड के बंद होगी।',
@@ -384,7 +384,7 @@ export const LAB_TEXTS = {
       },
     },
     recollection_booked: {
-      title: CHOOSE_BY,
+      title: CHOICE_DUE,
       hint: {
         en: 'Give a new sample for free, or get a refund for the tests not reported',
         hi: 'मुफ़्त में नया सैंपल दें, या बची जाँचों का रिफ़ंड लें',

@@ -37,6 +37,12 @@ export const BOOKING_PROBLEMS = {
     hi: 'इस पते पर कोई और सेवा नहीं देता। नया समय चुनें या पैसे वापस लें।',
     te: 'ఈ చిరునామాకు వేరెవరూ రారు. కొత్త సమయం ఎంచుకోండి లేదా డబ్బు వెనక్కి తీసుకోండి.',
   },
+  provider_not_eligible: {
+    status: 409,
+    en: 'This provider does not serve the address, or was taken off this booking.',
+    hi: 'ये इस पते पर सेवा नहीं देते, या इन्हें इस बुकिंग से हटाया गया है।',
+    te: 'వీరు ఈ చిరునామాకు రారు, లేదా వీరిని ఈ బుకింగ్ నుంచి తొలగించారు.',
+  },
   window_unavailable: {
     status: 409,
     en: 'This time can no longer be booked. Choose another time.',

@@ -1,0 +1,89 @@
+import {PAYMENT_METHOD_NAMES} from '@kushalam/domain/bookings/data/checkoutTexts';
+import type {JourneyItem} from '@kushalam/domain/bookings/journeyState';
+import type {PaymentMethod} from '@kushalam/domain/contract/payments';
+import {formatDate} from '@kushalam/domain/dateFormat';
+import type {Language} from '@kushalam/domain/language';
+import {formatRupees} from '@kushalam/domain/money';
+import {toIndiaDate} from '@kushalam/domain/time';
+import type {Queryable} from '../../platform/database';
+import {createPdf} from '../../platform/pdf/createPdf';
+import {RECEIPT_TEXTS} from './receiptTexts';
+
+interface ReceiptData {
+  number: string;
+  paidAt: string;
+  method: PaymentMethod;
+  gatewayRef: string;
+  amountPaise: number;
+  payerName: string;
+  language: Language;
+  patientName: string;
+  bookingId: string;
+  reference: string;
+  items: JourneyItem[];
+}
+
+function renderReceipt(receipt: ReceiptData): Promise<Buffer> {
+  const {language} = receipt;
+  const getText = (key: keyof typeof RECEIPT_TEXTS): string =>
+    RECEIPT_TEXTS[key][language];
+  const method = PAYMENT_METHOD_NAMES[receipt.method][language];
+  const date = formatDate(toIndiaDate(receipt.paidAt), language);
+  return createPdf({
+    title: getText('title'),
+    createdAt: new Date(receipt.paidAt),
+    blocks: [
+      {
+        type: 'fields',
+        fields: [
+          {label: getText('number'), value: receipt.number},
+          {label: getText('date'), value: date},
+          {label: getText('payer'), value: receipt.payerName},
+          {label: getText('patient'), value: receipt.patientName},
+          {label: getText('booking'), value: receipt.reference},
+          {
+            label: getText('payment'),
+            value: `${method} · ${receipt.gatewayRef}`,
+          },
+        ],
+      },
+      {
+        type: 'table',
+        columns: [
+          {title: getText('item'), widthRatio: 3},
+          {title: getText('amount'), widthRatio: 1, align: 'right'},
+        ],
+        rows: [
+          ...receipt.items.map(item => ({
+            cells: [item.name[language], formatRupees(item.pricePaise)],
+          })),
+          {
+            cells: [getText('total'), formatRupees(receipt.amountPaise)],
+            emphasis: 'strong',
+          },
+        ],
+      },
+    ],
+  });
+}
+
+/** Creates a successful payment's receipt, in the payer's language. */
+export async function createReceipt(
+  database: Queryable,
+  paymentId: string,
+): Promise<ReceiptData & {fileName: string; pdf: Buffer}> {
+  const receipt = await database.queryOne<ReceiptData>(
+    `SELECT payments.receipt_number AS number, payments.settled_at AS "paidAt", payments.method,
+            payments.gateway_ref AS "gatewayRef", payments.amount_paise AS "amountPaise",
+            payer.name AS "payerName", payer.language, patients.name AS "patientName",
+            bookings.id AS "bookingId", bookings.reference, bookings.items
+     FROM payments
+     JOIN users payer ON payer.id = payments.payer_id
+     JOIN bookings ON bookings.id = payments.booking_id
+     JOIN patients ON patients.id = bookings.patient_id
+     WHERE payments.id = $1 AND payments.receipt_number IS NOT NULL`,
+    [paymentId],
+  );
+  const fileName = `receipt-${receipt.number.replaceAll('/', '-')}.pdf`;
+  return {...receipt, fileName, pdf: await renderReceipt(receipt)};
+}

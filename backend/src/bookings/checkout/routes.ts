@@ -1,0 +1,42 @@
+import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {paymentRoutes} from '@kushalam/domain/contract/payments';
+import type {Feature} from '../../platform/feature';
+import {createEndpoint} from '../../platform/http/endpoint';
+import type {BookingContext} from '../journey/hooks';
+import {cancelBooking, getRefundQuote} from './cancelBooking';
+import {receiptOutboxHandler} from './fileReceipt';
+import {getBookingReceipt} from './getBookingReceipt';
+import {getPayment} from './getPayment';
+import {payBooking} from './payBooking';
+import {createPaymentPollHandler} from './pollPayment';
+import {announceDelayedRefunds, createRefundHandler} from './sendRefund';
+
+export function createCheckoutFeature(context: BookingContext): Feature {
+  const {bookingHooks} = context;
+  return {
+    endpoints: [
+      createEndpoint(context, paymentRoutes.payBooking, payBooking),
+      createEndpoint(context, paymentRoutes.getPayment, getPayment),
+      createEndpoint(context, bookingRoutes.getRefundQuote, getRefundQuote),
+      createEndpoint(context, bookingRoutes.cancelBooking, cancelBooking),
+      createEndpoint(
+        context,
+        bookingRoutes.getBookingReceipt,
+        getBookingReceipt,
+      ),
+    ],
+    outboxHandlers: [
+      createPaymentPollHandler(context),
+      createRefundHandler(context),
+      receiptOutboxHandler,
+    ],
+    sweeps: [
+      {
+        table: 'bookings',
+        dueColumn: 'refund_deadline_at',
+        processRow: (transaction, bookingId) =>
+          announceDelayedRefunds({...transaction, bookingHooks}, bookingId),
+      },
+    ],
+  };
+}

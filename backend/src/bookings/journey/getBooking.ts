@@ -1,0 +1,60 @@
+import type {Booking} from '@kushalam/domain/contract/bookings';
+import {ProblemError, requireFound} from '../../platform/problemError';
+import {PAYMENT_COLUMNS} from '../payments/payments';
+import {toBookingView, type BookingRelations} from './bookingView';
+import type {BookingContext} from './hooks';
+import {queryBookings} from './queryBookings';
+import {
+  BOOKING_COLUMNS,
+  EVENTS_COLUMN,
+  type StoredBooking,
+} from './storedBooking';
+import {VIEWER_COLUMNS} from './summaryView';
+
+export interface BookingRequest {
+  user: {id: string};
+  params: {id: string};
+}
+
+/** Throws `not_found` unless the user has access to the patient or is the payer. */
+export async function readFamilyBooking(
+  context: BookingContext,
+  {user, params}: BookingRequest,
+): Promise<StoredBooking & BookingRelations> {
+  const [booking] = await queryBookings<BookingRelations>(
+    context,
+    `SELECT ${BOOKING_COLUMNS}, ${VIEWER_COLUMNS}, ${EVENTS_COLUMN},
+       (SELECT to_json(payment) FROM (
+          SELECT ${PAYMENT_COLUMNS} FROM payments WHERE payments.id = bookings.payment_id
+        ) payment) AS payment,
+       (SELECT json_build_object('name', name, 'phone', phone)
+        FROM users WHERE users.id = bookings.provider_id) AS provider
+     FROM bookings
+     JOIN patients ON patients.id = bookings.patient_id
+     LEFT JOIN members ON members.owner_id = $1 AND members.patient_id = bookings.patient_id
+     LEFT JOIN patient_access access ON access.member_id = members.id
+     WHERE bookings.id = $2 AND (access.member_id IS NOT NULL OR bookings.payer_id = $1)`,
+    [user.id, params.id],
+  );
+  return requireFound(booking);
+}
+
+/** As `readFamilyBooking`, but a payer without consent gets `consent_required`. */
+export async function readConsentedBooking(
+  context: BookingContext,
+  request: BookingRequest,
+): Promise<StoredBooking & BookingRelations> {
+  const booking = await readFamilyBooking(context, request);
+  if (booking.isPayerView) {
+    throw new ProblemError('consent_required');
+  }
+  return booking;
+}
+
+export async function getBooking(
+  context: BookingContext,
+  request: BookingRequest,
+): Promise<Booking> {
+  const booking = await readFamilyBooking(context, request);
+  return toBookingView(booking, request.user.id, context.clock.now());
+}

@@ -1,0 +1,36 @@
+import type {LocalizedText} from '@kushalam/domain/language';
+import type {
+  Message,
+  NoticeText,
+  SmsTemplate,
+} from '../../people/notices/templates';
+
+/** A notice in the timeline's own words: `parts` are joined into its body. */
+export function createBookingNotice(
+  kind: string,
+  title: LocalizedText,
+  parts: (LocalizedText | string | null | undefined)[],
+): Message<NoticeText> {
+  return {
+    templateName: kind,
+    render(language) {
+      const body = parts
+        .map(part => (typeof part === 'string' ? part : part?.[language]))
+        .filter(Boolean)
+        .join(' · ');
+      return {text: {title: title[language], body}, variables: {}};
+    },
+  };
+}
+
+type RefundVariable = 'amount' | 'patientName' | 'reference' | 'refundRef';
+
+export const refundSms: SmsTemplate<RefundVariable> = {
+  name: 'refund_completed',
+  en: ({amount, patientName, reference, refundRef}) =>
+    `Kushalam: we have refunded ${amount} for ${patientName}, booking ${reference}. Refund reference ${refundRef}. Your bank may take a few days to show it.`,
+  hi: ({amount, patientName, reference, refundRef}) =>
+    `कुशलम: ${patientName} की बुकिंग ${reference} के ${amount} रिफ़ंड कर दिए गए हैं। रिफ़ंड रेफ़रेंस ${refundRef}। बैंक में दिखने में कुछ दिन लग सकते हैं।`,
+  te: ({amount, patientName, reference, refundRef}) =>
+    `కుశలం: ${patientName} బుకింగ్ ${reference} కోసం ${amount} రీఫండ్ చేశాం. రీఫండ్ రిఫరెన్స్ ${refundRef}. బ్యాంకులో కనిపించడానికి కొన్ని రోజులు పట్టవచ్చు.`,
+};

@@ -1,0 +1,34 @@
+import type {BookingTransaction} from '../journey/hooks';
+import {lockBooking} from '../journey/lockBooking';
+import {takeStep} from '../journey/takeStep';
+import {recordDecline} from './visitProviders';
+
+/**
+ * Offers a provider's unstarted jobs to others and refunds the rest.
+ * Call it after clearing their verification, in the same transaction.
+ */
+export async function releaseProviderJobs(
+  transaction: BookingTransaction,
+  providerId: string,
+): Promise<void> {
+  const jobs = await transaction.query<{id: string}>(
+    'SELECT id FROM bookings WHERE provider_id = $1 AND finished_at IS NULL ORDER BY id FOR NO KEY UPDATE',
+    [providerId],
+  );
+  for (const {id} of jobs) {
+    const booking = await lockBooking(transaction, id);
+    // A deadline may just have closed it.
+    if (!booking.finishedAt) {
+      const hasOtherProviders = await recordDecline(
+        transaction,
+        id,
+        providerId,
+      );
+      await takeStep(transaction, booking, {
+        step: 'provider_unverified',
+        party: 'operations',
+        detail: {hasOtherProviders},
+      });
+    }
+  }
+}

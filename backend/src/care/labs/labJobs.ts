@@ -1,0 +1,122 @@
+import {getBookingTitle} from '@kushalam/domain/bookings/describeStep';
+import type {Gender} from '@kushalam/domain/contract/fields';
+import type {LocalizedText} from '@kushalam/domain/language';
+import type {PlainDate} from '@kushalam/domain/time';
+import type {BookingTransaction} from '../../bookings/journey/hooks';
+import {lockBooking, lockJob} from '../../bookings/journey/lockBooking';
+import {
+  BOOKING_COLUMNS,
+  parseBookingRow,
+  type BookingRow,
+  type StoredBooking,
+} from '../../bookings/journey/storedBooking';
+import {takeStep} from '../../bookings/journey/takeStep';
+import type {Queryable, Transaction} from '../../platform/database';
+import {ProblemError, requireFound} from '../../platform/problemError';
+import {LAB_HOOKS} from './hooks';
+
+/** A booking whose sample has been collected, in any status. Its lab never changes after that. */
+export interface LabJob {
+  booking: StoredBooking;
+  title: LocalizedText;
+  patient: {id: string; name: string; dob: PlainDate; gender: Gender | null};
+  lab: {id: string; name: string; phone: string};
+  tests: {
+    id: string;
+    name: LocalizedText;
+    loincCodes: string[];
+    isReported: boolean;
+  }[];
+  /** Of the newest sample. */
+  sampleNumber: string;
+  collectedAt: Date;
+}
+
+export interface ReportStep {
+  step:
+    'partial_report' | 'report_ready' | 'report_corrected' | 'report_withdrawn';
+  recordId: string;
+  /** For a partial report: every test that is completely reported so far. */
+  reportedTestIds?: string[];
+  reason?: string;
+}
+
+type LabJobRow = BookingRow &
+  Pick<LabJob, 'patient' | 'lab'> & {
+    loincCodesByTest: Record<string, string[]>;
+  };
+
+function withLabHooks(transaction: Transaction): BookingTransaction {
+  return {...transaction, bookingHooks: {lab: LAB_HOOKS}};
+}
+
+/** Throws `not_found` for another lab's job, and `step_not_allowed` before the collection. */
+export async function getLabJob(
+  database: Queryable,
+  bookingId: string,
+  labId: string,
+): Promise<LabJob> {
+  const {patient, lab, loincCodesByTest, ...row} = requireFound(
+    await database.queryOptional<LabJobRow>(
+      `SELECT ${BOOKING_COLUMNS},
+         json_build_object('id', patients.id, 'name', patients.name, 'dob', patients.dob,
+                           'gender', patients.gender) AS patient,
+         json_build_object('id', lab.id, 'name', lab.name, 'phone', lab.phone) AS lab,
+         (SELECT coalesce(json_object_agg(id, loinc_codes), '{}')
+          FROM jsonb_to_recordset(bookings.items) AS item (id text)
+          JOIN lab_tests USING (id)) AS "loincCodesByTest"
+       FROM bookings
+       JOIN patients ON patients.id = bookings.patient_id
+       JOIN users lab ON lab.id = bookings.provider_id
+       WHERE bookings.id = $1 AND bookings.provider_id = $2`,
+      [bookingId, labId],
+    ),
+  );
+  const booking = parseBookingRow(row);
+  if (!booking.sampleNumber || !booking.serviceStartedAt) {
+    throw new ProblemError('step_not_allowed');
+  }
+  return {
+    booking,
+    patient,
+    lab,
+    title: getBookingTitle(booking.items),
+    tests: booking.items.map(({id, name, isDelivered}) => ({
+      id,
+      name,
+      loincCodes: loincCodesByTest[id] ?? [],
+      isReported: isDelivered,
+    })),
+    sampleNumber: booking.sampleNumber,
+    collectedAt: booking.serviceStartedAt,
+  };
+}
+
+/** As `getLabJob`, holding the booking and the lab's verification until the transaction ends. */
+export async function lockLabJob(
+  transaction: Transaction,
+  bookingId: string,
+  labId: string,
+): Promise<LabJob> {
+  await lockJob(withLabHooks(transaction), bookingId, labId);
+  return getLabJob(transaction, bookingId, labId);
+}
+
+/** Takes a report step on a locked job. It rereads the booking, so one transaction can take several. */
+export async function takeReportStep(
+  transaction: Transaction,
+  job: LabJob,
+  {step, recordId, reportedTestIds, reason}: ReportStep,
+): Promise<void> {
+  const labTransaction = withLabHooks(transaction);
+  await takeStep(
+    labTransaction,
+    await lockBooking(labTransaction, job.booking.id),
+    {
+      step,
+      party: 'provider',
+      actorId: job.lab.id,
+      detail: {recordId, deliveredItemIds: reportedTestIds, reason},
+    },
+  );
+}
