@@ -60,6 +60,7 @@ export async function startServer(
     );
     await Promise.all([closeServers(), worker.stop()]);
     clearTimeout(drainTimer);
+    services.close();
     await database.close();
   }
 

@@ -1,3 +1,15 @@
+import {createCheckoutFeature} from './bookings/checkout/routes';
+import type {BookingHooks} from './bookings/journey/hooks';
+import {createJourneyFeature} from './bookings/journey/routes';
+import {createVisitFeature} from './bookings/visits/routes';
+import {LAB_HOOKS} from './care/labs/hooks';
+import {createReportFeature} from './care/labs/reports/routes';
+import {createLabFeature} from './care/labs/routes';
+import {createEmergencyFeature} from './health/emergency/routes';
+import {createFileFeature} from './health/files/routes';
+import {createRecordFeature} from './health/records/routes';
+import {createReportReader} from './health/results/reader/reportReader';
+import {createResultFeature} from './health/results/routes';
 import {listEventDeliveries} from './people/access/listEventDeliveries';
 import {createAddressFeature} from './people/addresses/routes';
 import {createAuthenticator} from './people/auth/createAuthenticator';
@@ -9,16 +21,31 @@ import type {Feature} from './platform/feature';
 import type {SocketServerOptions} from './platform/live/startSocketServer';
 import {createPlatformFeature} from './platform/routes';
 
+export const BOOKING_HOOKS: BookingHooks = {lab: LAB_HOOKS};
+
 export interface Services extends SocketServerOptions {
   features: Feature[];
+  close(): void;
 }
 
 export function createServices(context: Context): Services {
+  const reportReader = createReportReader();
+  const readerContext = {...context, reportReader};
+  const bookingContext = {...context, bookingHooks: BOOKING_HOOKS};
   const features = [
     createNoticeFeature(context),
     createFamilyFeature(context),
     createAddressFeature(context),
     createAuthFeature(context),
+    createResultFeature(context),
+    createFileFeature(context),
+    createRecordFeature(readerContext),
+    createEmergencyFeature(context),
+    createJourneyFeature(bookingContext),
+    createCheckoutFeature(bookingContext),
+    createVisitFeature(bookingContext),
+    createLabFeature(bookingContext),
+    createReportFeature({...bookingContext, reportReader}),
   ];
   const routes = features.flatMap(feature =>
     feature.endpoints.map(endpoint => endpoint.route),
@@ -27,5 +54,6 @@ export function createServices(context: Context): Services {
     features: [...features, createPlatformFeature(context, routes)],
     authenticate: createAuthenticator(context),
     listEventDeliveries,
+    close: () => reportReader.close(),
   };
 }

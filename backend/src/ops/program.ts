@@ -5,6 +5,8 @@ import {openDatabase} from '../platform/database';
 import {createLogger} from '../platform/logger';
 import {migrateDatabase} from '../platform/migrateDatabase';
 import {ProblemError} from '../platform/problemError';
+import {BOOKING_HOOKS} from '../services';
+import {addBookingCommands} from './bookingCommands';
 import {addProviderCommands} from './providerCommands';
 import {addReportCommands} from './reportCommands';
 import type {RunTransaction} from './runTransaction';
@@ -45,7 +47,8 @@ export async function runOpsProgram(
   const program = new Command('ops')
     .description("Commands for Kushalam's operations staff")
     .showHelpAfterError();
-  addProviderCommands(program, runTransaction);
+  addProviderCommands(program, runTransaction, BOOKING_HOOKS);
+  addBookingCommands(program, runTransaction, BOOKING_HOOKS);
   addReportCommands(program);
 
   try {

@@ -3,6 +3,8 @@ import {PROVIDER_ROLES} from '@kushalam/domain/roles';
 import {normalizeDigits} from '@kushalam/domain/text';
 import {InvalidArgumentError, Option, type Command} from 'commander';
 import {z} from 'zod';
+import type {BookingHooks} from '../bookings/journey/hooks';
+import {releaseProviderJobs} from '../bookings/visits/releaseProviderJobs';
 import {addProvider, newProviderSchema} from '../people/providers/addProvider';
 import {
   findProviderByPhone,
@@ -57,6 +59,7 @@ function formatPinPrefix(prefix: string): string {
 export function addProviderCommands(
   program: Command,
   runTransaction: RunTransaction,
+  bookingHooks: BookingHooks,
 ): void {
   const group = program
     .command('provider')
@@ -121,9 +124,10 @@ export function addProviderCommands(
       "end a provider's access, re-offer unstarted jobs and refund the rest",
     )
     .action((phone: string) =>
-      updateProvider(phone, (transaction, providerId) =>
-        setVerification(transaction, providerId, 'rejected'),
-      ),
+      updateProvider(phone, async (transaction, providerId) => {
+        await setVerification(transaction, providerId, 'rejected');
+        await releaseProviderJobs({...transaction, bookingHooks}, providerId);
+      }),
     );
 
   group

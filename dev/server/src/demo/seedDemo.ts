@@ -2,6 +2,7 @@ import {ConfigurationError} from '@kushalam/backend/settings';
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
 import {loadDevState, saveSeedState} from '../database/devState';
 import type {DevServer} from '../DevServer';
+import {seedEmergencyCards} from './seedEmergencyCards';
 import {seedPeople, type Demo} from './seedPeople';
 
 const HISTORY_MINUTES = 400 * DAY_MINUTES;
@@ -21,6 +22,7 @@ export async function resetDemo(
 
   clock.setTime(addMinutes(now, -HISTORY_MINUTES));
   const demo = await seedPeople(server, now);
+  await seedEmergencyCards(demo);
 
   clock.setTime(now);
   await server.runDueWork();
