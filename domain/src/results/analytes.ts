@@ -24,7 +24,7 @@ export function getAnalyte(code: AnalyteCode | null): Analyte | undefined {
   return code === null ? undefined : ANALYTES_BY_CODE.get(code);
 }
 
-function splitWords(text: string): string[] {
+export function splitWords(text: string): string[] {
   return (
     normalizeText(text)
       .toLowerCase()

@@ -11,7 +11,9 @@ export interface RowChange {
 }
 
 /** Keys rows by analyte, or by name when unmatched. A repeated key is numbered in order. */
-function indexRows(rows: readonly PrintedRow[]): Map<string, PrintedRow> {
+export function indexRows<Row extends PrintedRow>(
+  rows: readonly Row[],
+): Map<string, Row> {
   const occurrenceCounts = new Map<string, number>();
   return new Map(
     rows.map(row => {
@@ -43,4 +45,19 @@ export function diffRows(
         before?.unit !== after?.unit ||
         before?.range !== after?.range,
     );
+}
+
+/** Fills `rows` from the `pastedRows` of the same tests, and appends the other pasted rows. */
+export function mergePastedRows<Row extends PrintedRow>(
+  rows: readonly Row[],
+  pastedRows: readonly Row[],
+): Row[] {
+  const rowsByKey = indexRows(rows);
+  for (const [key, pasted] of indexRows(pastedRows)) {
+    const existing = rowsByKey.get(key) ?? pasted;
+    // A range belongs to its unit, so the two are replaced together or not at all.
+    const {unit, range} = pasted.unit || pasted.range ? pasted : existing;
+    rowsByKey.set(key, {...existing, value: pasted.value, unit, range});
+  }
+  return [...rowsByKey.values()];
 }

@@ -2,12 +2,13 @@ import {z} from 'zod';
 import {createRequiredTextSchema, createTextSchema} from '../contract/fields';
 
 export const MAX_ROW_COUNT = 500;
+export const MAX_VALUE_LENGTH = 200;
 
 /** One line of a lab report, as printed. */
 export const printedRowSchema = z.object({
   test: createRequiredTextSchema(200),
   /** Empty while the result is still to follow. */
-  value: createTextSchema(200),
+  value: createTextSchema(MAX_VALUE_LENGTH),
   unit: createTextSchema(60),
   range: createTextSchema(500),
   /** The heading that the row stands under, such as "Urine routine". */

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {diffRows} from '../../src/results/changes';
+import {diffRows, mergePastedRows} from '../../src/results/changes';
 
 const hba1c = {test: 'HbA1c', value: '7.2', unit: '%', range: '4.0-5.6'};
 const urea = {test: 'Urea', value: '28', unit: 'mg/dL', range: '13-43'};
@@ -27,4 +27,17 @@ test('a change to the second of two rows with one name is found', () => {
   expect(diffRows([urea, urea], [urea, repeated])).toMatchObject([
     {before: urea, after: repeated},
   ]);
+});
+
+test("a pasted value fills its test's empty row", () => {
+  const pasted = {test: 'Blood urea', value: '28', unit: '', range: ''};
+  expect(mergePastedRows([{...urea, value: ''}], [hba1c, pasted])).toEqual([
+    urea,
+    hba1c,
+  ]);
+});
+
+test('a value pasted in another unit does not keep the old range', () => {
+  const pasted = {test: 'Urea', value: '4.7', unit: 'mmol/L', range: ''};
+  expect(mergePastedRows([urea], [pasted])).toEqual([pasted]);
 });

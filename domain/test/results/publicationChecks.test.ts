@@ -1,0 +1,62 @@
+import {expect, test} from 'vitest';
+import {
+  checkPublication,
+  needsReview,
+} from '../../src/results/publicationChecks';
+
+const upload = {nameCheck: 'match', isPublishedForAnotherPatient: false};
+const draft = {upload, published: null};
+const potassium = {
+  test: 'Potassium',
+  value: '4.4',
+  unit: 'mmol/L',
+  range: '3.5-5.1',
+  isCritical: false,
+};
+const urea = {
+  ...potassium,
+  test: 'Urea',
+  value: '28',
+  unit: 'mg/dL',
+  range: '13-43',
+};
+
+test('a complete report of the right patient needs no review', () => {
+  expect(needsReview(checkPublication(draft, [potassium], 'final'))).toBe(
+    false,
+  );
+});
+
+test.each([
+  ['another name', {...upload, nameCheck: 'mismatch'}, [potassium]],
+  [
+    "another patient's file",
+    {...upload, isPublishedForAnotherPatient: true},
+    [potassium],
+  ],
+  ['an unmarked critical value', upload, [{...potassium, value: '6.8'}]],
+  ['a row left empty', upload, [potassium, {...urea, value: ' '}]],
+  ['no values', upload, []],
+])('the lab reviews a report with %s', (_problem, upload, rows) => {
+  expect(needsReview(checkPublication({...draft, upload}, rows, 'final'))).toBe(
+    true,
+  );
+});
+
+test('the rest of a partial report needs no reason', () => {
+  const checks = checkPublication(
+    {upload, published: {rows: [potassium]}},
+    [urea],
+    'final',
+  );
+  expect(checks.needsReason).toBe(false);
+});
+
+test('changing a value that a partial report gave needs a reason', () => {
+  const checks = checkPublication(
+    {upload, published: {rows: [potassium]}},
+    [{...potassium, value: '4.9'}],
+    'final',
+  );
+  expect(checks.needsReason).toBe(true);
+});
