@@ -1,0 +1,132 @@
+import {fileRoutes} from '@kushalam/domain/contract/files';
+import {
+  MAX_VISIBILITY_BATCH_SIZE,
+  recordRoutes,
+} from '@kushalam/domain/contract/records';
+import {resultRoutes} from '@kushalam/domain/contract/results';
+import type {QueryClient} from '@tanstack/react-query';
+import type {FileStore} from '../device/files';
+import {ApiError} from '../utils/apiError';
+import {getRecordIdFromFileKey} from '../utils/fileKeys';
+import {evictQuery} from './cacheEviction';
+import type {ApiClient} from './client';
+
+/** The paths of the queries whose responses may hold a record or its results. */
+const RECORD_QUERY_PATHS: unknown[] = [
+  recordRoutes.listRecords.path,
+  recordRoutes.getRecord.path,
+  recordRoutes.getNewestReport.path,
+  resultRoutes.listLatestResults.path,
+  resultRoutes.getTrend.path,
+  fileRoutes.downloadFile.path,
+];
+
+function isObject(value: unknown): value is Record<string, unknown> {
+  return typeof value === 'object' && value !== null;
+}
+
+/** Returns the id of the record that `value` is, or that it was taken from. */
+function getRecordId(value: unknown): string | null {
+  const id = isObject(value) && ('pinned' in value ? value.id : value.recordId);
+  return typeof id === 'string' ? id : null;
+}
+
+function listRecordIds(value: unknown): string[] {
+  const id = getRecordId(value);
+  const nestedIds = isObject(value)
+    ? Object.values(value).flatMap(listRecordIds)
+    : [];
+  return id ? [id, ...nestedIds] : nestedIds;
+}
+
+/** Drops array items, and sets fields to null, at any depth. */
+function omitMatches(
+  value: unknown,
+  isOmitted: (value: unknown) => boolean,
+): unknown {
+  if (Array.isArray(value)) {
+    return value
+      .filter(item => !isOmitted(item))
+      .map(item => omitMatches(item, isOmitted));
+  }
+  if (!isObject(value)) {
+    return value;
+  }
+  return isOmitted(value)
+    ? null
+    : Object.fromEntries(
+        Object.entries(value).map(([key, field]) => [
+          key,
+          omitMatches(field, isOmitted),
+        ]),
+      );
+}
+
+async function findObsoleteRecords(
+  client: ApiClient,
+  cachedIds: string[],
+): Promise<{removedIds: Set<unknown>; outdatedIds: Set<unknown>}> {
+  const removedIds = new Set(cachedIds);
+  const outdatedIds = new Set<string>();
+  for (
+    let start = 0;
+    start < cachedIds.length;
+    start += MAX_VISIBILITY_BATCH_SIZE
+  ) {
+    const response = await client.request(recordRoutes.listVisibleRecords, {
+      body: {
+        recordIds: cachedIds.slice(start, start + MAX_VISIBILITY_BATCH_SIZE),
+      },
+    });
+    response.recordIds.forEach(id => removedIds.delete(id));
+    response.outdatedRecordIds.forEach(id => outdatedIds.add(id));
+  }
+  return {removedIds, outdatedIds};
+}
+
+/**
+ * Removes every cached trace of withdrawn and deleted records, and the copies of reports that
+ * were corrected after the user last opened them.
+ */
+export async function evictObsoleteRecords(
+  client: ApiClient,
+  queryClient: QueryClient,
+  files: FileStore,
+): Promise<void> {
+  const queries = queryClient.getQueryCache().findAll({
+    predicate: ({queryKey}) => RECORD_QUERY_PATHS.includes(queryKey[0]),
+  });
+  const fileKeys = await files.listKeys('');
+  const {removedIds, outdatedIds} = await findObsoleteRecords(client, [
+    ...new Set([
+      ...queries.flatMap(query => listRecordIds(query.state.data)),
+      ...fileKeys.flatMap(key => getRecordIdFromFileKey(key) ?? []),
+    ]),
+  ]);
+
+  for (const query of queries) {
+    const {data} = query.state;
+    const recordId = getRecordId(data);
+    if (removedIds.has(recordId)) {
+      evictQuery(
+        query,
+        new ApiError({status: 404, code: 'not_found', title: ''}),
+      );
+    } else if (outdatedIds.has(recordId) && !query.isActive()) {
+      query.setState({data: undefined, dataUpdatedAt: 0, status: 'pending'});
+    } else if (listRecordIds(data).some(id => removedIds.has(id))) {
+      query.setState({
+        data: omitMatches(data, value => removedIds.has(getRecordId(value))),
+      });
+    }
+  }
+
+  const openIds = queries
+    .filter(query => query.isActive())
+    .map(query => getRecordId(query.state.data));
+  const obsoleteKeys = fileKeys.filter(key => {
+    const id = getRecordIdFromFileKey(key);
+    return removedIds.has(id) || (outdatedIds.has(id) && !openIds.includes(id));
+  });
+  await Promise.all(obsoleteKeys.map(key => files.removeFiles(key)));
+}

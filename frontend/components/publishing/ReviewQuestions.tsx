@@ -1,0 +1,142 @@
+import {
+  reasonSchema,
+  type ReportDraft,
+} from '@kushalam/domain/contract/reports';
+import type {PublicationChecks} from '@kushalam/domain/results/publicationChecks';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import type {ReportReview} from '../../hooks/publishing/useReportReview';
+import type {EditableRow} from '../../hooks/publishing/useRowEditor';
+import {useLanguage} from '../../hooks/useLanguage';
+import {formatMeasurement} from '../../utils/resultText';
+import Callout from '../Callout';
+import Checkbox from '../Checkbox';
+import ChoiceGroup from '../ChoiceGroup';
+import FieldFrame from '../FieldFrame';
+import ChangeList from '../results/ChangeList';
+import TextInput from '../TextInput';
+
+interface ReviewQuestionsProps {
+  draft: ReportDraft;
+  checks: PublicationChecks<EditableRow>;
+  review: ReportReview;
+}
+
+/** Everything that the lab must confirm or explain before this report is published. */
+export default function ReviewQuestions({
+  draft,
+  checks,
+  review: {values, updateValues},
+}: ReviewQuestionsProps): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const {name} = draft.patient;
+
+  function setTestPending(testId: string, isPending: boolean): void {
+    const otherIds = values.pendingTestIds.filter(id => id !== testId);
+    updateValues({
+      pendingTestIds: isPending ? [...otherIds, testId] : otherIds,
+    });
+  }
+
+  return (
+    <>
+      {checks.hasNameMismatch && (
+        <Callout
+          icon="gpp-maybe"
+          title={t('publishing.patient.mismatch', {
+            name: draft.upload?.reading.patientName,
+          })}>
+          <Checkbox
+            label={t('publishing.review.confirmName', {name})}
+            description={t('publishing.review.recorded')}
+            isChecked={values.isNameConfirmed}
+            onChange={isNameConfirmed => updateValues({isNameConfirmed})}
+          />
+        </Callout>
+      )}
+      {checks.hasDuplicateFile && (
+        <Callout icon="file-copy" title={t('publishing.patient.duplicate')}>
+          <Checkbox
+            label={t('publishing.review.confirmFile', {name})}
+            description={t('publishing.review.recorded')}
+            isChecked={values.isFileConfirmed}
+            onChange={isFileConfirmed => updateValues({isFileConfirmed})}
+          />
+        </Callout>
+      )}
+      {checks.unmarkedCriticalRows.map(row => {
+        const question = t('publishing.review.isCritical', {
+          name: row.test,
+          value: formatMeasurement(row),
+        });
+        return (
+          <Callout
+            key={row.key}
+            tone="red"
+            icon="warning"
+            title={question}
+            message={t('publishing.rows.beyondLimit')}>
+            <ChoiceGroup
+              layout="list"
+              label={question}
+              options={[
+                {value: true, label: t('publishing.review.critical')},
+                {value: false, label: t('publishing.review.notCritical')},
+              ]}
+              value={values.criticalDecisions[row.key]}
+              onChange={isCritical =>
+                updateValues({
+                  criticalDecisions: {
+                    ...values.criticalDecisions,
+                    [row.key]: isCritical,
+                  },
+                })
+              }
+            />
+          </Callout>
+        );
+      })}
+      {checks.isPartial && (
+        <FieldFrame label={t('publishing.review.pendingTests')}>
+          {draft.tests
+            .filter(test => !test.isReported)
+            .map(test => (
+              <Checkbox
+                key={test.id}
+                label={test.name[language]}
+                isChecked={values.pendingTestIds.includes(test.id)}
+                onChange={isChecked => setTestPending(test.id, isChecked)}
+              />
+            ))}
+        </FieldFrame>
+      )}
+      {checks.isFileAlone && (
+        <Callout
+          tone="mist"
+          icon="info-outline"
+          message={t('publishing.review.fileAlone')}
+        />
+      )}
+      {checks.omittedTestNames.length > 0 && (
+        <Callout
+          icon="info-outline"
+          message={t('publishing.review.emptyRows', {
+            names: checks.omittedTestNames.join(', '),
+          })}
+        />
+      )}
+      <ChangeList changes={checks.changes} tone="cream" />
+      {checks.needsReason && (
+        <TextInput
+          label={t('publishing.review.reason')}
+          hint={t('publishing.review.reasonHint')}
+          value={values.reason}
+          multiline
+          maxLength={reasonSchema.maxLength ?? undefined}
+          onChangeText={reason => updateValues({reason})}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,86 @@
+import {
+  criticalResultRoutes,
+  type CriticalResult,
+} from '@kushalam/domain/contract/criticalResults';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useFormat} from '../../hooks/useFormat';
+import {colors, spacing} from '../../theme';
+import Button from '../Button';
+import Card from '../Card';
+import EmergencyCallButtons from '../emergency/EmergencyCallButtons';
+import ErrorText from '../ErrorText';
+import Icon from '../Icon';
+import Row from '../Row';
+import Text from '../Text';
+import CriticalValues from './CriticalValues';
+import PhoneButton from './PhoneButton';
+
+export default function CriticalResultCard({
+  criticalResult,
+}: {
+  criticalResult: CriticalResult;
+}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const acknowledgement = useApiMutation(
+    criticalResultRoutes.acknowledgeCriticalResult,
+  );
+  const {
+    id,
+    patientName: name,
+    providerName,
+    providerPhone,
+    acknowledgedAt,
+    acknowledgedByName,
+  } = criticalResult;
+
+  return (
+    <Card testID="critical-result" tone="red" style={styles.card}>
+      <Row align="flex-start" gap={spacing.sm}>
+        <Icon name="warning" color="red" />
+        <View style={styles.heading}>
+          <Text variant="heading" color="red" headingLevel={2}>
+            {t('results.critical.heading', {name})}
+          </Text>
+          <Text variant="small" color="muted">
+            {format.dateTime(criticalResult.raisedAt)}
+          </Text>
+        </View>
+      </Row>
+      <CriticalValues values={criticalResult.values} />
+      <Text>{t('results.critical.advice', {name, labName: providerName})}</Text>
+      <PhoneButton
+        phone={providerPhone}
+        label={t('results.critical.callLab')}
+      />
+      <EmergencyCallButtons />
+      {acknowledgedAt ? (
+        <Text variant="small" color="muted" align="center">
+          {t('results.critical.acknowledged', {
+            name: acknowledgedByName,
+            time: format.dateTime(acknowledgedAt),
+          })}
+        </Text>
+      ) : (
+        <Button
+          variant="secondary"
+          icon="check"
+          label={t('results.critical.acknowledge')}
+          isLoading={acknowledgement.isPending}
+          onPress={() => acknowledgement.mutate({params: {id}})}
+          style={styles.acknowledge}
+        />
+      )}
+      <ErrorText error={acknowledgement.error} />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {borderWidth: 2, borderColor: colors.red},
+  heading: {flex: 1},
+  acknowledge: {backgroundColor: colors.white},
+});

@@ -1,0 +1,14 @@
+import type {ReactElement} from 'react';
+import {useOpenCriticalResults} from '../../hooks/results/useResultQueries';
+import CriticalResultCard from './CriticalResultCard';
+
+/** The family's unacknowledged critical results, or those of one record. */
+export default function CriticalResultCards({
+  recordId,
+}: {
+  recordId?: string;
+}): ReactElement[] {
+  return useOpenCriticalResults()
+    .filter(item => recordId === undefined || item.recordId === recordId)
+    .map(item => <CriticalResultCard key={item.id} criticalResult={item} />);
+}

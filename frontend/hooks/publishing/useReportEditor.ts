@@ -1,0 +1,101 @@
+import {
+  reportRoutes,
+  type ReportConfirmations,
+  type ReportDraft,
+} from '@kushalam/domain/contract/reports';
+import {useState} from 'react';
+import {useFileUpload, type FileUpload} from '../records/useFileUpload';
+import {useApiMutation} from '../useApiMutation';
+import {useServices} from '../useServices';
+import type {ReportPurpose} from './useReportDraft';
+import {toReportRow, useRowEditor, type RowEditor} from './useRowEditor';
+
+/** What the lab confirms or adds in the last step before publishing. */
+export interface ReviewAnswers extends Partial<ReportConfirmations> {
+  pendingTestIds?: string[];
+  criticalRowKeys?: string[];
+  reason?: string;
+}
+
+export interface ReportEditor {
+  /** The chosen file with its reading and checks. */
+  upload: ReportDraft['upload'];
+  fileUpload: FileUpload;
+  rowEditor: RowEditor;
+  submitReport: (answers: ReviewAnswers) => void;
+  isSubmitting: boolean;
+  submitError: unknown;
+  hasUnsavedChanges: boolean;
+}
+
+export function useReportEditor(
+  draft: ReportDraft,
+  purpose: ReportPurpose,
+  onSuccess: () => void,
+): ReportEditor {
+  const {client} = useServices();
+  const params = {id: draft.bookingId};
+  const rowEditor = useRowEditor(draft.rows);
+  // A refetch of `draft` must not move the version that the rows were loaded from.
+  const [{upload, published}, setLoadedDraft] = useState(draft);
+  const publication = useApiMutation(reportRoutes.publishReport, {onSuccess});
+  const correction = useApiMutation(reportRoutes.correctReport, {onSuccess});
+  const mutation = purpose === 'publish' ? publication : correction;
+
+  const fileUpload = useFileUpload(
+    ({fileUrl}, signal) =>
+      client.request(
+        reportRoutes.getReportDraft,
+        {params, query: {fileUrl, purpose}},
+        {signal},
+      ),
+    fileDraft => {
+      setLoadedDraft(fileDraft);
+      rowEditor.loadRows(fileDraft.rows);
+      mutation.reset();
+    },
+  );
+
+  function submitReport({
+    criticalRowKeys = [],
+    pendingTestIds,
+    reason,
+    ...confirmations
+  }: ReviewAnswers): void {
+    const fileUrl = upload?.file.fileUrl;
+    const rows = rowEditor.rows.map(row =>
+      toReportRow({
+        ...row,
+        isCritical: row.isCritical || criticalRowKeys.includes(row.key),
+      }),
+    );
+    if (purpose === 'publish' && fileUrl) {
+      publication.mutate({
+        params,
+        body: {...confirmations, fileUrl, rows, pendingTestIds, reason},
+      });
+    } else if (purpose === 'correct' && published && reason) {
+      correction.mutate({
+        params,
+        body: {
+          ...confirmations,
+          fileUrl,
+          rows,
+          reason,
+          baseVersion: published.version,
+        },
+      });
+    }
+  }
+
+  const isSubmitting = mutation.isPending || mutation.isSuccess;
+  return {
+    upload,
+    fileUpload,
+    rowEditor,
+    submitReport,
+    isSubmitting,
+    submitError: mutation.error,
+    hasUnsavedChanges: (rowEditor.isEdited || upload !== null) && !isSubmitting,
+  };
+}

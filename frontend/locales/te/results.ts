@@ -1,0 +1,68 @@
+import type {results as english} from '../en/results';
+
+export const results: typeof english = {
+  flags: {
+    high: 'ఎక్కువ',
+    low: 'తక్కువ',
+    in_range: 'పరిధిలో',
+    differs: 'భిన్నంగా ఉంది',
+    not_judged: 'పోల్చలేదు',
+    critical: 'తీవ్రం',
+  },
+  counts: {
+    outside: 'పరిధి బయట',
+    within: 'పరిధిలో',
+    notJudged: 'పోల్చలేదు',
+  },
+  range: 'ల్యాబ్ పరిధి {{range}}',
+  noRange: 'ల్యాబ్ పరిధి ఇవ్వలేదు',
+  previous: '{{date}}న {{value}}',
+  showAll: 'మొత్తం {{count}} ఫలితాలు చూపించు',
+  disclaimer: 'ప్రతి ఫలితాన్ని ఆ ల్యాబ్ ఇచ్చిన పరిధితో మాత్రమే పోల్చాం. దాని అర్థం డాక్టర్ చెప్పగలరు.',
+  partial: {
+    title: 'రిపోర్ట్‌లో కొంత భాగం సిద్ధమైంది',
+    ready: 'సిద్ధం: {{names}}',
+    pending: 'ఇంకా రావాల్సినవి: {{names}}',
+  },
+  correction: {
+    title: 'ల్యాబ్ ఈ రిపోర్ట్‌ను సరిదిద్దింది',
+    reason: 'కారణం: {{reason}}',
+    change: '{{name}}: ముందు {{before}}, ఇప్పుడు {{after}}',
+    absent: 'రిపోర్ట్‌లో లేదు',
+  },
+  trend: {
+    title: 'మార్పులు',
+    subtitle_one: '{{name}} · {{count}} ఫలితం',
+    subtitle_other: '{{name}} · {{count}} ఫలితాలు',
+    higher: '{{date}} కంటే {{difference}} ఎక్కువ',
+    lower: '{{date}} కంటే {{difference}} తక్కువ',
+    unchanged: '{{date}}న ఉన్నంతే',
+    band: 'ల్యాబ్ పరిధి',
+    latestBand: 'తాజా పరిధి',
+    chart:
+      '{{start}} నుంచి {{end}} వరకు {{count}} ఫలితాల చార్ట్. ప్రతి ఫలితం కింది జాబితాలో ఉంది.',
+    single: 'రెండు తేదీల ఫలితాలు ఉంటే చార్ట్ కనిపిస్తుంది. పాత రిపోర్ట్‌ను కూడా జోడించవచ్చు.',
+    inUnit: '{{unit}}లో ఫలితాలు',
+    withoutUnit: 'యూనిట్ లేని ఫలితాలు',
+    separateUnits: 'ఈ ఫలితాల యూనిట్లను ఒకదానిలోకి మరొకటి మార్చలేం, అందుకే ఒకే చార్ట్‌లో చూపలేదు.',
+    converted: 'చార్ట్‌లో {{value}}',
+    measures: 'ఇది ఏం కొలుస్తుంది',
+  },
+  latest: {
+    title: 'తాజా ఫలితాలు',
+    emptyTitle: 'ఇంకా ఫలితాలు లేవు',
+    emptyMessage: 'పాత ల్యాబ్ రిపోర్ట్ PDFని జోడిస్తే, దాని ఫలితాలు ఇక్కడ కనిపిస్తాయి.',
+    newestReport: 'తాజా రిపోర్ట్',
+  },
+  critical: {
+    title: 'తీవ్రమైన ఫలితం',
+    heading: '{{name}}: తీవ్రమైన ఫలితం',
+    advice:
+      'దీన్ని వెంటనే డాక్టర్‌కు చూపించాలని {{labName}} చెబుతోంది. ల్యాబ్‌కు లేదా డాక్టర్‌కు కాల్ చేయండి. {{name}}కు ఒంట్లో బాగోలేకపోతే అత్యవసర నంబర్‌కు కాల్ చేయండి.',
+    callLab: 'ల్యాబ్‌కు కాల్ చేయండి',
+    acknowledge: 'నేను ఇది చూశాను',
+    acknowledged: '{{name}} చూశారు · {{time}}',
+    openReport: 'రిపోర్ట్ తెరవండి',
+    withdrawnTitle: 'ఈ హెచ్చరికను వెనక్కి తీసుకున్నారు',
+  },
+};

@@ -1,0 +1,132 @@
+import {getRecordTitle} from '@kushalam/domain/contract/records';
+import {formatDate} from '@kushalam/domain/dateFormat';
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Badge from '../../components/Badge';
+import Button from '../../components/Button';
+import ButtonRow from '../../components/ButtonRow';
+import EmptyState from '../../components/EmptyState';
+import QueryView from '../../components/QueryView';
+import FileView from '../../components/records/FileView';
+import OriginalReportButton from '../../components/records/OriginalReportButton';
+import PinButton from '../../components/records/PinButton';
+import RecordAbout from '../../components/records/RecordAbout';
+import ShareButton from '../../components/records/ShareButton';
+import CriticalResultCards from '../../components/results/CriticalResultCards';
+import ReportNotices from '../../components/results/ReportNotices';
+import ResultList from '../../components/results/ResultList';
+import Screen from '../../components/Screen';
+import SectionTitle from '../../components/SectionTitle';
+import Sheet from '../../components/Sheet';
+import {useRecord} from '../../hooks/records/useRecord';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useMember} from '../../hooks/useMembers';
+import type {ScreenProps} from '../../navigation/routes';
+import {getProblem, hasErrorCode} from '../../utils/apiError';
+import {joinDetails} from '../../utils/resultText';
+
+/** Shows a record's results if it has any, and otherwise its file. */
+export default function RecordDetailScreen({
+  route,
+}: ScreenProps<'RecordDetail'>): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const query = useRecord(route.params.recordId);
+  const record = query.data;
+  const name = useMember(record?.memberId)?.name;
+  const [isAboutVisible, setIsAboutVisible] = useState(false);
+
+  if (!record) {
+    const reason = hasErrorCode(query.error, 'report_withdrawn')
+      ? 'withdrawn'
+      : 'missing';
+    return (
+      <Screen title={t('records.detail.title')} query={query}>
+        {getProblem(query.error)?.status === 404 ? (
+          <EmptyState
+            picture="shield"
+            title={t(`records.detail.${reason}Title`)}
+            message={t(`records.detail.${reason}Message`)}
+          />
+        ) : (
+          <QueryView query={query}>{() => null}</QueryView>
+        )}
+      </Screen>
+    );
+  }
+
+  const {file, report} = record;
+  const title = getRecordTitle(record, language);
+  const date = formatDate(record.date, language);
+  const hasResults = record.results.length > 0;
+  // A lab's report may carry notices, which need the room that the file would take.
+  const isFileShown =
+    file !== null &&
+    !hasResults &&
+    !record.isCorrected &&
+    record.reportStatus !== 'partial';
+
+  return (
+    <Screen
+      title={title}
+      subtitle={
+        record.type === 'lab_report'
+          ? t('records.detail.collected', {name, date})
+          : joinDetails(name, date)
+      }
+      actions={<PinButton record={record} variant="onDark" />}
+      query={query}
+      isScrollable={!isFileShown}
+      footer={
+        file && (
+          <ButtonRow>
+            {isFileShown ? (
+              <Button
+                variant="secondary"
+                icon="info-outline"
+                label={t('records.detail.details')}
+                onPress={() => setIsAboutVisible(true)}
+              />
+            ) : (
+              <OriginalReportButton record={record} file={file} />
+            )}
+            <ShareButton record={record} file={file} />
+          </ButtonRow>
+        )
+      }>
+      {isFileShown ? (
+        <>
+          <FileView
+            key={file.id}
+            title={title}
+            fileUrl={file.fileUrl}
+            contentType={file.mimeType}
+            memberId={record.memberId}
+            recordId={record.id}
+          />
+          <Sheet
+            isVisible={isAboutVisible}
+            title={t('records.detail.about')}
+            onClose={() => setIsAboutVisible(false)}>
+            <RecordAbout record={record} />
+          </Sheet>
+        </>
+      ) : (
+        <>
+          <CriticalResultCards recordId={record.id} />
+          {report && <ReportNotices report={report} />}
+          {record.source === 'user' && (
+            <Badge
+              tone="mist"
+              icon="family-restroom"
+              label={t('records.addedByFamily')}
+            />
+          )}
+          {hasResults && <ResultList record={record} />}
+          <SectionTitle title={t('records.detail.about')} />
+          <RecordAbout record={record} />
+        </>
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,69 @@
+import {useState, type ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import Button from '../../components/Button';
+import ChoiceGroup from '../../components/ChoiceGroup';
+import DiscardGuard from '../../components/DiscardGuard';
+import ErrorText from '../../components/ErrorText';
+import FieldFrame from '../../components/FieldFrame';
+import FileField from '../../components/records/FileField';
+import RecordFormFields from '../../components/records/RecordFormFields';
+import Screen from '../../components/Screen';
+import {useNewRecord} from '../../hooks/records/useNewRecord';
+import {useConsentedMembers, useMember} from '../../hooks/useMembers';
+import type {ScreenProps} from '../../navigation/routes';
+import {showToast} from '../../utils/toast';
+
+export default function UploadRecordScreen({
+  route,
+  navigation,
+}: ScreenProps<'UploadRecord'>): ReactElement {
+  const {t} = useTranslation();
+  const members = useConsentedMembers();
+  const [memberId, setMemberId] = useState(route.params.memberId);
+  const member = useMember(memberId);
+  const {draft, fileUpload, form} = useNewRecord(memberId, record => {
+    showToast({title: t('records.form.saved')});
+    navigation.replace('RecordDetail', {recordId: record.id});
+  });
+
+  return (
+    <Screen
+      title={t('records.list.add')}
+      subtitle={member?.name}
+      footer={
+        draft && (
+          <>
+            <ErrorText error={form.fields.submitError} />
+            <Button
+              label={t('records.form.save')}
+              disabled={fileUpload.isBusy}
+              isLoading={form.isSubmitted}
+              onPress={form.fields.submit}
+            />
+          </>
+        )
+      }>
+      {members.length > 1 && (
+        <FieldFrame label={t('records.form.member')}>
+          <ChoiceGroup
+            label={t('records.form.member')}
+            options={members.map(({id, name}) => ({value: id, label: name}))}
+            value={memberId}
+            onChange={setMemberId}
+          />
+        </FieldFrame>
+      )}
+      <FileField
+        fileUpload={fileUpload}
+        file={draft?.file}
+        reading={draft?.reading}
+      />
+      {draft && (
+        <RecordFormFields form={form} member={member} reading={draft.reading} />
+      )}
+      <DiscardGuard
+        when={(draft !== null || fileUpload.isBusy) && !form.isSubmitted}
+      />
+    </Screen>
+  );
+}

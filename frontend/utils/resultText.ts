@@ -1,0 +1,29 @@
+import type {Result} from '@kushalam/domain/contract/results';
+import type {Language} from '@kushalam/domain/language';
+import {getAnalyte} from '@kushalam/domain/results/analytes';
+
+/** The analyte's name in `language`, or the name as printed for an unmatched row. */
+export function getResultName(
+  {analyteCode, test}: Pick<Result, 'analyteCode' | 'test'>,
+  language: Language,
+): string {
+  return getAnalyte(analyteCode)?.name[language] ?? test;
+}
+
+export function formatMeasurement({
+  value,
+  unit,
+}: Pick<Result, 'value' | 'unit'>): string {
+  return `${value} ${unit}`.trim();
+}
+
+/** Formats a computed number with Indian digit grouping. */
+export function formatNumber(number: number): string {
+  return number.toLocaleString('en-IN', {maximumFractionDigits: 4});
+}
+
+export function joinDetails(
+  ...details: (string | false | null | undefined)[]
+): string {
+  return details.filter(Boolean).join(' · ');
+}
