@@ -172,12 +172,16 @@ export const recordRoutes = {
     body: z.object({
       recordIds: z.array(idSchema).max(MAX_VISIBILITY_BATCH_SIZE),
     }),
-    response: z.object({recordIds: z.array(idSchema)}),
+    response: z.object({
+      recordIds: z.array(idSchema),
+      /** Those of `recordIds` that were corrected and not read since. */
+      outdatedRecordIds: z.array(idSchema),
+    }),
   }),
   getNewestReport: defineRoute({
     method: 'GET',
     path: '/members/:id/newest-report',
-    summary: "Get a member's newest lab report, preferring an unread one",
+    summary: "Get a member's most recently issued lab report",
     access: ['patient'],
     params: idParamsSchema,
     response: z.object({record: recordSchema.nullable()}),

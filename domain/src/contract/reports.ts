@@ -128,7 +128,6 @@ export const reportRoutes = {
     path: '/bookings/:id/report/withdrawal',
     summary: 'Withdraw a report with all its versions and reopen the booking',
     access: ['lab'],
-    idempotent: true,
     params: idParamsSchema,
     /** `recordId` keeps a late repeat from withdrawing the replacement report. */
     body: z.object({recordId: idSchema, reason: reasonSchema}),

@@ -49,12 +49,6 @@ export const HEALTH_PROBLEMS = {
     hi: 'यह फ़ाइल किसी दूसरे मरीज़ को पहले ही भेजी जा चुकी है। रिपोर्ट देखकर पुष्टि करें या दूसरी फ़ाइल चुनें।',
     te: 'ఈ ఫైల్ ఇప్పటికే మరో రోగికి పంపబడింది. రిపోర్ట్ చూసి నిర్ధారించండి లేదా వేరే ఫైల్ ఎంచుకోండి.',
   },
-  report_needs_sample: {
-    status: 409,
-    en: 'Mark the sample as collected before sending a result.',
-    hi: 'नतीजा भेजने से पहले दर्ज करें कि सैंपल ले लिया गया है।',
-    te: 'ఫలితం పంపే ముందు శాంపిల్ తీసుకున్నట్లు నమోదు చేయండి.',
-  },
   report_already_final: {
     status: 409,
     en: 'The final report is already published. To change it, publish a correction.',

@@ -1,0 +1,88 @@
+import {createReadStream} from 'node:fs';
+import {unlink} from 'node:fs/promises';
+import {
+  MAX_FILE_SIZE_BYTES,
+  mimeTypeSchema,
+  type fileRoutes,
+  type StoredFile,
+} from '@kushalam/domain/contract/files';
+import {normalizeText} from '@kushalam/domain/text';
+import {fileTypeFromFile} from 'file-type';
+import multer, {MulterError} from 'multer';
+import type {Context} from '../../platform/context';
+import type {RouteRequest} from '../../platform/http/endpoint';
+import {ProblemError} from '../../platform/problemError';
+import {storeFile} from './storeFile';
+
+type UploadRequest = RouteRequest<typeof fileRoutes.uploadFile>;
+
+const MAX_BASE_NAME_LENGTH = 60;
+
+const parseMultipart = multer({
+  storage: multer.diskStorage({}),
+  defParamCharset: 'utf8',
+  limits: {
+    fileSize: MAX_FILE_SIZE_BYTES,
+    files: 1,
+    fields: 10,
+    fieldSize: 1024,
+  },
+}).single('file');
+
+function toUploadError(error: unknown): Error {
+  if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
+    return new ProblemError('file_too_large');
+  }
+  // A failed system call, such as a full disk, is the server's fault. Anything else is a malformed form.
+  return error instanceof Error && 'syscall' in error
+    ? error
+    : new ProblemError('file_missing');
+}
+
+/** Streams the form's file to a temporary path, which the caller deletes. */
+function receiveFile({
+  request,
+  response,
+}: UploadRequest['http']): Promise<Express.Multer.File> {
+  return new Promise((resolve, reject) => {
+    parseMultipart(request, response, (error?: unknown) => {
+      if (error || !request.file) {
+        reject(toUploadError(error));
+      } else {
+        resolve(request.file);
+      }
+    });
+  });
+}
+
+/** Returns a name that is safe on any file system, with the extension of the detected type. */
+function createFileName(originalName: string, extension: string): string {
+  const baseName = originalName
+    .replace(/\.[a-z]{3,4}$/i, '')
+    .replace(/[\\/:*?"<>|]|^\.+/g, ' ')
+    .slice(0, MAX_BASE_NAME_LENGTH);
+  return `${normalizeText(baseName) || 'file'}.${extension}`;
+}
+
+export async function uploadFile(
+  context: Context,
+  {user, http}: UploadRequest,
+): Promise<StoredFile> {
+  const upload = await receiveFile(http);
+  try {
+    const fileType = await fileTypeFromFile(upload.path);
+    const mimeType = mimeTypeSchema.safeParse(fileType?.mime).data;
+    if (!fileType || !mimeType) {
+      throw new ProblemError('file_type_unsupported');
+    }
+    return await storeFile(context, {
+      name: createFileName(upload.originalname, fileType.ext),
+      mimeType,
+      sizeBytes: upload.size,
+      uploadedBy: user.id,
+      content: createReadStream(upload.path),
+    });
+  } finally {
+    await unlink(upload.path);
+  }
+}

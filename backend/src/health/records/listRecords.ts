@@ -1,0 +1,58 @@
+import {plainDateSchema} from '@kushalam/domain/contract/fields';
+import type {Page} from '@kushalam/domain/contract/page';
+import type {
+  HealthRecord,
+  recordRoutes,
+} from '@kushalam/domain/contract/records';
+import {z} from 'zod';
+import {requirePatientAccess} from '../../people/access/requirePatientAccess';
+import type {Context} from '../../platform/context';
+import type {RouteRequest} from '../../platform/http/endpoint';
+import {createPage, decodeCursor} from '../../platform/pagination';
+import {RECORD_COLUMNS} from './recordColumns';
+import {parseSearch} from './recordSearch';
+
+const sortKeySchema = z.tuple([z.boolean(), plainDateSchema, z.int()]);
+const FIRST_SORT_KEY = [true, 'infinity', 0];
+const ORDER = 'pinned DESC, date DESC, sequence DESC';
+
+/** Reads one page per member from the index, then merges the pages. */
+function createStatement(typeCondition: string): string {
+  return `
+    SELECT ${RECORD_COLUMNS}, records.sequence
+    FROM patient_access access, LATERAL (
+      SELECT records.*, access.user_id, access.member_id FROM records
+      WHERE patient_id = access.patient_id AND withdrawn_at IS NULL AND ${typeCondition}
+        AND (cardinality($4::text[]) = 0 OR search_text LIKE ALL ($4) OR analyte_codes && $5)
+        AND (pinned, date, sequence) < ($7, $8, $9)
+      ORDER BY ${ORDER} LIMIT $6
+    ) records
+    WHERE access.user_id = $1 AND access.member_id = coalesce($2, access.member_id)
+    ORDER BY ${ORDER} LIMIT $6`;
+}
+
+// Separate statements, because each has its own index.
+const ANY_TYPE_STATEMENT = createStatement('$3::text IS NULL');
+const ONE_TYPE_STATEMENT = createStatement('type = $3');
+
+export async function listRecords(
+  {database}: Context,
+  {user, query}: RouteRequest<typeof recordRoutes.listRecords>,
+): Promise<Page<HealthRecord>> {
+  const {memberId, type, search = '', cursor, limit} = query;
+  const sortKey = decodeCursor(cursor, sortKeySchema) ?? FIRST_SORT_KEY;
+  const {patterns, analyteCodes} = parseSearch(search);
+  const rows = await database.query<HealthRecord & {sequence: number}>(
+    type ? ONE_TYPE_STATEMENT : ANY_TYPE_STATEMENT,
+    [user.id, memberId, type, patterns, analyteCodes, limit + 1, ...sortKey],
+  );
+  if (rows.length === 0 && memberId) {
+    await requirePatientAccess(database, user.id, memberId);
+  }
+  const {items, nextCursor} = createPage(rows, limit, row => [
+    row.pinned,
+    row.date,
+    row.sequence,
+  ]);
+  return {items: items.map(({sequence, ...record}) => record), nextCursor};
+}

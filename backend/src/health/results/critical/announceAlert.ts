@@ -1,0 +1,71 @@
+import {notifyAccount, notifyFamily} from '../../../people/notices/sendNotice';
+import {
+  createMessage,
+  toSmsMessage,
+  type NoticeTemplate,
+} from '../../../people/notices/templates';
+import type {Transaction} from '../../../platform/database';
+import {publishEvent} from '../../../platform/live/publishEvent';
+import {criticalCallNotice} from './messages';
+
+export interface AlertParties {
+  id: string;
+  bookingId: string;
+  patientId: string;
+  patientName: string;
+  providerId: string;
+  labPhone: string;
+  isOpen: boolean;
+}
+
+/** Tells the open apps of the family and the lab that the alert changed. */
+export async function announceAlert(
+  transaction: Transaction,
+  alertId: string,
+): Promise<AlertParties> {
+  const alert = await transaction.queryOne<AlertParties>(
+    `SELECT alert.id, booking_id AS "bookingId", patient_id AS "patientId", patients.name AS "patientName",
+            provider_id AS "providerId", lab.phone AS "labPhone", is_open AS "isOpen"
+     FROM critical_results alert
+     JOIN patients ON patients.id = patient_id JOIN users lab ON lab.id = provider_id
+     WHERE alert.id = $1`,
+    [alertId],
+  );
+  await publishEvent(
+    transaction,
+    'critical.changed',
+    {criticalResultId: alertId},
+    {patientId: alert.patientId, userIds: [alert.providerId]},
+  );
+  return alert;
+}
+
+/** Returns the number of people told. */
+export function notifyFamilyOfAlert(
+  transaction: Transaction,
+  {id, patientId, patientName, labPhone}: AlertParties,
+  template: NoticeTemplate<'patientName' | 'labPhone'>,
+): Promise<number> {
+  const notice = createMessage(template, {patientName, labPhone});
+  return notifyFamily(transaction, patientId, {
+    notice,
+    sms: toSmsMessage(notice),
+    target: {type: 'critical_result', id},
+  });
+}
+
+export async function escalateToLab(
+  transaction: Transaction,
+  {id, bookingId, providerId, patientName}: AlertParties,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE critical_results SET escalated_at = coalesce(escalated_at, $2) WHERE id = $1',
+    [id, transaction.now],
+  );
+  const notice = createMessage(criticalCallNotice, {patientName});
+  await notifyAccount(transaction, providerId, {
+    notice,
+    sms: toSmsMessage(notice),
+    target: {type: 'job', id: bookingId},
+  });
+}

@@ -1,0 +1,69 @@
+import type {NoticeTemplate} from '../../../people/notices/templates';
+
+// These texts also go out as SMS and to lock screens, so they name no test or value.
+
+type Variables = 'patientName' | 'labPhone';
+
+export const criticalResultNotice: NoticeTemplate<Variables> = {
+  name: 'critical_result',
+  en: ({patientName, labPhone}) => ({
+    title: `Urgent: a result for ${patientName} needs a doctor now`,
+    body: `Call the lab on ${labPhone} and open the Kushalam app. If they are unwell, call 112.`,
+  }),
+  hi: ({patientName, labPhone}) => ({
+    title: `ज़रूरी: ${patientName} का एक नतीजा अभी डॉक्टर को दिखाएँ`,
+    body: `लैब को ${labPhone} पर फ़ोन करें और कुशलम ऐप खोलें। तबीयत ख़राब हो तो 112 पर फ़ोन करें।`,
+  }),
+  te: ({patientName, labPhone}) => ({
+    title: `అత్యవసరం: ${patientName} ఫలితం ఒకటి వెంటనే డాక్టర్‌కు చూపించాలి`,
+    body: `${labPhone} నంబర్‌లో ల్యాబ్‌కు ఫోన్ చేసి, కుశలం యాప్ తెరవండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి.`,
+  }),
+};
+
+export const criticalRepeatNotice: NoticeTemplate<Variables> = {
+  name: 'critical_result_repeat',
+  en: variables => ({
+    title: `Urgent reminder: a result for ${variables.patientName} needs a doctor now`,
+    body: criticalResultNotice.en(variables).body,
+  }),
+  hi: variables => ({
+    title: `फिर से ज़रूरी सूचना: ${variables.patientName} का एक नतीजा अभी डॉक्टर को दिखाएँ`,
+    body: criticalResultNotice.hi(variables).body,
+  }),
+  te: variables => ({
+    title: `మళ్లీ గుర్తుచేస్తున్నాం: ${variables.patientName} ఫలితం ఒకటి వెంటనే డాక్టర్‌కు చూపించాలి`,
+    body: criticalResultNotice.te(variables).body,
+  }),
+};
+
+export const criticalWithdrawnNotice: NoticeTemplate<Variables> = {
+  name: 'critical_result_withdrawn',
+  en: ({patientName, labPhone}) => ({
+    title: `The lab withdrew an urgent alert for ${patientName}`,
+    body: `It was sent in error. For questions, call the lab on ${labPhone}.`,
+  }),
+  hi: ({patientName, labPhone}) => ({
+    title: `लैब ने ${patientName} के बारे में एक चेतावनी वापस ले ली`,
+    body: `वह ग़लती से भेजी गई थी। सवाल हो तो लैब को ${labPhone} पर फ़ोन करें।`,
+  }),
+  te: ({patientName, labPhone}) => ({
+    title: `${patientName} గురించి పంపిన ఒక హెచ్చరికను ల్యాబ్ వెనక్కి తీసుకుంది`,
+    body: `అది పొరపాటున వచ్చింది. సందేహాలుంటే ${labPhone} నంబర్‌లో ల్యాబ్‌కు ఫోన్ చేయండి.`,
+  }),
+};
+
+export const criticalCallNotice: NoticeTemplate<'patientName'> = {
+  name: 'critical_result_call',
+  en: ({patientName}) => ({
+    title: `Phone the family of ${patientName} now`,
+    body: 'Nobody has confirmed seeing the urgent result. Record the call in the app.',
+  }),
+  hi: ({patientName}) => ({
+    title: `${patientName} के परिवार को अभी फ़ोन करें`,
+    body: 'किसी ने ज़रूरी नतीजा देखने की पुष्टि नहीं की है। फ़ोन की जानकारी ऐप में दर्ज करें।',
+  }),
+  te: ({patientName}) => ({
+    title: `${patientName} కుటుంబానికి వెంటనే ఫోన్ చేయండి`,
+    body: 'అత్యవసర ఫలితం చూసినట్లు ఎవరూ నిర్ధారించలేదు. కాల్ వివరాలు యాప్‌లో నమోదు చేయండి.',
+  }),
+};

@@ -1,0 +1,24 @@
+import type {Sweep} from '../../../platform/work/sweep';
+import {
+  announceAlert,
+  escalateToLab,
+  notifyFamilyOfAlert,
+} from './announceAlert';
+import {criticalRepeatNotice} from './messages';
+
+/** Acknowledging or withdrawing an alert clears `repeat_at`. */
+export const criticalRepeatSweep: Sweep = {
+  table: 'critical_results',
+  dueColumn: 'repeat_at',
+  async processRow(transaction, alertId) {
+    await transaction.query(
+      'UPDATE critical_results SET repeat_at = NULL WHERE id = $1',
+      [alertId],
+    );
+    const alert = await announceAlert(transaction, alertId);
+    await notifyFamilyOfAlert(transaction, alert, criticalRepeatNotice);
+    if (alert.isOpen) {
+      await escalateToLab(transaction, alert);
+    }
+  },
+};

@@ -1,0 +1,127 @@
+import type {
+  DatedResult,
+  PreviousResult,
+} from '@kushalam/domain/contract/results';
+import {formatDate} from '@kushalam/domain/dateFormat';
+import type {Language} from '@kushalam/domain/language';
+import {getAnalyte} from '@kushalam/domain/results/analytes';
+import {isOutsideRange} from '@kushalam/domain/results/judge';
+import {sortByPriority} from '@kushalam/domain/results/resultOrder';
+import {getAge, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
+import type {Patient} from '../../../people/access/requirePatientAccess';
+import {
+  countPdfPages,
+  createPdf,
+  type PdfBlock,
+  type PdfContent,
+  type PdfTableRow,
+} from '../../../platform/pdf/createPdf';
+import {SUMMARY_TEXTS} from './texts';
+
+export interface SummaryResult extends DatedResult {
+  previous: PreviousResult | null;
+}
+
+interface Summary {
+  patient: Patient;
+  results: SummaryResult[];
+  language: Language;
+  now: Date;
+}
+
+/** The number of one-line rows that fit on the page. */
+const MAX_ROW_COUNT = 26;
+
+/** Day first and numeric, so that it fits a table cell in every language. */
+function formatShortDate(date: PlainDate): string {
+  return date.slice(2).split('-').reverse().join('/');
+}
+
+function formatPrevious({previous, unit}: SummaryResult): string {
+  if (!previous) {
+    return '';
+  }
+  const value =
+    previous.unit === unit
+      ? previous.value
+      : `${previous.value} ${previous.unit}`;
+  return `${value} (${formatShortDate(previous.collectedOn)})`;
+}
+
+function createRow(result: SummaryResult, language: Language): PdfTableRow {
+  const texts = SUMMARY_TEXTS[language];
+  // Doctors read test names in English, whatever the family's language.
+  const name = getAnalyte(result.analyteCode)?.name.en ?? result.test;
+  return {
+    cells: [
+      name,
+      `${result.value} ${result.unit}`,
+      result.isCritical ? texts.critical : texts.flags[result.flag],
+      result.range,
+      formatShortDate(result.collectedOn) + (result.providerName ? '' : ' *'),
+      formatPrevious(result),
+    ],
+    emphasis:
+      result.isCritical || isOutsideRange(result.flag) ? 'warning' : undefined,
+  };
+}
+
+function createTable(results: SummaryResult[], language: Language): PdfBlock {
+  const {columns, noResults} = SUMMARY_TEXTS[language];
+  if (results.length === 0) {
+    return {type: 'paragraph', text: noResults};
+  }
+  return {
+    type: 'table',
+    columns: [
+      {title: columns.test, widthRatio: 25},
+      {title: columns.result, widthRatio: 20},
+      {title: columns.flag, widthRatio: 12},
+      {title: columns.range, widthRatio: 17},
+      {title: columns.date, widthRatio: 13},
+      {title: columns.previous, widthRatio: 18},
+    ],
+    rows: results.map(result => createRow(result, language)),
+  };
+}
+
+function createContent(
+  {patient, results, language, now}: Summary,
+  rowCount: number,
+): PdfContent {
+  const texts = SUMMARY_TEXTS[language];
+  const shownResults = sortByPriority(results).slice(0, rowCount);
+  const omittedCount = results.length - shownResults.length;
+  const labNames = [
+    ...new Set(shownResults.flatMap(result => result.providerName ?? [])),
+  ];
+  const subtitleParts = [
+    texts.title,
+    texts.formatAge(getAge(patient.dob, now)),
+    patient.gender && texts.genders[patient.gender],
+    formatDate(toIndiaDate(now), language),
+  ];
+  const notes = [
+    omittedCount > 0 && texts.formatOmitted(omittedCount),
+    labNames.length > 0 && texts.formatLabs(labNames.join(', ')),
+    shownResults.some(result => !result.providerName) &&
+      `* ${texts.addedByFamily}`,
+    texts.disclaimer,
+  ];
+  return {
+    title: patient.name,
+    subtitle: subtitleParts.filter(Boolean).join(' · '),
+    blocks: [createTable(shownResults, language)],
+    footer: notes.filter(Boolean).join(' '),
+    createdAt: now,
+  };
+}
+
+/** Renders one page. The least urgent rows are left out until the rest fit, and the page says how many. */
+export function createSummaryPdf(summary: Summary): Promise<Buffer> {
+  let rowCount = Math.min(summary.results.length, MAX_ROW_COUNT);
+  while (rowCount > 1 && countPdfPages(createContent(summary, rowCount)) > 1) {
+    rowCount -= 1;
+  }
+  return createPdf(createContent(summary, rowCount));
+}
