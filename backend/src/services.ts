@@ -8,6 +8,7 @@ import {createLabFeature} from './care/labs/routes';
 import {createEmergencyFeature} from './health/emergency/routes';
 import {createFileFeature} from './health/files/routes';
 import {createRecordFeature} from './health/records/routes';
+import {createCriticalResultFeature} from './health/results/critical/routes';
 import {createReportReader} from './health/results/reader/reportReader';
 import {createResultFeature} from './health/results/routes';
 import {listEventDeliveries} from './people/access/listEventDeliveries';
@@ -38,6 +39,7 @@ export function createServices(context: Context): Services {
     createAddressFeature(context),
     createAuthFeature(context),
     createResultFeature(context),
+    createCriticalResultFeature(context),
     createFileFeature(context),
     createRecordFeature(readerContext),
     createEmergencyFeature(context),
@@ -45,7 +47,7 @@ export function createServices(context: Context): Services {
     createCheckoutFeature(bookingContext),
     createVisitFeature(bookingContext),
     createLabFeature(bookingContext),
-    createReportFeature({...bookingContext, reportReader}),
+    createReportFeature(readerContext),
   ];
   const routes = features.flatMap(feature =>
     feature.endpoints.map(endpoint => endpoint.route),

@@ -4,6 +4,7 @@ import {loadDevState, saveSeedState} from '../database/devState';
 import type {DevServer} from '../DevServer';
 import {seedEmergencyCards} from './seedEmergencyCards';
 import {seedPeople, type Demo} from './seedPeople';
+import {seedResults} from './seedResults';
 
 const HISTORY_MINUTES = 400 * DAY_MINUTES;
 
@@ -23,6 +24,7 @@ export async function resetDemo(
   clock.setTime(addMinutes(now, -HISTORY_MINUTES));
   const demo = await seedPeople(server, now);
   await seedEmergencyCards(demo);
+  await seedResults(server, demo);
 
   clock.setTime(now);
   await server.runDueWork();
