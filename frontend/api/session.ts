@@ -31,16 +31,23 @@ async function removeSession(storage: SessionStorage): Promise<void> {
   ]);
 }
 
+export async function loadUser({
+  keyValueStore,
+}: Pick<Device, 'keyValueStore'>): Promise<User | null> {
+  const json = await keyValueStore.getItem(USER_KEY);
+  return json ? (JSON.parse(json) as User) : null;
+}
+
 async function loadSession(storage: SessionStorage): Promise<Session | null> {
   // The iOS keychain outlives an uninstall and the key-value store does not,
   // so tokens without a user belong to an earlier installation.
-  const user = await storage.keyValueStore.getItem(USER_KEY);
+  const user = await loadUser(storage);
   const tokens = user && (await storage.secureStore.getItem(TOKENS_KEY));
   if (!user || !tokens) {
     await removeSession(storage);
     return null;
   }
-  return {...(JSON.parse(tokens) as Tokens), user: JSON.parse(user) as User};
+  return {...(JSON.parse(tokens) as Tokens), user};
 }
 
 export interface SessionState {

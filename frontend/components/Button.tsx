@@ -14,6 +14,7 @@ const VARIANTS = {
   primary: tones.ink,
   secondary: tones.mist,
   sage: tones.sage,
+  white: tones.white,
   danger: tones.solidRed,
   link: {background: null, foreground: 'forest'},
 } as const;

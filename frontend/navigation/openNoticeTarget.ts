@@ -15,6 +15,8 @@ export function openNoticeTarget(target: NoticeTarget): void {
       });
     case 'family':
       return navigationRef.navigate('Tabs', {screen: 'Family'}, {pop: true});
+    case 'worklist':
+      return navigationRef.navigate('ProviderHome', undefined, {pop: true});
     case 'consents':
       return navigationRef.navigate('Consents');
   }

@@ -42,7 +42,7 @@ export const family = {
     withdrawn: 'You can no longer book for {{name}} or see their records.',
   },
   nextAction: {
-    enterCode: 'Enter the code from their SMS',
+    enterCode: 'They approve in the app, or read you a code',
     askInPerson: 'Ask in person',
     askAgain: 'Ask again',
   },

@@ -6,6 +6,7 @@ export const home = {
     message:
       'Add parents or children to book their tests and keep their reports here.',
   },
+  addRecord: 'Add a record',
   reviewRequest: 'Review request',
   provider: {
     roles: {

@@ -45,7 +45,7 @@ export const family: typeof english = {
     withdrawn: 'अब आप {{name}} के लिए बुकिंग नहीं कर सकते और उनके रिकॉर्ड नहीं देख सकते।',
   },
   nextAction: {
-    enterCode: 'उनके SMS का कोड डालें',
+    enterCode: 'वे ऐप में सहमति दें, या आपको कोड बताएँ',
     askInPerson: 'सामने पूछें',
     askAgain: 'फिर से पूछें',
   },

@@ -7,6 +7,7 @@ export const home: typeof english = {
     title: 'आप किनकी देखभाल करते हैं?',
     message: 'माता-पिता या बच्चों को जोड़ें, उनकी जाँच बुक करें और रिपोर्ट यहीं रखें।',
   },
+  addRecord: 'रिकॉर्ड जोड़ें',
   reviewRequest: 'अनुरोध देखें',
   provider: {
     roles: {

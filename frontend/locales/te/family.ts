@@ -42,7 +42,7 @@ export const family: typeof english = {
     withdrawn: 'ఇకపై మీరు {{name}} కోసం బుక్ చేయలేరు, వారి రికార్డులు చూడలేరు.',
   },
   nextAction: {
-    enterCode: 'వారి SMSలోని కోడ్ ఇవ్వండి',
+    enterCode: 'వారు యాప్‌లో అనుమతించాలి, లేదా మీకు కోడ్ చెప్పాలి',
     askInPerson: 'నేరుగా అడగండి',
     askAgain: 'మళ్లీ అడగండి',
   },

@@ -7,6 +7,7 @@ export const home: typeof english = {
     title: 'మీరు ఎవరిని చూసుకుంటారు?',
     message: 'తల్లిదండ్రులను, పిల్లలను చేర్చి వారి పరీక్షలు బుక్ చేయండి, రిపోర్టులు ఇక్కడే దాచుకోండి.',
   },
+  addRecord: 'రికార్డు చేర్చండి',
   reviewRequest: 'అభ్యర్థన చూడండి',
   provider: {
     roles: {

@@ -48,6 +48,9 @@ export default function AddMemberScreen({
     defaultValues: {name: '', dob: '', phone: '', language},
     async onSubmit(body) {
       const member = await addMember.mutateAsync({body});
+      if (!navigation.isFocused()) {
+        return;
+      }
       if (hasConsent(member)) {
         showToast({title: t('family.add.added', {name: member.name})});
         navigation.goBack();

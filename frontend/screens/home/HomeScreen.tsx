@@ -1,10 +1,18 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
+import ActiveBookingCards from '../../components/bookings/ActiveBookingCards';
+import EmergencyCardInvitation from '../../components/emergency/EmergencyCardInvitation';
+import AddRecordTile from '../../components/home/AddRecordTile';
 import ConsentReminders from '../../components/home/ConsentReminders';
 import EmptyFamilyPrompt from '../../components/home/EmptyFamilyPrompt';
 import HomeHeader from '../../components/home/HomeHeader';
 import ProfileSwitcher from '../../components/home/ProfileSwitcher';
+import LabTestsTile from '../../components/labs/LabTestsTile';
 import QueryView from '../../components/QueryView';
+import CriticalResultCards from '../../components/results/CriticalResultCards';
+import LatestFigures from '../../components/results/LatestFigures';
+import NewestReportCard from '../../components/results/NewestReportCard';
+import Row from '../../components/Row';
 import ScreenFrame from '../../components/ScreenFrame';
 import ScrollBody from '../../components/ScrollBody';
 import {useDevice} from '../../device/DeviceContext';
@@ -30,12 +38,21 @@ export default function HomeScreen(): ReactElement {
       query={members}
       header={<HomeHeader>{isSwitcherPinned && switcher}</HomeHeader>}>
       <ScrollBody onRefresh={refreshAll} style={styles.body}>
+        <CriticalResultCards />
         {!isSwitcherPinned && switcher}
         <QueryView query={members}>
           {({items}) => (
             <>
               <ConsentReminders members={items} />
+              <ActiveBookingCards />
+              <Row>
+                <LabTestsTile />
+                {member && <AddRecordTile member={member} />}
+              </Row>
+              {member && <NewestReportCard member={member} />}
+              {member && <LatestFigures member={member} />}
               {items.length === 1 && <EmptyFamilyPrompt />}
+              <EmergencyCardInvitation />
             </>
           )}
         </QueryView>

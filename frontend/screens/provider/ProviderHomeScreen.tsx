@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import SettingsButton from '../../components/home/SettingsButton';
+import Worklist from '../../components/jobs/Worklist';
 import NoticeBell from '../../components/notices/NoticeBell';
 import Screen from '../../components/Screen';
 import {useUser} from '../../hooks/useSession';
@@ -31,6 +32,9 @@ export default function ProviderHomeScreen(): ReactElement | null {
     ),
   };
 
+  if (user.role === 'lab' && verification === 'verified') {
+    return <Worklist {...headerProps} />;
+  }
   return (
     <Screen {...headerProps}>
       <EmptyState
