@@ -15,7 +15,7 @@ import {
   STOP,
   SUDDEN,
 } from './data/qualifiers';
-import {SELF_HARM, WISH_TO_LIVE} from './data/selfHarm';
+import {CARRY_ON, LIVE, SELF_HARM, WISH} from './data/selfHarm';
 import {
   anyOf,
   given,
@@ -70,6 +70,7 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
 
   stroke: anyOf(
     asEvent(brain.STROKE),
+    lacking(brain.SENSATION),
     inBodyPart(body.FACE, brain.DROOPING),
     unexplained(
       anyOf(brain.EVERYDAY_REASON, LONG_STANDING),
@@ -131,10 +132,10 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
         lacking(brain.WAKE),
         lacking(brain.RESPOND),
         lacking(brain.RECOGNISE),
-        near(body.EYES, lacking(brain.OPEN), 3),
       ),
     ),
     near(anyOf(brain.DIZZY, SUDDEN), FALL, 3),
+    near(body.EYES, lacking(brain.OPEN), 3),
     near(SUDDEN, brain.CONFUSED),
     brain.DELIRIOUS,
   ),
@@ -143,6 +144,10 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
 
   bleeding: anyOf(
     injury.HAEMORRHAGE,
+    unlessNear(
+      anyOf(MILD, injury.MINOR_BLEEDING_SITE),
+      near(bloodOrBleeding, injury.STREAMING, 2),
+    ),
     near(bloodOrBleeding, injury.GUSHING),
     given(bloodOrBleeding, lacking(STOP)),
     near(injury.BLOOD, injury.VOMIT_OR_COUGH, 3),
@@ -177,7 +182,7 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
       anyOf(
         near(body.HEAD, injury.WOUND, 3),
         near(injury.WOUND, SEVERE, 1),
-        near(anyOf(body.BONE, body.LIMB), injury.BROKEN, 3),
+        near(anyOf(body.BONE, body.LIMB, injury.FINGER), injury.BROKEN, 3),
         near(
           injury.BURN,
           anyOf(
@@ -197,6 +202,10 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
 
   poisoning: anyOf(
     injury.POISONED,
+    given(
+      birth.CHILD,
+      given(injury.BY_MISTAKE, near(injury.MEDICINE, injury.SWALLOWED)),
+    ),
     near(injury.POISON, anyOf(injury.SWALLOW, injury.SWALLOWED)),
     unlessNear(
       injury.ROUTINE,
@@ -204,7 +213,10 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
     ),
   ),
 
-  snakebite: given(injury.SNAKE, injury.BITE),
+  snakebite: anyOf(
+    injury.FANG_MARK,
+    unless(lacking(injury.BITE), given(injury.SNAKE, injury.BITE)),
+  ),
 
   pregnancy: anyOf(
     birth.IN_LABOUR,
@@ -213,6 +225,7 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
       anyOf(
         unlessNear(injury.MINOR_BLEEDING_SITE, bloodLoss),
         birth.SPOTTING,
+        given(brain.HEADACHE, birth.BLURRED_VISION),
         seizure,
         near(inBodyPart(birth.ABDOMEN, chest.PAIN), SEVERE),
         lacking(brain.MOVE),
@@ -232,5 +245,5 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
     ),
   ),
 
-  self_harm: anyOf(SELF_HARM, lacking(WISH_TO_LIVE)),
+  self_harm: anyOf(SELF_HARM, lacking(CARRY_ON), near(LIVE, lacking(WISH), 3)),
 };

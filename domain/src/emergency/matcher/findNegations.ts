@@ -1,4 +1,4 @@
-import {findIndexes, listIndexes} from './concept';
+import {findIndexes, listIndexes, type Concept, type Span} from './concept';
 import * as grammar from './data/grammar';
 
 const MAX_LIST_TOKEN_COUNT = 14;
@@ -25,43 +25,64 @@ function skipFillers(
   return index;
 }
 
-/**
- * Returns the last token that the negator at `origin` reaches. That is the nearest content word,
- * so an unknown word ends the scope and "not well chest pain" denies nothing that matters.
- * Only an explicit list extends it: "no fever, cough or chest pain".
- */
-function findScopeEnd(
+/** Lists the tokens from `first` on that could belong to one list of complaints. */
+function listCandidates(
   classes: TokenClasses,
-  origin: number,
+  first: number,
   direction: Direction,
-): number {
-  let scopeEnd = skipFillers(classes, origin, direction);
-  let coversWholeList = classes.listSummaries.has(origin);
-  const nearestDistance = Math.abs(scopeEnd - origin);
+): number[] {
+  const indexes = Array.from(
+    {length: MAX_LIST_TOKEN_COUNT},
+    (_, offset) => first + offset * direction,
+  );
+  const boundary = indexes.findIndex(
+    index =>
+      classes.listBoundaries.has(index) || (classes.keys[index] ?? '.') === '.',
+  );
+  return boundary === -1 ? indexes : indexes.slice(0, boundary);
+}
 
-  for (let distance = 1; distance <= MAX_LIST_TOKEN_COUNT; distance++) {
-    const index = origin + distance * direction;
-    const isBoundary =
-      distance >= nearestDistance && classes.listBoundaries.has(index);
-    if (isBoundary || (classes.keys[index] ?? '.') === '.') {
-      break;
-    }
-    const isConnector = classes.listConnectors.has(index);
-    if (direction === 1 && isConnector) {
-      scopeEnd = skipFillers(classes, index, direction);
-    } else if (direction === -1) {
-      coversWholeList ||= isConnector || classes.listSummaries.has(index);
-      scopeEnd = coversWholeList ? Math.min(index, scopeEnd) : scopeEnd;
-    }
-  }
-  return scopeEnd;
+// A negator reaches the nearest content word, so "not well chest pain" denies nothing that matters.
+// Only an explicit list takes it further.
+
+/** "No fever, cough or chest pain". */
+function findScopeAfter(classes: TokenClasses, negator: number): Span {
+  const nearest = skipFillers(classes, negator, 1);
+  const lastConnector = listCandidates(classes, nearest, 1)
+    .filter(index => classes.listConnectors.has(index))
+    .pop();
+  return {
+    start: negator + 1,
+    end: skipFillers(classes, lastConnector ?? negator, 1),
+  };
+}
+
+/** "Dard ya bukhar nahi", "noppi, jwaram levu". */
+function findScopeBefore(classes: TokenClasses, negator: number): Span {
+  const nearest = skipFillers(classes, negator, -1);
+  const candidates = listCandidates(classes, nearest, -1);
+  const hasSummary = listIndexes({start: nearest, end: negator}).some(index =>
+    classes.listSummaries.has(index),
+  );
+  const isList = candidates.some(
+    index =>
+      classes.listConnectors.has(index) ||
+      (hasSummary && classes.keys[index] === ','),
+  );
+  return {start: isList ? Math.min(...candidates) : nearest, end: negator - 1};
 }
 
 /** Maps the index of each negated token to the index of its negator. */
 export function findNegations(keys: string[]): Map<number, number> {
   const keyText = keys.join(' ');
-  const leadingNegators = findIndexes(grammar.LEADING_NEGATOR, keyText);
-  const trailingNegators = findIndexes(grammar.TRAILING_NEGATOR, keyText);
+  const findStarts = (concept: Concept): number[] =>
+    concept.findSpans(keyText).map(span => span.start);
+  const pairedNegators = findStarts(grammar.PAIRED_NEGATOR);
+  const leadingNegators = [
+    ...findStarts(grammar.LEADING_NEGATOR),
+    ...(pairedNegators.length > 1 ? pairedNegators : []),
+  ];
+  const trailingNegators = new Set(findStarts(grammar.TRAILING_NEGATOR));
   const falseNegators = findIndexes(grammar.FALSE_NEGATOR, keyText);
   const hindiVerbs = findIndexes(grammar.HINDI_VERB_AFTER_NEGATOR, keyText);
   const classes: TokenClasses = {
@@ -78,22 +99,23 @@ export function findNegations(keys: string[]): Map<number, number> {
   };
   const negations = new Map<number, number>();
 
-  function negateScope(origin: number, direction: Direction): void {
-    if (falseNegators.has(origin)) {
-      return;
+  function negateScope(
+    negator: number,
+    findScope: typeof findScopeAfter,
+  ): void {
+    if (!falseNegators.has(negator)) {
+      listIndexes(findScope(classes, negator)).forEach(index =>
+        negations.set(index, negator),
+      );
     }
-    const bounds = [
-      origin + direction,
-      findScopeEnd(classes, origin, direction),
-    ];
-    listIndexes({start: Math.min(...bounds), end: Math.max(...bounds)}).forEach(
-      index => negations.set(index, origin),
-    );
   }
 
-  leadingNegators.forEach(index => negateScope(index, 1));
+  leadingNegators.forEach(index => negateScope(index, findScopeAfter));
   trailingNegators.forEach(index =>
-    negateScope(index, hindiVerbs.has(index + 1) ? 1 : -1),
+    negateScope(
+      index,
+      hindiVerbs.has(index + 1) ? findScopeAfter : findScopeBefore,
+    ),
   );
   findIndexes(grammar.TELUGU_NEGATIVE_VERB, keyText).forEach(index => {
     if (!trailingNegators.has(index)) {

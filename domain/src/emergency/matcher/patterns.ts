@@ -1,6 +1,6 @@
 import {listIndexes, type Concept, type Span} from './concept';
 import {BODY_PART} from './data/body';
-import {DIFFICULTY} from './data/qualifiers';
+import {COMPLAINT, DIFFICULTY} from './data/qualifiers';
 import type {ParsedText} from './parseText';
 
 /** A concept, which matches wherever it is not denied, or a combination of patterns. */
@@ -55,16 +55,24 @@ export function anyOf(...patterns: Pattern[]): Pattern {
   return text => patterns.flatMap(pattern => findMatches(pattern, text));
 }
 
+function isDeniedComplaint(text: ParsedText, span: Span): boolean {
+  const hasLeadingNegator =
+    (text.negations.get(span.start) ?? Infinity) < span.start;
+  return (
+    (hasLeadingNegator &&
+      text.findSpans(DIFFICULTY).some(noun => noun.start === span.end + 1)) ||
+    text
+      .findSpans(COMPLAINT)
+      .some(noun => getGap(noun, span) <= 2 && isNegated(text, noun))
+  );
+}
+
 /** Matches where the negation is the danger: "not breathing", but not "no breathing problem". */
 export function lacking(concept: Concept): Pattern {
   return text =>
     text
       .findSpans(concept)
-      .filter(
-        span =>
-          isNegated(text, span) &&
-          !text.findSpans(DIFFICULTY).some(({start}) => start === span.end + 1),
-      );
+      .filter(span => isNegated(text, span) && !isDeniedComplaint(text, span));
 }
 
 /** Matches two patterns in one clause, in either order, at most `maxGap` tokens apart. */

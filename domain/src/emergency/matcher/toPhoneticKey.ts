@@ -19,9 +19,9 @@ const SPELLING_RULES: [RegExp, string][] = [
 
 /** English words whose key would equal that of an unrelated term: feet and fit, hot and hoth (lip). */
 const UNFOLDED_WORDS = new Set(
-  'bath bee bees both cat coke cot feet foot gut hat heel hot mouth peel she sort tooth'.split(
-    ' ',
-  ),
+  `bath bee bees both but cat coke comma cot could fail feet foot gate gum gut
+   hair hat heel hot laid mood mouth notice our paid per point rose secure
+   she soon sort three tooth treat valid visa wish wont`.split(/\s+/),
 );
 
 /** Returns one key for all spellings of a lower-case `word`: छाती, ఛాతీ, chhaati and chathi give `cati`. */

@@ -1,7 +1,7 @@
 import {defineConcept} from '../concept';
 
 const CHEST_WORDS = [
-  'chest*, chets, cheast, chesst, chst, heart, hart, breastbone, sternum',
+  'chest, chestpain*, chestlo, chets, cheast, chesst, chst, heart, hart, breastbone, sternum',
   'seena, seene, seenay, seenae, seeney, chaati, chaathy, chaatiyo*, dil, hriday, kaleja, kaleje',
   'chaatil*, chaatin*, chaatim*, chaatia*, chaatik*, chaatipai, gunde*, gundello, rommu*, eda, edalo, hrudayam*',
 ];
@@ -13,7 +13,7 @@ const FACE_WORDS = [
 const LIPS_OR_TONGUE_WORDS = [
   'lip, lips, tongue~, tounge, toung',
   'honth*, hoth, hotho*, jeebh, jeeb, zubaan, zabaan',
-  'pedav*, pedal*, pedim*, pedam*, naaluk*, naalik*',
+  'pedavi*, pedavu*, pedal*, pedim*, pedam*, naaluk*, naalik*',
 ];
 const THROAT_WORDS = [
   'throat~, airway*, windpipe, wind pipe',
@@ -21,12 +21,12 @@ const THROAT_WORDS = [
   'gontu*, gontul*',
 ];
 const LIMBS =
-  'arm|arms|hand|hands|leg|legs|limb*|haath|haatho*|baazu|baanh|pair|pairo*|paon|paanv|taang*|cheyi|chey|cheyy*|cheti*|chetul*|kaalu|kaallu|kaali|kaaluchey*';
+  'arm|arms|hand|hands|leg|legs|limb|limbs|haath|haatho*|baazu|baanh|pair|pairo*|paon|paanv|taang|taango*|taange*|cheyi|chey|cheyik*|cheti*|chetul*|kaalu|kaallu|kaali|kaaluchey*';
 // "Sir" is also a form of address, so it needs a postposition.
 const HEAD_WORDS = [
   'head, skull, forehead, scalp',
   'sir|sar me|mein|par|pe|se|ki|ke|phat*|phoot*|phod*, khopdi, maathe',
-  'tala, talak*, talal*, talam*, talap*, talan*, talab*',
+  'tala, talak*, talal*, talamee*, talap*, talan*, talab*',
 ];
 
 export const CHEST = defineConcept(...CHEST_WORDS);
@@ -43,7 +43,7 @@ export const EYES = defineConcept(
 export const BODY = defineConcept(
   'body, skin, nails, fingers',
   'shareer, sharir, badan, bodi, nakhun*',
-  'ollu, vollu, ollant*, shareeram*, baadi, gollu',
+  'ollu, vollu, ollant*, shareeram*, gollu',
 );
 export const BONE = defineConcept(
   'bone, bones, hip, spine, neck, ribs',

@@ -14,14 +14,14 @@ export const DROOPING = defineConcept(
 );
 
 export const SPEECH = defineConcept(
-  'speech~, speach, speak*, talk*, words',
+  'speech, speach, speak*, talk*, words',
   `bol, bola, boli, bolna, bolne, bolte, zubaan, zabaan, aawaz, baat kar, baat ${NAHI} kar`,
   'maata, maatal*, maatlaad*, maatad*',
 );
 
 export const SLURRED = defineConcept(
-  'slur*, garbl*, jumbl*, unclear, mumbl*, incoherent, gibberish, lost',
-  'ladkhad*, ladkhar*, larkhar*, ladakhad*, ladkad*, latpat*, aspasht',
+  'slur*, funny, strange*, thick, garbl*, jumbl*, unclear*, mumbl*, incoherent, gibberish, lost',
+  'ladkhad*, ladkhar*, larkhar*, ladakhad*, ladkad*, latpat*, tutla*, atak*, aspasht',
   'tadabad*, tadbad*, mudda*, muddam*, padipo*, aspasht*, tatar*',
 );
 
@@ -30,20 +30,20 @@ export const SPEECH_LOSS = defineConcept(
   `bola ${NAHI} ja*, bolna|boli|bolti band`,
 );
 export const CLEAR = defineConcept(
-  'clear*, coming, making sense',
+  'clear*, coming, making sense, understand*',
   'saaf, samajh, samaj, nikal*',
   'spasht*, ardham, artham',
 );
 
 export const WEAK = defineConcept(
-  'weak*, numb, numbness, limp, dead, useless, lifeless, hanging, no strength|power|sensation|feeling, lost|loss strength|power|sensation|feeling|control',
+  'weak*, dragging, floppy, no grip, numb, numbness, limp, dead, useless, lifeless, hanging, no strength|power|sensation|feeling, lost|loss strength|power|sensation|feeling|control',
   `kamzor*, sunn, sunnpan, bejaan, dheela, latak*, jhool*, jaan|taakat ${NAHI}`,
   'balaheen*, timmir*, chachu*, chachchub*, moddu*, padipo*, balam|sparsha|pattu ledu',
 );
 
 export const MOVE = defineConcept(
   'move, moves, moving, movement*, lift*, raise, raising, working, kick*',
-  'hil, hila*, hilt*, hildul*, uth, utha, kaam, harkat, halchal',
+  'haath pair chal, haath chal, hil, hila*, hilt*, hildul*, uth, utha, kaam, harkat, halchal',
   'kadal*, kadap*, kadil*, kadul*, kadl*, kadup*, ettal*, ettat*, leva*, lepal*, pani che*, paniche*, chalanam*',
 );
 
@@ -72,7 +72,7 @@ export const UNCONSCIOUS = defineConcept(
   `unconscious~, unconcious~, unconsious~, uncons*, unconc*, un conscious~, ankonshas~, ankanshiyas~, unresponsive~, non responsive, senseless, lifeless, motionless,
    fainted, fainting, faints, faint ho|ay*|aipo*|aindi, feinted, collapsed~, collapse, collapsing, kolaps, passed|passing|blacked|knocked out, coma, koma, komalo*`,
   'behosh*, behos~, bihosh*, be hosh*, achet, besudh, moorchit, gash kha*',
-  'apasmarak*, sommasill*, somma sill*',
+  'kuppakool*, kuppa kooli*, koolabad*, apasmarak*, sommasill*, somma sill*',
 );
 
 export const CONSCIOUSNESS = defineConcept(
@@ -83,11 +83,11 @@ export const CONSCIOUSNESS = defineConcept(
 export const LOST = defineConcept(
   'lost, losing, loosing, loss, loses, out of',
   'kho, khoya, khoye, khone, gawa*, chala gaya',
-  'tapp*, kolpo*, poyi*, poindi',
+  'tappi*, tappaa*, tapput*, kolpo*, poyi, poindi',
 );
 
 export const WAKE = defineConcept(
-  'wake, wakes, waking, woke, woken, wakeup, awake*, rous*, arous*, getting up',
+  'wake, wakes, waking, woke, woken, wakeup, awake*, rouse, roused, rousable, arousable, getting up',
   'uth, uthe, uthi, jaag, jaage, jaagi, jaaga',
   'leva*, levt*, lechi, legat*, legad*, legav*, melko*, meluko*, melakuva*, melukuva*',
 );
@@ -103,7 +103,7 @@ export const OPEN = defineConcept(
   'terav*, teruv*, teruch*, terv*, terich*',
 );
 export const RECOGNISE = defineConcept(
-  'recogni*, know where|who, making sense',
+  'recogni*, know where|who he|she|we|i, know his|her name|own, making sense, making any sense',
   'pehchan*, pahchan*, pehechan*, pahachan*',
   'gurtupat*, gurtu pat*, gurtinch*',
 );
@@ -114,9 +114,9 @@ export const CONFUSED = defineConcept(
   'ayomay*, gandaragol*, tikamak*',
 );
 export const DELIRIOUS = defineConcept(
-  'disorient*, deliri*, talking|speaking nonsense|irrelevant*|gibberish, hard|difficult to wake|rouse',
+  'disorient*, deliri*, talking|speaking nonsense|irrelevant*|gibberish|incoherent*, hard|difficult to wake|rouse',
   'behki|bahki|behaki baat*, ulti seedhi baat*, ulta seedha bol*, anap shanap, badbada*',
-  'pichi|pichiga maat*, sambandham lekunda|leni maat*',
+  'pichi|pichiga|edhedho|ededo|emito maat*, sambandham lekunda|leni maat*',
 );
 
 export const DIZZY = defineConcept(
@@ -126,8 +126,8 @@ export const DIZZY = defineConcept(
 );
 
 export const SEIZURE = defineConcept(
-  `seizure~, seizures~, siezure*, seizing, seezar, convuls*, convulsion~, fits, fitting, a|another|epileptic|had|having|got|getting fit, fit aa*|vach*|vast*|came|pad*,
-   epilep* attack*|episode`,
+  `seizure~, seizures~, siezure*, seizing, seezar, convuls*, convulsion~, fits, fitting, a|another|epileptic|had|having|got|getting fit, fit aa|aaya|aayi|aaye|vach*|vast*|came|pada|padi,
+   epilep* attack*|episode, is|started frothing|foaming|jerking, jerking|shaking|twitching all over and|with, jerky|jerking movements`,
   'mirgi, mirgee, mrigi, daura, daure, dauraa, jhatke, jhatka aa*, daanti lag*|bandh*',
   'moorcha*, moorchal*, phitsu',
 );
@@ -157,9 +157,9 @@ export const EVERYDAY_REASON = defineConcept(
 
 /** A reason for not moving that is not nerve damage. */
 export const JOINT_TROUBLE = defineConcept(
-  'knee*, back pain, shoulder, arthritis, sprain*, joint*, stiff*, gym, vaccin*, spondyl*',
-  'ghutn*, kamar, kandh*, gathiya, moch, jodo*',
-  'mokaal*, nadum*, bhuj*, keell*, benik*, benuk*',
+  'vein*, polio, knee*, back pain, shoulder, arthritis, sprain*, joint*, stiff*, gym, vaccin*, spondyl*',
+  'nas, ghutn*, kamar, kandh*, gathiya, moch, jodo*',
+  'mokaal*, nadum*, bhujam*, keellu, keella, benik*, benuk*',
 );
 
 export const FEAR_OF_NEEDLES = defineConcept(
@@ -172,4 +172,8 @@ export const GONE_LIMP = defineConcept(
   'went|gone limp|dead',
   'bejaan',
   'chachu*, padipoyi*, padipoindi, padipoyaayi',
+);
+
+export const SENSATION = defineConcept(
+  'feel left|right|one, feel his|her|my left|right|arm*|leg|legs|face',
 );

@@ -7,13 +7,16 @@ export const NAHI = 'nahi|nahin|nhi|nhin|nai|nahe|nehi|nahee';
 export const LEADING_NEGATOR = defineConcept(
   `no, not, nt, never, without, neither, denies, denied, cannot, cant, cnt, couldnt, unable~, inability, wont,
    wouldnt, isnt, arent, wasnt, doesnt, dosent, doesent, dont, didnt, hasnt, havent, barely, hardly, refus*`,
-  'na, bina',
+  'na hi|to|koi, bina',
 );
+
+/** Hindi "na … na" is "neither … nor". A single "na" is a tag ("hai na") or Telugu for "my". */
+export const PAIRED_NEGATOR = defineConcept('na');
 
 /** Negates what precedes it. The Telugu verbs here have no meaning of their own: come, become, seem. */
 export const TRAILING_NEGATOR = defineConcept(
-  'nil, none, absent, not there|present, ruled out',
-  NAHI,
+  'nil, none, absent, not there|present|coming, isnt there|coming, ruled out',
+  `${NAHI}, ni aa|le|pa|ho|hai|h|ruk*|uth|bol|pee`,
   `ledu*, ledandi, ledanta, ledani, ledh, levu*, levandi, leru, ledem, lenu, leka, lekapo*, lekun*, leni, kaadu, kaadandi,
    raaled*, raale, raadu, raavu, raaka*, raavatl*, raavadl*, raatled*, raavadamled*, raavatamled*, kaaled*, kaavatl*,
    avvaled*, avvatl*, avled*, undadu, undatl*, jaragaled*, anipinchal*, anipinchatl*, kanipinchal*, kanipinchatl*`,
@@ -28,14 +31,14 @@ export const TELUGU_NEGATIVE_VERB = defineConcept(
 /** In "khoon nahi ruk raha" the negator belongs to the verb after it, and the blood is not denied. */
 export const HINDI_VERB_AFTER_NEGATOR = defineConcept(
   `ruk*, tham, thamta, band, kam, ghat*, seh, sah, saha, bardasht, uth, utha, uthe, uthi, utht*, jaag, jaage, jaagi, jaaga,
-   bol*, hil, hila*, hilt*, khol*, khul*, pee, piya, peeta, peeti, pehchan*, pahchan*, phool*, ghut, ghutt*, atak*, khoya,
+   bol, bolt*, bola, bole, boli, hil, hila*, hilt*, khol*, khul*, pee, piya, peeta, peeti, pehchan*, pahchan*, phool, phoolt*, phooli, ghut, ghutta, atak, atka, khoya,
    kaata, dikh*`,
 );
 
 /** Contains a negator, but denies nothing. */
 export const FALSE_NEGATOR = defineConcept(
-  'not only|sure, dont know, never had|felt * * like|this|so, never had|felt * like|this|so',
-  `pata ${NAHI}, ${NAHI} pata|malum, dard|pain|jakdan ${NAHI} ja|jata|gaya, hai|hain|ho|karo|aao|ko|dekho na,
+  'not only|sure, without gasp*|panting, dont know, never had|felt * * like|this|so, never had|felt * like|this|so',
+  `pata ${NAHI}, ${NAHI} pata|malum, dard|pain|jakdan ${NAHI} ja|jata|gaya,
    aisa|itna * kabhi ${NAHI}, aisa|itna * * kabhi ${NAHI}, aisa|itna * * * kabhi ${NAHI}`,
   // Telugu "naa" is "my".
   `naa chaatilo*|chaateelo*|gunde*|chest|gontu*|pedav*|pedal*|naaluk*|tala*|mukham*|moham*|mooti*|noru|maata*|oopiri*|swaasa*,
@@ -44,12 +47,12 @@ export const FALSE_NEGATOR = defineConcept(
 
 /** A negation passes over these words to the one it is about. */
 export const FILLER = defineConcept(
-  `a, an, any, the, his, her, my, him, of, to, be, been, is, are, was, have, has, had, having, get, getting, got, feel, feels,
+  `a, an, any, the, his, her, my, him, of, to, 2, be, been, is, are, was, have, has, had, having, get, getting, got, feel, feels,
    feeling, felt, able, even, at all, really, more, longer, other, further, known, current*, recent, history, sign*, symptom*,
    complain*, episode*, thought*, experienc*, take, taking, catch, seem*, much, severe, heavy, major, serious, properly`,
   `koi, kuch, bhi, hi, to, toh, tak, bilkul, kabhi, abhi, ab, ka, ki, ke, me, mein, se, jaisa, jaisi, jaise, aisa, aisi, vagera~,
-   shikayat, lakshan, khayal*, khyal*, vichar*, irada, le, li, liya, aa, aata, aati, ho, hota, hoti, hua, hui, de, kar, theek se, thik se`,
-  `emi, em, emee, edi, evi, asalu, assalu, kooda, aithe, matram, eppudu, ippudu, inka, lo, loki, ga, lanti*, elanti, etuvanti, sariga,
+   shikayat, lakshan, naam, khayal*, khyal*, vichar*, irada, le, li, liya, aa, aata, aati, ho, hota, hoti, hua, hui, de, kar, theek se, thik se`,
+  `emi, em, emee, edi, evi, asalu, assalu, kooda, aithe, matram, eppudu, ippudu, inka, lo, loki, ga, lanti*, ani, elanti, etuvanti, sariga,
    lakshan*, alochan*, raavadam, raavatam, raavat, raatam, avvadam, avvatam, kaavadam, kaavatam`,
 );
 
@@ -62,7 +65,7 @@ export const LIST_CONNECTOR = defineConcept(
 /** Makes a trailing negator cover the whole list before it: "dard, bukhar kuch nahi". */
 export const LIST_SUMMARY = defineConcept(
   'none',
-  'kuch, vagera~, aadi',
+  'kuch, vagera~',
   'levu, levandi, emi, evi, lanti*',
 );
 

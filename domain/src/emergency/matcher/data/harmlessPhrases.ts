@@ -10,11 +10,11 @@ export const HARMLESS_PHRASE = defineConcept(
   `blood|blad|khoon|rakt|rakta|raktam ${LAB_WORD}|sugar|shugar|pressure|preshar|group|grup|count*|work|thin*|draw*|collect*|donat*|culture,
    blood|blad|khoon|rakt|rakta|raktam level*|glucose|urea|jaanch|jach|pariks*|patla|patle|kam|dena|dene|lena|lene|lete|nikaalne|nikalte|potu|heenat*|takkuva*|namuna*|tees*|teey*|ivv*|ichch*,
    blood|blad|khoon|rakt ki|ka|ke ${LAB_WORD}|jaanch*|jach|kami|saimpal|namuna, draw*|collect*|give|giving|take|taking|donat* blood,
-   bleeding time|disorder, breath|breathing ${LAB_WORD}|exercise*|smell*, bad breath, saans|saanso me|se|ki badbu|durgandh, swaasa vyayam*,
+   raktamlo chakkera|sugar|shugar, khoon me|mein sugar|shugar, bleeding time|disorder, breath|breathing ${LAB_WORD}|exercise*|smell*, bad breath, saans|saanso me|se|ki badbu|durgandh, swaasa vyayam*,
    pregnancy|pregnensi ${LAB_WORD}, pulse oximeter|polio,
    ${CHEST} ${LAB_WORD}|x|xray|eksre|eks|ct|physician|specialist|doctor|clinic|hospital|physio*|workout, ${CHEST} ka|ki x|xray|eksre|eks|ct|jaanch,
    heart|hart|gunde ${LAB_WORD}|patient*|peshent|health|specialist|doctor|hospital|pariks*|jabbu*|surgery|operation,
-   dil|heart|hart ka|ki|ke mareez|jaanch|bimari|doctor|dawa*|test*, dil se`,
+   dil|heart|hart ka|ki|ke mareez|takleef|jaanch|bimari|doctor|dawa*|test*, dil se`,
   // Colds and skin complaints on the chest.
   `${CHEST} congestion~|cold|hair|rash*|acne, ${CHEST} me|mein|par|pe|lo|meeda balgam|kaf|kapham|khujli|daane|durada|daddur*,
    chaatilo kapham, rash*|acne|pimple*|itching|mole|phlegm|mucus on|in chest, rash*|acne|pimple*|itching|mole|phlegm|mucus on|in * chest,

@@ -9,17 +9,17 @@ export const HEART_ATTACK = defineConcept(
 );
 
 export const PAIN = defineConcept(
-  'pain, pains, paining, painful, pian, pan, *tpain, ache*, aching, hurt*, agony, angina, stabbing, cramp*',
+  'pain, pains, paining, painful, pian, pan, *tpain, ache, aches, aching, hurt*, agony, angina, stabbing, cramp*',
   'dard*, drd, darad, dukh*, peeda, pira, tees, chubh*',
-  '*noppi*, *noppul*, *neppi*, noppe*, nopp, nostund*, nostond*, potu, potlu, baadha*, podust*, podich*, laagut*, laagest*',
+  '*noppi*, *noppul*, *neppi*, noppe*, nopp, nostund*, nostond*, potu, potuga, potlu, baadhaga, podust*, podich*, laagut*, laagest*',
 );
 
 export const PRESSURE = defineConcept(
   `tight*, tait, heavy, hevi, heaviness~, pressure~, preshar, pressing, pressed, squeez*, crush*, constrict*, discomfort~, uneas*, weight on,
    sitting on, elephant, band around, clutch*, holding, grip*, grabb*`,
-  'bhaari*, dabav, dabaav, dabao, dabaw, dab, daba, jakad*, jakd*, jakar*, jakr*, kasav*, kas, bojh, wazan, patthar, pakad*, pakd*, nichod*, ghutan, bechaini, phat',
-  `baruvu*, baruv*, bhaaram*, bhaarang*, bigu*, bigis*, bigin*, pattes*, pattin*, pattuk*, patti, ottidi*, vattidi*, nokk*, pind*, adim*,
-   melipe*, meli, banda, raayi`,
+  'bhaari*, bhaar lag*|sa|jaisa|hai|mehsus, takleef, dabav, dabaav, dabao, dabaw, dab, daba, jakad*, jakd*, jakar*, jakr*, kasav*, kas, bojh, wazan sa|jaisa|rakh*|lag*|mehsus, patthar, pakad*, pakd*, nichod*, ghutan, bechaini, phat',
+  `ibbandi*, asaukary*, baruvu*, baruv*, bhaaram*, bhaarang*, bigu*, bigis*, bigin*, pattes*, pattin*, pattuk*, patti vesi*|nattu, ottidi*, vattidi*, nokk*, pind*, adim*,
+   melipe*, meli, banda, raayi, koorchunnat*`,
 );
 
 export const BURNING = defineConcept(
@@ -30,7 +30,7 @@ export const BURNING = defineConcept(
 export const SWEAT = defineConcept(
   'sweat*, swet*, clammy, perspir*',
   'paseen*, pasin*',
-  'chemat*, chamat*, chemt*',
+  'chemat*, chamat*, chemtal*',
 );
 export const PULSE = defineConcept(
   'pulse, pals, heartbeat, heart beat*',
@@ -40,15 +40,15 @@ export const PULSE = defineConcept(
 export const HEART = defineConcept('heart', 'dil', 'gunde');
 
 export const BREATH = defineConcept(
-  'breath, breaths, breathe, breathes, breathing~, breth*, brething, breeth*, braeth*, brathe, enough air, get|getting|for air',
+  'breath, breaths, breathe, breathes, breathing~, breth*, brething, breethe, breething, braeth*, brathe, enough air, get|getting|for air',
   'saans*, sanse*, swaas, swans, shwas, saas le|li|lene|leni|phool*|ruk*|atak*|ukhad*|band|chadh*, saas ki takleef|dikkat|problem',
   `oopir*, upri, vupir*, oopri*, opiri*, swaasa*, gaali aad*|and*|peel*,
-   oopir*|swaasa* aad*|and*|tees*|teesk*|peel*|salap*, oopir*|swaasa* * aad*|andat*|andad*|tees*|peel*`,
+   oopir*|swaasa*|breath* aad*|andat*|andad*|andak*|andal*|tees*|teesk*|peel*|salap*, oopir*|swaasa* * aad*|andat*|andad*|tees*|peel*`,
 );
 
 export const LABOURED = defineConcept(
-  'short*, out of, gasp*, labour*, labor*, heavy, heavily, fast, rapid*, shallow, slow*, noisy, irregular, less',
-  'phool*, ukhad*, ukhar*, atak*, atk*, ghut, chadh*, tez, dheemi, toot*',
+  'short*, out of, weak, pauses, gasp*, labour*, labor*, heavy, heavily, fast, rapid*, shallow, slow*, noisy, irregular, less',
+  'phool, phoolt*, phooln*, phooli, ukhad*, ukhar*, atak*, atk*, ghut, chadh*, tez, dheemi, toot*',
   'egab*, egas*, vegam*, vegang*, baruvu*, bhaaram*, bhaarang*, pattes*, bigus*',
 );
 
@@ -59,7 +59,7 @@ export const BREATHLESS = defineConcept(
 );
 
 export const SUFFOCATING = defineConcept(
-  `gasp*, suffocat*, suffocating~, choking, choked, choke, chokes, chocking, chocked, strangl*, asthma|astama|asthama ${ATTACK}`,
+  `gasp*, suffocat*, suffocating~, choking, choked, choke, chokes, chocking, chocked, strangl*, cant|cannot cry|cough, asthma|astama|asthama ${ATTACK}`,
   `dam|dum ghut*|ghot*, dam|dum * ghut*, gala ghut*, dama|dame|asthma|asthama ka daura|${ATTACK}, saas nahi|nhi|nai aa|le|aari`,
   'ukkiri*, egashwaas*, egaswaas*',
 );
@@ -67,7 +67,7 @@ export const SUFFOCATING = defineConcept(
 export const STUCK = defineConcept(
   'stuck, lodged, block*, clos*, obstruct*, tighten*',
   'atak*, atk*, phans*, phas, phasa, phasi, band',
-  'irukk*, addu*, addam*, addang*, moosuk*, bigus*, bigis*',
+  'irukk*, addu, addupad*, addam*, addang*, moosuk*, bigus*, bigis*',
 );
 
 export const BLUE = defineConcept(
@@ -86,7 +86,7 @@ export const OXYGEN = defineConcept(
 );
 export const LOW_READING = defineConcept(
   'low, drop*, fall*, fell, down, below, 5#, 6#, 7#, 8#',
-  'kam, gir*, ghat*',
+  'kam, gir*, ghat',
   'takkuva*, taggi*, taggut*, padipo*',
 );
 export const INHALER = defineConcept('inhaler~, inhelar, nebuli*');

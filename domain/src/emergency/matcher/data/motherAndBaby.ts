@@ -2,8 +2,8 @@ import {defineConcept} from '../concept';
 
 export const PREGNANT = defineConcept(
   'pregnan*, pregnant~, pregnen*, pregnet, pragnent, preg, expecting, trimester, th|rd month, weeks along, miscarr*, after delivery, postpartum',
-  'garbhav*, garbhv*, garbh, pet se hai|hoon|hu|hain, ummeed se, *va|*van|*ve|*ven|chhatha|chautha|teesra mahina|mahine, delivery|dilivari|dilivri ke baad',
-  'garbhin*, garbham*, garbhant*, kaduputo, kadupu to, nelalu nind*, *va|*do|aaro nela|nelalo, kaanpu*, prasav*',
+  'pet me|mein bachcha|bachche|baby, garbhav*, garbhv*, garbh, pet se hai|hoon|hu|hain, ummeed se, *va|*van|*ve|*ven|chhatha|chautha|teesra mahina|mahine, delivery|dilivari|dilivri ke baad',
+  'garbhin*, garbham*, garbhant*, kaduputo, kadupulo bidda*|baby, kadupu to, nelalu nind*, *va|*do|aaro nela|nelalo, kaanpu*, prasav*',
 );
 
 export const IN_LABOUR = defineConcept(
@@ -25,7 +25,7 @@ export const ABDOMEN = defineConcept(
 export const BABY = defineConcept(
   'baby, babys, babies, bebi, infant, newborn~, new born, neonate, toddler, day|days|week|weeks|month|months old, little one',
   'bachcha, bachche, bachchi, baccha, shishu, navjat~, munna, munni, din|mahine|hafte|maah ka|ki|ke beta|beti|bete|pota|poti',
-  'bidda*, pasi*, shishuv*, chanti*, pillaad*, pillod*, pillavaad*, pilla, paapaayi*, nelala|rojula|vaaraala paapa*|babu*',
+  'bidda*, pasi, pasib*, pasip*, pasik*, pasiv*, shishuv*, chanti, chantip*, chantib*, pillaad*, pillod*, pillavaad*, pilla, paapaayi*, nelala|rojula|vaaraala paapa*|babu*',
 );
 
 /** "Paapa" is a baby girl in Telugu and a father in Hindi, so it needs a Telugu verb. */
@@ -43,9 +43,20 @@ export const FEED = defineConcept(
   'paalu taag*|patt*|teesuk*|cheek*, paalu * taag*|patt*, paalutaag*',
 );
 export const MILK = defineConcept('milk, feeding', 'doodh', 'paalu');
-export const DRINK = defineConcept('pee, piya', 'taag*');
+export const DRINK = defineConcept('pee, piya', 'taaga*, taagt*');
 export const GAVE_UP = defineConcept(
   'stopped',
   'peena band|chhod*',
   'maanes*, aapes*',
+);
+
+export const CHILD = defineConcept(
+  'child, kid, toddler, baby, # year|yr old',
+  'bachcha, bachche, bachchi',
+  'pillaad*, pillod*, pillavaad*, babu',
+);
+export const BLURRED_VISION = defineConcept(
+  'blur*',
+  'dhundhl*, dhundhal*',
+  'masak*',
 );

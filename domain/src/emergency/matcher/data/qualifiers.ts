@@ -1,10 +1,10 @@
 import {defineConcept} from '../concept';
 
 const LONG_UNITS =
-  'year*|yr|yrs|month*|weeks|saal|saalo*|varsh*|baras|mahin*|hafto*|samvatsar*|ell*|end*|yell*|yend*|edaadi*|nela|nelal*|vaaraal*';
+  'year*|yr|yrs|month*|weeks|saal|saalo*|varsh*|baras|mahin*|hafto*|samvatsar*|*ella|*ellu|*ellaki|*endla|*endlu|edaadi*|nela|nelal*|vaaraal*';
 
 export const SEVERE = defineConcept(
-  `severe*, sever, serious*, heavy, heavily~, heavly, bad, badly, lot, lots, alot, much, very, profuse*, massive, major, extreme*, intense,
+  `severe*, sever, serious*, heavy, heavily~, heavly, a|very|really bad, badly, lot, lots, alot, much, very, profuse*, massive, major, extreme*, intense,
    unbearable~, terrible, excess*, continuous*, continous*, nonstop, non stop, uncontroll*, deep, deeply, big, keeps, hevi`,
   `bahut, bohot, bahot, bohut, bhot, bhut, bht, zyada, jada, jyda, kaafi, tez, buri, bura, gambhir, bhayankar, bhayanak, lagatar, lgatar,
    bhaari, gehr*, gahr*, zor, zordar, khoob, itna`,
@@ -25,7 +25,7 @@ export const SUDDEN = defineConcept(
 
 export const DIFFICULTY = defineConcept(
   'difficult*, difficulty~, trouble*, problem*, problam, prob, issue*, struggl*, hard, distress, effort, fighting',
-  'takleef*, taklif~, dikkat*, dikat~, pareshani~, mushkil~, kathin*, samasya, kasht',
+  'takleef*, taklif~, dikkat*, dikat~, pareshani~, mushkil~, kathin*, samasya, kasht, phoolti, phoolna',
   'ibbandi*, ibandi~, kashtam*, kashtang*, kashtap*, praablam*',
 );
 
@@ -37,8 +37,8 @@ export const STOP = defineConcept(
 
 export const FALL = defineConcept(
   'fell, fall, fallen, falling, felldown, slipped, jumped, thrown',
-  'gir, gira, giri, gire, girn*, girk*, girg*, fisal*, kood*',
-  'padipo*, padi, paddaa*, paddar*, paddad*, paddan*, padind*, padda, jaari*, dook*',
+  'gir, gira, giri, gire, girn*, girk*, girg*, fisal*, kood, koodi, koodk*',
+  'padipo*, padi, paddaa*, paddar*, paddad*, paddan*, padind*, padda, jaari*, dooki*, dookes*, dookaa*',
 );
 
 /** The event is long past. */
@@ -66,8 +66,15 @@ export const ONGOING = defineConcept(
 /** The condition is named as a diagnosis, a risk or the reason for a test. */
 export const MEDICAL_HISTORY = defineConcept(
   `history, h / o, risk*, prevent*, avoid, survivor, recover*, follow up, followup, post, after his|her|my|the, previous, prior, old case, screening,
-   medicine*, medication*, meds, tablet*, drug*, disorder, physio*, rehab*, awareness, runs in, chance*, patient hai|hain|kabatti,
+   medicine*, medication*, meds, tablet*, drug*, disorder, physio*, rehab*, awareness, runs in, chance, chances, patient hai|hain|kabatti,
    stroke|paralysis|fits|seizure|attack patient*`,
   'ki|ka|ke dawa*|goli*|ilaaj|mareez|khatra|khatre|jokhim|bimari|itihas, se bach*, rokne',
-  'mandu*, maatra*, taablet*, rogi, peshent, charitra, raakunda, avakash*, muppu, nivaran*, kolukun*',
+  'mandu*, maatra, maatral*, taablet*, rogi, peshent, charitra, raakunda, avakash*, muppu, nivaran*, kolukun*',
+);
+
+/** The noun that a denial is about in "no cough or shortness of breath". */
+export const COMPLAINT = defineConcept(
+  'short*, loss, lost, slurr*, difficult*, trouble*, problem*',
+  'takl*, dikkat*, pareshani~, phool*',
+  'ibbandi*',
 );

@@ -3,12 +3,12 @@ import {NAHI} from './grammar';
 
 const ONESELF = 'myself|himself|herself|themselves|themself|myslef|self';
 const WANT =
-  'want*|wanna|wish*|like|plan*|going|decided|ready|tried|tries|trying|try|threaten*|urge*|thinking|thought*|think*';
+  'want*|wanna|wish|wishes|wishing|like|plan*|going|decided|ready|tried|tries|trying|try|threaten*|urge*|thinking|thought*|think*';
 
 export const SELF_HARM = defineConcept(
   `suicid*, suicide~, sucid*, suside, susaid, soosaid, suisaid, self harm*, selfharm*,
    kill*|harm|harming|harmed|hang*|hung|cutting|cuts|hurting|poisoned|drown|finish ${ONESELF}, kill*|harm*|hang* my|him|her self,
-   ${WANT} to hurt|cut|burn ${ONESELF}, ${WANT} die|dying, ${WANT} to|of|about die|dying|death|jump*, ${WANT} to just die, wish* * was|were|could dead|die,
+   ${WANT} to hurt|cut|burn ${ONESELF}, ${WANT} die|dying|jumping, goodbye note|letter, disappear forever, life * not worth, life isnt worth, life is pointless|meaningless, ${WANT} to|of|about die|dying|death|jump*, ${WANT} to just die, wish|wishes * was|were|could dead|die,
    end*|take|taking|took|finish* my|his|her|their|this life, end*|take|taking|took my|his|her|their own life, end|ending life|everything, end|ending it all,
    ${WANT} to|of|about end|ending it, better off dead, better off without me, better to die, rather die, better if * die*|dead, should just|not die|live, should die,
    no reason|point|will|desire|wish|interest * live|living|life, no point living, nothing to live, not worth living, tired|sick of living|life, fed up of|with life|living,
@@ -21,14 +21,24 @@ export const SELF_HARM = defineConcept(
    jeena ${NAHI}, ${NAHI} jeena, jeena bekar, jee|jeekar|jeeke kar|ke|kya kya|karu*, zinda ${NAHI} rehna|rahna, zinda rehna|rahna ${NAHI},
    phaansi, phaasi laga*|le*, phanda, phande, pankhe se|pe|par latak*, nas|nase*|kalai|kalaai kaat*`,
   `aatmahaty*, chanipovaal*, chanipota*, chanipoda*, chanipovad*, chanipote, chachipovaal*, chachipota*, chachipoda*, chachipovad*, chachipote, sachipovaal*, sachipota*,
-   chani|chachi povaal*|pota*|poda*|pote, chaavaal*, chaavad*, chaave, chasta, chastanu, uri vesu*|vesk*|pett*|posu*, urives*, uresu*, uresk*,
-   praanam*|praanaal* teesuk*|teesk*|teeses*, jeevit*|life mugin*|antam|chaalin*|end|virakti, jeevit* meeda virakti, nannu nenu champ*|gaaya*|haani|baadh*|hurt, champuko*, champukun*,
-   cheyi|chey|cheti*|manikattu*|naram|naraal* kosuk*|kosk*|koses*, batik*|bratik*|batakadam|batakatam enduku|vrudha|waste|dandaga|em|laabham, enduku batak*|bratak*`,
+   chani|chachi povaal*|pota*|poda*|pote, chaavaal*, chaavad*, chaave maargam|daari|melu|nayam|sharanyam, uri vesu*|vesk*|pett*|posu*, urives*, uresu*, uresk*,
+   praanam*|praanaal* teesuk*|teesk*|teeses*, jeevit*|life mugin*|antam|chaalin*|end|virakti, jeevit* meeda virakti, jeevit* vaddu|chaalu, jeevit* * vaddu|chaalu, nannu nenu champ*|gaaya*|haani|baadh*|hurt, champuko*, champukun*,
+   cheyi|chey|cheti*|manikattu*|naram|naraal* kosuk*|kosk*|koses*, batik*|bratik*|batakadam|batakatam enduku|vrudha|waste|vest|anavasaram|dandaga|em|laabham, enduku batak*|bratak*`,
 );
 
-/** Dangerous when negated: "I don't want to live". */
-export const WISH_TO_LIVE = defineConcept(
-  'want*|wish* to live|exist, want* to be alive|here, want* to go on, wanna live, like living, go on anymore|living, see * point * living',
-  'jeene ka|ki|ko man|mann|dil|ichcha|chah*|wajah|matlab|fayda|tamanna, jeene ka|ki|ko * man|mann|dil|ichcha|chah*|wajah|matlab|fayda|faida',
-  'batakaal*, bratakaal*, batukaal*, bratukaal*, batkaal*, jeevinchaal*, batiki undaal*, batakaal*|bratakaal* aasha|korika',
+/** Dangerous when negated: "I can't go on". */
+export const CARRY_ON = defineConcept(
+  'want* to be here, want* to go on, go on anymore|living|like',
+  'batakaal*, bratakaal*, batukaal*, bratukaal*, batkaal*, jeevinchaal*, batiki undaal*',
+);
+
+export const LIVE = defineConcept(
+  'to live, wanna live, living, alive, exist',
+  'jeena, jeene, zinda',
+  'batak*, bratak*, batuk*, bratuk*',
+);
+export const WISH = defineConcept(
+  'want*, wanna, wish, like, point, reason, see * point',
+  'chah*, man, mann, dil, ichcha, wajah, matlab, fayda, faida, tamanna, ummeed',
+  'ishtam, aasha, korika, ardham, artham',
 );
