@@ -1,10 +1,10 @@
-import {createAlternation, createVocabularyMatcher, getWords} from './patterns';
+import {createAlternation, getWords} from './patterns';
 
 /** A `remark` column holds words that are not read. An `unknown` column may also hold numbers. */
 export type ColumnRole =
   'test' | 'value' | 'unit' | 'range' | 'remark' | 'unknown';
 
-export const isHeaderLabel = createVocabularyMatcher(`
+const HEADER_WORD = createAlternation(`
   tests? names? investigations? descriptions? parameters? examinations? analytes? particulars components? (?:bio)?markers? assay
   results? values? observed observations? obtained findings? readings? measured current your patients? actual
   units? uom measure(?:ment)? bio biological ref reference ranges? intervals? normals? abnormal limits? expected standard
@@ -12,6 +12,18 @@ export const isHeaderLabel = createVocabularyMatcher(`
   methods? methodology technology technique specimen sample type flags? status remarks? comments? interpretation indicator
   previous prev prior last code sr sl no s in out outside within of and with done lab
 `);
+
+// Matches each word of a string that consists only of header words.
+const HEADER_WORDS = new RegExp(`${HEADER_WORD}(?=${HEADER_WORD}{0,5}$)`, 'gy');
+
+/** Ignores the printed spaces, because a letter-spaced label is extracted with spaces inside its words. */
+function getHeaderWords(label: string): string[] {
+  return getWords(label).join('').match(HEADER_WORDS) ?? [];
+}
+
+export function isHeaderLabel(text: string): boolean {
+  return getHeaderWords(text).length > 0;
+}
 
 // The first match decides.
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
@@ -50,15 +62,12 @@ const NOTES_HEADING = new RegExp(
 
 const LEGEND_TERM = createAlternation(`
   interpretation category classification risk levels? conditions? causes? stage group status range
-  desirable optimal borderline goals? targets? trimester increased decreased remarks? comments? meaning pattern
+  pregnan(?:t|cy) desirable optimal borderline goals? targets? trimester increased decreased remarks? comments? meaning pattern
 `);
 const LEGEND_LABEL = new RegExp(String.raw`\b${LEGEND_TERM}\b`, 'i');
 
 export function getColumnRole(label: string): ColumnRole {
-  if (!isHeaderLabel(label)) {
-    return 'unknown';
-  }
-  const words = getWords(label).join(' ');
+  const words = getHeaderWords(label).join(' ');
   return (
     ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown'
   );

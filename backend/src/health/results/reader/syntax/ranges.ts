@@ -19,7 +19,7 @@ const INTERVAL_WITH_UNIT = new RegExp(
 export const isRangeLabel = createVocabularyMatcher(String.raw`
   m f males? females? m[ae]n wom[ae]n boys? girls? adults? child(?:ren)? infants? new born newborns? neonates? elderly
   age years? yrs? y months? weeks? days? pregnan(?:t|cy) trimester first second third st nd rd \d+
-  follicular luteal ovulatory mid cycle phase pre post (?:pre|post)?menopausal smokers?
+  cord follicular luteal ovulatory mid cycle phase pre post (?:pre|post)?menopausal smokers?
   normal abnormal desirable undesirable optim(?:al|um) near above below borderline border line high low very moderate(?:ly)?
   mild(?:ly)? severe(?:ly)? average acceptable elevated increased decreased risk major no ideal target goal therapeutic
   (?:de|insuf|suf)ficien(?:t|cy) toxic(?:ity)? intoxication potential non (?:pre|non)?diabet(?:ic|ics|es) impaired

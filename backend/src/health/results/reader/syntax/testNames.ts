@@ -28,6 +28,11 @@ const REPORT_DETAIL = new RegExp(
   'i',
 );
 
+/** Matches the label of a fact about the patient, the sample or the report. */
+export function isReportDetail(text: string): boolean {
+  return REPORT_DETAIL.test(text);
+}
+
 export function isMethod(text: string): boolean {
   return METHOD.test(text) && !isNameQualifier(text);
 }
@@ -52,7 +57,7 @@ export function isTestName(text: string): boolean {
   return (
     /\p{L}/u.test(text) &&
     getWords(text).length <= MAX_NAME_WORD_COUNT &&
-    !REPORT_DETAIL.test(text) &&
+    !isReportDetail(text) &&
     !isRangeLabel(text) &&
     !isLabelledRange(text)
   );

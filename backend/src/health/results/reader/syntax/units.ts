@@ -3,7 +3,7 @@ import {createAlternation, createMatcher} from './patterns';
 // Case-insensitive matching treats the micro sign and Greek mu as the same letter.
 const AMOUNT = createAlternation(String.raw`
   [kmµunpf]?gms? [kmµunpf]?g mgs mcg grams? [mµunp]?mol(?:es?)? m?eq m?osm(?:ol)?
-  (?:micro\s?|[kmµu])?i\.?u\.? micro\s?g [kmµuare]?u units? [gma]pl cfu copies ml l mm
+  (?:micro\s?|[kmµu])?i\.?u\.? micro\s?g [kmµuare]?u units? [gma]pl cfu copies ml mm
   cells? [rw]bcs? thou(?:sands?)?\.? th k m mill?(?:ions?)?\.? la(?:kh|c)s?
 `);
 const DENOMINATOR = createAlternation(String.raw`
@@ -13,7 +13,7 @@ const DENOMINATOR = createAlternation(String.raw`
 `);
 const STANDALONE_UNIT = createAlternation(String.raw`
   (?:[mµu]?gm?s?|mcg|vol)?\s?% fl pg sec(?:ond)?s?\.? min(?:ute)?s?\.? ratio index ml mm\s?hg
-  c(?:u)?\.?\s?mm mm(?:\s(?:at|in))?\s(?:1st|first|1)\s?h(?:ou)?r\.? mm s/co coi tit(?:re|er) [hl]pf [µu]m[3³]
+  c(?:u)?\.?\s?mm mm(?:\s(?:at|in))?\s(?:1st|first|1)\s?h(?:ou)?r\.? mm l/l s/co coi tit(?:re|er) [hl]pf [µu]m[3³]
 `);
 const POWER_OF_TEN = String.raw`(?:[x×*]\s?)?(?:10\s?(?:[\^*e~]\s?\d{1,2}|[⁰¹²³⁴-⁹]{1,2})|10[369](?=\s?/)|1000(?=\s?/))`;
 const QUOTIENT = String.raw`(?:${POWER_OF_TEN}\s?)?(?:${AMOUNT}(?:\scells)?\s?)?(?:/|per\s)\s?${DENOMINATOR}(?:\s?/\s?${DENOMINATOR})?(?:\s(?:feu|creat(?:inine)?))?`;

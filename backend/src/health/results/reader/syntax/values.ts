@@ -36,8 +36,13 @@ export const isValue = createMatcher(
 export const isNumber = createMatcher(NUMBER);
 export const isQualitativeValue = createMatcher(QUALITATIVE_VALUE);
 
-/** Matches the first line of a wrapped value, such as "Non" above "Reactive". */
-export const isIncompleteValue = createMatcher(`(?!a$)${MODIFIER}-?`);
+const isModifier = createMatcher(`(?!a$)${MODIFIER}-?`);
+const isBracketedGrade = createMatcher(String.raw`\(${GRADE}\)`);
+
+/** Matches one value on two lines: "Non" above "Reactive", or "Present" above "(++)". */
+export function isWrappedValue(upper: string, lower: string): boolean {
+  return isModifier(upper) || isBracketedGrade(lower);
+}
 
 /** Matches what labs print in a cell that has no content. */
 export const isPlaceholder = createMatcher(String.raw`${DASH}*|\.|n\.?/?a\.?`);

@@ -5,7 +5,7 @@ import {
   type TextBox,
 } from '../layout/geometry';
 import type {ColumnRole} from '../syntax/headings';
-import {isNumber} from '../syntax/values';
+import {isNumber, isValue} from '../syntax/values';
 import {matchByForm} from './calibrateColumns';
 import type {Column} from './header';
 import type {TableLine} from './table';
@@ -18,6 +18,7 @@ interface Placement {
 
 const MAX_COLUMN_DISTANCE_EM = 2;
 const MAX_WORD_DISTANCE_EM = 1.5;
+const MAX_SPACE_WIDTH_EM = 0.8;
 
 // Words that are a value on their own, and a flag beside another value.
 const AMBIGUOUS_FLAG = /^(?:normal|abnormal|a)$/i;
@@ -50,7 +51,11 @@ function getRoleFromPrevious(
       const isUnclaimed =
         nearestRole === 'unknown' &&
         (token.kind === 'unit' || (isAdjacent && token.kind === 'number'));
-      return isRangePart || isUnclaimed ? 'range' : undefined;
+      const isNextWord =
+        getGap(previous.token, token) <= MAX_SPACE_WIDTH_EM * token.fontSize &&
+        token.kind !== 'unit' &&
+        /\d|[a-z]{3}/i.test(token.text);
+      return isRangePart || isUnclaimed || isNextWord ? 'range' : undefined;
     }
     default:
       return undefined;
@@ -64,7 +69,31 @@ function getRoleFromPosition(token: Token, columns: Column[]): ColumnRole {
     column?.role === 'range' &&
     ['flag', 'text', 'qualitative'].includes(token.kind);
   const maxGap = mustOverlap ? 0 : MAX_COLUMN_DISTANCE_EM * token.fontSize;
-  return column && getGap(token, column) <= maxGap ? column.role : 'unknown';
+  if (
+    !column ||
+    (getGap(token, column) > maxGap &&
+      (mustOverlap || getGap(token, column.headerSpan ?? column) > 0))
+  ) {
+    return 'unknown';
+  }
+  return column.role === 'value' && token.kind === 'unit'
+    ? 'unit'
+    : column.role;
+}
+
+/** A long unit pushes its value out of a centred or right-aligned column. */
+function isValueBeforeUnit(
+  token: Token,
+  line: Token[],
+  columns: Column[],
+): boolean {
+  const next = line[line.indexOf(token) + 1];
+  return (
+    next?.kind === 'unit' &&
+    isValue(token.text) &&
+    getGap(token, next) <= MAX_SPACE_WIDTH_EM * token.fontSize &&
+    findNearest(mergeBoxes(token, next), columns)?.role === 'value'
+  );
 }
 
 function placeTokens(line: Token[], columns: Column[]): Placement[] {
@@ -75,7 +104,9 @@ function placeTokens(line: Token[], columns: Column[]): Placement[] {
   const placements: Placement[] = [];
   for (const token of line) {
     const previous = placements.at(-1);
-    const nearestRole = getRoleFromPosition(token, columns);
+    const nearestRole = isValueBeforeUnit(token, line, columns)
+      ? 'value'
+      : getRoleFromPosition(token, columns);
     const role =
       matches?.get(token)?.role ??
       (previous && getRoleFromPrevious(token, previous, nearestRole)) ??
@@ -112,8 +143,18 @@ function mergeRange(tokens: Token[], columns: Column[]): TextBox | undefined {
       }
     );
   }
-  const start = tokens.findIndex(token => /[\p{L}\d]/u.test(token.text));
-  return start < 0 ? undefined : mergeTokens(tokens.slice(start));
+  return mergeTokens(
+    tokens.filter(({kind, text}) => kind !== 'flag' || /\p{L}/u.test(text)),
+  );
+}
+
+function isOffColumn(tokens: Token[], columns: Column[]): boolean {
+  const cell = mergeTokens(tokens);
+  return (
+    cell !== undefined &&
+    columns.length > 0 &&
+    columns.every(column => getGap(cell, column) > 0)
+  );
 }
 
 /** Sorts the tokens of a line into test, value, unit and range, and drops flags and other columns. */
@@ -126,6 +167,12 @@ export function assignFields(line: Token[], columns: Column[]): TableLine {
 
   return {
     tokens: line,
+    isOffColumns: (['value', 'unit', 'range'] as const).some(role =>
+      isOffColumn(
+        getTokens(role),
+        columns.filter(column => column.role === role),
+      ),
+    ),
     test: mergeTokens(getTokens('test')),
     value: mergeTokens(removeFlags(getTokens('value'))),
     unit: mergeTokens(

@@ -1,54 +1,50 @@
 import {findNearest, getMedian} from '../layout/geometry';
 import type {ColumnRole} from '../syntax/headings';
-import {isTestName} from '../syntax/testNames';
+import {isMethod, isTestName} from '../syntax/testNames';
 import type {Column} from './header';
 import type {Table} from './table';
 import type {Token, TokenKind} from './tokens';
+
+const ALIGNMENT_TOLERANCE = 0.5;
 
 const ROLES_BY_KIND: Partial<Record<TokenKind, ColumnRole[]>> = {
   number: ['value', 'unknown'],
   unit: ['unit'],
   interval: ['range'],
   labelledRange: ['range'],
-  text: ['remark', 'unknown'],
+  text: ['test', 'remark', 'unknown'],
 };
 
 /**
  * Matches tokens to columns by their form, which holds even when cells are not under their header.
- * Returns undefined unless the line is plainly a result: a name, one number, and a unit or a range,
+ * Returns undefined unless the line is plainly a result: one number, and a unit or a range,
  * in the order of the header.
  */
 export function matchByForm(
   line: Token[],
   columns: Column[],
 ): Map<Token, Column> | undefined {
-  const name = line.find(
-    token =>
-      token.kind === 'text' && findNearest(token, columns)?.role !== 'unknown',
-  );
-  const testColumn = columns.find(column => column.role === 'test');
-  if (
-    !name ||
-    !testColumn ||
-    columns[0]?.role === 'remark' ||
-    !isTestName(name.text)
-  ) {
-    return undefined;
-  }
-  const matches = new Map([[name, testColumn]]);
-  let previousIndex = columns.indexOf(testColumn);
-  for (const token of line.slice(line.indexOf(name) + 1)) {
-    const column = findNearest(
-      token,
-      columns.filter(({role}) => ROLES_BY_KIND[token.kind]?.includes(role)),
-    );
-    if (!column) {
-      continue;
+  const matches = new Map<Token, Column>();
+  let remainingColumns = columns;
+  for (const token of line) {
+    const isCompatible = ({role}: Column): boolean =>
+      ROLES_BY_KIND[token.kind]?.includes(role) ?? false;
+    const isName =
+      token === line[0] && token.kind === 'text' && columns[0]?.role === 'test';
+    const column = isName
+      ? columns[0]
+      : findNearest(token, columns.filter(isCompatible));
+    if (
+      column?.role === 'test' &&
+      !isTestName(token.text) &&
+      !isMethod(token.text)
+    ) {
+      return undefined;
     }
-    if (columns.indexOf(column) > previousIndex) {
+    if (column && remainingColumns.includes(column)) {
       matches.set(token, column);
-      previousIndex = columns.indexOf(column);
-    } else if (token.kind !== 'text' && token.kind !== 'unit') {
+      remainingColumns = columns.slice(columns.indexOf(column) + 1);
+    } else if (column && token.kind !== 'text' && token.kind !== 'unit') {
       return undefined;
     }
   }
@@ -68,9 +64,18 @@ export function calibrateColumns({columns, sections}: Table): Column[] {
     const tokens = matches
       .filter(([, match]) => match === column)
       .map(([token]) => token);
+    // Names start at the margin even when their header is centred.
+    const defaultLeft =
+      column.role === 'test' && column === columns[0] ? 0 : column.left;
+    const left = getMedian(tokens.map(token => token.left)) ?? defaultLeft;
+    const leftAligned = tokens.filter(
+      token => Math.abs(token.left - left) <= ALIGNMENT_TOLERANCE,
+    );
     return {
       role: column.role,
-      left: getMedian(tokens.map(token => token.left)) ?? column.left,
+      headerSpan: column,
+      isLeftAligned: leftAligned.length > tokens.length / 2,
+      left,
       right: getMedian(tokens.map(token => token.right)) ?? column.right,
     };
   });

@@ -10,6 +10,7 @@ const MAX_LINE_SPACING_EM = 1.9;
 const ASCENT_EM = 0.9;
 const DESCENT_EM = 0.25;
 const LEADING_TOLERANCE = 1.1;
+const MIN_LARGER_SIZE_RATIO = 1.1;
 
 // A top-aligned cell ends where the next row starts. A centred cell that took a line
 // from the rows above and below it would contain two breaks.
@@ -52,10 +53,12 @@ export function getCellLeading(columnLines: TextBox[]): number {
   );
 }
 
-/** Matches what usually separates two rows: extra space, or a name after a method. */
+/** Matches what usually separates two rows: extra space, larger type, or a name after a method. */
 function isBreak(upper: TextBox, lower: TextBox, cellLeading: number): boolean {
   return (
-    getLeading(upper, lower) > cellLeading + LEADING_TOLERANCE ||
+    (lower.fontSize >= upper.fontSize &&
+      getLeading(upper, lower) > cellLeading + LEADING_TOLERANCE) ||
+    lower.fontSize > MIN_LARGER_SIZE_RATIO * upper.fontSize ||
     (isMethod(upper.text) && !isMethod(lower.text))
   );
 }

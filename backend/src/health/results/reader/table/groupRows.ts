@@ -1,5 +1,5 @@
 import type {TextBox} from '../layout/geometry';
-import {isIncompleteValue} from '../syntax/values';
+import {isWrappedValue} from '../syntax/values';
 import {
   BASELINE_TOLERANCE_EM,
   findCellLines,
@@ -24,7 +24,8 @@ function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
   const anchors: RowAnchor[] = [];
   // Headings are anchors too, so that the row above cannot extend past them.
   for (const line of lines.filter(
-    line => isMainLine(line) || startsNotes(line) || startsLegend(line),
+    line =>
+      isMainLine(line, alignment) || startsNotes(line) || startsLegend(line),
   )) {
     const previous = anchors.at(-1);
     const previousValue = previous?.value.at(-1);
@@ -32,7 +33,7 @@ function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
       previous &&
       previousValue &&
       line.value &&
-      isIncompleteValue(previousValue.text) &&
+      isWrappedValue(previousValue.text, line.value.text) &&
       isNextLine(previousValue, line.value)
     ) {
       previous.value.push(line.value);

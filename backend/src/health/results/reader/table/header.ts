@@ -8,6 +8,9 @@ import {
 
 export interface Column extends Span {
   role: ColumnRole;
+  /** Known after calibration. */
+  isLeftAligned?: boolean;
+  headerSpan?: Span;
 }
 
 export interface Header {

@@ -1,9 +1,12 @@
 import {isNotesHeading} from '../syntax/headings';
 import {isOnlyMethod, isTestName} from '../syntax/testNames';
+import {getLoneText} from './lineKinds';
+import {getNameLines, type Result} from './readRow';
 import type {TableLine} from './table';
 
 const MAX_TITLE_LENGTH = 70;
 const MAX_TITLE_LINE_COUNT = 2;
+const MIN_TITLE_SIZE_RATIO = 0.95;
 
 // Parts of a urine or stool panel, which keep the panel's title.
 const SUBTITLE =
@@ -27,48 +30,29 @@ function isTitle(text: string): boolean {
 }
 
 /**
- * Returns the title printed nearest above each of the lines in `namesByLine`, where there is a new one.
+ * Returns the title printed between `previous` and `result`, if there is one.
  * The title is what tells the creatinine of urine from that of blood.
  */
-export function findPanelTitles(
+export function findPanelTitle(
   lines: TableLine[],
-  namesByLine: Map<TableLine, string>,
-): Map<TableLine, string> {
-  const titles = new Map<TableLine, string>();
-  let candidates: TableLine['tokens'] = [];
-  let previousName = '';
+  result: Result,
+  previous: Result | undefined,
+): string | undefined {
+  const {mainLine, test} = result.cells;
+  const start = previous ? lines.indexOf(previous.cells.mainLine) + 1 : 0;
+  const minFontSize =
+    MIN_TITLE_SIZE_RATIO * Math.max(...test.map(line => line.fontSize));
+  const nameLines = [result, previous ?? []].flat().flatMap(getNameLines);
 
-  for (const line of lines) {
-    const name = namesByLine.get(line);
-    if (name === undefined) {
-      const isAlone =
-        line.tokens.length === 1 || !(line.value ?? line.unit ?? line.range);
-      const candidate =
-        line.tokens.length === 1
-          ? line.tokens[0]
-          : line.tokens.find(token => token.left === line.test?.left);
-      candidates.push(
-        ...(isAlone && candidate?.kind === 'text' ? [candidate] : []),
-      );
-      continue;
-    }
-    const fontSize = Math.min(...line.tokens.map(token => token.fontSize));
-    const isPartOfName = (text: string): boolean =>
-      (name.startsWith(text) && name !== text) ||
-      (previousName.endsWith(text) && previousName !== text);
-    const titleLines = candidates
-      .filter(
-        token =>
-          token.fontSize >= fontSize - 0.1 &&
-          isTitle(token.text) &&
-          !isPartOfName(token.text),
-      )
-      .slice(-MAX_TITLE_LINE_COUNT);
-    if (titleLines.length > 0) {
-      titles.set(line, titleLines.map(token => token.text).join(', '));
-    }
-    candidates = [];
-    previousName = name;
-  }
-  return titles;
+  const titleLines = lines
+    .slice(start, lines.indexOf(mainLine))
+    .filter(line => !nameLines.some(nameLine => nameLine === line.test))
+    .flatMap(line => getLoneText(line) ?? [])
+    .filter(token => token.fontSize >= minFontSize && isTitle(token.text));
+  return (
+    titleLines
+      .slice(-MAX_TITLE_LINE_COUNT)
+      .map(token => token.text)
+      .join(', ') || undefined
+  );
 }

@@ -1,11 +1,17 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
 import type {TextBox} from '../layout/geometry';
 import {containsInterval, extractUnit, isRangeLabel} from '../syntax/ranges';
-import {isTestName} from '../syntax/testNames';
+import {cleanTestName, isTestName} from '../syntax/testNames';
 import {isKnownUnit, isPlausibleUnit} from '../syntax/units';
 import {isPendingNotice, isPlaceholder, isValue} from '../syntax/values';
 import type {TableRow} from './groupRows';
 import {readTestName} from './readTestName';
+
+/** A row as it is reported, and the printed cells that it was read from. */
+export interface Result {
+  row: ReadingRow;
+  cells: TableRow;
+}
 
 function getTexts(lines: TextBox[]): string[] {
   return lines.map(line => line.text).filter(text => !isPlaceholder(text));
@@ -34,29 +40,40 @@ function readRange(lines: TextBox[]): string {
   const lastIndex = texts.findLastIndex(
     text => isRangeText(text) || isRangeLabel(text) || isKnownUnit(text),
   );
-  const range = texts.slice(0, lastIndex + 1).join(' ');
+  const range = texts
+    .slice(0, lastIndex + 1)
+    .join(' ')
+    .replace(/^[:=-] /, '');
   return isRangeText(range) ? range : '';
 }
 
 /** Returns the text of a row, or undefined if a cell does not have the form of its column. */
 export function readRow(
-  row: TableRow,
+  cells: TableRow,
   nameWrapEdge: number,
-): ReadingRow | undefined {
-  const test = readTestName(row, nameWrapEdge);
-  const printedValue = getTexts(row.value).join(' ');
+): Result | undefined {
+  const test = readTestName(cells, nameWrapEdge);
+  const printedValue = getTexts(cells.value).join(' ');
   const value = isPendingNotice(printedValue) ? '' : printedValue;
-  const unit = readUnit(row.unit);
-  const range = readRange(row.range);
+  const unit = readUnit(cells.unit);
+  const range = readRange(cells.range);
 
   const hasValidValue =
     value === '' ? unit !== '' || range !== '' : isValue(value);
   if (
     !isTestName(test) ||
     !hasValidValue ||
-    (unit !== '' && !isPlausibleUnit(unit))
+    (unit !== '' && (!isPlausibleUnit(unit) || isValue(unit)))
   ) {
     return undefined;
   }
-  return {test, value, ...(unit === '' ? extractUnit(range) : {unit, range})};
+  return {
+    cells,
+    row: {test, value, ...(unit === '' ? extractUnit(range) : {unit, range})},
+  };
+}
+
+/** Returns the lines of the test cell that make up the name. */
+export function getNameLines({row, cells}: Result): TextBox[] {
+  return cells.test.filter(line => row.test.includes(cleanTestName(line.text)));
 }

@@ -2,16 +2,19 @@ import type {ReadingRow} from '@kushalam/domain/results/reading';
 import {getMedian} from '../layout/geometry';
 import {assignFields} from './assignFields';
 import {calibrateColumns} from './calibrateColumns';
+import type {Alignment} from './cellLines';
 import {detectAlignment} from './detectAlignment';
 import {groupRows} from './groupRows';
 import type {Column} from './header';
-import {findPanelTitles} from './panelTitles';
-import {readRow} from './readRow';
+import {findPanelTitle} from './panelTitles';
+import {readRow, type Result} from './readRow';
 import {splitSecondResult} from './secondResult';
 import {selectResults} from './selectResults';
 import {splitOverflow} from './splitOverflow';
-import {filterTokens, type Table, type TableLine} from './table';
+import {filterTokens, type Section, type Table, type TableLine} from './table';
 import type {Token} from './tokens';
+
+type TableSection = Omit<Section, 'lines'> & {lines: TableLine[]};
 
 // Relative to the median font size of the table's numbers.
 const MAX_TEXT_SIZE_RATIO = 1.5;
@@ -55,36 +58,52 @@ function getNameWrapEdge(lines: TableLine[], columns: Column[]): number {
   );
 }
 
+function toReadingRows(section: TableSection, results: Result[]): ReadingRow[] {
+  const lines = [
+    ...section.linesAboveHeader.map(tokens => ({tokens})),
+    ...section.lines,
+  ];
+  return results.flatMap((result, index) => {
+    const row = {
+      ...result.row,
+      section: findPanelTitle(lines, result, results[index - 1]),
+    };
+    const {secondResult} = result.cells.mainLine;
+    return secondResult
+      ? [row, {...secondResult, test: secondResult.test || row.test}]
+      : row;
+  });
+}
+
 /** Returns the results in a table: tokens are sorted into columns, lines into rows, and rows are checked. */
 export function readTable(printedTable: Table): ReadingRow[] {
   const table = removeLargeText(printedTable);
   const columns = calibrateColumns(table);
-  const sections = table.sections.map(section => ({
+  const sections: TableSection[] = table.sections.map(section => ({
     ...section,
     lines: section.lines.map(line => createTableLine(line, columns)),
   }));
-  const sectionLines = sections.map(section => section.lines);
-  const nameWrapEdge = getNameWrapEdge(sectionLines.flat(), columns);
-  const alignment = detectAlignment(sectionLines, nameWrapEdge);
+  const nameWrapEdge = getNameWrapEdge(
+    sections.flatMap(section => section.lines),
+    columns,
+  );
 
-  return sections.flatMap(({lines, linesAboveHeader, followsHeader}) => {
-    const rowsByLine = new Map(
-      groupRows(lines, alignment).map(row => [
-        row.mainLine,
-        readRow(row, nameWrapEdge),
-      ]),
+  function readSection(
+    {lines, followsHeader}: TableSection,
+    alignment: Alignment,
+  ): Result[] {
+    // Only a top-aligned cell can run on into the title of the next panel.
+    const wrapEdge = alignment === 'top' ? nameWrapEdge : 0;
+    const candidates = groupRows(lines, alignment).flatMap(
+      cells => readRow(cells, wrapEdge) ?? [],
     );
-    const results = selectResults(lines, rowsByLine, followsHeader);
-    const titles = findPanelTitles(
-      [...linesAboveHeader.map(tokens => ({tokens})), ...lines],
-      new Map(results.map(([line, row]) => [line, row.test])),
-    );
-    return results.flatMap(([line, row]) => {
-      const second = line.secondResult && {
-        ...line.secondResult,
-        test: line.secondResult.test || row.test,
-      };
-      return [{...row, section: titles.get(line)}, second ?? []].flat();
-    });
-  });
+    return selectResults(lines, candidates, followsHeader);
+  }
+
+  const alignment = detectAlignment(candidate =>
+    sections.flatMap(section => readSection(section, candidate)),
+  );
+  return sections.flatMap(section =>
+    toReadingRows(section, readSection(section, alignment)),
+  );
 }

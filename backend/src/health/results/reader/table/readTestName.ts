@@ -9,7 +9,9 @@ import {BASELINE_TOLERANCE_EM} from './cellLines';
 import type {TableRow} from './groupRows';
 
 const MAX_WRAP_SPACING_EM = 1.6;
-const MIN_NAME_SIZE_RATIO = 0.85;
+// Text in smaller type than these ratios allow is a method.
+const MIN_SIZE_RATIO_IN_CELL = 0.85;
+const MIN_SIZE_RATIO_TO_VALUE = 0.7;
 const UNFINISHED_LINE = /(?:[,/&-]|\([^)]*)$/;
 
 function isUpperCase(text: string): boolean {
@@ -70,19 +72,22 @@ function splitIntoPhrases(lines: TextBox[], wrapEdge: number): TextBox[][] {
  * Names wrap no further left than `wrapEdge`.
  */
 export function readTestName(
-  {test, baseline}: TableRow,
+  {test, value, baseline}: TableRow,
   wrapEdge: number,
 ): string {
-  const largestSize = Math.max(
+  const isAtOrAboveValue = (line: TextBox): boolean =>
+    line.baseline <= baseline + BASELINE_TOLERANCE_EM * line.fontSize;
+  const minFontSize = Math.max(
     ...test
-      .filter(line => line.baseline <= baseline + line.fontSize / 2)
-      .map(line => line.fontSize),
+      .filter(isAtOrAboveValue)
+      .map(line => MIN_SIZE_RATIO_IN_CELL * line.fontSize),
+    ...value.map(line => MIN_SIZE_RATIO_TO_VALUE * line.fontSize),
   );
   const nameLines = splitIntoPhrases(test, wrapEdge).findLast(
     ([first]) =>
       first !== undefined &&
-      first.baseline <= baseline + BASELINE_TOLERANCE_EM * first.fontSize &&
-      first.fontSize >= MIN_NAME_SIZE_RATIO * largestSize &&
+      isAtOrAboveValue(first) &&
+      first.fontSize >= minFontSize &&
       !isOnlyMethod(first.text) &&
       (first === test[0] || !isMethod(first.text)),
   );

@@ -1,12 +1,14 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
 import {containsInterval} from '../syntax/ranges';
+import {isReportDetail} from '../syntax/testNames';
 import {isKnownUnit} from '../syntax/units';
 import {isNumber, isQualitativeValue} from '../syntax/values';
-import {isLabelLine, startsLegend, startsNotes} from './lineKinds';
+import {getLoneText, isLabelLine, startsLegend, startsNotes} from './lineKinds';
+import type {Result} from './readRow';
 import type {TableLine} from './table';
 
 /** What the surrounding lines are. Outside `results`, a row needs more evidence. */
-type Context = 'results' | 'notes' | 'legend';
+type Context = 'results' | 'letterhead' | 'notes' | 'legend';
 
 const MIN_TITLE_SPACING_EM = 1.8;
 const UNITLESS_TEST = /\b(?:ratio|index|inr|ph|gravity)\b/i;
@@ -18,11 +20,11 @@ function isMeasurement({value, unit, range}: ReadingRow): boolean {
   return isNumber(value) && (isKnownUnit(unit) || containsInterval(range));
 }
 
-function isResult(row: ReadingRow, context: Context): boolean {
+function isResult({row, cells}: Result, context: Context): boolean {
   const {test, value, unit, range} = row;
   const isComplete = isKnownUnit(unit) && range !== '';
   if (context === 'legend') {
-    return isComplete && (isNumber(value) || value === '');
+    return isComplete && isNumber(value) && !cells.mainLine.isOffColumns;
   }
   if (TWO_LIMITS.test(value)) {
     // Only a count under the microscope is reported as an interval.
@@ -32,7 +34,15 @@ function isResult(row: ReadingRow, context: Context): boolean {
     return true;
   }
   if (context === 'results') {
-    return !IDENTIFIER.test(value);
+    return (
+      !IDENTIFIER.test(value) &&
+      (range !== '' ||
+        !isNumber(value) ||
+        !isReportDetail(cells.mainLine.tokens[0]?.text ?? ''))
+    );
+  }
+  if (cells.mainLine.isOffColumns) {
+    return false;
   }
   return (
     isQualitativeValue(value) ||
@@ -41,39 +51,38 @@ function isResult(row: ReadingRow, context: Context): boolean {
   );
 }
 
-function isPanelTitle(
-  {tokens}: TableLine,
-  previousLine: TableLine | undefined,
-): boolean {
-  const [title, ...others] = tokens;
-  if (title?.kind !== 'text' || others.length > 0) {
-    return false;
-  }
-  const spacing = title.baseline - (previousLine?.tokens[0]?.baseline ?? 0);
-  return spacing >= MIN_TITLE_SPACING_EM * title.fontSize;
+function isPanelTitle(line: TableLine, linesAbove: TableLine[]): boolean {
+  const title = getLoneText(line);
+  const previousBaseline =
+    linesAbove.findLast(({test, value}) => test ?? value)?.tokens[0]
+      ?.baseline ?? 0;
+  return (
+    title !== undefined &&
+    title.baseline - previousBaseline >= MIN_TITLE_SPACING_EM * title.fontSize
+  );
 }
 
-/** Returns the entries of `rowsByLine` that are results, and not notes, legends or patient details. */
+/** Returns the `candidates` that are results, and not notes, legends or patient details. */
 export function selectResults(
   lines: TableLine[],
-  rowsByLine: Map<TableLine, ReadingRow | undefined>,
+  candidates: Result[],
   followsHeader: boolean,
-): [TableLine, ReadingRow][] {
-  const results: [TableLine, ReadingRow][] = [];
-  let context: Context = followsHeader ? 'results' : 'notes';
+): Result[] {
+  const results: Result[] = [];
+  let context: Context = followsHeader ? 'results' : 'letterhead';
 
   for (const [lineIndex, line] of lines.entries()) {
-    const row = rowsByLine.get(line);
+    const candidate = candidates.find(({cells}) => cells.mainLine === line);
     if (startsLegend(line) || (context === 'notes' && isLabelLine(line))) {
       context = 'legend';
     } else if (
       startsNotes(line) ||
-      (context === 'legend' && isPanelTitle(line, lines[lineIndex - 1]))
+      (context === 'legend' && isPanelTitle(line, lines.slice(0, lineIndex)))
     ) {
       context = 'notes';
-    } else if (row && isResult(row, context)) {
-      results.push([line, row]);
-      context = row.range === '' ? context : 'results';
+    } else if (candidate && isResult(candidate, context)) {
+      results.push(candidate);
+      context = candidate.row.range === '' ? context : 'results';
     }
   }
   return results;

@@ -1,11 +1,35 @@
 import {getGap, sliceBox} from '../layout/geometry';
+import {isRangeLabel} from '../syntax/ranges';
+import {isOnlyMethod} from '../syntax/testNames';
+import {FLAG} from '../syntax/values';
 import type {Column} from './header';
 import {tokenizeLine, type Token} from './tokens';
 
 // Positions inside a token are estimates.
 const MAX_EDGE_ERROR_EM = 2;
+const LEADING_FLAG = new RegExp(`^(?:${FLAG}|normal|abnormal)(?= )`, 'i');
 
-function splitToken(token: Token, columns: Column[]): Token[] {
+/** "High 70 - 100" is a flag and a range, not a tier, when the range column starts after "High". */
+function splitFlagFromRange(token: Token, columns: Column[]): Token[] {
+  const column = columns.find(
+    ({role, isLeftAligned}) => role === 'range' && isLeftAligned,
+  );
+  const flag = LEADING_FLAG.exec(token.text)?.[0];
+  if (
+    !column ||
+    !flag ||
+    token.kind !== 'labelledRange' ||
+    token.left > column.left - token.fontSize
+  ) {
+    return [token];
+  }
+  return tokenizeLine([
+    sliceBox(token, 0, flag.length),
+    sliceBox(token, flag.length + 1),
+  ]);
+}
+
+function splitText(token: Token, columns: Column[]): Token[] {
   const [, nextColumn] = columns.filter(column => getGap(token, column) < 0);
   if (token.kind !== 'text' || !nextColumn) {
     return [token];
@@ -20,7 +44,12 @@ function splitToken(token: Token, columns: Column[]): Token[] {
   const split = splits
     .filter(({edgeError}) => edgeError <= MAX_EDGE_ERROR_EM * token.fontSize)
     .sort((a, b) => a.edgeError - b.edgeError)
-    .find(({tokens}) => tokens.some(({kind}) => kind !== 'text'));
+    .find(({tokens}) =>
+      tokens.some(
+        ({kind, text}) =>
+          kind !== 'text' || isRangeLabel(text) || isOnlyMethod(text),
+      ),
+    );
   return split?.tokens ?? [token];
 }
 
@@ -28,6 +57,8 @@ function splitToken(token: Token, columns: Column[]): Token[] {
 export function splitOverflow(line: Token[], columns: Column[]): Token[] {
   // Text that is alone on its line and crosses columns is a sentence.
   return line.length > 1
-    ? line.flatMap(token => splitToken(token, columns))
+    ? line
+        .flatMap(token => splitText(token, columns))
+        .flatMap(token => splitFlagFromRange(token, columns))
     : line;
 }

@@ -22,6 +22,8 @@ export type Field = 'test' | 'value' | 'unit' | 'range';
 export interface TableLine extends Partial<Record<Field, TextBox>> {
   tokens: Token[];
   secondResult?: ReadingRow;
+  /** True when a cell lies beside the other cells of its column, as in a different table. */
+  isOffColumns?: boolean;
 }
 
 export function filterTokens(

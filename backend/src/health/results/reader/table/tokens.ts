@@ -1,7 +1,7 @@
 import {mergeBoxes, sliceBox, type TextBox} from '../layout/geometry';
 import type {Line} from '../layout/lines';
 import {createMatcher} from '../syntax/patterns';
-import {INTERVAL, isLabelledRange} from '../syntax/ranges';
+import {INTERVAL, isLabelledRange, isRangeLabel} from '../syntax/ranges';
 import {UNIT} from '../syntax/units';
 import {
   DASH,
@@ -90,7 +90,9 @@ function tokenizeCell(cell: TextBox, cellIndex: number): Token[] {
   // "Haemoglobin : 12.5 g/dL" is one cell when only spaces separate its parts.
   const nameEnd = cell.text.search(/(?<=\D:|\d: )(?!.*\D:)/);
   const result =
-    cellIndex === 0 && nameEnd > 0 ? scanTokens(cell, nameEnd) : undefined;
+    cellIndex === 0 && nameEnd > 0 && !isRangeLabel(cell.text.slice(0, nameEnd))
+      ? scanTokens(cell, nameEnd)
+      : undefined;
   return result
     ? [
         {
