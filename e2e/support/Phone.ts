@@ -16,9 +16,10 @@ type SystemSheetTitle =
 export class Phone {
   constructor(readonly page: Page) {}
 
+  /** The startup screen has no button outside the emergency banner. */
   async waitUntilStarted() {
     await this.page
-      .getByTestId('emergency-banner')
+      .locator('[role=button]:not([data-testid=emergency-banner] *)')
       .first()
       .waitFor({state: 'attached', timeout: 45_000});
   }

@@ -2,6 +2,17 @@
   text-size-adjust: calc(var(--font-scale) * 100%);
 }
 
+/* react-native-web ignores `maxFontSizeMultiplier`, so the limits of the screen frame are repeated here. */
+.phone-window :is(h1, h1 + [dir], [role='tab']) {
+  text-size-adjust: calc(min(var(--font-scale), 1.3) * 100%);
+}
+
+/* Icons and avatars do not scale. */
+.phone-window [aria-hidden='true'],
+.system-sheet {
+  text-size-adjust: 100%;
+}
+
 /* A phone's scroll indicators take no width. */
 .phone-window * {
   scrollbar-width: none;
@@ -10,13 +21,6 @@
 /* A phone falls back to system fonts for other scripts. A computer may have none. */
 .phone-window #root :is(input, textarea) {
   font-family: var(--regular-font) !important;
-}
-
-/* A phone's text size leaves icon glyphs unchanged. */
-.phone-window
-  :is([style*='font-family: material'], [style*='font-family: feather']),
-.system-sheet {
-  text-size-adjust: 100%;
 }
 
 .system-sheet {

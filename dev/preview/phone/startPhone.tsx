@@ -1,6 +1,7 @@
 import {saveSession, type Session} from '@kushalam/frontend/api/session';
 import App from '@kushalam/frontend/App';
 import {saveLanguage} from '@kushalam/frontend/locales';
+import {navigationRef} from '@kushalam/frontend/navigation/navigationRef';
 import {registerRootComponent} from 'expo';
 import {devApi} from '../shared/devApi';
 import {FRESH_INSTALL, launchOptions} from '../shared/launchOptions';
@@ -38,6 +39,8 @@ export async function startPhone(phoneId: string): Promise<void> {
 
   document.body.classList.add('phone-window');
   document.body.style.setProperty('--font-scale', String(fontScale));
+  // Lets a test list and open every registered route.
+  Object.assign(window, {navigationRef});
   const device = createBrowserDevice(phoneId);
   registerRootComponent(() => <App device={device} apiUrl={api} />);
 }
