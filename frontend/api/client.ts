@@ -15,13 +15,19 @@ import {ApiError, getProblem, hasErrorCode} from '../utils/apiError';
 import type {ConnectionStore} from './connection';
 import type {SessionStore} from './session';
 
-export const REQUEST_TIMEOUT_MS = 10_000;
+const REQUEST_TIMEOUT_MS = 10_000;
 
 /** A `RouteInput` without its route's types. */
 export interface RequestInput {
   params?: Record<string, unknown>;
   query?: Record<string, unknown>;
   body?: unknown;
+}
+
+interface RequestOptions {
+  idempotencyKey?: string;
+  signal?: AbortSignal;
+  timeoutMs?: number;
 }
 
 interface TextResponse {
@@ -39,7 +45,7 @@ export interface ApiClient {
   request: <R extends Route>(
     route: R,
     input: RouteInput<R>,
-    options?: {idempotencyKey?: string; signal?: AbortSignal},
+    options?: RequestOptions,
   ) => Promise<RouteOutput<R>>;
   /** Runs a file upload or download with a token that is not about to expire. */
   transfer: <Response extends TextResponse>(
@@ -74,7 +80,6 @@ export function createApiClient({
   connectionStore,
 }: ApiClientOptions): ApiClient {
   const http = axios.create({
-    timeout: REQUEST_TIMEOUT_MS,
     transitional: {clarifyTimeoutError: true},
     paramsSerializer: {indexes: null},
     responseType: 'text',
@@ -140,10 +145,10 @@ export function createApiClient({
   async function request<R extends Route>(
     route: R,
     input: RouteInput<R>,
-    options: {idempotencyKey?: string; signal?: AbortSignal} = {},
+    options: RequestOptions = {},
   ): Promise<RouteOutput<R>> {
     const {params, query, body} = input as RequestInput;
-    const {idempotencyKey, signal} = options;
+    const {idempotencyKey, signal, timeoutMs = REQUEST_TIMEOUT_MS} = options;
     const send: Send<TextResponse> = async ({url, headers}) => {
       const {status, data} = await http.request<string>({
         url,
@@ -151,6 +156,7 @@ export function createApiClient({
         headers: {...headers, 'Idempotency-Key': idempotencyKey},
         params: query,
         data: body,
+        timeout: timeoutMs,
         signal,
       });
       return {status, body: data};

@@ -11,14 +11,17 @@ import {getRecordIdFromFileKey} from '../utils/fileKeys';
 import {evictQuery} from './cacheEviction';
 import type {ApiClient} from './client';
 
-/** The paths of the queries whose responses may hold a record or its results. */
-const RECORD_QUERY_PATHS: unknown[] = [
-  recordRoutes.listRecords.path,
+/** The paths of the queries that hold a record's values or file. */
+const CONTENT_QUERY_PATHS: unknown[] = [
   recordRoutes.getRecord.path,
-  recordRoutes.getNewestReport.path,
   resultRoutes.listLatestResults.path,
   resultRoutes.getTrend.path,
   fileRoutes.downloadFile.path,
+];
+const RECORD_QUERY_PATHS = [
+  ...CONTENT_QUERY_PATHS,
+  recordRoutes.listRecords.path,
+  recordRoutes.getNewestReport.path,
 ];
 
 function isObject(value: unknown): value is Record<string, unknown> {
@@ -106,15 +109,20 @@ export async function evictObsoleteRecords(
 
   for (const query of queries) {
     const {data} = query.state;
-    const recordId = getRecordId(data);
-    if (removedIds.has(recordId)) {
+    const recordIds = listRecordIds(data);
+    // An active query is refetched instead.
+    const isOutdated =
+      !query.isActive() &&
+      CONTENT_QUERY_PATHS.includes(query.queryKey[0]) &&
+      recordIds.some(id => outdatedIds.has(id));
+    if (removedIds.has(getRecordId(data))) {
       evictQuery(
         query,
         new ApiError({status: 404, code: 'not_found', title: ''}),
       );
-    } else if (outdatedIds.has(recordId) && !query.isActive()) {
+    } else if (isOutdated) {
       query.setState({data: undefined, dataUpdatedAt: 0, status: 'pending'});
-    } else if (listRecordIds(data).some(id => removedIds.has(id))) {
+    } else if (recordIds.some(id => removedIds.has(id))) {
       query.setState({
         data: omitMatches(data, value => removedIds.has(getRecordId(value))),
       });

@@ -15,6 +15,7 @@ export default function CodeField<Input extends FieldValues, Output>({
     <TextField
       {...props}
       inputMode="numeric"
+      placeholder="••••••"
       maxFontSizeMultiplier={1.5}
       onSubmitEditing={onComplete}
       onChangeText={text => {

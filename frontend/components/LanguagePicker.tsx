@@ -5,11 +5,15 @@ import {LANGUAGE_OPTIONS} from '../locales';
 import ChoiceGroup from './ChoiceGroup';
 
 /** Changes the interface language. */
-export default function LanguagePicker(): ReactElement {
+export default function LanguagePicker({
+  layout,
+}: {
+  layout: 'list' | 'wrap';
+}): ReactElement {
   const {t} = useTranslation();
   return (
     <ChoiceGroup
-      layout="list"
+      layout={layout}
       label={t('common.fields.language')}
       options={LANGUAGE_OPTIONS}
       value={useLanguage()}

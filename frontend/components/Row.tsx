@@ -26,7 +26,8 @@ export default function Row({
           flexWrap: wrap ? 'wrap' : 'nowrap',
           alignItems: align,
           justifyContent: justify,
-          gap,
+          rowGap: gap,
+          columnGap: gap,
         },
         style,
       ]}

@@ -14,8 +14,8 @@ import {colors, textVariants, type ColorName, type TextVariant} from '../theme';
 import {getFontFamily, hasIndicScript, splitScriptRuns} from '../theme/fonts';
 
 // Devanagari and Telugu stack marks above and below the letter.
-const INDIC_LINE_HEIGHT = 1.6;
-const LATIN_LINE_HEIGHT = 1.36;
+const INDIC_EXTRA_LEADING = 3;
+const LINE_HEIGHT_RATIO = 1.36;
 
 export interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -58,9 +58,9 @@ export default function Text({
   const ownColor = color ?? (parentVariant ? undefined : 'ink');
   const {isBold, fontSize: variantFontSize} = textVariants[ownVariant];
   const fontSize = StyleSheet.flatten(style)?.fontSize ?? variantFontSize;
-  const lineHeightRatio = Children.toArray(children).some(isIndicText)
-    ? INDIC_LINE_HEIGHT
-    : LATIN_LINE_HEIGHT;
+  const lineHeight =
+    Math.round(fontSize * LINE_HEIGHT_RATIO) +
+    (Children.toArray(children).some(isIndicText) ? INDIC_EXTRA_LEADING : 0);
 
   return (
     <NativeText
@@ -68,7 +68,7 @@ export default function Text({
       {...props}
       style={[
         {fontSize, fontFamily: getFontFamily('', isBold)},
-        !parentVariant && {lineHeight: Math.round(fontSize * lineHeightRatio)},
+        !parentVariant && {lineHeight},
         ownColor && {color: colors[ownColor]},
         align && {textAlign: align},
         styles.text,

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ComponentType, ReactElement} from 'react';
+import {useRecordEviction} from '../hooks/records/useRecordEviction';
 import {AREAS} from './areas';
 import type {TabParamList} from './routes';
 import TabBar from './TabBar';
@@ -9,6 +10,7 @@ const Tabs = createBottomTabNavigator<TabParamList>();
 const TAB_NAMES = ['Home', 'Bookings', 'Records', 'Family'] as const;
 
 export default function FamilyTabs(): ReactElement {
+  useRecordEviction();
   return (
     <Tabs.Navigator
       screenOptions={{headerShown: false}}

@@ -45,7 +45,7 @@ export default function ConsentCard({
       <Row>
         <Avatar name={consent.managerName} />
         <View style={styles.identity}>
-          <Text variant="heading" headingLevel={2}>
+          <Text variant="bodyStrong" headingLevel={2}>
             {describeConsent(consent, t)}
           </Text>
           <Text variant="small" color="muted">

@@ -10,7 +10,6 @@ import {
   getNextConsentAction,
 } from '../../utils/consentStatus';
 import Avatar from '../Avatar';
-import Badge from '../Badge';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -33,12 +32,17 @@ export default function MemberCard({member}: {member: Member}): ReactElement {
         <Avatar name={member.name} tone={isConsented ? 'sage' : 'amber'} />
         <View style={styles.identity}>
           <Text variant="heading">{member.name}</Text>
-          <Row wrap gap={2} style={styles.details}>
-            <Text variant="small" color="muted">
-              {format.memberSummary(member)}
-            </Text>
-            {isConsented && <Badge label={statusLabel} />}
-          </Row>
+          <Text variant="small" color="muted">
+            {format.memberSummary(member)}
+          </Text>
+          {isConsented && (
+            <Row gap={spacing.xs}>
+              <Icon name="check-circle" size={16} color="forest" />
+              <Text variant="smallStrong" color="forest">
+                {statusLabel}
+              </Text>
+            </Row>
+          )}
         </View>
         <Icon name="chevron-right" />
       </Row>
@@ -58,7 +62,6 @@ export default function MemberCard({member}: {member: Member}): ReactElement {
 
 const styles = StyleSheet.create({
   card: {gap: spacing.md},
-  identity: {flex: 1, gap: 2},
-  details: {columnGap: spacing.sm},
+  identity: {flex: 1},
   nextAction: {gap: 0},
 });

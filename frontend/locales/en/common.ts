@@ -30,6 +30,7 @@ export const common = {
   errors: {
     offline: "You're offline. Connect to the internet and try again.",
     timeout: 'This is taking too long. Check your connection and try again.',
+    fields: 'Check the marked fields above.',
     unexpected: 'Something went wrong. Try again.',
   },
   cooldown: {

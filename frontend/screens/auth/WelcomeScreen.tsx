@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import BrandHeader from '../../components/BrandHeader';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
@@ -9,29 +9,40 @@ import LanguagePicker from '../../components/LanguagePicker';
 import Picture from '../../components/Picture';
 import ScreenFrame from '../../components/ScreenFrame';
 import ScrollBody from '../../components/ScrollBody';
-import SectionTitle from '../../components/SectionTitle';
 import Text from '../../components/Text';
 import type {ScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme';
+
+/** In a shorter window the picture would push the text out of view. */
+const PICTURE_MIN_HEIGHT = 760;
 
 export default function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation();
+  const {height} = useWindowDimensions();
   return (
     <ScreenFrame
       header={<BrandHeader />}
       footer={
-        <Button
-          label={t('common.continue')}
-          onPress={() => navigation.navigate('Phone')}
-        />
+        <>
+          <View style={styles.languages}>
+            <Text variant="smallStrong" color="muted">
+              {t('auth.welcome.chooseLanguage')}
+            </Text>
+            <LanguagePicker layout="wrap" />
+          </View>
+          <Button
+            label={t('common.continue')}
+            onPress={() => navigation.navigate('Phone')}
+          />
+        </>
       }>
-      <ScrollBody>
-        <SectionTitle title={t('auth.welcome.chooseLanguage')} />
-        <LanguagePicker />
+      <ScrollBody style={styles.body}>
         <Card tone="sage" style={styles.hero}>
-          <Picture name="family" />
+          {height >= PICTURE_MIN_HEIGHT && (
+            <Picture name="family" width={220} />
+          )}
           <Text variant="headline" align="center" headingLevel={2}>
             {t('auth.welcome.title')}
           </Text>
@@ -47,6 +58,13 @@ export default function WelcomeScreen({
 }
 
 const styles = StyleSheet.create({
-  hero: {alignItems: 'center', gap: spacing.md, marginTop: spacing.xs},
+  body: {flexGrow: 1},
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'space-evenly',
+    gap: spacing.md,
+  },
+  languages: {alignItems: 'center', gap: spacing.sm, paddingBottom: spacing.sm},
   features: {alignSelf: 'stretch'},
 });

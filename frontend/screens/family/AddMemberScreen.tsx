@@ -14,6 +14,7 @@ import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import ChoiceField from '../../components/ChoiceField';
 import DiscardGuard from '../../components/DiscardGuard';
+import ErrorMessage from '../../components/ErrorMessage';
 import ErrorText from '../../components/ErrorText';
 import GenderField from '../../components/GenderField';
 import Screen from '../../components/Screen';
@@ -61,12 +62,17 @@ export default function AddMemberScreen({
   });
   const {control} = form;
   const dob = useWatch({control, name: 'dob'});
+  // The field with the error may be scrolled out of view.
+  const hasFieldErrors = Object.keys(form.formState.errors).length > 0;
 
   return (
     <Screen
       title={t('family.add.title')}
       footer={
         <>
+          {hasFieldErrors && (
+            <ErrorMessage message={t('common.errors.fields')} />
+          )}
           <ErrorText error={form.submitError} />
           <Button
             label={t('family.add.submit')}
@@ -84,20 +90,6 @@ export default function AddMemberScreen({
         autoCorrect={false}
       />
       <BirthDateField control={control} name="dob" />
-      <ChoiceField
-        control={control}
-        name="relation"
-        label={t('family.add.relation')}
-        options={FAMILY_RELATIONS.map(value => ({
-          value,
-          label: t(`family.relations.${value}`),
-        }))}
-      />
-      <GenderField
-        control={control}
-        name="gender"
-        label={t('family.add.gender')}
-      />
       {isChild(dob) ? (
         <Callout
           tone="mint"
@@ -121,6 +113,20 @@ export default function AddMemberScreen({
           />
         </>
       )}
+      <ChoiceField
+        control={control}
+        name="relation"
+        label={t('family.add.relation')}
+        options={FAMILY_RELATIONS.map(value => ({
+          value,
+          label: t(`family.relations.${value}`),
+        }))}
+      />
+      <GenderField
+        control={control}
+        name="gender"
+        label={t('family.add.gender')}
+      />
       <DiscardGuard when={form.hasUnsavedChanges} />
     </Screen>
   );

@@ -15,26 +15,29 @@ export default function FamilyScreen({
 }: TabProps<'Family'>): ReactElement {
   const {t} = useTranslation();
   const members = useMembers();
+  const hasRelatives = (members.data?.items.length ?? 0) > 1;
   return (
     <Screen
       title={t('family.title')}
       subtitle={t('family.subtitle')}
-      query={members}>
+      query={members}
+      footer={
+        hasRelatives && (
+          <Button
+            variant="sage"
+            icon="person-add"
+            label={t('family.addMember')}
+            onPress={() => navigation.navigate('AddMember')}
+          />
+        )
+      }>
       <QueryView query={members}>
         {({items}) => (
           <>
             {items.map(member => (
               <MemberCard key={member.id} member={member} />
             ))}
-            {items.length === 1 ? (
-              <EmptyFamilyPrompt />
-            ) : (
-              <Button
-                icon="person-add"
-                label={t('family.addMember')}
-                onPress={() => navigation.navigate('AddMember')}
-              />
-            )}
+            {!hasRelatives && <EmptyFamilyPrompt />}
             <ListGroup>
               <ConsentsRow />
             </ListGroup>

@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {StyleSheet, useWindowDimensions} from 'react-native';
 import ActiveBookingCards from '../../components/bookings/ActiveBookingCards';
 import EmergencyCardInvitation from '../../components/emergency/EmergencyCardInvitation';
+import MemberCard from '../../components/family/MemberCard';
 import AddRecordTile from '../../components/home/AddRecordTile';
-import ConsentReminders from '../../components/home/ConsentReminders';
+import ConsentRequests from '../../components/home/ConsentRequests';
 import EmptyFamilyPrompt from '../../components/home/EmptyFamilyPrompt';
 import HomeHeader from '../../components/home/HomeHeader';
 import ProfileSwitcher from '../../components/home/ProfileSwitcher';
@@ -43,14 +44,19 @@ export default function HomeScreen(): ReactElement {
         <QueryView query={members}>
           {({items}) => (
             <>
-              <ConsentReminders members={items} />
+              <ConsentRequests />
               <ActiveBookingCards />
-              <Row>
+              <Row align="stretch">
                 <LabTestsTile />
                 {member && <AddRecordTile member={member} />}
               </Row>
               {member && <NewestReportCard member={member} />}
               {member && <LatestFigures member={member} />}
+              {items
+                .filter(({consent}) => consent === 'pending')
+                .map(item => (
+                  <MemberCard key={item.id} member={item} />
+                ))}
               {items.length === 1 && <EmptyFamilyPrompt />}
               <EmergencyCardInvitation />
             </>

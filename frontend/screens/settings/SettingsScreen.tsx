@@ -34,7 +34,7 @@ export default function SettingsScreen({
         </Card>
       ) : null}
       <SectionTitle title={t('common.fields.language')} />
-      <LanguagePicker />
+      <LanguagePicker layout="list" />
       <ListGroup>
         <ListRow
           icon="lock-outline"
