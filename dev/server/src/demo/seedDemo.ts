@@ -1,12 +1,21 @@
 import {ConfigurationError} from '@kushalam/backend/settings';
+import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
 import {loadDevState, saveSeedState} from '../database/devState';
 import type {DevServer} from '../DevServer';
+import {seedBookings} from './seedBookings';
 import {seedEmergencyCards} from './seedEmergencyCards';
 import {seedPeople, type Demo} from './seedPeople';
 import {seedResults} from './seedResults';
 
 const HISTORY_MINUTES = 400 * DAY_MINUTES;
+
+async function markNoticesRead(server: DevServer, demo: Demo): Promise<void> {
+  await server.runDueWork();
+  for (const person of [demo.daughter, demo.father, demo.lab, demo.secondLab]) {
+    await person.call(noticeRoutes.markAllNoticesRead);
+  }
+}
 
 /** Deletes all data and creates the demo through the product's own operations, ending at `now`. */
 export async function resetDemo(
@@ -25,6 +34,8 @@ export async function resetDemo(
   const demo = await seedPeople(server, now);
   await seedEmergencyCards(demo);
   await seedResults(server, demo);
+  await markNoticesRead(server, demo);
+  await seedBookings(server, demo);
 
   clock.setTime(now);
   await server.runDueWork();
