@@ -1,6 +1,6 @@
 import {DANGER_SIGNS, type DangerSign} from './dangerSigns';
 import {DANGER_RULES} from './matcher/dangerRules';
-import {LONG_AGO, ONGOING} from './matcher/data/qualifiers';
+import {LONG_AGO, ONGOING, PAST_EVENT} from './matcher/data/qualifiers';
 import {parseText} from './matcher/parseText';
 import {
   anyOf,
@@ -10,8 +10,9 @@ import {
   type Pattern,
 } from './matcher/patterns';
 
-function excludePastEvents(rule: Pattern): Pattern {
-  return anyOf(unlessNear(LONG_AGO, rule, 4), near(rule, ONGOING, 1));
+function excludePastSymptoms(rule: Pattern): Pattern {
+  const unclaimedDate = unlessNear(PAST_EVENT, LONG_AGO, 2);
+  return anyOf(unlessNear(unclaimedDate, rule, 4), near(rule, ONGOING, 1));
 }
 
 /**
@@ -22,6 +23,7 @@ export function findDangerSigns(text: string): DangerSign[] {
   const parsedText = parseText(text);
   return DANGER_SIGNS.filter(
     sign =>
-      findMatches(excludePastEvents(DANGER_RULES[sign]), parsedText).length > 0,
+      findMatches(excludePastSymptoms(DANGER_RULES[sign]), parsedText).length >
+      0,
   );
 }

@@ -7,6 +7,7 @@ import * as birth from './data/motherAndBaby';
 import {
   DIFFICULTY,
   FALL,
+  LONG_AGO,
   LONG_STANDING,
   MEDICAL_HISTORY,
   MILD,
@@ -30,7 +31,11 @@ import {
 /** Matches a named condition as an event ("having a stroke"), not as history ("stroke risk"). */
 function asEvent(condition: Pattern): Pattern {
   return anyOf(
-    unlessNear(LONG_STANDING, unlessNear(MEDICAL_HISTORY, condition, 1), 3),
+    unlessNear(
+      anyOf(LONG_AGO, LONG_STANDING),
+      unlessNear(MEDICAL_HISTORY, condition, 1),
+      4,
+    ),
     near(condition, ONGOING, 1),
   );
 }

@@ -139,13 +139,13 @@ const PILLS =
 export const MEDICINE = defineConcept(
   PILLS,
   'pill, strip, medicine*, medication*, paracetamol, insulin, syrup, dose*',
-  'goli, patta, dawa*, dawaiya*, dawaye*, taiblet',
+  'goli, patta, patti, dawa*, dawaiya*, dawaye*, taiblet',
   'maatra, maatral*, mandul*, nidramaatra*',
 );
 export const TOO_MANY = defineConcept(
   `too many|much, many, double, extra, all * tablets|pills|medicines together, all * * tablets|pills|medicines, lot|lots of, handful, bunch, whole|full|entire strip*|bottle|packet|pack|box|sheet, strip|bottle of, strips,
    ##|ten|fifteen|twenty|thirty|forty|fifty ${PILLS.replace('|tablet|', '|')}|paracetamol|dolo|crocin, all * sleeping, at once`,
-  'bahut|bohot|bahot|dher|kaafi saari|sari|saare|si, saari goliya*|neend, kai goliya*, zyada, poora|poori patta|strip|botal|bottle|sheeshi|dibba, ek saath, das|bees|tees goliya*|neend',
+  'bahut|bohot|bahot|dher|kaafi saari|sari|saare|si, saari goliya*|neend, kai goliya*, zyada, poora|poori patta|patti|strip|paiket|packet|dabba|dibbi|botal|bottle|sheeshi|dibba, ek saath, das|bees|tees goliya*|neend',
   'chaala maatralu|tablets|nidra*|taablets|ming*|ves*, ekkuva*, anni, maatralanni, mottam, okesari, oke sari, guppedu, padi|iravai|muppai maatralu|tablets|nidra*',
 );
 
@@ -177,7 +177,7 @@ export const ROUTINE = defineConcept(
 );
 
 export const FANG_MARK = defineConcept(
-  'fang*, venom*',
+  'fang, fangs, venom*',
   'daant* ke nishan',
   'korala*, kora gurt*',
 );

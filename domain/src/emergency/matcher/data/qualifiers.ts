@@ -78,3 +78,10 @@ export const COMPLAINT = defineConcept(
   'takl*, dikkat*, pareshani~, phool*',
   'ibbandi*',
 );
+
+/** A date beside one of these dates it, and says nothing about a symptom in the same sentence. */
+export const PAST_EVENT = defineConcept(
+  'stent*, bypass, angio*, surgery, operat*, pacemaker, diagnosed, diabet*, sugar, bp, covid, attack, stroke, accident',
+  'baipas, opreshan, aapreshan, sarjari, shugar, ataik, daura, lakwa',
+  'aapareshan, gundepotu, pakshavatam',
+);
