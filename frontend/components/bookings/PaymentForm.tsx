@@ -58,7 +58,7 @@ export default function PaymentForm({
         label={t(`bookings.payment.${method}.pay`, {
           amount: format.money(amountPaise),
         })}
-        disabled={isOffline}
+
         isLoading={isPaying}
         onPress={onPay}
       />

@@ -1,10 +1,9 @@
-import type {ReactElement} from 'react';
+import type {ComponentProps, ReactElement} from 'react';
 import Card from '../Card';
 import Divider from '../Divider';
 import Text from '../Text';
 import PriceList, {type PricedItem} from './PriceList';
 import VisitFacts from './VisitFacts';
-import type {ComponentProps} from 'react';
 
 interface VisitCardProps extends ComponentProps<typeof VisitFacts> {
   title: string;

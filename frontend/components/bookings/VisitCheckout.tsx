@@ -1,3 +1,4 @@
+import {createTextSchema} from '@kushalam/domain/contract/fields';
 import {
   MAX_NOTES_LENGTH,
   type Availability,
@@ -5,6 +6,7 @@ import {
 import type {LocalizedText} from '@kushalam/domain/language';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
+import {z} from 'zod';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import type {Checkout, NewBooking} from '../../hooks/bookings/useCheckout';
 import type {VisitDraft} from '../../hooks/bookings/useVisitDraft';
@@ -23,8 +25,6 @@ import PreparationCard from './PreparationCard';
 import {sumPrices, type PricedItem} from './PriceList';
 import ReviewSheet, {type Visit} from './ReviewSheet';
 import WindowPicker from './WindowPicker';
-import {createTextSchema} from '@kushalam/domain/contract/fields';
-import {z} from 'zod';
 
 const notesSchema = z.object({notes: createTextSchema(MAX_NOTES_LENGTH)});
 

@@ -1,4 +1,5 @@
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import {useIsMutating} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/DeviceContext';
@@ -17,7 +18,6 @@ import DropForm from './DropForm';
 import MissedVisitForm from './MissedVisitForm';
 import StartTripForm from './StartTripForm';
 import type {StepFormProps} from './StepSubmit';
-import {useIsMutating} from '@tanstack/react-query';
 
 interface JobStepSheetProps extends JobStep {
   onClose: () => void;

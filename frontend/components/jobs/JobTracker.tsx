@@ -13,6 +13,7 @@ import {filterActions, isBeforeVisit, joinDetails} from '../../utils/bookings';
 import Button from '../Button';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
+import CriticalCallList from '../publishing/CriticalCallList';
 import SectionTitle from '../SectionTitle';
 import ContactCard from '../bookings/ContactCard';
 import PreparationCard from '../bookings/PreparationCard';
@@ -63,6 +64,7 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
           />
         )}
       </StatusCard>
+      <CriticalCallList bookingId={job.id} />
       <ContactCard
         name={job.patientName}
         caption={joinDetails([

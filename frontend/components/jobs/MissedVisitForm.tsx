@@ -1,4 +1,4 @@
-import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import type {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {formatPhone} from '@kushalam/domain/phone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';

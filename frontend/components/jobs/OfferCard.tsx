@@ -1,6 +1,6 @@
 import {jobRoutes, type Offer} from '@kushalam/domain/contract/jobs';
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
@@ -11,6 +11,7 @@ import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
+import ConfirmDialog from '../ConfirmDialog';
 import Row from '../Row';
 import Text from '../Text';
 
@@ -28,6 +29,12 @@ export default function OfferCard({offer}: {offer: Offer}): ReactElement {
       }),
   });
   const refusal = useApiMutation(jobRoutes.declineOffer);
+  const [isDeclineOpen, setIsDeclineOpen] = useState(false);
+
+  function declineOffer(): void {
+    setIsDeclineOpen(false);
+    refusal.mutateAsync({params}).catch(showFailure);
+  }
 
   return (
     <Card testID="offer">
@@ -55,7 +62,7 @@ export default function OfferCard({offer}: {offer: Offer}): ReactElement {
           label={t('jobs.offer.decline')}
           disabled={acceptance.isPending}
           isLoading={refusal.isPending}
-          onPress={() => void refusal.mutateAsync({params}).catch(showFailure)}
+          onPress={() => setIsDeclineOpen(true)}
         />
         <Button
           label={t('jobs.offer.accept')}
@@ -68,6 +75,20 @@ export default function OfferCard({offer}: {offer: Offer}): ReactElement {
           }
         />
       </ButtonRow>
+      <ConfirmDialog
+        isDestructive
+        isVisible={isDeclineOpen}
+        title={t('jobs.offer.declineTitle')}
+        message={joinDetails([
+          format.localize(offer.title),
+          offer.locality,
+          format.window(offer),
+        ])}
+        confirmLabel={t('jobs.offer.decline')}
+        cancelLabel={t('common.back')}
+        onConfirm={declineOffer}
+        onCancel={() => setIsDeclineOpen(false)}
+      />
     </Card>
   );
 }

@@ -4,10 +4,10 @@ import {
   type BookingSummary,
   type BookingType,
 } from '@kushalam/domain/contract/bookings';
+import type {Page} from '@kushalam/domain/contract/page';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useApiPages, type PagesResult} from '../useApiPages';
 import {useApiQuery} from '../useApiQuery';
-import type {Page} from '@kushalam/domain/contract/page';
 
 interface BookingFilter {
   scope: 'all' | 'active';

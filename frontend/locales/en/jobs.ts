@@ -17,6 +17,7 @@ export const jobs = {
   offer: {
     accept: 'Accept',
     decline: 'Decline',
+    declineTitle: 'Decline this job?',
     acceptBy: 'Answer {{time}}',
     fasting: 'Fasting',
     accepted: 'Accepted: {{name}}',

@@ -18,6 +18,7 @@ export const jobs: typeof english = {
   offer: {
     accept: 'स्वीकार करें',
     decline: 'मना करें',
+    declineTitle: 'यह काम मना करें?',
     acceptBy: '{{time}} जवाब दें',
     fasting: 'खाली पेट',
     accepted: 'स्वीकार किया: {{name}}',

@@ -18,6 +18,7 @@ export const jobs: typeof english = {
   offer: {
     accept: 'అంగీకరించండి',
     decline: 'వద్దు',
+    declineTitle: 'ఈ పని వద్దనుకుంటున్నారా?',
     acceptBy: '{{time}} జవాబివ్వండి',
     fasting: 'పరగడుపు',
     accepted: 'అంగీకరించారు: {{name}}',
