@@ -58,7 +58,7 @@ function createRow(result: SummaryResult, language: Language): PdfTableRow {
       `${result.value} ${result.unit}`,
       result.isCritical ? texts.critical : texts.flags[result.flag],
       result.range,
-      formatShortDate(result.collectedOn) + (result.providerName ? '' : ' *'),
+      formatShortDate(result.collectedOn) + (result.providerName ? '' : '*'),
       formatPrevious(result),
     ],
     emphasis:
@@ -74,12 +74,12 @@ function createTable(results: SummaryResult[], language: Language): PdfBlock {
   return {
     type: 'table',
     columns: [
-      {title: columns.test, widthRatio: 25},
-      {title: columns.result, widthRatio: 20},
-      {title: columns.flag, widthRatio: 12},
-      {title: columns.range, widthRatio: 17},
-      {title: columns.date, widthRatio: 13},
-      {title: columns.previous, widthRatio: 18},
+      {title: columns.test, widthRatio: 23},
+      {title: columns.result, widthRatio: 18},
+      {title: columns.flag, widthRatio: 11},
+      {title: columns.range, widthRatio: 16},
+      {title: columns.date, widthRatio: 13.5},
+      {title: columns.previous, widthRatio: 18.5},
     ],
     rows: results.map(result => createRow(result, language)),
   };
@@ -117,11 +117,20 @@ function createContent(
   };
 }
 
-/** Renders one page. The least urgent rows are left out until the rest fit, and the page says how many. */
-export function createSummaryPdf(summary: Summary): Promise<Buffer> {
-  let rowCount = Math.min(summary.results.length, MAX_ROW_COUNT);
-  while (rowCount > 1 && countPdfPages(createContent(summary, rowCount)) > 1) {
-    rowCount -= 1;
+/** A binary search, because each layout blocks the event loop. */
+function countFittingRows(summary: Summary): number {
+  const fitsOnePage = (rowCount: number): boolean =>
+    countPdfPages(createContent(summary, rowCount)) === 1;
+  let high = Math.min(summary.results.length, MAX_ROW_COUNT);
+  let low = fitsOnePage(high) ? high : 1;
+  while (high - low > 1) {
+    const middle = Math.floor((low + high) / 2);
+    [low, high] = fitsOnePage(middle) ? [middle, high] : [low, middle];
   }
-  return createPdf(createContent(summary, rowCount));
+  return low;
+}
+
+/** Renders one page. The least urgent rows are left out if need be, and the page says how many. */
+export function createSummaryPdf(summary: Summary): Promise<Buffer> {
+  return createPdf(createContent(summary, countFittingRows(summary)));
 }
