@@ -8,7 +8,7 @@ const LABEL_SUFFIX = String.raw`\b(?:[\s./&]*(?:on|at|date|dt|and|time|tm|\(\w+\
 // In order of preference. Small labs print only the date of the visit; a report's or a birth date is never used.
 const DATE_LABELS = [
   String.raw`\b(?:collected|collection|coll|drawn|sampled|sampling|sample (?:date|taken))`,
-  String.raw`\b(?:date of test|test date|visit date|received|registered|registration|regd?\.? (?:date|on))`,
+  String.raw`\b(?:date of test|test date|visit date|received|receipt|registered|registration|regd?\.? (?:date|on))`,
   String.raw`^dated?(?=\s?(?::|$))`,
 ].map(label => new RegExp(label + LABEL_SUFFIX, 'i'));
 

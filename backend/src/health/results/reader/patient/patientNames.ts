@@ -5,7 +5,8 @@ import {findLabelledValue, findStackedCell} from './labelledValues';
 
 const PATIENT_LABEL =
   /^(?:(?:patient|pt)\W{0,2}s?\s?(?:full )?name|name of (?:the )?patient)\b|^patient(?=\s?(?::|$))/i;
-const NAME_LABEL = /^(?:(?:full|customer) )?name(?=\s?(?::|-|$))/i;
+const NAME_LABEL =
+  /^(?:(?:full|customer|employee|member|candidate) )?name(?=\s?(?::|-|$))/i;
 
 const TITLE =
   /^(?:mr|mrs|ms|miss|master|mast|baby|smt|shri|sri|kum|kumari)\b\.?/i;
@@ -14,7 +15,7 @@ const AGE_OR_SEX =
 
 const NEXT_LABEL = createAlternation(String.raw`
   age sex gender male female dob uhid mrn pid id ref referred reg lab date sample barcode bill
-  collected collection received reported registered patient\s(?:id|no)
+  collected collection received reported registered [wsdc]/o patient\s(?:id|no)
 `);
 // What may follow the name in its cell: "(45Y/M)", "45 Yrs", "Age : 45".
 const TRAILING_DETAILS = new RegExp(

@@ -10,7 +10,7 @@ const HEADER_WORD = createAlternation(`
   units? uom measure(?:ment)? bio biological ref reference ranges? intervals? normals? abnormal limits? expected standard
   min(?:imum)? max(?:imum)? lower upper low high
   methods? methodology technology technique specimen sample type flags? status remarks? comments? interpretation indicator
-  previous prev prior last code sr sl no s in out outside within of and with done lab
+  previous prev prior last code sr sl no s in out outside within of the and with done lab
 `);
 
 // Matches each word of a string that consists only of header words.
@@ -61,7 +61,7 @@ const NOTES_HEADING = new RegExp(
 );
 
 const LEGEND_TERM = createAlternation(`
-  interpretation category classification risk levels? conditions? causes? stage group status range
+  interpretation category classification risk levels? conditions? causes? stage group (?<!report.)status range
   pregnan(?:t|cy) desirable optimal borderline goals? targets? trimester increased decreased remarks? comments? meaning pattern
 `);
 const LEGEND_LABEL = new RegExp(String.raw`\b${LEGEND_TERM}\b`, 'i');

@@ -58,7 +58,7 @@ export function isTestName(text: string): boolean {
     /\p{L}/u.test(text) &&
     getWords(text).length <= MAX_NAME_WORD_COUNT &&
     !isReportDetail(text) &&
-    !isRangeLabel(text) &&
+    (!isRangeLabel(text) || /^control$/i.test(text)) &&
     !isLabelledRange(text)
   );
 }

@@ -3,7 +3,7 @@ import {createAlternation, createMatcher} from './patterns';
 // Case-insensitive matching treats the micro sign and Greek mu as the same letter.
 const AMOUNT = createAlternation(String.raw`
   [kmµunpf]?gms? [kmµunpf]?g mgs mcg grams? [mµunp]?mol(?:es?)? m?eq m?osm(?:ol)?
-  (?:micro\s?|[kmµu])?i\.?u\.? micro\s?g [kmµuare]?u units? [gma]pl cfu copies ml mm
+  [kmµu]?i\.?u\.? (?:micro|milli|nano|pico)\s?(?:g(?:ram|m)?s?|mol(?:es?)?|iu|eq) [kmµuare]?u units? [gma]pl cfu copies ml mm
   cells? [rw]bcs? thou(?:sands?)?\.? th k m mill?(?:ions?)?\.? la(?:kh|c)s?
 `);
 const DENOMINATOR = createAlternation(String.raw`
@@ -18,7 +18,9 @@ const STANDALONE_UNIT = createAlternation(String.raw`
 const POWER_OF_TEN = String.raw`(?:[x×*]\s?)?(?:10\s?(?:[\^*e~]\s?\d{1,2}|[⁰¹²³⁴-⁹]{1,2})|10[369](?=\s?/)|1000(?=\s?/))`;
 const QUOTIENT = String.raw`(?:${POWER_OF_TEN}\s?)?(?:${AMOUNT}(?:\scells)?\s?)?(?:/|per\s)\s?${DENOMINATOR}(?:\s?/\s?${DENOMINATOR})?(?:\s(?:feu|creat(?:inine)?))?`;
 
-export const UNIT = `(?:${QUOTIENT}|${STANDALONE_UNIT})`;
+const ANY_AMOUNT_PER_VOLUME = '[a-zµ]{2,10}/[dmµu]?l';
+
+export const UNIT = `(?:${QUOTIENT}|${ANY_AMOUNT_PER_VOLUME}|${STANDALONE_UNIT})`;
 
 export const isKnownUnit = createMatcher(UNIT);
 

@@ -36,7 +36,7 @@ export const isValue = createMatcher(
 export const isNumber = createMatcher(NUMBER);
 export const isQualitativeValue = createMatcher(QUALITATIVE_VALUE);
 
-const isModifier = createMatcher(`(?!a$)${MODIFIER}-?`);
+export const isModifier = createMatcher(`(?!a$)${MODIFIER}-?`);
 const isBracketedGrade = createMatcher(String.raw`\(${GRADE}\)`);
 
 /** Matches one value on two lines: "Non" above "Reactive", or "Present" above "(++)". */

@@ -5,7 +5,7 @@ import {
   type TextBox,
 } from '../layout/geometry';
 import type {ColumnRole} from '../syntax/headings';
-import {isNumber, isValue} from '../syntax/values';
+import {isNumber} from '../syntax/values';
 import {matchByForm} from './calibrateColumns';
 import type {Column} from './header';
 import type {TableLine} from './table';
@@ -45,9 +45,9 @@ function getRoleFromPrevious(
         ? 'value'
         : undefined;
     case 'range': {
-      const isRangePart = ['interval', 'labelledRange', 'punctuation'].includes(
-        token.kind,
-      );
+      const isRangePart =
+        nearestRole !== 'value' &&
+        ['interval', 'labelledRange', 'punctuation'].includes(token.kind);
       const isUnclaimed =
         nearestRole === 'unknown' &&
         (token.kind === 'unit' || (isAdjacent && token.kind === 'number'));
@@ -63,37 +63,30 @@ function getRoleFromPrevious(
 }
 
 function getRoleFromPosition(token: Token, columns: Column[]): ColumnRole {
+  // A label, unit or flag in the same cell pushes a token out of a centred or right-aligned column.
+  const cell = token.cell ?? token;
+  const overlappedColumn = findNearest(
+    token,
+    columns.filter(column => getGap(cell, column) < 0),
+  );
+  if (overlappedColumn) {
+    return overlappedColumn.role;
+  }
   const column = findNearest(token, columns);
   // An unheaded flag or prose may be printed just beside the range.
-  const mustOverlap =
-    column?.role === 'range' &&
-    ['flag', 'text', 'qualitative'].includes(token.kind);
-  const maxGap = mustOverlap ? 0 : MAX_COLUMN_DISTANCE_EM * token.fontSize;
   if (
     !column ||
-    (getGap(token, column) > maxGap &&
-      (mustOverlap || getGap(token, column.headerSpan ?? column) > 0))
+    (column.role === 'range' &&
+      (token.kind === 'flag' ||
+        token.kind === 'text' ||
+        AMBIGUOUS_FLAG.test(token.text)))
   ) {
     return 'unknown';
   }
-  return column.role === 'value' && token.kind === 'unit'
-    ? 'unit'
-    : column.role;
-}
-
-/** A long unit pushes its value out of a centred or right-aligned column. */
-function isValueBeforeUnit(
-  token: Token,
-  line: Token[],
-  columns: Column[],
-): boolean {
-  const next = line[line.indexOf(token) + 1];
-  return (
-    next?.kind === 'unit' &&
-    isValue(token.text) &&
-    getGap(token, next) <= MAX_SPACE_WIDTH_EM * token.fontSize &&
-    findNearest(mergeBoxes(token, next), columns)?.role === 'value'
-  );
+  const isNear =
+    getGap(token, column) <= MAX_COLUMN_DISTANCE_EM * token.fontSize ||
+    getGap(token, column.headerSpan ?? column) < 0;
+  return isNear ? column.role : 'unknown';
 }
 
 function placeTokens(line: Token[], columns: Column[]): Placement[] {
@@ -104,14 +97,15 @@ function placeTokens(line: Token[], columns: Column[]): Placement[] {
   const placements: Placement[] = [];
   for (const token of line) {
     const previous = placements.at(-1);
-    const nearestRole = isValueBeforeUnit(token, line, columns)
-      ? 'value'
-      : getRoleFromPosition(token, columns);
+    const nearestRole = getRoleFromPosition(token, columns);
     const role =
       matches?.get(token)?.role ??
       (previous && getRoleFromPrevious(token, previous, nearestRole)) ??
       nearestRole;
-    placements.push({token, role});
+    placements.push({
+      token,
+      role: role === 'value' && token.kind === 'unit' ? 'unit' : role,
+    });
   }
   return placements;
 }
@@ -149,7 +143,7 @@ function mergeRange(tokens: Token[], columns: Column[]): TextBox | undefined {
 }
 
 function isOffColumn(tokens: Token[], columns: Column[]): boolean {
-  const cell = mergeTokens(tokens);
+  const cell = mergeTokens(tokens.filter(isContent));
   return (
     cell !== undefined &&
     columns.length > 0 &&

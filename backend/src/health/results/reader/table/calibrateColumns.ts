@@ -29,11 +29,12 @@ export function matchByForm(
   for (const token of line) {
     const isCompatible = ({role}: Column): boolean =>
       ROLES_BY_KIND[token.kind]?.includes(role) ?? false;
-    const isName =
-      token === line[0] && token.kind === 'text' && columns[0]?.role === 'test';
-    const column = isName
-      ? columns[0]
-      : findNearest(token, columns.filter(isCompatible));
+    // Free text fits any column, so it counts only where it is printed.
+    const candidates =
+      token.kind === 'text'
+        ? [findNearest(token, columns) ?? []].flat()
+        : columns;
+    const column = findNearest(token, candidates.filter(isCompatible));
     if (
       column?.role === 'test' &&
       !isTestName(token.text) &&

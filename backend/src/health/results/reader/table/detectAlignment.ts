@@ -7,13 +7,27 @@ import {getNameLines, type Result} from './readRow';
 const RESULT_SCORE = 1000;
 const CELL_LINE_SCORE = 100;
 const MIN_SCORE_ADVANTAGE = 0.9;
+const MIN_ROW_PADDING = 1;
 
 function getHeight(lines: TextBox[]): number {
   return (lines.at(-1)?.baseline ?? 0) - (lines[0]?.baseline ?? 0);
 }
 
-function scoreResult(result: Result): number {
-  const nameLines = getNameLines(result);
+/** Counts a name's lines only if they are closer together than rows are, which a title above a name is not. */
+function getWrappedNameLines(
+  result: Result,
+  next: Result | undefined,
+): TextBox[] {
+  const lines = getNameLines(result);
+  const rowSpacing =
+    (next?.cells.test[0]?.baseline ?? 0) -
+    (result.cells.test.at(-1)?.baseline ?? 0);
+  const lineSpacing = getHeight(lines) / Math.max(lines.length - 1, 1);
+  return lineSpacing < rowSpacing - MIN_ROW_PADDING ? lines : lines.slice(0, 1);
+}
+
+function scoreResult(result: Result, next: Result | undefined): number {
+  const nameLines = getWrappedNameLines(result, next);
   const rangeLines = result.cells.range.filter(line =>
     containsInterval(line.text),
   );
@@ -36,7 +50,8 @@ export function detectAlignment(
   const candidates = ALIGNMENTS.map(alignment => ({
     alignment,
     score: readResults(alignment).reduce(
-      (sum, result) => sum + scoreResult(result),
+      (sum, result, index, results) =>
+        sum + scoreResult(result, results[index + 1]),
       0,
     ),
   }));

@@ -20,6 +20,8 @@ interface RowAnchor {
   baseline: number;
 }
 
+const MIN_ROW_SPACING_EM = 0.9;
+
 function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
   const anchors: RowAnchor[] = [];
   // Headings are anchors too, so that the row above cannot extend past them.
@@ -48,7 +50,17 @@ function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
       });
     }
   }
-  return anchors;
+  // A line just above or below a value is part of that value's row, not a pending test.
+  const values = anchors.flatMap(anchor => anchor.value);
+  return anchors.filter(
+    ({value, baseline}) =>
+      value.length > 0 ||
+      values.every(
+        other =>
+          Math.abs(other.baseline - baseline) >=
+          MIN_ROW_SPACING_EM * other.fontSize,
+      ),
+  );
 }
 
 /** Returns the lines of `field` that belong to each of `anchors`. */

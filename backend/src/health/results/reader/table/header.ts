@@ -3,6 +3,8 @@ import type {Line} from '../layout/lines';
 import {
   getColumnRole,
   isHeaderLabel,
+  isLegendLabel,
+  isNotesHeading,
   type ColumnRole,
 } from '../syntax/headings';
 
@@ -48,8 +50,14 @@ function takeWrappedLines(line: Line, neighbours: Line[]): Line[] {
     );
   const isBesideTable = (cell: TextBox): boolean =>
     labels.every(label => cell.left > label.right);
+  const isHeadingBelow = ([first, ...others]: Line): boolean =>
+    first !== undefined &&
+    others.length === 0 &&
+    first.left < (labels[0]?.right ?? 0) &&
+    isNotesHeading(first.text);
   const endIndex = neighbours.findIndex(
     cells =>
+      isHeadingBelow(cells) ||
       !cells.every(
         cell =>
           isNear(cell) &&
@@ -99,6 +107,26 @@ export function hasRole(columns: Column[], role: ColumnRole): boolean {
   return columns.some(column => column.role === role);
 }
 
+/** The test column may be headed by the panel's title, or by nothing. */
+function ensureTestColumn(columns: Column[], labels: TextBox[]): Column[] {
+  const isResultsHeader =
+    hasRole(columns, 'value') &&
+    (hasRole(columns, 'unit') || hasRole(columns, 'range'));
+  const [first, ...others] = columns;
+  if (
+    !first ||
+    !isResultsHeader ||
+    hasRole(columns, 'test') ||
+    isLegendLabel(labels[0]?.text ?? '')
+  ) {
+    return columns;
+  }
+  const isTitle = first.role === 'unknown' || first.role === 'remark';
+  return isTitle
+    ? [{...first, role: 'test'}, ...others]
+    : [{role: 'test', left: 0, right: first.left / 2}, ...columns];
+}
+
 /** Returns the header of a results table that includes the line at `lineIndex`, if there is one. */
 export function readHeader(
   lines: Line[],
@@ -117,7 +145,8 @@ export function readHeader(
     line,
     lines.slice(lineIndex + 1, lineIndex + 1 + MAX_WRAP_LINE_COUNT),
   );
-  const columns = createColumns(stackLabels([...above, line, ...below]));
+  const labels = stackLabels([...above, line, ...below]);
+  const columns = ensureTestColumn(createColumns(labels), labels);
 
   const testIndex = columns.findIndex(column => column.role === 'test');
   const valueIndex = columns.findIndex(column => column.role === 'value');

@@ -2,7 +2,7 @@ import {isLegendLabel, isNotesHeading} from '../syntax/headings';
 import {containsInterval} from '../syntax/ranges';
 import {isMethod, isOnlyMethod, isReportDetail} from '../syntax/testNames';
 import {isKnownUnit} from '../syntax/units';
-import {isValue} from '../syntax/values';
+import {isModifier, isValue} from '../syntax/values';
 import type {Alignment} from './cellLines';
 import type {TableLine} from './table';
 import type {Token} from './tokens';
@@ -51,7 +51,11 @@ export function isLabelLine({tokens, value, range, unit}: TableLine): boolean {
       !isReportDetail(firstText) &&
       !isOnlyMethod(firstText));
   return (
-    labelCount >= 2 && !hasFigures && isInTable && !isValue(value?.text ?? '')
+    labelCount >= 2 &&
+    !hasFigures &&
+    isInTable &&
+    !isValue(value?.text ?? '') &&
+    !isModifier(value?.text ?? '')
   );
 }
 

@@ -1,5 +1,6 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
 import {getMedian} from '../layout/geometry';
+import {isMethod} from '../syntax/testNames';
 import {assignFields} from './assignFields';
 import {calibrateColumns} from './calibrateColumns';
 import type {Alignment} from './cellLines';
@@ -53,7 +54,9 @@ function getNameWrapEdge(lines: TableLine[], columns: Column[]): number {
     .map(column => column.left);
   return lines.reduce(
     (edge, {test, value, unit}) =>
-      test && value && unit ? Math.max(edge, test.right) : edge,
+      test && value && unit && !isMethod(test.text)
+        ? Math.max(edge, test.right)
+        : edge,
     left + MIN_TEST_COLUMN_SHARE * (nextLeft - left),
   );
 }
@@ -91,9 +94,8 @@ export function readTable(printedTable: Table): ReadingRow[] {
   function readSection(
     {lines, followsHeader}: TableSection,
     alignment: Alignment,
+    wrapEdge: number,
   ): Result[] {
-    // Only a top-aligned cell can run on into the title of the next panel.
-    const wrapEdge = alignment === 'top' ? nameWrapEdge : 0;
     const candidates = groupRows(lines, alignment).flatMap(
       cells => readRow(cells, wrapEdge) ?? [],
     );
@@ -101,9 +103,11 @@ export function readTable(printedTable: Table): ReadingRow[] {
   }
 
   const alignment = detectAlignment(candidate =>
-    sections.flatMap(section => readSection(section, candidate)),
+    sections.flatMap(section => readSection(section, candidate, nameWrapEdge)),
   );
+  // A centred cell's extent is known from its symmetry, so its name may wrap anywhere.
+  const wrapEdge = alignment === 'middle' ? 0 : nameWrapEdge;
   return sections.flatMap(section =>
-    toReadingRows(section, readSection(section, alignment)),
+    toReadingRows(section, readSection(section, alignment, wrapEdge)),
   );
 }

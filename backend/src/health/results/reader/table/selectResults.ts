@@ -20,45 +20,63 @@ function isMeasurement({value, unit, range}: ReadingRow): boolean {
   return isNumber(value) && (isKnownUnit(unit) || containsInterval(range));
 }
 
-function isResult({row, cells}: Result, context: Context): boolean {
-  const {test, value, unit, range} = row;
+/** Judges a value that has neither a listed unit nor a range. */
+function isBareResult(
+  {row: {test, value}, cells}: Result,
+  context: Context,
+): boolean {
+  if (!isNumber(value)) {
+    return (
+      isQualitativeValue(value) ||
+      (context === 'results' && value.includes(':'))
+    );
+  }
+  const isDetail =
+    IDENTIFIER.test(value) ||
+    isReportDetail(cells.mainLine.tokens[0]?.text ?? '');
+  return UNITLESS_TEST.test(test) || (context === 'results' && !isDetail);
+}
+
+function isResult(candidate: Result, context: Context): boolean {
+  const {test, value, unit, range} = candidate.row;
+  const {isOffColumns} = candidate.cells.mainLine;
   const isComplete = isKnownUnit(unit) && range !== '';
   if (context === 'legend') {
-    return isComplete && isNumber(value) && !cells.mainLine.isOffColumns;
+    return isComplete && isNumber(value) && !isOffColumns;
   }
   if (TWO_LIMITS.test(value)) {
     // Only a count under the microscope is reported as an interval.
     return MICROSCOPY.test(`${test} ${unit}`);
   }
-  if (isComplete || isMeasurement(row)) {
+  if (isComplete || isMeasurement(candidate.row)) {
     return true;
   }
-  if (context === 'results') {
+  if (context !== 'results' && (isOffColumns || value === '')) {
+    return false;
+  }
+  if (value === '') {
     return (
-      !IDENTIFIER.test(value) &&
-      (range !== '' ||
-        !isNumber(value) ||
-        !isReportDetail(cells.mainLine.tokens[0]?.text ?? ''))
+      isKnownUnit(unit) || isQualitativeValue(range) || UNITLESS_TEST.test(test)
     );
   }
-  if (cells.mainLine.isOffColumns) {
+  const hasSupport =
+    context === 'results'
+      ? unit !== '' || range !== ''
+      : value.includes(':') && range !== '';
+  return hasSupport || isBareResult(candidate, context);
+}
+
+/** Tells a title from the second line of a legend's cell, by its spacing or its font. */
+function isPanelTitle(line: TableLine, linesAbove: TableLine[]): boolean {
+  const title = getLoneText(line);
+  const previous = linesAbove.findLast(({test, value}) => test ?? value)
+    ?.tokens[0];
+  if (!title || !previous) {
     return false;
   }
   return (
-    isQualitativeValue(value) ||
-    (value.includes(':') && range !== '') ||
-    (isNumber(value) && UNITLESS_TEST.test(test))
-  );
-}
-
-function isPanelTitle(line: TableLine, linesAbove: TableLine[]): boolean {
-  const title = getLoneText(line);
-  const previousBaseline =
-    linesAbove.findLast(({test, value}) => test ?? value)?.tokens[0]
-      ?.baseline ?? 0;
-  return (
-    title !== undefined &&
-    title.baseline - previousBaseline >= MIN_TITLE_SPACING_EM * title.fontSize
+    title.fontName !== previous.fontName ||
+    title.baseline - previous.baseline >= MIN_TITLE_SPACING_EM * title.fontSize
   );
 }
 

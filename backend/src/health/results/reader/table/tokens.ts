@@ -1,4 +1,9 @@
-import {mergeBoxes, sliceBox, type TextBox} from '../layout/geometry';
+import {
+  mergeBoxes,
+  sliceBox,
+  type Span,
+  type TextBox,
+} from '../layout/geometry';
 import type {Line} from '../layout/lines';
 import {createMatcher} from '../syntax/patterns';
 import {INTERVAL, isLabelledRange, isRangeLabel} from '../syntax/ranges';
@@ -25,6 +30,8 @@ export type TokenKind =
 
 export interface Token extends TextBox {
   kind: TokenKind;
+  /** The extent of the cell that the token was split from. */
+  cell?: Span;
 }
 
 const WORD_END = String.raw`(?=$|\s|${FLAG_SYMBOL})`;
@@ -124,5 +131,7 @@ function joinIntervalCells(line: Line): Line {
 
 /** Classifies the text of a line by its form alone. */
 export function tokenizeLine(line: Line): Token[] {
-  return joinIntervalCells(line).flatMap(tokenizeCell);
+  return joinIntervalCells(line).flatMap((cell, cellIndex) =>
+    tokenizeCell(cell, cellIndex).map(token => ({...token, cell})),
+  );
 }
