@@ -144,6 +144,34 @@ test('a daughter does not pay for a test that her panel includes', async ({
   await expect(singleTest).toContainText('Included in Diabetes panel');
 });
 
+test('a daughter removes a chosen test that her search has hidden', async ({
+  server,
+  openPhone,
+}) => {
+  const {page} = await openPhone({person: await signUp(server)});
+  await getButton(page, 'Lab tests').click();
+  await page.getByRole('checkbox', {name: /^Diabetes panel/}).click();
+  await page.getByLabel(/^Search/).fill('thyroid');
+  await page.getByRole('checkbox', {name: /^Thyroid profile/}).click();
+  await getButton(page, '₹1,198 2 tests').click();
+  await getButton(page, 'Remove Diabetes panel').click();
+  await getButton(page, 'Close').click();
+  await expect(getButton(page, '₹449 1 test')).toBeVisible();
+});
+
+test('a daughter in airplane mode is told that booking needs the internet', async ({
+  server,
+  openPhone,
+}) => {
+  const phone = await openPhone({person: await signUp(server)});
+  await expect(getButton(phone.page, 'Lab tests')).toBeVisible();
+  await phone.setAirplaneMode(true);
+  await getButton(phone.page, 'Lab tests').click();
+  await expect(
+    phone.page.getByText('You’re offline. Connect to the internet to book.'),
+  ).toBeVisible();
+});
+
 test('a daughter learns before paying that no lab serves her new address', async ({
   server,
   openPhone,

@@ -80,7 +80,6 @@ export default function AddressForm({onSaved}: AddressFormProps): ReactElement {
       />
       <ErrorText error={form.submitError} />
       <Button
-        variant="sage"
         label={t('bookings.address.save')}
         isLoading={form.isSubmitting}
         onPress={form.submit}

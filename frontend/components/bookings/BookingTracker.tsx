@@ -9,11 +9,13 @@ import {useIsOffline} from '../../hooks/useIsOffline';
 import {
   filterActions,
   isBeforeVisit,
+  RESCHEDULE_ACTIONS,
   type CancelAction,
   type RescheduleAction,
 } from '../../utils/bookings';
 import Button, {type ButtonProps} from '../Button';
 import ButtonRow from '../ButtonRow';
+import Text from '../Text';
 import DangerCard from '../emergency/DangerCard';
 import BookingShortcuts from './BookingShortcuts';
 import CancelSheet from './CancelSheet';
@@ -48,6 +50,11 @@ export default function BookingTracker({
   const isOffline = useIsOffline();
   const [cancelAction, setCancelAction] = useState<CancelAction | null>(null);
   const {actions, payment, provider, recordId} = booking;
+  const isWindowFixed =
+    booking.startsAt !== null &&
+    booking.status !== 'created' &&
+    isBeforeVisit(booking) &&
+    filterActions(actions, RESCHEDULE_ACTIONS).length === 0;
 
   function openRecord(id: string): void {
     navigation.navigate('RecordDetail', {recordId: id});
@@ -117,6 +124,11 @@ export default function BookingTracker({
           renderAction(action, 'secondary'),
         )}
       </ButtonRow>
+      {isWindowFixed && (
+        <Text variant="small" color="muted" align="center">
+          {t('bookings.reschedule.tooLate')}
+        </Text>
+      )}
       {cancelAction && (
         <CancelSheet
           booking={booking}

@@ -11,6 +11,7 @@ import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFormat} from '../../hooks/useFormat';
 import {tones} from '../../theme';
 import type {CancelAction} from '../../utils/bookings';
+import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import Card from '../Card';
 import ErrorText from '../ErrorText';
@@ -40,7 +41,10 @@ export default function CancelSheet({
     {persist: false},
   );
   const cancellation = useApiMutation(bookingRoutes.cancelBooking, {
-    onSuccess: onClose,
+    onSuccess({headline}) {
+      onClose();
+      showToast({title: format.localize(headline)});
+    },
   });
   const isStale = !booking.refundQuote && !cancellation.isPending;
 

@@ -4,7 +4,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
-import {tones, type Tone} from '../../theme';
+import {spacing, tones, type Tone} from '../../theme';
 import {isCancelled, needsAttention} from '../../utils/bookings';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -45,14 +45,16 @@ export default function StatusCard({
           <Row>
             <Icon name={nextStep.isOverdue ? 'alarm' : 'schedule'} />
             <View style={styles.text}>
-              <Text>
-                {t('bookings.dueLabel', {
-                  title: format.localize(nextStep.title),
-                })}{' '}
+              <View accessible style={styles.due}>
+                <Text>
+                  {t('bookings.dueLabel', {
+                    title: format.localize(nextStep.title),
+                  })}
+                </Text>
                 <Text variant="bodyStrong">
                   {format.dueTime(tracking, nextStep.dueAt)}
                 </Text>
-              </Text>
+              </View>
               {nextStep.firstDueAt !== nextStep.dueAt && (
                 <Text variant="smallStrong" color="amber">
                   {t('bookings.firstPromised', {
@@ -75,4 +77,6 @@ export default function StatusCard({
 const styles = StyleSheet.create({
   card: {gap: 10},
   text: {flex: 1},
+  // The time moves to the next line whole.
+  due: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.xs},
 });

@@ -72,9 +72,7 @@ export default function VisitCheckout({
     if (!member) {
       return t('bookings.checkout.missing.patient');
     }
-    if (!address) {
-      return t('bookings.checkout.missing.address');
-    }
+
     if (availability.data?.isCovered === false) {
       return t('bookings.checkout.missing.coverage');
     }
@@ -94,10 +92,15 @@ export default function VisitCheckout({
       title={title}
       subtitle={joinDetails([member?.name, format.money(sumPrices(items))])}
       footer={
-        <>
-          {missingChoice ? <ErrorMessage message={missingChoice} /> : null}
-          <Button label={t('bookings.checkout.review')} onPress={form.submit} />
-        </>
+        address && (
+          <>
+            {missingChoice ? <ErrorMessage message={missingChoice} /> : null}
+            <Button
+              label={t('bookings.checkout.review')}
+              onPress={form.submit}
+            />
+          </>
+        )
       }>
       <SectionTitle title={t('bookings.checkout.who')} />
       <PatientPicker value={member?.id} onChange={draft.selectMember} />

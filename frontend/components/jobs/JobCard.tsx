@@ -44,8 +44,8 @@ export default function JobCard({
         <Text variant="bodyStrong">{`${job.patientName}, ${job.patientAge}`}</Text>
         <Text variant="small" color="muted">
           {joinDetails([
-            format.localize(job.title),
             isBeforeVisit(job) ? job.locality : job.sampleNumber,
+            format.localize(job.title),
           ])}
         </Text>
         {(isOverdue || !nextAction) && (

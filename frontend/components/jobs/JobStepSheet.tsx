@@ -7,6 +7,7 @@ import type {FormAction, JobStep} from '../../hooks/jobs/useJobActions';
 import {useJob} from '../../hooks/jobs/useJobs';
 import {useFormat} from '../../hooks/useFormat';
 import {joinDetails} from '../../utils/bookings';
+import {showToast} from '../../utils/toast';
 import QueryView from '../QueryView';
 import Sheet from '../Sheet';
 import Text from '../Text';
@@ -53,9 +54,14 @@ export default function JobStepSheet({
   const query = useJob(bookingId);
   // The live event of the form's own step can arrive before its response.
   const isSubmitting = useIsMutating() > 0;
+  const isStale =
+    query.isFetchedAfterMount &&
+    !isSubmitting &&
+    !query.data?.actions.includes(action);
 
   function finishStep(): void {
     haptics.playFeedback('success');
+    showToast({title: t('jobs.familyTold')});
     onClose();
   }
 
@@ -67,10 +73,10 @@ export default function JobStepSheet({
             <Text color="muted">
               {joinDetails([job.patientName, format.localize(job.title)])}
             </Text>
-            {job.actions.includes(action) || isSubmitting ? (
-              renderForm(action, {job, onDone: finishStep})
-            ) : (
+            {isStale ? (
               <StaleNotice status={job.statusLabel} />
+            ) : (
+              renderForm(action, {job, onDone: finishStep})
             )}
           </>
         )}

@@ -1,6 +1,7 @@
 import {jobRoutes, startTripSchema} from '@kushalam/domain/contract/jobs';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useLastVisitorName} from '../../hooks/jobs/useLastVisitorName';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import TextField from '../TextField';
@@ -11,15 +12,22 @@ export default function StartTripForm({
   onDone,
 }: StepFormProps): ReactElement {
   const {t} = useTranslation();
-  const step = useApiMutation(jobRoutes.startTrip, {onSuccess: onDone});
+  const [lastVisitorName, setLastVisitorName] = useLastVisitorName();
+  const step = useApiMutation(jobRoutes.startTrip, {
+    onSuccess(_job, {body}) {
+      setLastVisitorName(body.visitorName);
+      onDone();
+    },
+  });
   const form = useSchemaForm(startTripSchema, {
-    defaultValues: {visitorName: ''},
+    defaultValues: {visitorName: lastVisitorName},
     onSubmit: body => step.mutateAsync({params: {id: job.id}, body}),
   });
   return (
     <>
       <TextField
-        autoFocus
+        autoFocus={lastVisitorName === ''}
+        selectTextOnFocus
         control={form.control}
         name="visitorName"
         label={t('jobs.trip.visitorName')}

@@ -64,12 +64,14 @@ export const bookings = {
       cancel: 'Cancel and refund {{amount}}',
       refund: 'Refund {{amount}}',
     },
-    refundOf: 'comes back, of {{paid}} paid',
+    refundOf: 'refund, out of {{paid}} paid',
     keep: 'Keep booking',
   },
   reschedule: {
     current: 'Now booked: {{window}}',
     confirm: 'Confirm new time',
+    done: 'New time booked',
+    tooLate: 'The time can be changed only until 4 hours before the start.',
     reschedule:
       'The price stays the same. We will tell you when the new time is accepted.',
     new_window: 'The new visit costs you nothing more.',
@@ -91,7 +93,6 @@ export const bookings = {
     offline: 'You’re offline. Connect to the internet to book.',
     missing: {
       patient: 'Choose who the visit is for.',
-      address: 'Save the address first.',
       coverage: 'Choose an address that we visit.',
       window: 'Choose a time for the visit.',
     },

@@ -43,6 +43,7 @@ export const jobs = {
   },
   reason: 'Reason',
   tellFamily: 'Tell the family',
+  familyTold: 'The family has been told',
   trip: {
     visitorName: 'Who is going?',
     hint: 'The family sees this name, so they know whom to expect.',

@@ -4,14 +4,11 @@ export const labs = {
   book: 'Book a lab test',
   choose: 'Choose tests',
   search: 'Search: sugar, thyroid, CBC',
-  kinds: {
-    panel: 'Panels',
-    test: 'Single tests',
-  },
   fasting: 'Fast {{hours}} hours',
   noFasting: 'No fasting',
   afterMeal: 'After a meal',
   turnaround: 'Report in {{hours}} hours',
+  remove: 'Remove {{name}}',
   selected_one: '{{count}} test',
   selected_other: '{{count}} tests',
   blocked: {

@@ -71,6 +71,8 @@ export const bookings: typeof english = {
   reschedule: {
     current: 'अभी का समय: {{window}}',
     confirm: 'नया समय पक्का करें',
+    done: 'नया समय बुक हुआ',
+    tooLate: 'समय सिर्फ़ शुरू होने से 4 घंटे पहले तक बदला जा सकता है।',
     reschedule: 'कीमत वही रहेगी। नया समय पक्का होते ही हम बताएँगे।',
     new_window: 'नई विज़िट के लिए और पैसे नहीं लगेंगे।',
     recollect: 'लैब नया सैंपल लेने मुफ़्त में दोबारा आएगी।',
@@ -91,7 +93,6 @@ export const bookings: typeof english = {
     offline: 'आप ऑफ़लाइन हैं। बुक करने के लिए इंटरनेट से जुड़ें।',
     missing: {
       patient: 'चुनें कि विज़िट किसके लिए है।',
-      address: 'पहले पता सेव करें।',
       coverage: 'ऐसा पता चुनें जहाँ हम आते हैं।',
       window: 'विज़िट का समय चुनें।',
     },

@@ -44,6 +44,7 @@ export const jobs: typeof english = {
   },
   reason: 'कारण',
   tellFamily: 'परिवार को बताएँ',
+  familyTold: 'परिवार को बता दिया गया',
   trip: {
     visitorName: 'कौन जा रहा है?',
     hint: 'परिवार को यह नाम दिखेगा, ताकि पता रहे कौन आ रहा है।',

@@ -6,14 +6,11 @@ export const labs: typeof english = {
   book: 'लैब जाँच बुक करें',
   choose: 'जाँच चुनें',
   search: 'खोजें: शुगर, थायराइड, CBC',
-  kinds: {
-    panel: 'जाँच पैनल',
-    test: 'अलग-अलग जाँच',
-  },
   fasting: '{{hours}} घंटे खाली पेट',
   noFasting: 'खाली पेट ज़रूरी नहीं',
   afterMeal: 'खाने के बाद',
   turnaround: '{{hours}} घंटे में रिपोर्ट',
+  remove: '{{name}} हटाएँ',
   selected_one: '{{count}} जाँच',
   selected_other: '{{count}} जाँचें',
   blocked: {

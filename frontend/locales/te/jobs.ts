@@ -44,6 +44,7 @@ export const jobs: typeof english = {
   },
   reason: 'కారణం',
   tellFamily: 'కుటుంబానికి తెలపండి',
+  familyTold: 'కుటుంబానికి తెలియజేశాం',
   trip: {
     visitorName: 'ఎవరు వెళ్తున్నారు?',
     hint: 'ఎవరు వస్తున్నారో తెలిసేలా కుటుంబానికి ఈ పేరు కనిపిస్తుంది.',

@@ -6,14 +6,11 @@ export const labs: typeof english = {
   book: 'ల్యాబ్ పరీక్ష బుక్ చేయండి',
   choose: 'పరీక్షలు ఎంచుకోండి',
   search: 'వెతకండి: షుగర్, థైరాయిడ్',
-  kinds: {
-    panel: 'పరీక్షల ప్యానెల్‌లు',
-    test: 'విడి పరీక్షలు',
-  },
   fasting: '{{hours}} గంటలు పరగడుపు',
   noFasting: 'పరగడుపు అక్కర్లేదు',
   afterMeal: 'భోజనం తర్వాత',
   turnaround: '{{hours}} గంటల్లో రిపోర్ట్',
+  remove: '{{name}} తీసేయండి',
   selected_one: '{{count}} పరీక్ష',
   selected_other: '{{count}} పరీక్షలు',
   blocked: {

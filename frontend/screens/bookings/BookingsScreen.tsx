@@ -43,6 +43,7 @@ export default function BookingsScreen({
             onPress={() => setIsTypeSheetOpen(true)}
           />
           <IconButton
+            variant="onDark"
             icon="add"
             label={t('labs.book')}
             onPress={openCatalogue}

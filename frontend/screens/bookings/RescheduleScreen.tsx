@@ -16,6 +16,7 @@ import {useApiMutation} from '../../hooks/useApiMutation';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import type {ScreenProps} from '../../navigation/routes';
 import {findWindow, joinDetails} from '../../utils/bookings';
+import {showToast} from '../../utils/toast';
 
 export default function RescheduleScreen({
   route,
@@ -32,7 +33,13 @@ export default function RescheduleScreen({
     {persist: false},
   );
   const rescheduling = useApiMutation(bookingRoutes.rescheduleBooking, {
-    onSuccess: () => navigation.popTo('BookingDetail', {bookingId}),
+    onSuccess(movedBooking) {
+      navigation.popTo('BookingDetail', {bookingId});
+      showToast({
+        title: t('bookings.reschedule.done'),
+        message: format.window(movedBooking),
+      });
+    },
   });
   const [startsAt, setStartsAt] = useState<string>();
   const window = findWindow(availability.data, startsAt);

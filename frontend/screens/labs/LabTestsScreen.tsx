@@ -1,20 +1,14 @@
 import {searchLabTests} from '@kushalam/domain/bookings/labTests';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
-import Button from '../../components/Button';
 import EmptyState from '../../components/EmptyState';
 import ErrorMessage from '../../components/ErrorMessage';
 import ListScreen from '../../components/ListScreen';
-import Row from '../../components/Row';
 import SearchField from '../../components/SearchField';
-import SectionTitle from '../../components/SectionTitle';
-import Text from '../../components/Text';
-import {sumPrices} from '../../components/bookings/PriceList';
 import LabTestCard from '../../components/labs/LabTestCard';
+import SelectionBar from '../../components/labs/SelectionBar';
 import {useLabTests} from '../../hooks/labs/useLabTests';
 import {useTestSelection} from '../../hooks/labs/useTestSelection';
-import {useFormat} from '../../hooks/useFormat';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import type {ScreenProps} from '../../navigation/routes';
 
@@ -23,43 +17,18 @@ export default function LabTestsScreen({
   navigation,
 }: ScreenProps<'LabTests'>): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
   const isOffline = useIsOffline();
   const query = useLabTests();
   const catalogue = query.data?.items ?? [];
   const [search, setSearch] = useState('');
   const {selectedTests, toggleTest, getBlockReason} =
     useTestSelection(catalogue);
-  const matches = searchLabTests(catalogue, search);
 
-  function renderFooter(): ReactNode {
-    if (isOffline) {
-      return <ErrorMessage message={t('bookings.checkout.offline')} />;
-    }
-    return (
-      selectedTests.length > 0 && (
-        <Row>
-          <View style={styles.total}>
-            <Text variant="heading">
-              {format.money(sumPrices(selectedTests))}
-            </Text>
-            <Text variant="small" color="muted">
-              {t('labs.selected', {count: selectedTests.length})}
-            </Text>
-          </View>
-          <Button
-            label={t('common.continue')}
-            style={styles.continue}
-            onPress={() =>
-              navigation.navigate('LabCheckout', {
-                testIds: selectedTests.map(test => test.id),
-                memberId: route.params?.memberId,
-              })
-            }
-          />
-        </Row>
-      )
-    );
+  function openCheckout(): void {
+    navigation.navigate('LabCheckout', {
+      testIds: selectedTests.map(test => test.id),
+      memberId: route.params?.memberId,
+    });
   }
 
   return (
@@ -67,7 +36,7 @@ export default function LabTestsScreen({
       title={t('labs.title')}
       subtitle={t('labs.subtitle')}
       query={query}
-      items={matches}
+      items={searchLabTests(catalogue, search)}
       getKey={test => test.id}
       header={
         <SearchField
@@ -76,18 +45,13 @@ export default function LabTestsScreen({
           onChange={setSearch}
         />
       }
-      renderItem={(test, index) => (
-        <>
-          {test.kind !== matches[index - 1]?.kind && (
-            <SectionTitle title={t(`labs.kinds.${test.kind}`)} />
-          )}
-          <LabTestCard
-            test={test}
-            isSelected={selectedTests.includes(test)}
-            blockReason={getBlockReason(test)}
-            onToggle={() => toggleTest(test)}
-          />
-        </>
+      renderItem={test => (
+        <LabTestCard
+          test={test}
+          isSelected={selectedTests.includes(test)}
+          blockReason={getBlockReason(test)}
+          onToggle={() => toggleTest(test)}
+        />
       )}
       empty={
         <EmptyState
@@ -98,12 +62,19 @@ export default function LabTestsScreen({
           onAction={() => setSearch('')}
         />
       }
-      footer={renderFooter()}
+      footer={
+        isOffline ? (
+          <ErrorMessage message={t('bookings.checkout.offline')} />
+        ) : (
+          selectedTests.length > 0 && (
+            <SelectionBar
+              tests={selectedTests}
+              onRemove={toggleTest}
+              onContinue={openCheckout}
+            />
+          )
+        )
+      }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  total: {flex: 1},
-  continue: {minWidth: '45%'},
-});
