@@ -36,13 +36,19 @@ export function formatTime(instant: Instant, language: Language): string {
     : `${getDayPeriod(wallClock.hour())[language]} ${wallClock.format('h:mm')}`;
 }
 
-/** "7:00 am – 9:00 am", in India time. */
+/** "7:00 am – 9:00 am", in India time. Hindi and Telugu name a shared day period once. */
 export function formatTimeRange(
   start: Instant,
   end: Instant,
   language: Language,
 ): string {
-  return `${formatTime(start, language)} – ${formatTime(end, language)}`;
+  const startText = formatTime(start, language);
+  const endText = formatTime(end, language);
+  if (language === 'en') {
+    return `${startText} – ${endText}`;
+  }
+  const startPeriod = getDayPeriod(toIndiaWallClock(start).hour())[language];
+  return `${startText} – ${endText.replace(`${startPeriod} `, '')}`;
 }
 
 /** "7 Jan 2027". */

@@ -1,5 +1,5 @@
 import {expect, test} from 'vitest';
-import {formatDateTime} from '../src/dateFormat';
+import {formatDateTime, formatTimeRange} from '../src/dateFormat';
 import {formatRupees} from '../src/money';
 import {getAge} from '../src/time';
 
@@ -33,3 +33,15 @@ test.each([
 ])('at %s a person born on 7 January 2009 is %i', (now, expected) => {
   expect(getAge('2009-01-07', now)).toBe(expected);
 });
+
+test.each([
+  ['01:30', '03:30', 'सुबह 7:00 – 9:00'],
+  ['05:30', '07:30', 'सुबह 11:00 – दोपहर 1:00'],
+])(
+  'the window from %s to %s UTC is shown in Hindi as "%s"',
+  (start, end, expected) => {
+    expect(
+      formatTimeRange(`2027-01-07T${start}Z`, `2027-01-07T${end}Z`, 'hi'),
+    ).toBe(expected);
+  },
+);
