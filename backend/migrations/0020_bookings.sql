@@ -68,6 +68,7 @@ CREATE TABLE bookings (
 );
 CREATE INDEX ON bookings (patient_id, list_group, list_order, id);
 CREATE INDEX ON bookings (provider_id, finished_at DESC) WHERE provider_id IS NOT NULL;
+CREATE INDEX ON bookings (provider_id, sample_number) WHERE sample_number IS NOT NULL;
 CREATE INDEX ON bookings (deadline_at) WHERE deadline_at IS NOT NULL;
 CREATE INDEX ON bookings (refund_deadline_at) WHERE refund_deadline_at IS NOT NULL;
 CREATE INDEX ON bookings (first_due_at) WHERE is_overdue;

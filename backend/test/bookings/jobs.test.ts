@@ -1,5 +1,6 @@
 import {
   acceptOffer,
+  cancelBooking,
   collectSample,
   receiveSample,
   rescheduleBooking,
@@ -238,6 +239,17 @@ describe('the worklist', () => {
       });
     },
   );
+
+  test('a lab finds a finished job, and another lab does not', async () => {
+    const id = await scenario.createCollected();
+    await cancelBooking(scenario.daughter, id);
+    expect((await getWorklist(scenario.lab, 'rama')).finished).toMatchObject([
+      {id},
+    ]);
+    expect((await getWorklist(scenario.otherLab, 'GN-1001')).finished).toEqual(
+      [],
+    );
+  });
 
   test.each(['%', '_', '\\'])(
     'a search for "%s" is not a pattern',

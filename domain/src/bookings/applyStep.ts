@@ -1,6 +1,6 @@
 import type {Party} from '../contract/bookings';
 import type {ProblemCode} from '../contract/problem';
-import {addMinutes, DAY_MINUTES} from '../time';
+import {DAY_MINUTES} from '../time';
 import {CLOSE, getEntry, STAY, type Journey} from './journey';
 import type {JourneyItem, JourneyState, StepDetail} from './journeyState';
 import {quoteRefund} from './refundRule';

@@ -14,18 +14,37 @@ import {listOffers} from './listOffers';
 
 const MAX_FINISHED_COUNT = 20;
 
+/** Beyond this many finished jobs, a search needs the whole sample number or reference. */
+const SEARCHED_FINISHED_COUNT = 1_000;
+
 /** A search ignores the separators that people type differently in numbers and initials. */
-const SELECT_MATCHING_JOBS = `
+const MATCHES_SEARCH = `
+  translate(concat_ws(' ', patients.name, bookings.sample_number, bookings.reference), './-', '')
+  ILIKE ALL ($2)`;
+
+const SELECT_JOBS = `
   SELECT ${JOB_COLUMNS}
-  FROM bookings JOIN patients ON patients.id = bookings.patient_id
-  WHERE bookings.provider_id = $1 AND (cardinality($2::text[]) = 0 OR translate(
-    concat_ws(' ', patients.name, bookings.sample_number, bookings.reference), './-', ''
-  ) ILIKE ALL ($2))`;
+  FROM (
+    SELECT bookings.id FROM bookings JOIN patients ON patients.id = bookings.patient_id
+    WHERE provider_id = $1 AND finished_at IS NULL AND ${MATCHES_SEARCH}
+    UNION (
+      SELECT bookings.id
+      FROM (SELECT * FROM bookings WHERE provider_id = $1 AND finished_at IS NOT NULL
+            ORDER BY finished_at DESC LIMIT ${SEARCHED_FINISHED_COUNT}) bookings
+      JOIN patients ON patients.id = bookings.patient_id
+      WHERE ${MATCHES_SEARCH} ORDER BY finished_at DESC LIMIT ${MAX_FINISHED_COUNT}
+    )
+    UNION
+    SELECT id FROM bookings WHERE provider_id = $1 AND $3 IN (sample_number, reference)
+  ) matching
+  JOIN bookings USING (id)
+  JOIN patients ON patients.id = bookings.patient_id
+  ORDER BY finished_at DESC, first_due_at, bookings.created_at, bookings.id`;
 
 type Section = Exclude<keyof Worklist, 'offers'>;
 
 function toSearchPatterns(search: string): string[] {
-  return normalizeDigits(search)
+  return search
     .split(/[\s./-]+/)
     .filter(Boolean)
     .map(word => `%${word.replace(/[\\%_]/g, '\\$&')}%`);
@@ -50,17 +69,14 @@ export async function getWorklist(
   context: BookingContext,
   {user, query}: RouteRequest<typeof jobRoutes.getWorklist>,
 ): Promise<Worklist> {
+  const search = normalizeDigits(query.search);
   const [offers, jobs] = await Promise.all([
-    query.search ? [] : listOffers(context, user.id),
-    queryBookings<JobPatient>(
-      context,
-      `(${SELECT_MATCHING_JOBS} AND bookings.finished_at IS NULL)
-       UNION ALL
-       (${SELECT_MATCHING_JOBS} AND bookings.finished_at IS NOT NULL
-        ORDER BY bookings.finished_at DESC LIMIT ${MAX_FINISHED_COUNT})
-       ORDER BY "finishedAt" DESC, "firstDueAt", "createdAt", id`,
-      [user.id, toSearchPatterns(query.search)],
-    ),
+    search ? [] : listOffers(context, user.id),
+    queryBookings<JobPatient>(context, SELECT_JOBS, [
+      user.id,
+      toSearchPatterns(search),
+      search.toUpperCase(),
+    ]),
   ]);
   const now = context.clock.now();
   const sections: Record<Section, JobSummary[]> = {

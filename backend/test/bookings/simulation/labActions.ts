@@ -15,6 +15,7 @@ import type {Booking} from '@kushalam/domain/contract/bookings';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {reportRoutes} from '@kushalam/domain/contract/reports';
 import {addMinutes} from '@kushalam/domain/time';
+import {createRow, PNG} from '../../records/fixtures';
 import {runOpsCommand} from '../runOpsCommand';
 
 export interface ActionInput {
@@ -30,13 +31,8 @@ export interface ActionInput {
 type Actions = Record<string, (input: ActionInput) => Promise<unknown>>;
 
 // A photographed report needs no reading, which keeps a run fast.
-const ONE_PIXEL_PNG = Buffer.from(
-  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAAAAAA6fptVAAAACklEQVR4nGP4DwABAQEAsTj2FAAAAABJRU5ErkJggg==',
-  'base64',
-);
-
 async function publishPhoto({booking, lab, variant}: ActionInput) {
-  const {fileUrl} = await uploadFile(lab, ONE_PIXEL_PNG, 'report.png');
+  const {fileUrl} = await uploadFile(lab, PNG, 'report.png');
   const owedIds = booking.items
     .filter(item => item.state !== 'delivered')
     .map(item => item.id);
@@ -49,6 +45,17 @@ async function publishPhoto({booking, lab, variant}: ActionInput) {
       confirmNameMismatch: true,
       confirmDuplicateFile: true,
     },
+  });
+}
+
+async function correctValue({booking, lab, variant}: ActionInput) {
+  const params = {id: booking.id};
+  const {published} = await lab.call(reportRoutes.getReportDraft, {params});
+  const baseVersion = published?.version ?? 1;
+  const rows = [createRow('Lipase', `${variant}.${baseVersion}`, 'U/L')];
+  return lab.call(reportRoutes.correctReport, {
+    params,
+    body: {baseVersion, reason: 'Typing error', rows},
   });
 }
 
@@ -100,6 +107,7 @@ export const LAB_ACTIONS: Actions = {
       },
     }),
   publish_report: publishPhoto,
+  correct_report: correctValue,
   withdraw_report: ({lab, booking}) =>
     withdrawReport(lab, booking.id, booking.recordId ?? booking.id),
 };
