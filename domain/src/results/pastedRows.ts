@@ -99,6 +99,12 @@ function isUndividedResult(text: string, isAboveTable: boolean): boolean {
   );
 }
 
+function isSumLine(filledCells: string[]): boolean {
+  return (
+    filledCells.length === 2 && /^(?:grand )?total$/i.test(filledCells[0] ?? '')
+  );
+}
+
 /** Reads rows copied from a spreadsheet. Without a header, columns are test, value, unit, range. */
 export function parsePastedRows(pastedText: string): PastedRows {
   const text = pastedText.replace(/\r\n?/g, '\n');
@@ -124,8 +130,11 @@ export function parsePastedRows(pastedText: string): PastedRows {
       if (isUndividedResult(line, hasColumns && rows.length === 0)) {
         problems.push({lineNumber, line, code: 'no_columns'});
       }
-    } else if (index < headerIndex && !isKnownResult) {
-      // Patient details and other title lines stand above the header.
+    } else if (
+      (index < headerIndex && !isKnownResult) ||
+      isSumLine(filledCells)
+    ) {
+      // Neither the patient's details above the header nor a spreadsheet's sum is a result.
       continue;
     } else if (typeof result === 'string') {
       problems.push({lineNumber, line, code: result});

@@ -1,7 +1,8 @@
 import type {ReportDraft, ReportRow} from '../contract/reports';
 import {normalizeText} from '../text';
-import {diffRows, type RowChange} from './changes';
+import {diffRows, indexRows, type RowChange} from './changes';
 import {isBeyondCriticalLimit} from './criticalLimits';
+import type {PrintedRow} from './row';
 
 export type PublicationKind = 'partial' | 'final' | 'correction';
 
@@ -11,7 +12,7 @@ export interface PublicationChecks<Row> {
   hasNameMismatch: boolean;
   hasDuplicateFile: boolean;
   isFileAlone: boolean;
-  /** Rows without a value in a report that has nothing to follow. */
+  /** The booked or listed tests that a final report gives no value for. */
   omittedTestNames: string[];
   unmarkedCriticalRows: Row[];
   /** Differences from the values that the family already has. */
@@ -19,8 +20,13 @@ export interface PublicationChecks<Row> {
   needsReason: boolean;
 }
 
+/** The draft's `rows` are those of the tests still owed, as sent before a file is chosen. */
 export function checkPublication<Row extends ReportRow>(
-  {upload, published}: Pick<ReportDraft, 'upload' | 'published'>,
+  {
+    upload,
+    published,
+    rows: owedRows,
+  }: Pick<ReportDraft, 'upload' | 'published' | 'rows'>,
   typedRows: readonly Row[],
   kind: PublicationKind,
 ): PublicationChecks<Row> {
@@ -29,7 +35,13 @@ export function checkPublication<Row extends ReportRow>(
     value: normalizeText(row.value),
   }));
   const filledRows = rows.filter(({value}) => value !== '');
-  const emptyRows = rows.filter(({value}) => value === '');
+  const expectedRows = new Map<string, PrintedRow>([
+    ...indexRows(owedRows),
+    ...indexRows(rows),
+  ]);
+  const emptyRows = [...expectedRows.values()].filter(
+    ({value}) => value === '',
+  );
   const publishedRows = published?.rows.filter(({value}) => value !== '') ?? [];
   // A correction replaces the published rows. Any other report adds to them.
   const isCorrection = kind === 'correction';

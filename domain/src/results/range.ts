@@ -32,6 +32,9 @@ const TWO_SIDED = new RegExp(
 );
 const ONE_SIDED = new RegExp(`^([<>]=?) ?(${NUMBER_PATTERN})$`);
 
+/** In "Normal: -2 to 3" and "Male -13-17", the hyphen may be a minus sign or punctuation. */
+const AMBIGUOUS_HYPHEN = /\b(?!to\b)[a-z]+[ :).=]+-\d/;
+
 const GENDER_LABELS = {
   female: /^(?:f|females?|wom[ae]n)$/,
   male: /^(?:m|males?|m[ae]n)$/,
@@ -61,14 +64,17 @@ function parseBounds(text: string): Interval | null {
     );
   }
   const [, low, high] = TWO_SIDED.exec(text) ?? [];
-  return low && high && parseNumber(low) <= parseNumber(high)
+  return low && high && parseNumber(low) < parseNumber(high)
     ? createClosedInterval(parseNumber(low), parseNumber(high))
     : null;
 }
 
 /** Splits "Male: 13-17 Female: 12-15" or "13-17 (M), 12-15 (F)". Returns none if any text is left unexplained. */
 function parseLabelledIntervals(text: string): LabelledInterval[] {
-  // A hyphen that follows a label, or a doubled one between numbers, is not a minus sign.
+  if (AMBIGUOUS_HYPHEN.test(text)) {
+    return [];
+  }
+  // Any other hyphen after a label, or a doubled one between numbers, is not a minus sign.
   const parts = text
     .replace(/\b(?!to\b)([a-z]+ ?:? ?)-/g, '$1 ')
     .replace(/(\d ?)--/g, '$1-')

@@ -26,9 +26,11 @@ const TITRE_VALUE = /^([<>]=?)? ?1 ?: ?(\d+)$/;
 
 /** Returns lowercase text with ASCII digits, hyphens and comparators. */
 export function normalizeNotation(text: string): string {
+  // NFKC alone would turn 10⁵ into 105.
+  const plainText = text.replace(/[⁰¹²³⁴-⁹]+/g, '^$&').normalize('NFKC');
   return COMPARATOR_PHRASES.reduce(
     (result, [phrase, comparator]) => result.replace(phrase, comparator),
-    normalizeDigits(normalizeText(text.normalize('NFKC')))
+    normalizeDigits(normalizeText(plainText))
       .toLowerCase()
       .replace(/[\p{Pd}−]/gu, '-'),
   );

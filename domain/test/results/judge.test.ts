@@ -39,6 +39,7 @@ describe('a number is judged against the range that its lab printed', () => {
     fc.assert(
       fc.property(tenths, tenths, tenths, (value, first, second) => {
         const [low, high] = [Math.min(first, second), Math.max(first, second)];
+        fc.pre(low < high);
         const flag = getFlag(String(value), `${low} - ${high}`);
         expect(flag === 'low').toBe(value < low);
         expect(flag === 'high').toBe(value > high);
@@ -137,6 +138,9 @@ describe('anything in doubt is not judged', () => {
     ['5', '4,0 - 5,6'],
     ['5', '10 - 2'],
     ['5', '10'],
+    ['1', 'Normal: -2 to 3'],
+    ['12', 'Normal -13-17'],
+    ['10⁵', '<1000'],
     ['30', '18-60 years: 10-20'],
     ['30', '18 - 60 years'],
     ['2', 'First trimester: 0.1-2.5'],

@@ -26,6 +26,7 @@ test.each([
   ['quoted cells', formatRows('","').replace(/^|$/gm, '"')],
   ['blank lines', `\r\n${formatRows('\t').replace('\n', '\r\n\t\t\r\n')}\n`],
   ['a title', `Results of 8 Jan 2027\n${formatRows(',')}`],
+  ['a sum below them', `${formatRows('\t')}\nTotal\t150007.2`],
   ['an empty first column', formatRows('\t').replace(/^/gm, '\t')],
   [
     'the range before the unit',

@@ -5,7 +5,7 @@ import {
 } from '../../src/results/publicationChecks';
 
 const upload = {nameCheck: 'match', isPublishedForAnotherPatient: false};
-const draft = {upload, published: null};
+const draft = {upload, published: null, rows: []};
 const potassium = {
   test: 'Potassium',
   value: '4.4',
@@ -43,9 +43,15 @@ test.each([
   );
 });
 
+test('the lab is told of a booked test that its final report lacks', () => {
+  const rows = [potassium, urea].map(row => ({...row, value: ''}));
+  const checks = checkPublication({...draft, rows}, [potassium], 'final');
+  expect(checks.omittedTestNames).toEqual(['Urea']);
+});
+
 test('the rest of a partial report needs no reason', () => {
   const checks = checkPublication(
-    {upload, published: {rows: [potassium]}},
+    {...draft, published: {rows: [potassium]}},
     [urea],
     'final',
   );
@@ -54,7 +60,7 @@ test('the rest of a partial report needs no reason', () => {
 
 test('changing a value that a partial report gave needs a reason', () => {
   const checks = checkPublication(
-    {upload, published: {rows: [potassium]}},
+    {...draft, published: {rows: [potassium]}},
     [{...potassium, value: '4.9'}],
     'final',
   );

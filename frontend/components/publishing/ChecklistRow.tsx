@@ -11,6 +11,7 @@ import {colors, spacing, TOUCH_TARGET} from '../../theme';
 import {getFontFamily} from '../../theme/fonts';
 import {joinDetails} from '../../utils/resultText';
 import Checkbox from '../Checkbox';
+import ErrorMessage from '../ErrorMessage';
 import Icon from '../Icon';
 import FlagBadge from '../results/FlagBadge';
 import Row from '../Row';
@@ -80,14 +81,13 @@ function ChecklistRow({
           ]}
         />
       </Row>
+      {isBeyondLimit && !isCritical && (
+        <ErrorMessage message={t('publishing.rows.beyondLimit')} />
+      )}
       {(isBeyondLimit || isCritical) && (
         <Checkbox
           label={t('publishing.rows.markCritical')}
-          description={t(
-            isBeyondLimit
-              ? 'publishing.rows.beyondLimit'
-              : 'publishing.rows.markCriticalHint',
-          )}
+          description={t('publishing.rows.markCriticalHint')}
           isChecked={isCritical}
           onChange={isChecked => onChange({...row, isCritical: isChecked})}
         />

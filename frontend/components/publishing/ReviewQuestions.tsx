@@ -121,7 +121,8 @@ export default function ReviewQuestions({
       {checks.omittedTestNames.length > 0 && (
         <Callout
           icon="info-outline"
-          message={t('publishing.review.emptyRows', {
+          message={t('publishing.review.omittedAdvice')}
+          title={t('publishing.review.omitted', {
             names: checks.omittedTestNames.join(', '),
           })}
         />

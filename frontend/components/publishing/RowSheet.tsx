@@ -54,7 +54,7 @@ export default function RowSheet({
         <ButtonRow>
           <Button
             variant="secondary"
-            label={t('publishing.rows.remove')}
+            label={t(isNew ? 'common.cancel' : 'publishing.rows.remove')}
             onPress={removeRow}
           />
           <Button label={t('common.done')} onPress={form.submit} />

@@ -5,12 +5,15 @@ import {
 } from '@kushalam/domain/contract/records';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useLanguage} from '../../hooks/useLanguage';
+import {colors, radii, TOUCH_TARGET} from '../../theme';
 import {getErrorMessage} from '../../utils/apiError';
 import {showToast} from '../../utils/toast';
-import IconButton from '../IconButton';
+import Icon from '../Icon';
+import Touchable from '../Touchable';
 
 export default function PinButton({
   record,
@@ -34,14 +37,29 @@ export default function PinButton({
     );
   }
 
+  const unpinnedColor = variant === 'onDark' ? 'white' : 'outline';
   return (
-    <IconButton
-      icon="push-pin"
-      variant={record.pinned ? 'sage' : variant}
-      label={t(record.pinned ? 'records.unpin' : 'records.pin', {
+    <Touchable
+      aria-label={t(record.pinned ? 'records.unpin' : 'records.pin', {
         title: getRecordTitle(record, language),
       })}
       onPress={togglePin}
-    />
+      style={[styles.button, record.pinned && styles.pinned]}>
+      <View style={!record.pinned && styles.tilted}>
+        <Icon name="push-pin" color={record.pinned ? 'ink' : unpinnedColor} />
+      </View>
+    </Touchable>
   );
 }
+
+const styles = StyleSheet.create({
+  button: {
+    width: TOUCH_TARGET,
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.control,
+  },
+  pinned: {backgroundColor: colors.sage},
+  tilted: {transform: [{rotate: '45deg'}]},
+});

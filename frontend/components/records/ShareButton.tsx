@@ -59,7 +59,7 @@ export default function ShareButton({
       />
       <Sheet
         isVisible={isSheetVisible}
-        title={t('common.share')}
+        title={t('records.share.title')}
         onClose={() => setIsSheetVisible(false)}>
         <ListGroup>
           <ListRow

@@ -4,6 +4,7 @@ import {
   type ReportDraft,
 } from '@kushalam/domain/contract/reports';
 import {useState} from 'react';
+import {hasErrorCode} from '../../utils/apiError';
 import {useFileUpload, type FileUpload} from '../records/useFileUpload';
 import {useApiMutation} from '../useApiMutation';
 import {useServices} from '../useServices';
@@ -43,11 +44,11 @@ export function useReportEditor(
   const mutation = purpose === 'publish' ? publication : correction;
 
   const fileUpload = useFileUpload(
-    ({fileUrl}, signal) =>
+    ({fileUrl}, options) =>
       client.request(
         reportRoutes.getReportDraft,
         {params, query: {fileUrl, purpose}},
-        {signal},
+        options,
       ),
     fileDraft => {
       setLoadedDraft(fileDraft);
@@ -55,6 +56,16 @@ export function useReportEditor(
       mutation.reset();
     },
   );
+
+  // The same file may have been published for another patient since it was read.
+  function onError(error: Error): void {
+    if (upload && hasErrorCode(error, 'report_file_duplicate')) {
+      setLoadedDraft(current => ({
+        ...current,
+        upload: {...upload, isPublishedForAnotherPatient: true},
+      }));
+    }
+  }
 
   function submitReport({
     criticalRowKeys = [],
@@ -70,21 +81,27 @@ export function useReportEditor(
       }),
     );
     if (purpose === 'publish' && fileUrl) {
-      publication.mutate({
-        params,
-        body: {...confirmations, fileUrl, rows, pendingTestIds, reason},
-      });
-    } else if (purpose === 'correct' && published && reason) {
-      correction.mutate({
-        params,
-        body: {
-          ...confirmations,
-          fileUrl,
-          rows,
-          reason,
-          baseVersion: published.version,
+      publication.mutate(
+        {
+          params,
+          body: {...confirmations, fileUrl, rows, pendingTestIds, reason},
         },
-      });
+        {onError},
+      );
+    } else if (purpose === 'correct' && published && reason) {
+      correction.mutate(
+        {
+          params,
+          body: {
+            ...confirmations,
+            fileUrl,
+            rows,
+            reason,
+            baseVersion: published.version,
+          },
+        },
+        {onError},
+      );
     }
   }
 

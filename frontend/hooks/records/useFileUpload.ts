@@ -25,6 +25,9 @@ export interface FileUpload {
   cancelUpload: () => void;
 }
 
+/** Longer than the server's own limit, so that its answer says why nothing was read. */
+const READ_TIMEOUT_MS = 60_000;
+
 /** Sending the same file again would get the same answer. */
 const FILE_REFUSAL_CODES: ProblemCode[] = [
   'file_too_large',
@@ -34,7 +37,10 @@ const FILE_REFUSAL_CODES: ProblemCode[] = [
 
 /** Picks a file, uploads it, has the server read it with `readFile`, and passes the result to `onRead`. */
 export function useFileUpload<Draft>(
-  readFile: (file: StoredFile, signal: AbortSignal) => Promise<Draft>,
+  readFile: (
+    file: StoredFile,
+    options: {signal: AbortSignal; timeoutMs: number},
+  ) => Promise<Draft>,
   onRead: (draft: Draft) => void,
 ): FileUpload {
   const {client} = useServices();
@@ -80,7 +86,10 @@ export function useFileUpload<Draft>(
     try {
       storedFile ??= await uploadFile(file, signal);
       setState({status: 'reading', fileName: file.name, fraction: 1});
-      const draft = await readFile(storedFile, signal);
+      const draft = await readFile(storedFile, {
+        signal,
+        timeoutMs: READ_TIMEOUT_MS,
+      });
       latestOnRead.current(draft);
       setState({status: 'idle'});
     } catch (error) {

@@ -3,11 +3,14 @@ import {
   type HealthRecord,
   type RecordDraft,
 } from '@kushalam/domain/contract/records';
+import {matchAnalyte} from '@kushalam/domain/results/matchAnalyte';
 import type {Reading} from '@kushalam/domain/results/reading';
+import type {PrintedRow} from '@kushalam/domain/results/row';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../useApiMutation';
+import {useLanguage} from '../useLanguage';
 import {useNow} from '../useNow';
 import {useServices} from '../useServices';
 import {useFileUpload, type FileUpload} from './useFileUpload';
@@ -26,6 +29,7 @@ export function useNewRecord(
   onCreated: (record: HealthRecord) => void,
 ): NewRecord {
   const {t} = useTranslation();
+  const language = useLanguage();
   const {client} = useServices();
   const today = toIndiaDate(useNow());
   const [draft, setDraft] = useState<RecordDraft | null>(null);
@@ -42,16 +46,23 @@ export function useNewRecord(
   );
   const {dirtyFields} = form.fields.formState;
 
+  function suggestTitle([firstRow, ...otherRows]: PrintedRow[]): string {
+    if (!firstRow) {
+      return '';
+    }
+    const name = matchAnalyte(firstRow)?.name[language] ?? firstRow.test;
+    return otherRows.length > 0
+      ? t('records.form.suggestedTitle', {name, count: otherRows.length})
+      : name;
+  }
+
   function fillForm({rows, collectedOn}: Reading): void {
     const isLabReport = rows.length > 0;
     if (!dirtyFields.type) {
       form.fields.setValue('type', isLabReport ? 'lab_report' : 'document');
     }
     if (!dirtyFields.title) {
-      form.fields.setValue(
-        'title',
-        isLabReport ? t('records.types.lab_report') : '',
-      );
+      form.fields.setValue('title', suggestTitle(rows));
     }
     // Today's date would put an old report at the wrong end of its trends, so it is never assumed.
     if (collectedOn || !dirtyFields.date) {
@@ -61,11 +72,11 @@ export function useNewRecord(
   }
 
   const fileUpload = useFileUpload(
-    ({fileUrl}, signal) =>
+    ({fileUrl}, options) =>
       client.request(
         recordRoutes.getRecordDraft,
         {params: {id: memberId}, query: {fileUrl}},
-        {signal},
+        options,
       ),
     newDraft => {
       setDraft(newDraft);

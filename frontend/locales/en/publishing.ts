@@ -66,9 +66,11 @@ export const publishing = {
     critical: 'Yes, alert the family',
     notCritical: 'No, not by our limits',
     fileAlone: 'The family gets the file alone, with no values or trends.',
-    emptyRows: 'These have no value and will be left out: {{names}}',
     reason: 'Reason for the correction',
     reasonHint: 'The family sees this beside the old and new values.',
+    omitted: 'No value for: {{names}}',
+    omittedAdvice:
+      'If these are still to come, go back and choose “More to follow”.',
   },
   withdraw: {
     title: 'Withdraw the report',

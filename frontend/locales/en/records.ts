@@ -60,6 +60,7 @@ export const records = {
     fhir: 'File for another health app',
     fhirHint: 'In the national format (ABDM FHIR)',
     preparing: 'Preparing the file',
+    title: 'What to share',
   },
   viewer: {
     page: 'Page {{pageNumber}} of {{pageCount}}',
@@ -120,5 +121,6 @@ export const records = {
     saved: 'Record saved',
     confirmNameTitle: "Is this {{name}}'s report?",
     confirmName: 'Yes, save it',
+    suggestedTitle: '{{name}} + {{count}} more',
   },
 };

@@ -62,6 +62,7 @@ export const records: typeof english = {
     fhir: 'दूसरे हेल्थ ऐप के लिए फ़ाइल',
     fhirHint: 'राष्ट्रीय फ़ॉर्मैट (ABDM FHIR) में',
     preparing: 'फ़ाइल तैयार हो रही है',
+    title: 'क्या शेयर करें?',
   },
   viewer: {
     page: 'पेज {{pageNumber}} / {{pageCount}}',
@@ -118,5 +119,6 @@ export const records: typeof english = {
     saved: 'रिकॉर्ड सेव हो गया',
     confirmNameTitle: 'क्या यह {{name}} की रिपोर्ट है?',
     confirmName: 'हाँ, सेव करें',
+    suggestedTitle: '{{name}} + {{count}} और',
   },
 };

@@ -61,6 +61,7 @@ export const records: typeof english = {
     fhir: 'వేరే హెల్త్ యాప్ కోసం ఫైల్',
     fhirHint: 'జాతీయ ఫార్మాట్‌లో (ABDM FHIR)',
     preparing: 'ఫైల్ సిద్ధమవుతోంది',
+    title: 'ఏది షేర్ చేయాలి?',
   },
   viewer: {
     page: 'పేజీ {{pageNumber}} / {{pageCount}}',
@@ -118,5 +119,6 @@ export const records: typeof english = {
     saved: 'రికార్డు సేవ్ అయింది',
     confirmNameTitle: 'ఇది {{name}} రిపోర్టేనా?',
     confirmName: 'అవును, సేవ్ చేయండి',
+    suggestedTitle: '{{name}} + మరో {{count}}',
   },
 };

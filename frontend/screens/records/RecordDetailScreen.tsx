@@ -1,6 +1,6 @@
 import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {formatDate} from '@kushalam/domain/dateFormat';
-import {useState, type ReactElement} from 'react';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
@@ -28,6 +28,7 @@ import {joinDetails} from '../../utils/resultText';
 /** Shows a record's results if it has any, and otherwise its file. */
 export default function RecordDetailScreen({
   route,
+  navigation,
 }: ScreenProps<'RecordDetail'>): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
@@ -35,6 +36,10 @@ export default function RecordDetailScreen({
   const record = query.data;
   const name = useMember(record?.memberId)?.name;
   const [isAboutVisible, setIsAboutVisible] = useState(false);
+  useEffect(
+    () => navigation.addListener('blur', () => setIsAboutVisible(false)),
+    [navigation],
+  );
 
   if (!record) {
     const reason = hasErrorCode(query.error, 'report_withdrawn')
