@@ -31,21 +31,16 @@ function parseName(text: string): string | null {
   return PERSON_NAME.test(name) ? name : null;
 }
 
-function findLabelledName(lines: Line[]): string | null {
-  // A bare "Name" also heads test columns and signature blocks.
-  const hasPatientDetails = lines.some(line =>
-    line.some(
-      cell =>
-        AGE_OR_SEX.test(cell.text) || /\d\s?y\w*\s?\/\s?[mf]/i.test(cell.text),
-    ),
-  );
-  return (
-    findLabelledValue(lines, PATIENT_LABEL, parseName) ??
-    findLabelledValue(lines, NAME_LABEL, text =>
-      isHeaderLabel(text) || (!hasPatientDetails && NOT_A_PATIENT.test(text))
-        ? null
-        : parseName(text),
-    )
+function findLabelledName(lines: Line[], pageIndex: number): string | null {
+  const name = findLabelledValue(lines, PATIENT_LABEL, parseName);
+  // A bare "Name" also heads test columns, and signature blocks on later pages.
+  const hasPatientDetails =
+    pageIndex === 0 || lines.flat().some(cell => AGE_OR_SEX.test(cell.text));
+  if (name || !hasPatientDetails) {
+    return name;
+  }
+  return findLabelledValue(lines, NAME_LABEL, text =>
+    isHeaderLabel(text) ? null : parseName(text),
   );
 }
 
@@ -80,7 +75,9 @@ function isSamePerson(first: string, second: string): boolean {
 
 /** Returns the name of each distinct patient in the report, as first printed. */
 export function findPatientNames(pages: Line[][]): string[] {
-  const labelledNames = pages.flatMap(lines => findLabelledName(lines) ?? []);
+  const labelledNames = pages.flatMap(
+    (lines, pageIndex) => findLabelledName(lines, pageIndex) ?? [],
+  );
   if (labelledNames.length === 0) {
     const name = findUnlabelledName(pages[0] ?? []);
     return name ? [name] : [];

@@ -6,7 +6,7 @@ export type ColumnRole =
 
 const HEADER_WORD = createAlternation(`
   tests? names? investigations? descriptions? parameters? examinations? analytes? particulars components? (?:bio)?markers? assay
-  results? values? observed observations? obtained findings? readings? measured current your patients? actual
+  results? values? observed observations? obtained findings? readings? measured current present latest your patients? actual
   units? uom measure(?:ment)? bio biological ref reference ranges? intervals? normals? abnormal limits? expected standard
   min(?:imum)? max(?:imum)? lower upper low high
   methods? methodology technology technique specimen sample type flags? status remarks? comments? interpretation indicator
@@ -27,7 +27,7 @@ export function isHeaderLabel(text: string): boolean {
 
 // The first match decides.
 const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
-  ['unknown', /\b(?:prev|prior|last|code|no\b)/],
+  ['unknown', /\b(?:prev|prior|last|past|old|earlier|histor|code|no\b)/],
   [
     'test',
     /^(?:test (?:name|description)|investigation|parameter)s?(?! (?:result|value))\b/,
@@ -66,11 +66,16 @@ const LEGEND_TERM = createAlternation(`
 `);
 const LEGEND_LABEL = new RegExp(String.raw`\b${LEGEND_TERM}\b`, 'i');
 
-export function getColumnRole(label: string): ColumnRole {
-  const words = getHeaderWords(label).join(' ');
+/** Judges a label by its key words, whatever other words it has. */
+export function guessColumnRole(label: string): ColumnRole {
+  const words = getWords(label).join(' ');
   return (
     ROLE_PATTERNS.find(([, pattern]) => pattern.test(words))?.[0] ?? 'unknown'
   );
+}
+
+export function getColumnRole(label: string): ColumnRole {
+  return guessColumnRole(getHeaderWords(label).join(' '));
 }
 
 export function isNotesHeading(text: string): boolean {

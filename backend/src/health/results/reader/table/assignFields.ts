@@ -7,9 +7,9 @@ import {
 import type {ColumnRole} from '../syntax/headings';
 import {isNumber} from '../syntax/values';
 import {matchByForm} from './calibrateColumns';
-import type {Column} from './header';
+import type {Column} from './columns';
 import type {TableLine} from './table';
-import type {Token} from './tokens';
+import {isContent, type Token} from './tokens';
 
 interface Placement {
   token: Token;
@@ -112,10 +112,6 @@ function placeTokens(line: Token[], columns: Column[]): Placement[] {
 
 function mergeTokens(tokens: TextBox[]): TextBox | undefined {
   return tokens.length > 0 ? tokens.reduce(mergeBoxes) : undefined;
-}
-
-function isContent(token: Token): boolean {
-  return token.kind !== 'flag' && token.kind !== 'punctuation';
 }
 
 function removeFlags(tokens: Token[]): Token[] {

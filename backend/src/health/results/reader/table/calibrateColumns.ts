@@ -1,7 +1,7 @@
 import {findNearest, getMedian} from '../layout/geometry';
 import type {ColumnRole} from '../syntax/headings';
 import {isMethod, isTestName} from '../syntax/testNames';
-import type {Column} from './header';
+import type {Column} from './columns';
 import type {Table} from './table';
 import type {Token, TokenKind} from './tokens';
 

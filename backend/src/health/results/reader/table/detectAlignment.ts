@@ -13,21 +13,29 @@ function getHeight(lines: TextBox[]): number {
   return (lines.at(-1)?.baseline ?? 0) - (lines[0]?.baseline ?? 0);
 }
 
+/** Returns the smallest distance between the test cells of two rows. */
+function getRowSpacing(results: Result[]): number {
+  const spacings = results.map(
+    ({cells}, index) =>
+      (results[index + 1]?.cells.test[0]?.baseline ?? 0) -
+      (cells.test.at(-1)?.baseline ?? 0),
+  );
+  return spacings.reduce(
+    (smallest, spacing) =>
+      spacing > 0 ? Math.min(smallest, spacing) : smallest,
+    Infinity,
+  );
+}
+
 /** Counts a name's lines only if they are closer together than rows are, which a title above a name is not. */
-function getWrappedNameLines(
-  result: Result,
-  next: Result | undefined,
-): TextBox[] {
+function getWrappedNameLines(result: Result, rowSpacing: number): TextBox[] {
   const lines = getNameLines(result);
-  const rowSpacing =
-    (next?.cells.test[0]?.baseline ?? 0) -
-    (result.cells.test.at(-1)?.baseline ?? 0);
   const lineSpacing = getHeight(lines) / Math.max(lines.length - 1, 1);
   return lineSpacing < rowSpacing - MIN_ROW_PADDING ? lines : lines.slice(0, 1);
 }
 
-function scoreResult(result: Result, next: Result | undefined): number {
-  const nameLines = getWrappedNameLines(result, next);
+function scoreResult(result: Result, rowSpacing: number): number {
+  const nameLines = getWrappedNameLines(result, rowSpacing);
   const rangeLines = result.cells.range.filter(line =>
     containsInterval(line.text),
   );
@@ -40,6 +48,14 @@ function scoreResult(result: Result, next: Result | undefined): number {
   );
 }
 
+function scoreResults(results: Result[]): number {
+  const rowSpacing = results.length > 1 ? getRowSpacing(results) : 0;
+  return results.reduce(
+    (sum, result) => sum + scoreResult(result, rowSpacing),
+    0,
+  );
+}
+
 /**
  * Returns the vertical alignment that yields the most results, leaves the fewest lines
  * without a row, and gives the most compact cells. Top alignment wins a tie.
@@ -49,11 +65,7 @@ export function detectAlignment(
 ): Alignment {
   const candidates = ALIGNMENTS.map(alignment => ({
     alignment,
-    score: readResults(alignment).reduce(
-      (sum, result, index, results) =>
-        sum + scoreResult(result, results[index + 1]),
-      0,
-    ),
+    score: scoreResults(readResults(alignment)),
   }));
   return candidates.reduce((best, candidate) =>
     candidate.score > best.score + MIN_SCORE_ADVANTAGE ? candidate : best,

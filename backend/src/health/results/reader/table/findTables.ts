@@ -1,9 +1,10 @@
 import type {Line} from '../layout/lines';
-import {isTestName} from '../syntax/testNames';
-import {readHeader, type Column, type Header} from './header';
+import type {Column} from './columns';
+import {readHeader, type Header} from './header';
+import {findHeaderlessTable} from './headerlessTable';
 import {splitSideBySide} from './sideBySide';
 import type {Section, Table} from './table';
-import {tokenizeLine, type Token} from './tokens';
+import {tokenizeLine} from './tokens';
 
 const MAX_COLUMN_DRIFT = 2;
 const TITLE_LINE_COUNT = 2;
@@ -32,42 +33,6 @@ function hasSameColumns(table: Table, columns: Column[]): boolean {
       );
     })
   );
-}
-
-/** Returns the columns of a line that reads as a name, a number, a unit and an interval. */
-function inferColumns(line: Token[]): Column[] | undefined {
-  const [test, value, ...others] = line.filter(
-    ({kind}) => kind !== 'flag' && kind !== 'punctuation',
-  );
-  const unit = others.find(token => token.kind === 'unit');
-  const range = others.find(
-    token => token.kind === 'interval' || token.kind === 'labelledRange',
-  );
-  if (
-    test?.kind !== 'text' ||
-    !isTestName(test.text) ||
-    value?.kind !== 'number' ||
-    !unit ||
-    !range
-  ) {
-    return undefined;
-  }
-  const columns: Column[] = [
-    {...test, role: 'test'},
-    {...value, role: 'value'},
-    {...unit, role: 'unit'},
-    {...range, role: 'range'},
-  ];
-  return columns.sort((a, b) => a.left - b.left);
-}
-
-function findHeaderlessTables(pages: Line[][]): Table[] {
-  const sections = pages.map(lines => createSection(lines));
-  const columns = sections
-    .flatMap(section => section.lines)
-    .map(inferColumns)
-    .find(Boolean);
-  return columns ? [{columns, sections}] : [];
 }
 
 function createSection(lines: Line[], linesAboveHeader?: Line[]): Section {
@@ -100,7 +65,9 @@ export function findTables(pages: Line[][]): Table[] {
       }
     });
   }
-  return tables.length > 0
-    ? tables.flatMap(splitSideBySide)
-    : findHeaderlessTables(pages);
+  if (tables.length > 0) {
+    return tables.flatMap(splitSideBySide);
+  }
+  const table = findHeaderlessTable(pages.map(lines => createSection(lines)));
+  return table ? [table] : [];
 }

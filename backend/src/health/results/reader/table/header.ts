@@ -1,19 +1,7 @@
-import {getGap, sliceBox, type Span, type TextBox} from '../layout/geometry';
+import {getGap, sliceBox, type TextBox} from '../layout/geometry';
 import type {Line} from '../layout/lines';
-import {
-  getColumnRole,
-  isHeaderLabel,
-  isLegendLabel,
-  isNotesHeading,
-  type ColumnRole,
-} from '../syntax/headings';
-
-export interface Column extends Span {
-  role: ColumnRole;
-  /** Known after calibration. */
-  isLeftAligned?: boolean;
-  headerSpan?: Span;
-}
+import {isHeaderLabel, isNotesHeading} from '../syntax/headings';
+import {createColumns, type Column} from './columns';
 
 export interface Header {
   columns: Column[];
@@ -86,47 +74,6 @@ function stackLabels(lines: Line[]): TextBox[] {
   return labels.sort((a, b) => a.left - b.left);
 }
 
-function createColumns(labels: TextBox[]): Column[] {
-  const hasAbnormalColumn = labels.some(label =>
-    /^(?:results? )?\W?abnormal\W?(?: results?| values?)?$/i.test(label.text),
-  );
-  return labels.map(({text, left, right}, index) => {
-    if (
-      hasAbnormalColumn &&
-      /^(?:results? )?\W?normal\W?(?: results?)?$/i.test(text)
-    ) {
-      return {left, right, role: 'value'};
-    }
-    const isTestLabel =
-      index === 0 && /^(?:observations?$|tests?\W+method)/i.test(text);
-    return {left, right, role: isTestLabel ? 'test' : getColumnRole(text)};
-  });
-}
-
-export function hasRole(columns: Column[], role: ColumnRole): boolean {
-  return columns.some(column => column.role === role);
-}
-
-/** The test column may be headed by the panel's title, or by nothing. */
-function ensureTestColumn(columns: Column[], labels: TextBox[]): Column[] {
-  const isResultsHeader =
-    hasRole(columns, 'value') &&
-    (hasRole(columns, 'unit') || hasRole(columns, 'range'));
-  const [first, ...others] = columns;
-  if (
-    !first ||
-    !isResultsHeader ||
-    hasRole(columns, 'test') ||
-    isLegendLabel(labels[0]?.text ?? '')
-  ) {
-    return columns;
-  }
-  const isTitle = first.role === 'unknown' || first.role === 'remark';
-  return isTitle
-    ? [{...first, role: 'test'}, ...others]
-    : [{role: 'test', left: 0, right: first.left / 2}, ...columns];
-}
-
 /** Returns the header of a results table that includes the line at `lineIndex`, if there is one. */
 export function readHeader(
   lines: Line[],
@@ -145,8 +92,7 @@ export function readHeader(
     line,
     lines.slice(lineIndex + 1, lineIndex + 1 + MAX_WRAP_LINE_COUNT),
   );
-  const labels = stackLabels([...above, line, ...below]);
-  const columns = ensureTestColumn(createColumns(labels), labels);
+  const columns = createColumns(stackLabels([...above, line, ...below]));
 
   const testIndex = columns.findIndex(column => column.role === 'test');
   const valueIndex = columns.findIndex(column => column.role === 'value');

@@ -6,7 +6,7 @@ import {calibrateColumns} from './calibrateColumns';
 import type {Alignment} from './cellLines';
 import {detectAlignment} from './detectAlignment';
 import {groupRows} from './groupRows';
-import type {Column} from './header';
+import type {Column} from './columns';
 import {findPanelTitle} from './panelTitles';
 import {readRow, type Result} from './readRow';
 import {splitSecondResult} from './secondResult';

@@ -12,10 +12,16 @@ const MAX_WRAP_SPACING_EM = 1.6;
 // Text in smaller type than these ratios allow is a method.
 const MIN_SIZE_RATIO_IN_CELL = 0.85;
 const MIN_SIZE_RATIO_TO_VALUE = 0.7;
+const TITLE_ENDING =
+  /(?:profile|panel|examination|routine|function tests?|ology|chemistry|analysis|indices)$/i;
 const UNFINISHED_LINE = /(?:[,/&-]|\([^)]*)$/;
 
-function isUpperCase(text: string): boolean {
-  return text === text.toUpperCase();
+/** Matches a panel's title by its last word, or by capitals that `neighbour` does not share. */
+function isTitle(text: string, neighbour: string): boolean {
+  const isInCapitals = /[A-Z]{6}/.test(text) && !/[a-z]/.test(text);
+  return (
+    TITLE_ENDING.test(text) || (isInCapitals && /[a-z]{3}/.test(neighbour))
+  );
 }
 
 /** Tells the rest of a wrapped name from a method or the title of the next panel. */
@@ -36,22 +42,20 @@ function continuesName(
   if (UNFINISHED_LINE.test(previous.text)) {
     return true;
   }
-  if (isMethod(next.text) || isOnlyMethod(previous.text)) {
+  if (
+    isMethod(next.text) ||
+    isOnlyMethod(previous.text) ||
+    isTitle(next.text, previous.text) ||
+    isTitle(previous.text, next.text)
+  ) {
     return false;
   }
-  const isTitle =
-    isUpperCase(next.text) &&
-    !isUpperCase(previous.text) &&
-    /[A-Z]{5}/.test(next.text);
   const [firstWord = ''] = next.text.split(' ');
   const firstWordWidth =
     ((next.right - next.left) * firstWord.length) / next.text.length;
   const isWrapped =
     previous.right + previous.fontSize + firstWordWidth > wrapEdge;
-  return (
-    !isTitle &&
-    (isWrapped || (next.text.startsWith('(') && isNameQualifier(next.text)))
-  );
+  return isWrapped || (next.text.startsWith('(') && isNameQualifier(next.text));
 }
 
 function splitIntoPhrases(lines: TextBox[], wrapEdge: number): TextBox[][] {

@@ -1,6 +1,6 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
 import {cleanTestName, isMethod, isTestName} from '../syntax/testNames';
-import type {Token} from './tokens';
+import {isContent, type Token} from './tokens';
 
 interface SplitLine {
   tokens: Token[];
@@ -13,9 +13,7 @@ interface SplitLine {
  * "Neutrophils 60 % 40-80 4200 /cumm 2000-7000" or "Sodium 140 mEq/L Potassium 4.2 mEq/L".
  */
 export function splitSecondResult(line: Token[]): SplitLine {
-  const content = line.filter(
-    ({kind}) => kind !== 'flag' && kind !== 'punctuation',
-  );
+  const content = line.filter(isContent);
   const [firstIndex, secondIndex, ...otherIndexes] = content.flatMap(
     (token, index) =>
       token.kind === 'number' && content[index + 1]?.kind === 'unit'

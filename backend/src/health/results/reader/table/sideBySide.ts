@@ -1,4 +1,4 @@
-import {hasRole} from './header';
+import {hasRole} from './columns';
 import {filterTokens, type Table} from './table';
 import type {Token} from './tokens';
 
@@ -17,14 +17,19 @@ export function splitSideBySide(table: Table): Table[] {
     return [table];
   }
   // A short name may end before its centred header begins.
-  const isOnRight = (token: Token): boolean =>
+  const isOnRight = (token: Token, index: number, line: Token[]): boolean =>
     token.right > firstRightColumn.left ||
-    (token.kind === 'text' && token.left > lastLeftColumn.right);
+    (token.kind === 'text' &&
+      line[index + 1]?.kind !== 'text' &&
+      token.left > lastLeftColumn.right);
 
   return [
     {
       columns: columns.slice(0, splitIndex),
-      sections: filterTokens(table, token => !isOnRight(token)),
+      sections: filterTokens(
+        table,
+        (token, index, line) => !isOnRight(token, index, line),
+      ),
     },
     ...splitSideBySide({
       columns: columns.slice(splitIndex),

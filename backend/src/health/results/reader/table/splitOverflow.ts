@@ -2,7 +2,7 @@ import {getGap, sliceBox} from '../layout/geometry';
 import {isRangeLabel} from '../syntax/ranges';
 import {isOnlyMethod} from '../syntax/testNames';
 import {FLAG} from '../syntax/values';
-import type {Column} from './header';
+import type {Column} from './columns';
 import {tokenizeLine, type Token} from './tokens';
 
 // Positions inside a token are estimates.

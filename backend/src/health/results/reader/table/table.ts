@@ -1,6 +1,6 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
 import type {TextBox} from '../layout/geometry';
-import type {Column} from './header';
+import type {Column} from './columns';
 import type {Token} from './tokens';
 
 /** Consecutive lines of one page, which start below a header or at the top of the page. */
@@ -28,7 +28,7 @@ export interface TableLine extends Partial<Record<Field, TextBox>> {
 
 export function filterTokens(
   table: Table,
-  isIncluded: (token: Token) => boolean,
+  isIncluded: (token: Token, index: number, line: Token[]) => boolean,
 ): Section[] {
   return table.sections.map(section => ({
     ...section,

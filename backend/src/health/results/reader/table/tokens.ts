@@ -135,3 +135,7 @@ export function tokenizeLine(line: Line): Token[] {
     tokenizeCell(cell, cellIndex).map(token => ({...token, cell})),
   );
 }
+
+export function isContent(token: Token): boolean {
+  return token.kind !== 'flag' && token.kind !== 'punctuation';
+}

@@ -1,0 +1,77 @@
+import type {Span, TextBox} from '../layout/geometry';
+import {
+  getColumnRole,
+  guessColumnRole,
+  isLegendLabel,
+  type ColumnRole,
+} from '../syntax/headings';
+
+export interface Column extends Span {
+  role: ColumnRole;
+  /** This and `headerSpan` are set by calibration, which moves the column to its cells. */
+  isLeftAligned?: boolean;
+  headerSpan?: Span;
+}
+
+type LabelledColumn = Column & {text: string};
+
+const NORMAL_RESULT_LABEL = /^(?:results? )?\W?normal\W?(?: results?)?$/i;
+const ABNORMAL_RESULT_LABEL =
+  /^(?:results? )?\W?abnormal\W?(?: results?| values?)?$/i;
+// Labels that mean the test only in the first column.
+const LEADING_TEST_LABEL = /^(?:observations?$|tests?\W+method)/i;
+
+export function hasRole(columns: Column[], role: ColumnRole): boolean {
+  return columns.some(column => column.role === role);
+}
+
+function assignKnownRoles(labels: TextBox[]): LabelledColumn[] {
+  const hasAbnormalColumn = labels.some(label =>
+    ABNORMAL_RESULT_LABEL.test(label.text),
+  );
+  return labels.map((label, index) => {
+    if (hasAbnormalColumn && NORMAL_RESULT_LABEL.test(label.text)) {
+      return {...label, role: 'value'};
+    }
+    const isTestLabel = index === 0 && LEADING_TEST_LABEL.test(label.text);
+    return {...label, role: isTestLabel ? 'test' : getColumnRole(label.text)};
+  });
+}
+
+/** Gives a role that no known label has to the only other label that suggests it. */
+function assignGuessedRoles(columns: LabelledColumn[]): LabelledColumn[] {
+  const roles = columns.map(({role, text}) =>
+    role === 'unknown' ? guessColumnRole(text) : role,
+  );
+  return columns.map((column, index) => {
+    const role = roles[index] ?? column.role;
+    return roles.indexOf(role) === roles.lastIndexOf(role)
+      ? {...column, role}
+      : column;
+  });
+}
+
+/** The test column may be headed by the panel's title, or by nothing. */
+function ensureTestColumn(columns: LabelledColumn[]): Column[] {
+  const isResultsHeader =
+    hasRole(columns, 'value') &&
+    (hasRole(columns, 'unit') || hasRole(columns, 'range'));
+  const [first, ...others] = columns;
+  if (
+    !first ||
+    !isResultsHeader ||
+    hasRole(columns, 'test') ||
+    isLegendLabel(first.text)
+  ) {
+    return columns;
+  }
+  const isTitle = first.role === 'unknown' || first.role === 'remark';
+  return isTitle
+    ? [{...first, role: 'test'}, ...others]
+    : [{role: 'test', left: 0, right: first.left / 2}, ...columns];
+}
+
+/** Returns the columns that a header's labels describe, from left to right. */
+export function createColumns(labels: TextBox[]): Column[] {
+  return ensureTestColumn(assignGuessedRoles(assignKnownRoles(labels)));
+}
