@@ -37,7 +37,7 @@ async function listOverdueBookings(
      FROM bookings
      JOIN patients ON patients.id = bookings.patient_id
      LEFT JOIN users provider ON provider.id = bookings.provider_id
-     WHERE is_overdue OR deadline_at <= $1 ORDER BY first_due_at`,
+     WHERE is_paid AND (is_overdue OR deadline_at <= $1) ORDER BY first_due_at`,
     [transaction.now],
   );
   return bookings.map(booking => ({

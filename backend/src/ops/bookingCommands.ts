@@ -95,7 +95,7 @@ function printHistory(booking: BookingHistory): void {
     );
   }
   for (const {step, detail, party, actorName, occurredAt} of booking.events) {
-    const stepTitle = getStepTitle(journey, step, detail)?.en ?? step;
+    const stepTitle = getStepTitle(journey, step, detail).en;
     const detailText = getStepDetailText(journey, booking.items, detail);
     const line = `${formatIndiaTime(occurredAt)}  ${stepTitle} [${actorName ?? party}]`;
     console.log(detailText ? `${line} ${detailText.en}` : line);

@@ -42,14 +42,13 @@ export function getBookingTitle(items: JourneyItem[]): LocalizedText {
   );
 }
 
-/** Returns null for a step that stays off the timeline. */
 export function getStepTitle(
   journey: Journey,
   step: string,
   {amountPaise, method = 'upi'}: StepDetail,
-): LocalizedText | null {
+): LocalizedText {
   const {title} = getEntry(journey.texts.steps, step);
-  if (!title || amountPaise === undefined) {
+  if (amountPaise === undefined) {
     return title;
   }
   const amount = formatRupees(amountPaise);

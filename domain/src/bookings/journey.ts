@@ -71,8 +71,10 @@ export interface WaitText {
 }
 
 export interface StepText {
-  /** May contain {amount} and {method}. Null keeps the step off the timeline. */
-  title: LocalizedText | null;
+  /** May contain {amount} and {method}. */
+  title: LocalizedText;
+  /** On the timeline only until the next step is taken. */
+  isTransient?: true;
   upcomingTitle?: LocalizedText;
 }
 

@@ -2,7 +2,6 @@ import {
   CANCELLED_TRANSITIONS,
   GATEWAY_WAIT,
   MONEY_TRANSITIONS,
-  PAYMENT_WAIT,
   UNFINISHED_TRANSITIONS,
 } from './checkoutSteps';
 import {LAB_TEXTS} from './data/labTexts';
@@ -22,6 +21,7 @@ import {
   PENDING_VISIT_TRANSITIONS,
   RELEASE_TRANSITIONS,
   UNASSIGNED_WAIT,
+  VISIT_PAYMENT_WAIT,
 } from './visitSteps';
 
 type LabStage = keyof typeof LAB_TEXTS.stages;
@@ -86,7 +86,7 @@ export const LAB_JOURNEY: Journey<LabStage, LabStep> = {
   stages: {
     awaiting_payment: {
       status: 'created',
-      wait: PAYMENT_WAIT,
+      wait: VISIT_PAYMENT_WAIT,
       nextMilestone: 'paid',
       transitions: {
         ...UNFINISHED_TRANSITIONS,

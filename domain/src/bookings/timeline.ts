@@ -81,23 +81,26 @@ export function listRemainingMilestones(
     : [];
 }
 
+function isTransient(journey: Journey, step: string): boolean {
+  return getEntry(journey.texts.steps, step).isTransient ?? false;
+}
+
 export function listPastEntries(
   journey: Journey,
   state: JourneyState,
   events: BookingEvent[],
 ): TimelineEntry[] {
-  return events.flatMap(({step, detail, party, actorName, ...event}) => {
-    const title = getStepTitle(journey, step, detail);
-    if (!title) {
-      return [];
-    }
+  const shownEvents = events.filter(
+    event => event === events.at(-1) || !isTransient(journey, event.step),
+  );
+  return shownEvents.map(({step, detail, party, actorName, ...event}) => {
     const userName = actorName ? createLocalizedText(() => actorName) : null;
     return {
       key: String(event.sequence),
       step,
       state: 'done',
       isProblem: getEntry(journey.steps, step).isProblem ?? false,
-      title,
+      title: getStepTitle(journey, step, detail),
       detail: getStepDetailText(journey, state.items, detail),
       actorName: party === 'operations' ? OPERATIONS_NAME : userName,
       occurredAt: new Date(event.occurredAt).toISOString(),
@@ -118,20 +121,16 @@ export function buildTimeline(
   const waits = nextSteps.filter(nextStep => nextStep !== null);
   const otherSteps = waits
     .map(wait => wait.step)
-    .filter(step => !milestones.includes(step));
-  const upcomingEntries = [...otherSteps, ...milestones].flatMap<TimelineEntry>(
+    .filter(step => !milestones.includes(step) && !isTransient(journey, step));
+  const upcomingEntries = [...otherSteps, ...milestones].map<TimelineEntry>(
     step => {
       const text = getEntry(journey.texts.steps, step);
-      const title = text.upcomingTitle ?? text.title;
-      if (!title) {
-        return [];
-      }
       return {
         key: step,
         step,
         state: 'upcoming',
         isProblem: false,
-        title,
+        title: text.upcomingTitle ?? text.title,
         detail: null,
         actorName: null,
         occurredAt: null,

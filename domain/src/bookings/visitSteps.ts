@@ -1,6 +1,6 @@
 import {addMinutes, DAY_MINUTES} from '../time';
 import {OVERDUE_GRACE_MINUTES} from './applyStep';
-import {CHECKOUT_STEPS} from './checkoutSteps';
+import {CHECKOUT_STEPS, PAYMENT_WAIT} from './checkoutSteps';
 import {
   CLOSE,
   getEntry,
@@ -71,6 +71,15 @@ export const VISIT_STEPS = {
     guard: (state, now) =>
       now < getAcceptanceDeadline(state.startsAt) ? null : 'window_unavailable',
   },
+  payment_overdue: {
+    by: ['system'],
+    isMoney: true,
+    isProblem: true,
+    update: (state, _detail, now) => ({
+      isOverdue: true,
+      deadlineAt: PAYMENT_WAIT.getDueAt(state, now),
+    }),
+  },
   confirmed: {
     by: ['provider', 'operations'],
     notifies: ['family', 'provider'],
@@ -131,6 +140,17 @@ export const VISIT_STEPS = {
 } satisfies Record<string, StepDefinition>;
 
 type VisitStep = keyof typeof VISIT_STEPS;
+
+/** Payment closes when acceptance does. Until the booking lapses, it can still move to a new window. */
+export const VISIT_PAYMENT_WAIT: Wait<VisitStep> = {
+  ...PAYMENT_WAIT,
+  getDueAt: (state, now) => {
+    const lapsesAt = PAYMENT_WAIT.getDueAt(state, now);
+    const closesAt = getAcceptanceDeadline(state.startsAt);
+    return closesAt < lapsesAt ? closesAt : lapsesAt;
+  },
+  overdueStep: 'payment_overdue',
+};
 
 export const ACCEPTANCE_WAIT: Wait<VisitStep> = {
   step: 'confirmed',

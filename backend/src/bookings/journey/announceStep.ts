@@ -74,9 +74,6 @@ export async function announceStep(
   ]);
 
   const title = getStepTitle(journey, step, detail);
-  if (!title) {
-    return;
-  }
   const kind = `booking_${step}`;
   const target = {type: 'booking', id: booking.id} as const;
   const detailText = getStepDetailText(journey, booking.items, detail);

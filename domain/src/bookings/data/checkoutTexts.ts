@@ -146,7 +146,18 @@ export const CHECKOUT_TEXTS = {
   },
   steps: {
     booked: {title: {en: 'Booked', hi: 'बुकिंग की', te: 'బుక్ చేశారు'}},
-    payment_started: {title: null},
+    payment_started: {
+      title: {en: 'Payment started', hi: 'भुगतान शुरू हुआ', te: 'చెల్లింపు మొదలైంది'},
+      isTransient: true,
+    },
+    payment_overdue: {
+      title: {
+        en: 'The time to pay has passed',
+        hi: 'भुगतान का समय निकल गया',
+        te: 'చెల్లింపు గడువు ముగిసింది',
+      },
+      isTransient: true,
+    },
     payment_failed: {
       title: {
         en: 'Payment of {amount} did not go through',
@@ -242,9 +253,22 @@ export const CHECKOUT_TEXTS = {
     payment_started: {
       title: {en: 'Payment due', hi: 'भुगतान का आखिरी समय', te: 'చెల్లింపు గడువు'},
       hint: {
-        en: 'An unpaid booking is cancelled after this',
+        en: 'Without payment, this booking will be cancelled',
         hi: 'भुगतान न होने पर बुकिंग रद्द हो जाएगी',
         te: 'చెల్లించకపోతే బుకింగ్ రద్దవుతుంది',
+      },
+      overdue: {
+        label: {en: 'Not paid', hi: 'भुगतान नहीं हुआ', te: 'చెల్లించలేదు'},
+        headline: {
+          en: 'It is too late to pay for this time',
+          hi: 'इस समय के लिए अब भुगतान नहीं हो सकता',
+          te: 'ఈ సమయానికి ఇక చెల్లించలేరు',
+        },
+        hint: {
+          en: 'Choose a new time, then pay',
+          hi: 'नया समय चुनें, फिर भुगतान करें',
+          te: 'కొత్త సమయం ఎంచుకుని చెల్లించండి',
+        },
       },
     },
     paid: {
