@@ -91,6 +91,7 @@ export const LAB_JOURNEY: Journey<LabStage, LabStep> = {
       transitions: {
         ...UNFINISHED_TRANSITIONS,
         payment_started: 'payment_pending',
+        payment_overdue: STAY,
         rescheduled: STAY,
         lapsed: CLOSE,
       },
