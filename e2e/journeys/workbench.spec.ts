@@ -1,7 +1,8 @@
 import {
   acceptOffer,
   bookLabTests,
-  createCollectedBooking,
+  collectSample,
+  createConfirmedBooking,
   createPaidBooking,
   payBooking,
 } from '@kushalam/dev-server/actions/bookings';
@@ -155,19 +156,18 @@ test("a tap on the family's notification opens its booking", async ({
 test('the lab picks a generated report from its own file picker', async ({
   workbench: {page, demo, right},
 }) => {
-  const booking = await createCollectedBooking(demo.daughter, demo.lab, {
+  const booking = await createConfirmedBooking(demo.daughter, demo.lab, {
     memberId: demo.childMemberId,
     testIds: ['creatinine'],
   });
+  await collectSample(demo.lab, booking.id, 'WB-7001');
   const panel = page.getByRole('region', {name: 'Lab report'});
   await panel.getByLabel('Booking').selectOption(booking.id);
   await panel.getByRole('button', {name: 'Wrong name'}).click();
   await panel.getByRole('button', {name: 'Send to the phones'}).click();
   await panel.getByRole('status').waitFor();
 
-  await right.app
-    .getByLabel('Name or sample number')
-    .fill(booking.sampleNumber);
+  await right.app.getByLabel('Name or sample number').fill('WB-7001');
   await expect(
     right.app.getByRole('button', {name: 'Upload report'}),
   ).toHaveCount(1);

@@ -23,6 +23,10 @@
   font-family: var(--regular-font) !important;
 }
 
+.phone-window #root :is(input, textarea)[style*='ExtraBold'] {
+  font-family: var(--bold-font) !important;
+}
+
 .system-sheet {
   box-sizing: border-box;
   width: 100%;

@@ -1,5 +1,5 @@
 import type {PDFPageProxy} from 'pdfjs-dist';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useEffect, useMemo, useRef, useState, type ReactElement} from 'react';
 
 /** Canvas width at zoom 1, about 2.5 times a phone's width in CSS pixels. */
 const CANVAS_WIDTH = 1000;
@@ -12,13 +12,13 @@ interface PdfPageProps {
 function PageCanvas({page, zoom}: PdfPageProps): ReactElement {
   const canvasRef = useRef<HTMLCanvasElement>(null);
   const [isRendered, setIsRendered] = useState(false);
+  const viewport = useMemo(() => {
+    const {width} = page.getViewport({scale: 1});
+    return page.getViewport({scale: (CANVAS_WIDTH * zoom) / width});
+  }, [page, zoom]);
 
   useEffect(() => {
-    const scale = (CANVAS_WIDTH * zoom) / page.getViewport({scale: 1}).width;
-    const renderTask = page.render({
-      canvas: canvasRef.current,
-      viewport: page.getViewport({scale}),
-    });
+    const renderTask = page.render({canvas: canvasRef.current, viewport});
     renderTask.promise.then(
       () => setIsRendered(true),
       (error: Error) => {
@@ -28,9 +28,16 @@ function PageCanvas({page, zoom}: PdfPageProps): ReactElement {
       },
     );
     return () => renderTask.cancel();
-  }, [page, zoom]);
+  }, [page, viewport]);
 
-  return <canvas ref={canvasRef} data-rendered={isRendered} />;
+  return (
+    <canvas
+      ref={canvasRef}
+      width={viewport.width}
+      height={viewport.height}
+      data-rendered={isRendered}
+    />
+  );
 }
 
 /** Holds a canvas only while the page is near the viewport, so that memory use is independent of the page count. */

@@ -5,6 +5,7 @@ import {Router} from 'express';
 import {z} from 'zod';
 import {resetDemo} from '../demo/seedDemo';
 import type {DevServer} from '../DevServer';
+import {createReportRouter} from '../reports/router';
 import {createDevSession} from './createDevSession';
 import {getWorkbenchState} from './getWorkbenchState';
 
@@ -43,6 +44,8 @@ export function createWorkbenchRouter(server: DevServer): Router {
     const {phone, language} = parseFields(sessionBodySchema, request.body);
     response.status(201).json(await createDevSession(server, phone, language));
   });
+
+  router.use(createReportRouter(server));
 
   return router;
 }
