@@ -76,6 +76,7 @@ const styles = StyleSheet.create({
   },
   countries: {maxWidth: '100%', paddingVertical: spacing.xs},
   country: {
+    flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,

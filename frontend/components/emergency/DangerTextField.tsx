@@ -17,8 +17,9 @@ export default function DangerTextField<Input extends FieldValues, Output>(
 
   return (
     <View style={styles.field}>
-      <TextField multiline {...props} />
+      {/* Above the field, because the keyboard covers whatever is below it. */}
       <DangerCard signs={signs} />
+      <TextField multiline {...props} />
     </View>
   );
 }

@@ -5,7 +5,7 @@ import {
 } from '@react-navigation/native';
 import {useContext, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
 import {useCallerCountry} from '../../hooks/emergency/useCallerCountry';
 import {colors, radii, spacing, TOUCH_TARGET} from '../../theme';
@@ -14,8 +14,9 @@ import Text from '../Text';
 import Touchable from '../Touchable';
 import BannerNumbers from './BannerNumbers';
 
-/** From this text size on, the message goes under the numbers. */
+/** From this text size on, the numbers go under the message. */
 const STACKED_FONT_SCALE = 1.4;
+const NARROW_WIDTH = 360;
 
 interface EmergencyBannerProps {
   variant: 'full' | 'strip';
@@ -33,7 +34,9 @@ export default function EmergencyBanner({
   const {country, hasForeignNumber} = useCallerCountry();
   const isFull = variant === 'full';
   const hasHeadline = isFull && !isStacked;
-  const canOpenHelp = navigation !== undefined && route?.name !== 'Emergency';
+  const isNarrow = useWindowDimensions().width < NARROW_WIDTH;
+  const isOnHelpScreen = route?.name === 'Emergency';
+  const canOpenHelp = navigation !== undefined && !isOnHelpScreen;
 
   function getDetail(): string | null {
     if (country === 'unlisted') {
@@ -42,15 +45,21 @@ export default function EmergencyBanner({
     if (!hasHeadline) {
       return null;
     }
+    const moreHelp = t('emergency.banner.moreHelp');
     const hint = hasForeignNumber
       ? t('emergency.country.change')
       : t('emergency.numbers.ambulanceWithNumber', {
           number: INDIA_NUMBERS.ambulance,
         });
-    return `${hint} · ${t('emergency.banner.moreHelp')}`;
+    return isNarrow ? moreHelp : `${hint} · ${moreHelp}`;
   }
 
-  const title = t('emergency.banner.title');
+  const title = t(
+    isOnHelpScreen
+      ? 'emergency.banner.helpScreenTitle'
+      : 'emergency.banner.title',
+  );
+  const headlineVariant = isNarrow ? 'smallStrong' : 'bodyStrong';
   const detail = getDetail();
   const chevron = canOpenHelp ? '\u00A0›' : '';
   const messageStyle = [styles.message, !isStacked && styles.inlineMessage];
@@ -58,7 +67,7 @@ export default function EmergencyBanner({
     <>
       {!isFull && !isStacked && <Icon name="emergency" size={18} color="red" />}
       <View style={styles.text}>
-        <Text variant={hasHeadline ? 'bodyStrong' : 'small'} color="red">
+        <Text variant={hasHeadline ? headlineVariant : 'small'} color="red">
           {detail ? title : title + chevron}
         </Text>
         {detail ? <Text variant="small">{detail + chevron}</Text> : null}
@@ -71,7 +80,7 @@ export default function EmergencyBanner({
       testID="emergency-banner"
       style={[
         styles.banner,
-        !isStacked && styles.inline,
+        isStacked ? styles.stacked : styles.inline,
         isFull && styles.full,
       ]}>
       <BannerNumbers isFull={isFull} />
@@ -93,7 +102,8 @@ export default function EmergencyBanner({
 
 const styles = StyleSheet.create({
   banner: {paddingHorizontal: spacing.lg, backgroundColor: colors.redTint},
-  // Reversed, so that a screen reader reaches the call button first.
+  // Both are reversed, so that a screen reader reaches the call button first.
+  stacked: {flexDirection: 'column-reverse'},
   inline: {flexDirection: 'row-reverse', alignItems: 'center', gap: spacing.sm},
   full: {paddingVertical: spacing.sm, borderRadius: radii.card},
   message: {

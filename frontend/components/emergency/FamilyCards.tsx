@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {useEmergencyCards} from '../../hooks/emergency/useEmergencyCards';
 import {useSelectedMember} from '../../hooks/useMembers';
 import ChoiceGroup from '../ChoiceGroup';
+import SectionTitle from '../SectionTitle';
 import CallPrompts from './CallPrompts';
 import MemberCard from './MemberCard';
 
@@ -30,16 +31,19 @@ export default function FamilyCards({
   return (
     <>
       {cards.length > 1 && (
-        <ChoiceGroup
-          layout="scroll"
-          label={t('emergency.card.memberLabel')}
-          value={card.memberId}
-          onChange={setChosenMemberId}
-          options={cards.map(({memberId, name, relation}) => ({
-            value: memberId,
-            label: relation === 'self' ? t('common.me') : name,
-          }))}
-        />
+        <>
+          <SectionTitle title={t('emergency.card.memberLabel')} />
+          <ChoiceGroup
+            layout="scroll"
+            label={t('emergency.card.memberLabel')}
+            value={card.memberId}
+            onChange={setChosenMemberId}
+            options={cards.map(({memberId, name, relation}) => ({
+              value: memberId,
+              label: relation === 'self' ? t('common.me') : name,
+            }))}
+          />
+        </>
       )}
       <MemberCard key={card.memberId} card={card} />
     </>

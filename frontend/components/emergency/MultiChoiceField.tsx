@@ -33,6 +33,7 @@ export default function MultiChoiceField({
             <Chip
               key={option.value}
               label={option.label}
+              icon={isSelected ? 'check' : undefined}
               isSelected={isSelected}
               onPress={() =>
                 field.onChange(

@@ -1,10 +1,11 @@
 export const emergency = {
   banner: {
     title: 'Not for emergencies',
+    helpScreenTitle: 'In an emergency',
     call: 'Call {{number}}',
     callLabel: 'Emergency: call {{number}} now',
     callInCountryLabel: 'Emergency: call {{number}} now ({{country}})',
-    moreHelp: 'More help',
+    moreHelp: 'More\u00A0help',
     indiaOnly: "These numbers are India's",
   },
   numbers: {

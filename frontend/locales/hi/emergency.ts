@@ -3,10 +3,11 @@ import type {emergency as english} from '../en/emergency';
 export const emergency: typeof english = {
   banner: {
     title: 'ऐप इमरजेंसी के लिए नहीं',
+    helpScreenTitle: 'इमरजेंसी में',
     call: 'कॉल {{number}}',
     callLabel: 'इमरजेंसी: अभी {{number}} पर कॉल करें',
     callInCountryLabel: 'इमरजेंसी: अभी {{number}} पर कॉल करें ({{country}})',
-    moreHelp: 'और मदद',
+    moreHelp: 'और\u00A0मदद',
     indiaOnly: 'ये नंबर भारत के हैं',
   },
   numbers: {

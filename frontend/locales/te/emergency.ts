@@ -3,10 +3,11 @@ import type {emergency as english} from '../en/emergency';
 export const emergency: typeof english = {
   banner: {
     title: 'యాప్ అత్యవసరాలకు కాదు',
+    helpScreenTitle: 'అత్యవసరమైతే',
     call: 'కాల్ {{number}}',
     callLabel: 'అత్యవసరం: ఇప్పుడే {{number}}కి కాల్ చేయండి',
     callInCountryLabel: 'అత్యవసరం: ఇప్పుడే {{number}}కి కాల్ చేయండి ({{country}})',
-    moreHelp: 'ఇంకా సహాయం',
+    moreHelp: 'ఇంకా\u00A0సహాయం',
     indiaOnly: 'ఇవి భారత్ నంబర్లు',
   },
   numbers: {
@@ -83,7 +84,7 @@ export const emergency: typeof english = {
       'భారత్‌లో అత్యవసరమైతే {{emergency}}కి, అంబులెన్స్ కోసం {{ambulance}}కి కాల్ చేయండి.',
     fillIn: 'కార్డు నింపండి',
     addLocation: 'నా లొకేషన్ చేర్చండి',
-    addLocationWhenPresent: 'నేను వారితోనే ఉన్నాను: నా లొకేషన్ చేర్చండి',
+    addLocationWhenPresent: 'వారితోనే ఉన్నాను: లొకేషన్ చేర్చండి',
     locationDenied: 'కుశలంకు లొకేషన్ అనుమతి లేదు. చిరునామా, దగ్గరి గుర్తు చెప్పండి.',
     locationUnavailable: 'ఫోన్‌కు లొకేషన్ దొరకలేదు. చిరునామా, దగ్గరి గుర్తు చెప్పండి.',
     prompts: {

@@ -44,7 +44,7 @@ export const WEAK = defineConcept(
 export const MOVE = defineConcept(
   'move, moves, moving, movement*, lift*, raise, raising, working, kick*',
   'haath pair chal, haath chal, hil, hila*, hilt*, hildul*, uth, utha, kaam, harkat, halchal',
-  'kadal*, kadap*, kadil*, kadul*, kadl*, kadup*, ettal*, ettat*, leva*, lepal*, pani che*, paniche*, chalanam*',
+  'cheyi|kaalu|chetulu|kaallu aadat*|aadad*|aadal*, kadal*, kadap*, kadil*, kadul*, kadl*, kadup*, ettal*, ettat*, leva*, lepal*, pani che*, paniche*, chalanam*',
 );
 
 export const SEE = defineConcept(
@@ -94,8 +94,8 @@ export const WAKE = defineConcept(
 
 export const RESPOND = defineConcept(
   'respon*, responding~, react*, rispon*, respaand',
-  'jawab, pratikriya, harkat',
-  'spandin*, spandan*, palak*, paluk*, palk*, uluku*, chalanam*',
+  'jawab, hil dul, pratikriya, harkat',
+  'medalat*, medalad*, spandin*, spandan*, palak*, paluk*, palk*, uluku*, chalanam*',
 );
 export const OPEN = defineConcept(
   'open*',

@@ -23,7 +23,7 @@ export const HARMLESS_PHRASE = defineConcept(
   `food|phud poison*|poijan*|poijn*|paayijan*, panic|anxiety|migraine|gas|gastric|acidity|gout|sinus attack*|ataik, stroke of,
    cough*|sneez* fit|fits, fit|fits of|my|our|me|us|your|into|well|best|fine|certificate, that|which|whichever|whatever|slot|time|it fits,
    a fit person|man|woman, khaansi|chheenk*|hansi|gusse|migraine|maigren ka|ke daura|daure, daure par|pe, uric|folic|yurik acid|esid|yasid, acid reflux|peptic,
-   accident insurance|policy|claim|ward, by accident, passed out of|from, dying to|for, baby shower, blue gate|door|house|building|board,
+   accident insurance|policy|claim|ward|hospital|care, accident and trauma|emergency, by accident, passed out of|from, dying to|for, baby shower, blue gate|door|house|building|board,
    hair fall*, baal gir*|jhad*, fell|fall|fallen asleep|sick|ill, current|karant|karent bill|ledu|poyindi|cut, power cut,
    neela|neele|neeli|neelam gate|get|darwaz*|makan|ghar|building|getu`,
 );

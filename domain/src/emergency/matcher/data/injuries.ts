@@ -43,7 +43,7 @@ export const PERIOD = defineConcept(
 export const SWOLLEN = defineConcept(
   'swell*, getting big*|thick*, double the size, swollen~, swolen, sweling, puff*, balloon*',
   'sooj*, phool gaya|gayi|gaye|gya|gyi|gae|raha|rahi|rahe|rha|rhe|kar|ke',
-  'vaapu*, vaachipo*, vaachi po*, ubbi*, ubbu*, ubbaa*, pedav*|pedal*|naaluk*|gontu*|mukham*|moham* vaach*',
+  'vaapu*, vaachipo*, vaachi po*, ubbi*, ubbu*, ubbaa*, pedav*|pedal*|naaluk*|gontu*|mukham*|moham*|antaa|mottam vaach*',
 );
 export const ANAPHYLAXIS = defineConcept(
   'anaphyla*, anaphylaxis~, epipen, severe|serious|bad allergic|allergy|drug reaction',
@@ -61,7 +61,7 @@ export const THROAT_INFECTION = defineConcept(
 
 export const SERIOUS_INJURY = defineConcept(
   `accident~, accidents, axident, acident, eksident, aksident, yaksident*, run|ran over, knocked down, stabbed, stab wound*, fell|fallen in|into * water|well|tank|pool|pond|river|lake|canal|sump, gunshot, gun shot, been|got|was shot,
-   electrocut*, live wire, lightning, acid thrown, electric*|current|karant|karent|karentu shock|shaak, drown*, amputat*, caught|on fire, acid attack, cylinder|silendar|silindar blast|burst|phat*|pel*`,
+   electrocut*, live wire, lightning, acid thrown, electric*|current|karant|karent|karentu shock|shaak, drown*, amputat*, caught fire, clothes|saree|dress|set * on fire, acid attack, cylinder|silendar|silindar blast|burst|phat*|pel*`,
   `durghatna~, hadsa, hadse, kuchal*, karant|current|karent lag*, bijli ka jhatka, bijli gir*, chaku|chhura|chhuri maar*|ghop*|ghonp*, goli lag*|maar*, doob gaya|gayi|gaye|gya|gae,
    kuen|kuye|kue|talab|nadi|tanki me|mein gir*, aag lag*|pakad*, jhulas*, tezaab`,
   `rod*|road pramaad*, pramaadam jarig*, pramaadamlo, karent*|current|shock|shaak kott*|tagil*, katti* podich*, katti to podich*, munigi*, baavilo|cheruvulo|neellalo padi*|padd*, nippantuk*, nippu|mantalu antuk*, mantallo`,
@@ -113,7 +113,7 @@ export const STAND = defineConcept(
 );
 
 export const POISONED = defineConcept(
-  'poisoned, poisoning~, overdos*, overdose~, empty strip*|bottle*|packet* of sleeping|pills|tablets|pesticide|poison, over dose*|dos, ovardoz, ovardos, ovar dos|doz, gas leak*|leek*, carbon monoxide',
+  'poisoned, poisoning~, overdos*, overdose~, mandu taagi padi*, empty strip*|bottle*|packet* of sleeping|pills|tablets|pesticide|poison, over dose*|dos, ovardoz, ovardos, ovar dos|doz, gas leak*|leek*, carbon monoxide',
 );
 export const POISON = defineConcept(
   `poison~, poision, poijan, paayijan, pesticide~, insecticide~, weedicide, fertili*, spray, herbicide, weed|rat|cockroach killer, ratol, phenyl*, phenol, finail, finayal, finel, bleach, harpic, harpik, lizol,
@@ -144,9 +144,9 @@ export const MEDICINE = defineConcept(
 );
 export const TOO_MANY = defineConcept(
   `too many|much, many, double, extra, all * tablets|pills|medicines together, all * * tablets|pills|medicines, lot|lots of, handful, bunch, whole|full|entire strip*|bottle|packet|pack|box|sheet, strip|bottle of, strips,
-   ##|ten|fifteen|twenty|thirty|forty|fifty ${PILLS.replace('|tablet|', '|')}|paracetamol|dolo|crocin, all * sleeping, at once`,
-  'bahut|bohot|bahot|dher|kaafi saari|sari|saare|si, saari goliya*|neend, kai goliya*, zyada, poora|poori patta|patti|strip|paiket|packet|dabba|dibbi|botal|bottle|sheeshi|dibba, ek saath, das|bees|tees goliya*|neend',
-  'chaala maatralu|tablets|nidra*|taablets|ming*|ves*, ekkuva*, anni, maatralanni, mottam, okesari, oke sari, guppedu, padi|iravai|muppai maatralu|tablets|nidra*',
+   ##|ten|fifteen|twenty|thirty|forty|fifty ${PILLS.replace('|tablet|', '|')}|paracetamol|dolo|crocin, all * sleeping, sleeping pills|tablets, at once, in one go`,
+  'bahut|bohot|bahot|dher|kaafi saari|sari|saare|si, saari goliya*|neend, neend ki goliya*, kai goliya*, zyada, poora|poori patta|patti|strip|paiket|packet|dabba|dibbi|botal|bottle|sheeshi|dibba, ek saath, das|bees|tees goliya*|neend',
+  'chaala maatralu|tablets|nidra*|taablets|ming*|ves*, ekkuva*, anni, maatralanni, mottam, nidramaatralu, nidra maatralu, okesari, oke sari, guppedu, padi|iravai|muppai maatralu|tablets|nidra*',
 );
 
 export const SNAKE = defineConcept(
@@ -183,8 +183,8 @@ export const FANG_MARK = defineConcept(
 );
 export const BY_MISTAKE = defineConcept(
   'by mistake, accidental*, grandpas, grandmas, grandfathers, grandmothers',
-  'galti se',
-  'porapat*, teliyaka',
+  'galti se, daadi|daada|naani|naana|daadaji ki',
+  'porapat*, teliyaka, ammamma|naanamma|taatayya|taata maatral*|mandul*|tablets|bp|sugar',
 );
 export const FINGER = defineConcept(
   'finger*, thumb, toe',

@@ -44,7 +44,7 @@ export const FALL = defineConcept(
 /** The event is long past. */
 export const LONG_AGO = defineConcept(
   `${LONG_UNITS} ago|back|before|earlier|pehle|pahle|pahale|phle|pehele|kritam*|kinda*|mundu, in|since 19##|20##, 19##|20## me|mein|lo|se,
-   last|previous|pichle|pichhale|gaye|gata|poyina|ninnati ${LONG_UNITS}, long ago|back, in the past, childhood, as a child|kid, used to, last time`,
+   last|previous|pichle|pichhale|gaye|gata|poyina|ninnati ${LONG_UNITS}, long ago|back, in the past, childhood, as a child|kid|teenager, used to, last time`,
   'bachpan, pichli baar, purana|purani|purane, pehle kabhi',
   'gatam*, chinnappudu, chinnatanam*, appatlo, okappudu, poyinasari, poyina sari, nirudu, paata',
 );
@@ -66,7 +66,7 @@ export const ONGOING = defineConcept(
 /** The condition is named as a diagnosis, a risk or the reason for a test. */
 export const MEDICAL_HISTORY = defineConcept(
   `history, h / o, risk*, prevent*, avoid, survivor, recover*, follow up, followup, post, after his|her|my|the, previous, prior, old case, screening,
-   medicine*, medication*, meds, tablet*, drug*, disorder, physio*, rehab*, awareness, runs in, chance, chances, patient hai|hain|kabatti,
+   medicine*, medication*, meds, tablet*, drug*, disorder, physio*, rehab*, awareness, runs in, died of|from, passed away, gave me, chance, chances, patient hai|hain|kabatti,
    stroke|paralysis|fits|seizure|attack patient*`,
   'ki|ka|ke dawa*|goli*|ilaaj|mareez|khatra|khatre|jokhim|bimari|itihas, se bach*, rokne',
   'mandu*, maatra, maatral*, taablet*, rogi, peshent, charitra, raakunda, avakash*, muppu, nivaran*, kolukun*',
