@@ -1,4 +1,11 @@
 import {signUp} from '@kushalam/dev-server/actions/people';
+import {addRecord} from '@kushalam/dev-server/actions/reports';
+import {
+  createOldReportPdf,
+  expectPdfDrawn,
+  openLabReport,
+  openRecords,
+} from '../support/records';
 import {expect, test} from '../support/test';
 
 test('a phone-sized window shows the app alone', async ({openPreview}) => {
@@ -57,4 +64,29 @@ test('a phone with text at 200% shows larger text', async ({openPhone}) => {
   expect(
     (await measureNumberHeight(2)) / (await measureNumberHeight(1)),
   ).toBeCloseTo(2, 1);
+});
+
+test('a PDF page is drawn whole', async ({server, openPhone}) => {
+  const person = await signUp(server);
+  await addRecord(
+    person,
+    await createOldReportPdf('2026-03-02', [], person.name),
+    {
+      memberId: person.memberId,
+      title: 'Town Lab',
+      type: 'lab_report',
+      date: '2026-03-02',
+    },
+  );
+  const phone = await openPhone({person});
+  await openRecords(phone.page);
+  await openLabReport(phone.page);
+  await expectPdfDrawn(phone.page);
+  await phone.saveScreenshot('pdf-view');
+
+  const aspectRatio = await phone.page
+    .locator('canvas')
+    .evaluate(canvas => canvas.height / canvas.width);
+
+  expect(aspectRatio, 'the aspect ratio of A4').toBeCloseTo(Math.SQRT2);
 });

@@ -18,15 +18,6 @@
   scrollbar-width: none;
 }
 
-/* A phone falls back to system fonts for other scripts. A computer may have none. */
-.phone-window #root :is(input, textarea) {
-  font-family: var(--regular-font) !important;
-}
-
-.phone-window #root :is(input, textarea)[style*='ExtraBold'] {
-  font-family: var(--bold-font) !important;
-}
-
 .system-sheet {
   box-sizing: border-box;
   width: 100%;
