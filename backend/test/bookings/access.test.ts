@@ -72,6 +72,20 @@ describe('after a father revokes his consent', () => {
     );
   });
 
+  test('her list and its cursor do not change when he moves a visit', async () => {
+    const ids = [await scenario.createPaid(), await scenario.createPaid()];
+    await revokeDaughter();
+    const getPage = (cursor?: string) =>
+      scenario.daughter.call(bookingRoutes.listBookings, {
+        query: {limit: 1, cursor},
+      });
+    const firstPage = await getPage();
+    await rescheduleBooking(scenario.father, firstPage.items[0].id);
+    expect(await getPage()).toEqual(firstPage);
+    const secondPage = await getPage(firstPage.nextCursor!);
+    expect([firstPage.items[0].id, secondPage.items[0].id]).toEqual(ids.sort());
+  });
+
   test('she keeps her receipt', async () => {
     const id = await scenario.createPaid();
     await revokeDaughter();

@@ -25,8 +25,8 @@ const ORDERS = [
   ['diabetes_panel'],
 ];
 const ALL_ACTIONS = {...FAMILY_ACTIONS, ...LAB_ACTIONS, ...OPERATIONS_ACTIONS};
-/** What an action that the server offered may still answer, because of its input. */
-const OFFERED_ACTION_OUTCOMES = ['ok', 'no_other_provider', 'invalid_new_time'];
+/** What an action that the server offered may answer. */
+const OFFERED_ACTION_OUTCOMES = ['ok', 'no_other_provider'];
 
 const server = await setUpServer();
 

@@ -109,7 +109,9 @@ export function toJobView(job: FullJob, now: Date): Job {
     patientPhone: job.patientPhone,
     callbackPhone: job.callbackPhone,
     timeline: toJobTimeline(job, summary.nextStep),
-    actions,
+    actions: actions.filter(
+      action => action !== 'delay' || delayOptions.length > 0,
+    ),
     delayOptions: delayOptions.map(option => option.toISOString()),
   };
 }

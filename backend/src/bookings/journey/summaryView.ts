@@ -19,13 +19,16 @@ export interface Viewer {
   memberId: string | null;
   memberName: string | null;
   isPayerView: boolean;
+  /** An index into BOOKING_GROUPS. Never `needs_you` in the payer's view. */
   listGroup: 0 | 1 | 2;
 }
 
 /** Needs the user's `members` row and its `patient_access access` row, both left-joined. */
 export const VIEWER_COLUMNS = `
   members.id AS "memberId", members.name AS "memberName",
-  access.member_id IS NULL AS "isPayerView", bookings.list_group AS "listGroup"`;
+  access.member_id IS NULL AS "isPayerView",
+  CASE WHEN access.member_id IS NULL THEN greatest(bookings.list_group, 1)
+       ELSE bookings.list_group END AS "listGroup"`;
 
 function getProgress(booking: StoredBooking): BookingSummary['progress'] {
   if (booking.status === 'cancelled' || booking.status === 'refunded') {
@@ -60,7 +63,7 @@ function toPayerSummary(
     memberId: booking.memberId,
     amountPaise: booking.amountPaise,
     createdAt: booking.createdAt.toISOString(),
-    group: BOOKING_GROUPS[booking.listGroup] === 'past' ? 'past' : 'upcoming',
+    group: BOOKING_GROUPS[booking.listGroup],
     nextStep: getRefundStep(journey, booking.refundDueAt, now),
     isPayerView: true,
     startsAt: null,

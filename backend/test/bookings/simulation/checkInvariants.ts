@@ -26,9 +26,9 @@ export async function checkInvariants(
   const stored = await server.database.queryOne(
     `SELECT retained_paise AS "keptPaise",
        ARRAY(SELECT id FROM payments WHERE booking_id = $1) AS "paymentIds",
-       (SELECT coalesce(sum(refunds.amount_paise), 0)
-        FROM refunds JOIN payments ON payments.id = refunds.payment_id
-        WHERE booking_id = $1 AND refunds.gateway_ref IS NULL) AS "pendingRefundPaise",
+       ARRAY(SELECT json_build_object('id', refunds.id, 'amountPaise', refunds.amount_paise)
+             FROM refunds JOIN payments ON payments.id = refunds.payment_id
+             WHERE booking_id = $1 AND refunds.gateway_ref IS NULL) AS "pendingRefunds",
        ARRAY(SELECT json_build_object('step', step, 'detail', detail, 'occurredAt', occurred_at)
              FROM booking_events WHERE booking_id = $1 ORDER BY sequence) AS events
      FROM bookings WHERE id = $1`,
@@ -40,7 +40,7 @@ export async function checkInvariants(
 
   expect(booking.status, message).toBe(expected.status);
 
-  const isUnfinished = !isFinished(booking) || stored.pendingRefundPaise > 0;
+  const isUnfinished = !isFinished(booking) || stored.pendingRefunds.length > 0;
   expect(booking.nextStep !== null, message).toBe(isUnfinished);
   if (booking.nextStep) {
     const hasPassed =
@@ -54,8 +54,12 @@ export async function checkInvariants(
   const refunds = [...server.gateway.refunds.values()].filter(refund =>
     charges.some(charge => charge.gatewayRef === refund.gatewayRef),
   );
+  // A pending refund is already in the gateway's ledger if only its answer was lost.
+  const unsentRefunds = stored.pendingRefunds.filter(
+    ({id}) => !server.gateway.refunds.has(id),
+  );
   expect(stored.keptPaise, message).toBe(expected.keptPaise);
-  expect(sumPaise(refunds) + stored.pendingRefundPaise, message).toBe(
+  expect(sumPaise(refunds) + sumPaise(unsentRefunds), message).toBe(
     expected.owedPaise,
   );
   for (const {gatewayRef, amountPaise} of charges) {

@@ -14,7 +14,6 @@ import type {DevServer} from '@kushalam/dev-server/DevServer';
 import type {Booking} from '@kushalam/domain/contract/bookings';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {reportRoutes} from '@kushalam/domain/contract/reports';
-import {addMinutes} from '@kushalam/domain/time';
 import {createRow, PNG} from '../../records/fixtures';
 import {runOpsCommand} from '../runOpsCommand';
 
@@ -98,14 +97,13 @@ export const LAB_ACTIONS: Actions = {
   collect_sample: ({lab, booking}) => collectSample(lab, booking.id),
   receive_sample: ({lab, booking}) => receiveSample(lab, booking.id),
   reject_sample: ({lab, booking}) => rejectSample(lab, booking.id),
-  delay: ({server, lab, booking: {id}}) =>
-    lab.call(jobRoutes.delayJob, {
+  async delay({lab, booking: {id, createdAt}}) {
+    const {delayOptions} = await lab.call(jobRoutes.getJob, {params: {id}});
+    return lab.call(jobRoutes.delayJob, {
       params: {id},
-      body: {
-        dueAt: addMinutes(server.clock.now(), 30 * 60).toISOString(),
-        reason: 'Traffic',
-      },
-    }),
+      body: {dueAt: delayOptions.at(-1) ?? createdAt, reason: 'Traffic'},
+    });
+  },
   publish_report: publishPhoto,
   correct_report: correctValue,
   withdraw_report: ({lab, booking}) =>
