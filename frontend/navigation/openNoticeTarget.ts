@@ -21,3 +21,13 @@ export function openNoticeTarget(target: NoticeTarget): void {
       return navigationRef.navigate('Consents');
   }
 }
+
+/** True if `target` is a booking whose live timeline is on the screen. */
+export function isTimelineOpen(target: NoticeTarget): boolean {
+  const route = navigationRef.getCurrentRoute();
+  return (
+    (target.type === 'booking' || target.type === 'job') &&
+    (route?.name === 'BookingDetail' || route?.name === 'JobDetail') &&
+    route.params.bookingId === target.id
+  );
+}

@@ -2,7 +2,10 @@ import {useEffect} from 'react';
 import {useDevice} from '../../device/DeviceContext';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useNewNotice, useOpenNotice} from '../../hooks/useNotices';
-import {openNoticeTarget} from '../../navigation/openNoticeTarget';
+import {
+  isTimelineOpen,
+  openNoticeTarget,
+} from '../../navigation/openNoticeTarget';
 import {hideToast, showToast} from '../../utils/toast';
 
 /** Shows each new notice as a toast, and opens the target of a tapped system notification. */
@@ -11,13 +14,16 @@ export default function NoticeListener(): null {
   const language = useLanguage();
   const openNotice = useOpenNotice();
 
-  useNewNotice(notice =>
-    showToast({
-      title: notice.title[language],
-      message: notice.body[language],
-      onPress: () => openNotice(notice),
-    }),
-  );
+  useNewNotice(notice => {
+    // The toast would cover the step that it announces.
+    if (!isTimelineOpen(notice.target)) {
+      showToast({
+        title: notice.title[language],
+        message: notice.body[language],
+        onPress: () => openNotice(notice),
+      });
+    }
+  });
   useEffect(
     () => notifications.subscribeToTaps(openNoticeTarget),
     [notifications],

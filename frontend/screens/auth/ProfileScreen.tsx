@@ -6,8 +6,8 @@ import Button from '../../components/Button';
 import DiscardGuard from '../../components/DiscardGuard';
 import ErrorText from '../../components/ErrorText';
 import GenderField from '../../components/GenderField';
+import NameField from '../../components/NameField';
 import Screen from '../../components/Screen';
-import TextField from '../../components/TextField';
 import {useProfileForm} from '../../hooks/useProfileForm';
 
 export default function ProfileScreen(): ReactElement {
@@ -28,15 +28,7 @@ export default function ProfileScreen(): ReactElement {
           />
         </>
       }>
-      <TextField
-        control={control}
-        name="name"
-        label={t('common.fields.name')}
-        hint={t('common.fields.nameHint')}
-        autoComplete="name"
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="name" autoComplete="name" />
       <BirthDateField
         control={control}
         name="dob"

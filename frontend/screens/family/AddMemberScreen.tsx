@@ -17,6 +17,7 @@ import DiscardGuard from '../../components/DiscardGuard';
 import ErrorMessage from '../../components/ErrorMessage';
 import ErrorText from '../../components/ErrorText';
 import GenderField from '../../components/GenderField';
+import NameField from '../../components/NameField';
 import Screen from '../../components/Screen';
 import TextField from '../../components/TextField';
 import {useApiMutation} from '../../hooks/useApiMutation';
@@ -81,14 +82,7 @@ export default function AddMemberScreen({
           />
         </>
       }>
-      <TextField
-        control={control}
-        name="name"
-        label={t('common.fields.name')}
-        hint={t('common.fields.nameHint')}
-        autoCapitalize="words"
-        autoCorrect={false}
-      />
+      <NameField control={control} name="name" />
       <BirthDateField control={control} name="dob" />
       {isChild(dob) ? (
         <Callout

@@ -10,9 +10,14 @@ import type {Device} from '../../device/Device';
 import {navigationRef} from '../../navigation/navigationRef';
 import {API_URL} from './testApi';
 
+// Animations and polling then advance only inside `act`.
+beforeEach(() => {
+  jest.useFakeTimers();
+});
+
 /** Lets pending responses and react-query's batched notifications reach the screen. */
 export async function flushUpdates() {
-  await act(() => new Promise(resolve => setTimeout(resolve, 20)));
+  await act(() => jest.advanceTimersByTimeAsync(100));
 }
 
 export async function renderApp(device: Device) {

@@ -1,7 +1,3 @@
-import {configure} from '@testing-library/react-native';
-
-configure({asyncUtilTimeout: 15_000});
-
 jest.mock(
   'react-native-safe-area-context',
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
