@@ -1,6 +1,6 @@
 export const auth = {
   welcome: {
-    title: "Your family's health, in one place",
+    title: "Your family's health,\nin one place",
     book: 'Book lab tests at home',
     track: 'Follow every step to the report',
     keep: "Keep everyone's results together",

@@ -2,7 +2,7 @@ import type {auth as english} from '../en/auth';
 
 export const auth: typeof english = {
   welcome: {
-    title: 'पूरे परिवार की सेहत, एक ही जगह',
+    title: 'पूरे परिवार की सेहत,\nएक ही जगह',
     book: 'घर पर लैब जाँच बुक करें',
     track: 'रिपोर्ट तक हर क़दम देखें',
     keep: 'सबके नतीजे एक साथ रखें',

@@ -2,7 +2,7 @@ import type {auth as english} from '../en/auth';
 
 export const auth: typeof english = {
   welcome: {
-    title: 'మీ కుటుంబ ఆరోగ్యం, ఒకే చోట',
+    title: 'మీ కుటుంబ ఆరోగ్యం,\nఒకే చోట',
     book: 'ఇంటి వద్దే ల్యాబ్ పరీక్షలు',
     track: 'రిపోర్ట్ వరకు ప్రతి దశ చూడండి',
     keep: 'అందరి ఫలితాలు ఒకే చోట',

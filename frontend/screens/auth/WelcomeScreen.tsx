@@ -20,7 +20,7 @@ export default function WelcomeScreen({
   navigation,
 }: ScreenProps<'Welcome'>): ReactElement {
   const {t} = useTranslation();
-  const {height} = useWindowDimensions();
+  const isTall = useWindowDimensions().height >= PICTURE_MIN_HEIGHT;
   return (
     <ScreenFrame
       header={<BrandHeader />}
@@ -40,10 +40,11 @@ export default function WelcomeScreen({
       }>
       <ScrollBody style={styles.body}>
         <Card tone="sage" style={styles.hero}>
-          {height >= PICTURE_MIN_HEIGHT && (
-            <Picture name="family" width={220} />
-          )}
-          <Text variant="headline" align="center" headingLevel={2}>
+          {isTall && <Picture name="family" width={220} />}
+          <Text
+            variant={isTall ? 'headline' : 'title'}
+            align="center"
+            headingLevel={2}>
             {t('auth.welcome.title')}
           </Text>
           <Card isInner tone="mint" style={styles.features}>

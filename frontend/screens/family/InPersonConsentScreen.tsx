@@ -37,39 +37,7 @@ export default function InPersonConsentScreen({
   }
 
   return (
-    <Screen
-      title={t('family.inPerson.title')}
-      subtitle={member?.name}
-      footer={
-        <>
-          {record.error && (
-            <ErrorMessage message={getErrorMessage(record.error, language)} />
-          )}
-          {!isWithdrawal && (
-            <Button
-              label={t('family.inPerson.agree')}
-              isLoading={pendingAnswer === true}
-              disabled={record.isPending}
-              onPress={() => recordAnswer(true)}
-            />
-          )}
-          <Button
-            variant={isWithdrawal ? 'primary' : 'secondary'}
-            label={t(`family.inPerson.${isWithdrawal ? 'withdraw' : 'refuse'}`)}
-            isLoading={pendingAnswer === false}
-            disabled={record.isPending}
-            onPress={() => recordAnswer(false)}
-          />
-          {isWithdrawal && (
-            <Button
-              variant="secondary"
-              label={t('family.inPerson.keep')}
-              disabled={record.isPending}
-              onPress={() => navigation.goBack()}
-            />
-          )}
-        </>
-      }>
+    <Screen title={t('family.inPerson.title')} subtitle={member?.name}>
       <ChoiceGroup
         label={t('common.fields.language')}
         options={LANGUAGE_OPTIONS}
@@ -86,6 +54,33 @@ export default function InPersonConsentScreen({
         <PermissionList language={language} />
       </Card>
       <Text>{t('family.inPerson.note')}</Text>
+
+      {record.error && (
+        <ErrorMessage message={getErrorMessage(record.error, language)} />
+      )}
+      {!isWithdrawal && (
+        <Button
+          label={t('family.inPerson.agree')}
+          isLoading={pendingAnswer === true}
+          disabled={record.isPending}
+          onPress={() => recordAnswer(true)}
+        />
+      )}
+      <Button
+        variant={isWithdrawal ? 'primary' : 'secondary'}
+        label={t(`family.inPerson.${isWithdrawal ? 'withdraw' : 'refuse'}`)}
+        isLoading={pendingAnswer === false}
+        disabled={record.isPending}
+        onPress={() => recordAnswer(false)}
+      />
+      {isWithdrawal && (
+        <Button
+          variant="secondary"
+          label={t('family.inPerson.keep')}
+          disabled={record.isPending}
+          onPress={() => navigation.goBack()}
+        />
+      )}
     </Screen>
   );
 }
