@@ -3,6 +3,8 @@ import type {PDFPageProxy} from 'pdfjs-dist';
 import {
   useEffect,
   useEffectEvent,
+  useLayoutEffect,
+  useRef,
   useState,
   type ReactElement,
   type UIEvent,
@@ -37,6 +39,8 @@ export default function PdfView({
   onError,
 }: PdfViewProps): ReactElement {
   const [pages, setPages] = useState<PDFPageProxy[]>([]);
+  const containerRef = useRef<HTMLDivElement>(null);
+  const scrollFractionRef = useRef(0);
   const reportLoad = useEffectEvent(onLoad);
   const reportError = useEffectEvent(onError);
 
@@ -63,9 +67,20 @@ export default function PdfView({
     };
   }, [uri, password]);
 
+  // Keeps the current page in view when the pages change size.
+  useLayoutEffect(() => {
+    const container = containerRef.current;
+    container?.scrollTo({
+      top:
+        scrollFractionRef.current *
+        (container.scrollHeight - container.clientHeight),
+    });
+  }, [zoom]);
+
   function handleScroll({currentTarget}: UIEvent): void {
     const {scrollTop, scrollHeight, clientHeight} = currentTarget;
     const progress = scrollTop / Math.max(1, scrollHeight - clientHeight);
+    scrollFractionRef.current = progress;
     onPageChange?.(1 + Math.round(progress * Math.max(0, pages.length - 1)));
   }
 
