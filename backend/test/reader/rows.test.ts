@@ -75,6 +75,46 @@ test('a table of treatment goals under the same columns gives no results', async
   expect(rows).toEqual([UREA_ROW]);
 });
 
+test('a row of tiers is not a result with a range', async () => {
+  const rows = await readPrintoutRows(`
+  Test                Normal Range           Unit      Result
+  Urea                13 - 43                mg/dL     28
+  Cholesterol         <200    200-239                  >240`);
+  expect(rows).toEqual([UREA_ROW]);
+});
+
+test('a bill attached to the report gives no results', async () => {
+  const rows = await readPrintoutRows(
+    UREA_TABLE,
+    `
+  Description         Qty         Rate      Value
+  Haemogram           1           350       350`,
+  );
+  expect(rows).toEqual([UREA_ROW]);
+});
+
+test('opening hours after the end of the report are not a result', async () => {
+  const rows = await readPrintoutRows(`${UREA_TABLE}
+  *** End of Report ***
+  Open                7           days      6 - 9`);
+  expect(rows).toEqual([UREA_ROW]);
+});
+
+test('figures that do not line up with the results are not results', async () => {
+  const rows = await readPrintoutRows(`${UREA_TABLE}
+  Lowest standard       0.5       mg/dL`);
+  expect(rows).toEqual([UREA_ROW]);
+});
+
+test('a legend directly below the header does not change the columns', async () => {
+  const rows = await readPrintoutRows(`
+  Test                Result      Unit      Reference Range
+  Parameter           Desirable   Borderline                  High
+  Cholesterol         <200        200-239                     >240
+  Urea                28          mg/dL     13 - 43`);
+  expect(rows).toEqual([UREA_ROW]);
+});
+
 test('a table ruled with characters is read', async () => {
   const rows = await readPrintoutRows(`
   | PARAMETER | FINDINGS | UNITS | NORMALS |

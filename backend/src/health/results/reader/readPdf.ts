@@ -1,8 +1,5 @@
-import {
-  createEmptyReading,
-  type Reading,
-  type ReadingRow,
-} from '@kushalam/domain/results/reading';
+// Types only: loading the schemas would slow the start of the child process.
+import type {Reading, ReadingRow} from '@kushalam/domain/results/reading';
 import {extractText} from './layout/extractText';
 import {groupIntoLines, type Line} from './layout/lines';
 import {findCollectionDate} from './patient/collectionDate';
@@ -50,5 +47,11 @@ export async function readPdf(
   const extraction = await extractText(pdf, maxPageCount);
   return 'pages' in extraction
     ? readPages(extraction.pages.map(groupIntoLines))
-    : createEmptyReading(extraction.unreadReason, extraction.pageCount);
+    : {
+        patientName: null,
+        collectedOn: null,
+        pageCount: null,
+        rows: [],
+        ...extraction,
+      };
 }

@@ -22,7 +22,8 @@ const TRAILING_DETAILS = new RegExp(
   String.raw`[\s,/(-]*(?:\d|\b${NEXT_LABEL}\b|\([mf]\)).*$`,
   'i',
 );
-const PERSON_NAME = /^\p{L}[\p{L}\p{M}\p{Join_C} .,'’/()-]{1,79}$/u;
+// A text layer holds Indic letters in drawing order, which misspells names, so only Latin names are read.
+const PERSON_NAME = /^\p{sc=Latn}[\p{sc=Latn} .,'’/()-]{1,79}$/u;
 const NOT_A_PATIENT =
   /^dr\b|\b(?:labs?|laborator\w+|diagnostics?|patholog\w+|hospitals?|clinic|cent(?:re|er)|report|patient|details|information|self)\b/i;
 

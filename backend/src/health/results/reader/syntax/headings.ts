@@ -53,7 +53,7 @@ const ROLE_PATTERNS: [ColumnRole, RegExp][] = [
 const NOTES_TERM = createAlternation(String.raw`
   interpretations? notes? comments? remarks? impression advice disclaimer limitations? references? guidelines?
   clinical\s(?:significance|use|notes?|information) (?:bio\.?\s)?ref(?:erence|\.)?\s(?:ranges?|intervals?|values?)
-  expected\svalues causes end\sof\s(?:the\s)?report
+  expected\svalues causes
 `);
 const NOTES_HEADING = new RegExp(
   String.raw`^\W*(?:(?:please|test|result|important)\s)?${NOTES_TERM}\b`,
@@ -62,7 +62,7 @@ const NOTES_HEADING = new RegExp(
 
 const LEGEND_TERM = createAlternation(`
   interpretation category classification risk levels? conditions? causes? stage group (?<!report.)status range
-  pregnan(?:t|cy) desirable optimal borderline goals? targets? trimester increased decreased remarks? comments? meaning pattern
+  pregnan(?:t|cy) desirable optimal borderline goals? targets? trimester increased decreased remarks? comments? meaning indication grade pattern qty price amount
 `);
 const LEGEND_LABEL = new RegExp(String.raw`\b${LEGEND_TERM}\b`, 'i');
 
@@ -85,4 +85,13 @@ export function isNotesHeading(text: string): boolean {
 /** Matches a column label of a legend: a table that explains results instead of reporting them. */
 export function isLegendLabel(text: string): boolean {
   return LEGEND_LABEL.test(text);
+}
+
+export function isEndOfReport(text: string): boolean {
+  return /^\W*end of (?:the )?report/i.test(text);
+}
+
+/** A bill also has "Description" and "Value" columns. */
+export function isBillLabel(text: string): boolean {
+  return /^(?:qty|rate|price|amount|discount|mrp|charges?)\b/i.test(text);
 }

@@ -39,6 +39,14 @@ export function isLabelledRange(text: string): boolean {
   );
 }
 
+/** Matches several intervals that nothing labels, which are the cells of a row of tiers. */
+export function isIntervalSequence(text: string): boolean {
+  return (
+    (text.match(INTERVAL_WITH_UNIT)?.length ?? 0) > 1 &&
+    text.replace(INTERVAL_WITH_UNIT, '').trim() === ''
+  );
+}
+
 /** Separates the unit from a range that includes it. A range of several intervals stays as printed. */
 export function extractUnit(range: string): {unit: string; range: string} {
   const matches = [...range.matchAll(INTERVAL_WITH_UNIT)];

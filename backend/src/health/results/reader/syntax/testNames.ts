@@ -1,5 +1,6 @@
 import {createAlternation, createVocabularyMatcher, getWords} from './patterns';
 import {isLabelledRange, isRangeLabel} from './ranges';
+import {isQualitativeValue} from './values';
 
 const MAX_NAME_WORD_COUNT = 14;
 
@@ -21,7 +22,7 @@ const DETAIL_TERM = createAlternation(String.raw`
   name age sex gender dob id uhid mrn barcode phone mobile tel pin page date dr doctor referred ref
   (?:lab|reg|bill|visit|order|bed|room|lot|serial|op|ip)\.?\s?(?:no|number|code) accession ward client address
   (?:primary\s)?sample specimen container collected collection received reported registered printed report
-  tat turn\s?around instruments? analy[sz]er equipment machine model method(?:ology)?
+  tat turn\s?around instruments? analy[sz]er equipment machine linearity analytical detection\slimit model method(?:ology)?
 `);
 const REPORT_DETAIL = new RegExp(
   String.raw`^(?:patient\W{0,2}s?\s)?${DETAIL_TERM}\b(?! hormone)`,
@@ -59,6 +60,8 @@ export function isTestName(text: string): boolean {
     getWords(text).length <= MAX_NAME_WORD_COUNT &&
     !isReportDetail(text) &&
     (!isRangeLabel(text) || /^control$/i.test(text)) &&
-    !isLabelledRange(text)
+    !isLabelledRange(text) &&
+    !isQualitativeValue(text) &&
+    !/^tests?$/i.test(text)
   );
 }

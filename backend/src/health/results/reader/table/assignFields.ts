@@ -7,6 +7,7 @@ import {
 import type {ColumnRole} from '../syntax/headings';
 import {isNumber} from '../syntax/values';
 import {matchByForm} from './calibrateColumns';
+import {isAligned} from './columnEdges';
 import type {Column} from './columns';
 import type {TableLine} from './table';
 import {isContent, type Token} from './tokens';
@@ -64,10 +65,10 @@ function getRoleFromPrevious(
 
 function getRoleFromPosition(token: Token, columns: Column[]): ColumnRole {
   // A label, unit or flag in the same cell pushes a token out of a centred or right-aligned column.
-  const cell = token.cell ?? token;
+
   const overlappedColumn = findNearest(
     token,
-    columns.filter(column => getGap(cell, column) < 0),
+    columns.filter(column => getGap(token.cell, column) < 0),
   );
   if (overlappedColumn) {
     return overlappedColumn.role;
@@ -138,13 +139,15 @@ function mergeRange(tokens: Token[], columns: Column[]): TextBox | undefined {
   );
 }
 
-function isOffColumn(tokens: Token[], columns: Column[]): boolean {
-  const cell = mergeTokens(tokens.filter(isContent));
-  return (
-    cell !== undefined &&
-    columns.length > 0 &&
-    columns.every(column => getGap(cell, column) > 0)
-  );
+function isMisaligned(
+  tokens: Token[],
+  columns: Column[],
+  role: ColumnRole,
+): boolean {
+  const ownColumns = columns.filter(column => column.role === role);
+  const isInColumn = (token: Token): boolean =>
+    ownColumns.some(column => isAligned(token, column.edges));
+  return tokens.length > 0 && ownColumns.length > 0 && !tokens.some(isInColumn);
 }
 
 /** Sorts the tokens of a line into test, value, unit and range, and drops flags and other columns. */
@@ -155,16 +158,15 @@ export function assignFields(line: Token[], columns: Column[]): TableLine {
       .filter(placement => placement.role === role)
       .map(({token}) => token);
 
+  const valueTokens = removeFlags(getTokens('value'));
+
   return {
     tokens: line,
-    isOffColumns: (['value', 'unit', 'range'] as const).some(role =>
-      isOffColumn(
-        getTokens(role),
-        columns.filter(column => column.role === role),
-      ),
-    ),
+    isMisaligned:
+      isMisaligned(valueTokens, columns, 'value') ||
+      isMisaligned(getTokens('range'), columns, 'range'),
     test: mergeTokens(getTokens('test')),
-    value: mergeTokens(removeFlags(getTokens('value'))),
+    value: mergeTokens(valueTokens),
     unit: mergeTokens(
       getTokens('unit').filter(
         token => isContent(token) && !AMBIGUOUS_FLAG.test(token.text),

@@ -1,11 +1,10 @@
 import {findNearest, getMedian} from '../layout/geometry';
 import type {ColumnRole} from '../syntax/headings';
 import {isMethod, isTestName} from '../syntax/testNames';
+import {findColumnEdges} from './columnEdges';
 import type {Column} from './columns';
 import type {Table} from './table';
 import type {Token, TokenKind} from './tokens';
-
-const ALIGNMENT_TOLERANCE = 0.5;
 
 const ROLES_BY_KIND: Partial<Record<TokenKind, ColumnRole[]>> = {
   number: ['value', 'unknown'],
@@ -69,13 +68,11 @@ export function calibrateColumns({columns, sections}: Table): Column[] {
     const defaultLeft =
       column.role === 'test' && column === columns[0] ? 0 : column.left;
     const left = getMedian(tokens.map(token => token.left)) ?? defaultLeft;
-    const leftAligned = tokens.filter(
-      token => Math.abs(token.left - left) <= ALIGNMENT_TOLERANCE,
-    );
+
     return {
       role: column.role,
       headerSpan: column,
-      isLeftAligned: leftAligned.length > tokens.length / 2,
+      edges: findColumnEdges(tokens),
       left,
       right: getMedian(tokens.map(token => token.right)) ?? column.right,
     };

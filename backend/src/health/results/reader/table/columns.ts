@@ -5,11 +5,12 @@ import {
   isLegendLabel,
   type ColumnRole,
 } from '../syntax/headings';
+import type {ColumnEdges} from './columnEdges';
 
 export interface Column extends Span {
   role: ColumnRole;
   /** This and `headerSpan` are set by calibration, which moves the column to its cells. */
-  isLeftAligned?: boolean;
+  edges?: ColumnEdges;
   headerSpan?: Span;
 }
 

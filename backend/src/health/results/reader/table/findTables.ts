@@ -13,7 +13,7 @@ function findHeaders(lines: Line[]): Header[] {
   const headers: Header[] = [];
   let lineIndex = 0;
   while (lineIndex < lines.length) {
-    const header = readHeader(lines, lineIndex);
+    const header = readHeader(lines, lineIndex, headers.at(-1)?.end);
     if (header) {
       headers.push(header);
     }

@@ -1,6 +1,6 @@
 import {getGap, sliceBox, type TextBox} from '../layout/geometry';
 import type {Line} from '../layout/lines';
-import {isHeaderLabel, isNotesHeading} from '../syntax/headings';
+import {isBillLabel, isHeaderLabel, isNotesHeading} from '../syntax/headings';
 import {createColumns, type Column} from './columns';
 
 export interface Header {
@@ -78,13 +78,17 @@ function stackLabels(lines: Line[]): TextBox[] {
 export function readHeader(
   lines: Line[],
   lineIndex: number,
+  previousHeaderEnd = 0,
 ): Header | undefined {
   const line = lines[lineIndex] ?? [];
-  if (line.filter(cell => isHeaderLabel(cell.text)).length < 2) {
+  if (
+    line.filter(cell => isHeaderLabel(cell.text)).length < 2 ||
+    line.some(cell => isBillLabel(cell.text))
+  ) {
     return undefined;
   }
   const linesAbove = lines.slice(
-    Math.max(lineIndex - MAX_WRAP_LINE_COUNT, 0),
+    Math.max(lineIndex - MAX_WRAP_LINE_COUNT, previousHeaderEnd),
     lineIndex,
   );
   const above = takeWrappedLines(line, linesAbove.reverse()).reverse();

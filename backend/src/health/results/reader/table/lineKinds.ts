@@ -1,11 +1,13 @@
-import {isLegendLabel, isNotesHeading} from '../syntax/headings';
-import {containsInterval} from '../syntax/ranges';
+import {isEndOfReport, isLegendLabel, isNotesHeading} from '../syntax/headings';
+import {containsInterval, isRangeLabel} from '../syntax/ranges';
 import {isMethod, isOnlyMethod, isReportDetail} from '../syntax/testNames';
 import {isKnownUnit} from '../syntax/units';
 import {isModifier, isValue} from '../syntax/values';
 import type {Alignment} from './cellLines';
 import type {TableLine} from './table';
 import type {Token} from './tokens';
+
+const MIN_TIER_COUNT = 3;
 
 /** Matches the one line of a row that holds its value, or where a pending row's value would be. */
 export function isMainLine(
@@ -36,32 +38,39 @@ export function startsNotes({tokens, test, value}: TableLine): boolean {
   );
 }
 
-/** Matches a line of several labels and no result, which heads some other table. */
-export function isLabelLine({tokens, value, range, unit}: TableLine): boolean {
-  const labelCount = tokens.filter(
-    token => token.kind === 'text' || token.kind === 'flag',
-  ).length;
-  const hasFigures = tokens.some(
+function hasFigures({tokens}: TableLine): boolean {
+  return tokens.some(
     ({kind, text}) => kind === 'number' || containsInterval(text),
   );
+}
+
+/** Matches a line of several labels and no result, which heads some other table. */
+export function isLabelLine(line: TableLine): boolean {
+  const {tokens, value, range, unit} = line;
+  const labelCount = tokens.filter(
+    ({kind}) => kind === 'text' || kind === 'flag',
+  ).length;
   const firstText = tokens[0]?.text ?? '';
   const isInTable =
     isNotesHeading(firstText) ||
     (Boolean(value ?? unit ?? range) &&
       !isReportDetail(firstText) &&
       !isOnlyMethod(firstText));
-  return (
-    labelCount >= 2 &&
-    !hasFigures &&
-    isInTable &&
-    !isValue(value?.text ?? '') &&
-    !isModifier(value?.text ?? '')
-  );
+  const hasValue =
+    value !== undefined && (isValue(value.text) || isModifier(value.text));
+  return labelCount >= 2 && isInTable && !hasValue && !hasFigures(line);
 }
 
 export function startsLegend(line: TableLine): boolean {
+  const texts = line.tokens
+    .filter(({kind}) => kind === 'text' || kind === 'flag')
+    .map(token => token.text);
+  const tierCount = texts.filter(isRangeLabel).length;
+  const isTierHeader = tierCount >= MIN_TIER_COUNT && !hasFigures(line);
   return (
-    isLabelLine(line) && line.tokens.some(token => isLegendLabel(token.text))
+    isTierHeader ||
+    texts.some(isEndOfReport) ||
+    (isLabelLine(line) && texts.some(isLegendLabel))
   );
 }
 

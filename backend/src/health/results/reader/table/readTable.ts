@@ -105,8 +105,8 @@ export function readTable(printedTable: Table): ReadingRow[] {
   const alignment = detectAlignment(candidate =>
     sections.flatMap(section => readSection(section, candidate, nameWrapEdge)),
   );
-  // A centred cell's extent is known from its symmetry, so its name may wrap anywhere.
-  const wrapEdge = alignment === 'middle' ? 0 : nameWrapEdge;
+  // Only a top-aligned cell has no known end. In any other, the name may wrap anywhere.
+  const wrapEdge = alignment === 'top' ? nameWrapEdge : 0;
   return sections.flatMap(section =>
     toReadingRows(section, readSection(section, alignment, wrapEdge)),
   );

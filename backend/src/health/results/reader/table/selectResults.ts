@@ -1,5 +1,5 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
-import {containsInterval} from '../syntax/ranges';
+import {containsInterval, isIntervalSequence} from '../syntax/ranges';
 import {isReportDetail} from '../syntax/testNames';
 import {isKnownUnit} from '../syntax/units';
 import {isNumber, isQualitativeValue} from '../syntax/values';
@@ -11,14 +11,10 @@ import type {TableLine} from './table';
 type Context = 'results' | 'letterhead' | 'notes' | 'legend';
 
 const MIN_TITLE_SPACING_EM = 1.8;
-const UNITLESS_TEST = /\b(?:ratio|index|inr|ph|gravity)\b/i;
+const UNITLESS_TEST = /\b(?:ratio|index|i\.?n\.?r|ph|gravity)\b/i;
 const MICROSCOPY = /[hl]\.?p\.?f|cells?\b|\b[rw]\.?b\.?c|casts|crystals/i;
 const TWO_LIMITS = /^\d+\s?(?:[^\d\s.,:+]|to)\s?\d+$/;
 const IDENTIFIER = /^\d{5,}$/;
-
-function isMeasurement({value, unit, range}: ReadingRow): boolean {
-  return isNumber(value) && (isKnownUnit(unit) || containsInterval(range));
-}
 
 /** Judges a value that has neither a listed unit nor a range. */
 function isBareResult(
@@ -39,24 +35,34 @@ function isBareResult(
 
 function isResult(candidate: Result, context: Context): boolean {
   const {test, value, unit, range} = candidate.row;
-  const {isOffColumns} = candidate.cells.mainLine;
+  const {isMisaligned, range: printedRange} = candidate.cells.mainLine;
   const isComplete = isKnownUnit(unit) && range !== '';
   if (context === 'legend') {
-    return isComplete && isNumber(value) && !isOffColumns;
+    return isComplete && isNumber(value) && !isMisaligned;
+  }
+  if (isNumber(value) && containsInterval(range)) {
+    return true;
+  }
+  const needsAlignment = range === '' || context !== 'results';
+  if (
+    (isMisaligned && needsAlignment) ||
+    isIntervalSequence(printedRange?.text ?? '')
+  ) {
+    return false;
   }
   if (TWO_LIMITS.test(value)) {
     // Only a count under the microscope is reported as an interval.
     return MICROSCOPY.test(`${test} ${unit}`);
   }
-  if (isComplete || isMeasurement(candidate.row)) {
+  if (isComplete || (isNumber(value) && isKnownUnit(unit))) {
     return true;
-  }
-  if (context !== 'results' && (isOffColumns || value === '')) {
-    return false;
   }
   if (value === '') {
     return (
-      isKnownUnit(unit) || isQualitativeValue(range) || UNITLESS_TEST.test(test)
+      context === 'results' &&
+      (isKnownUnit(unit) ||
+        isQualitativeValue(range) ||
+        UNITLESS_TEST.test(test))
     );
   }
   const hasSupport =

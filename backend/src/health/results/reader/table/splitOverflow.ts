@@ -11,15 +11,13 @@ const LEADING_FLAG = new RegExp(`^(?:${FLAG}|normal|abnormal)(?= )`, 'i');
 
 /** "High 70 - 100" is a flag and a range, not a tier, when the range column starts after "High". */
 function splitFlagFromRange(token: Token, columns: Column[]): Token[] {
-  const column = columns.find(
-    ({role, isLeftAligned}) => role === 'range' && isLeftAligned,
-  );
+  const rangeLeft =
+    columns.find(column => column.role === 'range')?.edges?.left ?? -Infinity;
   const flag = LEADING_FLAG.exec(token.text)?.[0];
   if (
-    !column ||
     !flag ||
     token.kind !== 'labelledRange' ||
-    token.left > column.left - token.fontSize
+    token.left > rangeLeft - token.fontSize
   ) {
     return [token];
   }

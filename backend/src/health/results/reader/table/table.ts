@@ -22,8 +22,8 @@ export type Field = 'test' | 'value' | 'unit' | 'range';
 export interface TableLine extends Partial<Record<Field, TextBox>> {
   tokens: Token[];
   secondResult?: ReadingRow;
-  /** True when a cell lies beside the other cells of its column, as in a different table. */
-  isOffColumns?: boolean;
+  /** True when the value or the range does not line up with its column, as in a different table. */
+  isMisaligned?: boolean;
 }
 
 export function filterTokens(

@@ -7,7 +7,7 @@ import {
 import type {Line} from '../layout/lines';
 import {createMatcher} from '../syntax/patterns';
 import {INTERVAL, isLabelledRange, isRangeLabel} from '../syntax/ranges';
-import {UNIT} from '../syntax/units';
+import {isKnownUnit, UNIT} from '../syntax/units';
 import {
   DASH,
   FLAG,
@@ -31,12 +31,12 @@ export type TokenKind =
 export interface Token extends TextBox {
   kind: TokenKind;
   /** The extent of the cell that the token was split from. */
-  cell?: Span;
+  cell: Span;
 }
 
 const WORD_END = String.raw`(?=$|\s|${FLAG_SYMBOL})`;
 // A unit or a flag may touch its number: 5.4%, 12.5H.
-const NUMBER_END = String.raw`(?=$|\s|(?!\d)(?:${UNIT}|${FLAG})${WORD_END})`;
+const NUMBER_END = String.raw`(?![\d.,:+]|${DASH})`;
 
 // The first match decides.
 const TOKEN_SOURCES: [TokenKind, string][] = [
@@ -72,7 +72,7 @@ function scanTokens(cell: TextBox, start: number): Token[] | undefined {
       const following = scanTokens(cell, tokenEnd);
       return (
         following && [
-          {...sliceBox(cell, tokenStart, tokenEnd), kind},
+          {...sliceBox(cell, tokenStart, tokenEnd), kind, cell},
           ...following,
         ]
       );
@@ -89,7 +89,7 @@ function tokenizeCell(cell: TextBox, cellIndex: number): Token[] {
     tokens?.[0]?.kind !== 'interval' &&
     isLabelledRange(cell.text)
   ) {
-    return [{...cell, kind: 'labelledRange'}];
+    return [{...cell, kind: 'labelledRange', cell}];
   }
   if (tokens) {
     return tokens;
@@ -105,10 +105,11 @@ function tokenizeCell(cell: TextBox, cellIndex: number): Token[] {
         {
           ...sliceBox(cell, 0, cell.text.lastIndexOf(':', nameEnd) + 1),
           kind: 'text',
+          cell,
         },
         ...result,
       ]
-    : [{...cell, kind: 'text'}];
+    : [{...cell, kind: 'text', cell}];
 }
 
 /** Joins an interval whose limits are aligned in cells of their own: "13.0", "-", "17.0". */
@@ -120,7 +121,10 @@ function joinIntervalCells(line: Line): Line {
       const isSplitInterval =
         parts.length === cellCount &&
         isInterval(parts.map(part => part.text).join(' ')) &&
-        !parts.some(part => isInterval(part.text) || isSignedNumber(part.text));
+        !parts.some(
+          ({text}) =>
+            isInterval(text) || isSignedNumber(text) || isKnownUnit(text),
+        );
       if (isSplitInterval) {
         cells.splice(end - cellCount, cellCount, parts.reduce(mergeBoxes));
       }
@@ -131,9 +135,7 @@ function joinIntervalCells(line: Line): Line {
 
 /** Classifies the text of a line by its form alone. */
 export function tokenizeLine(line: Line): Token[] {
-  return joinIntervalCells(line).flatMap((cell, cellIndex) =>
-    tokenizeCell(cell, cellIndex).map(token => ({...token, cell})),
-  );
+  return joinIntervalCells(line).flatMap(tokenizeCell);
 }
 
 export function isContent(token: Token): boolean {
