@@ -4,6 +4,7 @@ import {
   splitByScript,
   type FontWeight,
 } from './fonts';
+import {measureText} from './measureText';
 
 export interface TextStyle {
   size: number;
@@ -25,19 +26,6 @@ const LINE_HEIGHT = 1.55;
 const BASELINE_OFFSET = 1.1;
 
 const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
-
-function measureText(
-  document: PDFKit.PDFDocument,
-  text: string,
-  style: TextStyle,
-): number {
-  let width = 0;
-  for (const run of splitByScript(text)) {
-    document.font(getFont(run.script, style.weight), style.size);
-    width += document.widthOfString(run.text);
-  }
-  return width;
-}
 
 function packLines(
   pieces: string[],
