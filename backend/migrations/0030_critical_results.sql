@@ -13,7 +13,7 @@ CREATE TABLE critical_results (
   results jsonb NOT NULL,
   raised_at timestamptz NOT NULL,
   repeat_at timestamptz,
-  -- When the lab was asked to phone.
+  -- From this time the lab must phone, for as long as the alert is open.
   escalated_at timestamptz,
   -- When it appears in the operations staff's list.
   attention_at timestamptz NOT NULL,

@@ -4,7 +4,7 @@ import {createProvider, signUp} from '@kushalam/dev-server/actions/people';
 import {uploadFile} from '@kushalam/dev-server/actions/reports';
 import {fileRoutes, MAX_FILE_SIZE_BYTES} from '@kushalam/domain/contract/files';
 import {DAY_MINUTES} from '@kushalam/domain/time';
-import {expect, test} from 'vitest';
+import {expect, test, vi} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
 import {
   addDocument,
@@ -179,4 +179,13 @@ test('an upload that a person never uses is deleted after a day', async () => {
   expect(await getDownloadStatus(asha, unusedFile.fileUrl)).toBe(404);
   expect(await server.context.fileStore.exists(unusedFile.id)).toBe(false);
   expect(await getDownloadStatus(asha, record.fileUrl)).toBe(200);
+});
+
+test('a person whose upload cannot be stored gets an error and can send it again', async () => {
+  vi.spyOn(server.context.fileStore, 'putStream').mockRejectedValueOnce(
+    new Error('No space left on device'),
+  );
+
+  await expect(uploadFile(asha, pdf)).rejects.toMatchObject({status: 500});
+  expect(await uploadFile(asha, pdf)).toMatchObject({sizeBytes: pdf.length});
 });

@@ -68,7 +68,7 @@ test('a doctor sees an unknown test that is outside range, and that other result
   const {text} = await readSummary(LONG_HISTORY);
 
   expect(text).toContain('Homocysteine 41.5');
-  expect(text).toMatch(/not on this page: \d+/);
+  expect(text).toMatch(/not on this page: \d+ \(outside range: 0\)/);
 });
 
 test('a doctor is not shown a result from years before the newest', async () => {

@@ -50,6 +50,7 @@ export async function storeFile(
       ],
     );
   } catch (error) {
+    content.destroy();
     await fileStore.delete(id);
     throw error;
   }

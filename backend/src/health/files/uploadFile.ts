@@ -1,5 +1,7 @@
 import {createReadStream} from 'node:fs';
-import {unlink} from 'node:fs/promises';
+import {mkdtemp, rm} from 'node:fs/promises';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {
   MAX_FILE_SIZE_BYTES,
   mimeTypeSchema,
@@ -18,16 +20,12 @@ type UploadRequest = RouteRequest<typeof fileRoutes.uploadFile>;
 
 const MAX_BASE_NAME_LENGTH = 60;
 
-const parseMultipart = multer({
-  storage: multer.diskStorage({}),
-  defParamCharset: 'utf8',
-  limits: {
-    fileSize: MAX_FILE_SIZE_BYTES,
-    files: 1,
-    fields: 10,
-    fieldSize: 1024,
-  },
-}).single('file');
+const FORM_LIMITS = {
+  fileSize: MAX_FILE_SIZE_BYTES,
+  files: 1,
+  fields: 10,
+  fieldSize: 1024,
+};
 
 function toUploadError(error: unknown): Error {
   if (error instanceof MulterError && error.code === 'LIMIT_FILE_SIZE') {
@@ -39,11 +37,16 @@ function toUploadError(error: unknown): Error {
     : new ProblemError('file_missing');
 }
 
-/** Streams the form's file to a temporary path, which the caller deletes. */
-function receiveFile({
-  request,
-  response,
-}: UploadRequest['http']): Promise<Express.Multer.File> {
+/** Streams the form's file into `directory`. */
+function receiveFile(
+  {request, response}: UploadRequest['http'],
+  directory: string,
+): Promise<Express.Multer.File> {
+  const parseMultipart = multer({
+    dest: directory,
+    defParamCharset: 'utf8',
+    limits: FORM_LIMITS,
+  }).single('file');
   return new Promise((resolve, reject) => {
     parseMultipart(request, response, (error?: unknown) => {
       if (error || !request.file) {
@@ -68,8 +71,10 @@ export async function uploadFile(
   context: Context,
   {user, http}: UploadRequest,
 ): Promise<StoredFile> {
-  const upload = await receiveFile(http);
+  // mkdtemp's mode 0700 hides the file from the machine's other accounts.
+  const directory = await mkdtemp(join(tmpdir(), 'kushalam-upload-'));
   try {
+    const upload = await receiveFile(http, directory);
     const fileType = await fileTypeFromFile(upload.path);
     const mimeType = mimeTypeSchema.safeParse(fileType?.mime).data;
     if (!fileType || !mimeType) {
@@ -83,6 +88,6 @@ export async function uploadFile(
       content: createReadStream(upload.path),
     });
   } finally {
-    await unlink(upload.path);
+    await rm(directory, {recursive: true, force: true});
   }
 }

@@ -19,10 +19,16 @@ export function createReportResults(
   rows: ReportRow[],
   publishedResults: StoredResult[],
 ): StoredResult[] {
-  const publishedByKey = indexRows(publishedResults);
   const collectedOn = toIndiaDate(job.collectedAt);
-  return [...indexRows(rows.filter(hasValue))].map(([key, row]) => ({
-    ...createResult(row, job.patient.gender),
+  const results = rows
+    .filter(hasValue)
+    .map(row => ({...createResult(row, job.patient.gender), collectedOn}));
+  if (publishedResults.length === 0) {
+    return results;
+  }
+  const publishedByKey = indexRows(publishedResults);
+  return [...indexRows(results)].map(([key, result]) => ({
+    ...result,
     collectedOn: publishedByKey.get(key)?.collectedOn ?? collectedOn,
   }));
 }

@@ -54,14 +54,10 @@ export function notifyFamilyOfAlert(
   });
 }
 
-export async function escalateToLab(
+export async function askLabToCall(
   transaction: Transaction,
-  {id, bookingId, providerId, patientName}: AlertParties,
+  {bookingId, providerId, patientName}: AlertParties,
 ): Promise<void> {
-  await transaction.query(
-    'UPDATE critical_results SET escalated_at = coalesce(escalated_at, $2) WHERE id = $1',
-    [id, transaction.now],
-  );
   const notice = createMessage(criticalCallNotice, {patientName});
   await notifyAccount(transaction, providerId, {
     notice,

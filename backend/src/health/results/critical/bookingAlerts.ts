@@ -7,7 +7,7 @@ import {addMinutes} from '@kushalam/domain/time';
 import type {Queryable, Transaction} from '../../../platform/database';
 import {
   announceAlert,
-  escalateToLab,
+  askLabToCall,
   notifyFamilyOfAlert,
   type AlertParties,
 } from './announceAlert';
@@ -85,10 +85,10 @@ export async function raiseAlert(
   );
   if (recipientCount === 0) {
     await transaction.query(
-      'UPDATE critical_results SET attention_at = $2 WHERE id = $1',
+      'UPDATE critical_results SET attention_at = $2, escalated_at = $2 WHERE id = $1',
       [id, now],
     );
-    await escalateToLab(transaction, alert);
+    await askLabToCall(transaction, alert);
   }
   return id;
 }

@@ -1,7 +1,7 @@
 import type {Sweep} from '../../../platform/work/sweep';
 import {
   announceAlert,
-  escalateToLab,
+  askLabToCall,
   notifyFamilyOfAlert,
 } from './announceAlert';
 import {criticalRepeatNotice} from './messages';
@@ -12,13 +12,14 @@ export const criticalRepeatSweep: Sweep = {
   dueColumn: 'repeat_at',
   async processRow(transaction, alertId) {
     await transaction.query(
-      'UPDATE critical_results SET repeat_at = NULL WHERE id = $1',
-      [alertId],
+      `UPDATE critical_results SET repeat_at = NULL, escalated_at = coalesce(escalated_at, $2)
+       WHERE id = $1`,
+      [alertId, transaction.now],
     );
     const alert = await announceAlert(transaction, alertId);
     await notifyFamilyOfAlert(transaction, alert, criticalRepeatNotice);
     if (alert.isOpen) {
-      await escalateToLab(transaction, alert);
+      await askLabToCall(transaction, alert);
     }
   },
 };

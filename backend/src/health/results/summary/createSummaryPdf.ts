@@ -29,7 +29,7 @@ interface Summary {
   now: Date;
 }
 
-/** The number of one-line rows that fit on the page. */
+/** Fits the page with a few wrapped rows. */
 const MAX_ROW_COUNT = 26;
 
 /** Day first and numeric, so that it fits a table cell in every language. */
@@ -90,8 +90,9 @@ function createContent(
   rowCount: number,
 ): PdfContent {
   const texts = SUMMARY_TEXTS[language];
-  const shownResults = sortByPriority(results).slice(0, rowCount);
-  const omittedCount = results.length - shownResults.length;
+  const sortedResults = sortByPriority(results);
+  const shownResults = sortedResults.slice(0, rowCount);
+  const omittedFlags = sortedResults.slice(rowCount).map(result => result.flag);
   const labNames = [
     ...new Set(shownResults.flatMap(result => result.providerName ?? [])),
   ];
@@ -102,7 +103,11 @@ function createContent(
     formatDate(toIndiaDate(now), language),
   ];
   const notes = [
-    omittedCount > 0 && texts.formatOmitted(omittedCount),
+    omittedFlags.length > 0 &&
+      texts.formatOmitted(
+        omittedFlags.length,
+        omittedFlags.filter(isOutsideRange).length,
+      ),
     labNames.length > 0 && texts.formatLabs(labNames.join(', ')),
     shownResults.some(result => !result.providerName) &&
       `* ${texts.addedByFamily}`,

@@ -16,7 +16,7 @@ interface SummaryTexts {
   disclaimer: string;
   formatAge(age: number): string;
   formatLabs(labNames: string): string;
-  formatOmitted(resultCount: number): string;
+  formatOmitted(resultCount: number, outsideRangeCount: number): string;
 }
 
 export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
@@ -42,11 +42,11 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
     noResults: 'There are no results in Records yet.',
     addedByFamily: 'Added by family.',
     disclaimer:
-      'Each result is compared only with the range that its own lab printed; a dash means that it could not be compared. This is not a diagnosis.',
+      'Dates are day/month/year. Each result is compared only with the range that its own lab printed; a dash means that it could not be compared. This is not a diagnosis.',
     formatAge: age => `Age ${age}`,
     formatLabs: labNames => `Reported by ${labNames}.`,
-    formatOmitted: resultCount =>
-      `Other recent results in the app, not on this page: ${resultCount}.`,
+    formatOmitted: (resultCount, outsideRangeCount) =>
+      `Other recent results in the app, not on this page: ${resultCount} (outside range: ${outsideRangeCount}).`,
   },
   hi: {
     title: 'हाल के लैब नतीजे',
@@ -70,11 +70,11 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
     noResults: 'रिकॉर्ड में अभी कोई नतीजा नहीं है।',
     addedByFamily: 'परिवार ने जोड़ा।',
     disclaimer:
-      'हर नतीजे की तुलना सिर्फ़ उसी लैब की छापी हुई सीमा से की गई है; डैश का मतलब है कि तुलना नहीं हो सकी। यह बीमारी की पहचान नहीं है।',
+      'तारीख़ें दिन/महीना/साल में हैं। हर नतीजे की तुलना सिर्फ़ उसी लैब की छापी हुई सीमा से की गई है; डैश का मतलब है कि तुलना नहीं हो सकी। यह बीमारी की पहचान नहीं है।',
     formatAge: age => `उम्र ${age}`,
     formatLabs: labNames => `लैब: ${labNames}।`,
-    formatOmitted: resultCount =>
-      `हाल के बाकी नतीजे, जो ऐप में हैं पर इस पन्ने पर नहीं: ${resultCount}।`,
+    formatOmitted: (resultCount, outsideRangeCount) =>
+      `हाल के बाकी नतीजे, जो ऐप में हैं पर इस पन्ने पर नहीं: ${resultCount} (सीमा से बाहर: ${outsideRangeCount})।`,
   },
   te: {
     title: 'ఇటీవలి ల్యాబ్ ఫలితాలు',
@@ -98,10 +98,10 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
     noResults: 'రికార్డుల్లో ఇంకా ఫలితాలు లేవు.',
     addedByFamily: 'కుటుంబం చేర్చినది.',
     disclaimer:
-      'ప్రతి ఫలితాన్ని ఆ ల్యాబ్ ముద్రించిన పరిధితో మాత్రమే పోల్చాం; గీత ఉంటే పోల్చలేకపోయామని అర్థం. ఇది వ్యాధి నిర్ధారణ కాదు.',
+      'తేదీలు రోజు/నెల/సంవత్సరం క్రమంలో ఉన్నాయి. ప్రతి ఫలితాన్ని ఆ ల్యాబ్ ముద్రించిన పరిధితో మాత్రమే పోల్చాం; గీత ఉంటే పోల్చలేకపోయామని అర్థం. ఇది వ్యాధి నిర్ధారణ కాదు.',
     formatAge: age => `వయసు ${age}`,
     formatLabs: labNames => `ల్యాబ్: ${labNames}.`,
-    formatOmitted: resultCount =>
-      `యాప్‌లో ఉండి ఈ పేజీలో లేని మిగతా ఇటీవలి ఫలితాలు: ${resultCount}.`,
+    formatOmitted: (resultCount, outsideRangeCount) =>
+      `యాప్‌లో ఉండి ఈ పేజీలో లేని మిగతా ఇటీవలి ఫలితాలు: ${resultCount} (పరిధి దాటినవి: ${outsideRangeCount}).`,
   },
 };
