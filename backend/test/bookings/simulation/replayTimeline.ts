@@ -8,7 +8,6 @@ const STATUS_AFTER_STEP = {
   collected: 'sample_collected',
   recollection_booked: 'confirmed',
   report_ready: 'report_ready',
-  report_withdrawn: 'sample_collected',
 };
 const CLOSING_STEPS = [
   'cancelled',
@@ -122,6 +121,8 @@ export function replayTimeline(createdBooking, events) {
         countSteps('refund_started') === countSteps('refund_completed')
           ? 'refunded'
           : status;
+    } else if (status === 'report_ready' && step === 'report_withdrawn') {
+      status = 'sample_collected';
     } else if (status !== 'cancelled' && status !== 'refunded') {
       status = STATUS_AFTER_STEP[step] ?? status;
     }
