@@ -15,3 +15,15 @@ export const printedRowSchema = z.object({
   section: createTextSchema(200).optional(),
 });
 export type PrintedRow = z.infer<typeof printedRowSchema>;
+
+/** Returns only the printed fields of a row and its critical mark. */
+export function toReportRow({
+  test,
+  value,
+  unit,
+  range,
+  section,
+  isCritical = false,
+}: PrintedRow & {isCritical?: boolean}): PrintedRow & {isCritical: boolean} {
+  return {test, value, unit, range, section, isCritical};
+}

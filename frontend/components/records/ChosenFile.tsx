@@ -4,6 +4,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {spacing} from '../../theme';
 import {joinDetails} from '../../utils/resultText';
 import Button from '../Button';
@@ -27,6 +28,8 @@ export default function ChosenFile({
 }: ChosenFileProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {useFontScale} = useDevice();
+  const flexBasis = 180 * useFontScale();
   const [isChanging, setIsChanging] = useState(false);
   const pageCount = reading?.pageCount ?? 0;
   const valueCount = reading?.rows.filter(({value}) => value).length ?? 0;
@@ -39,7 +42,7 @@ export default function ChosenFile({
     <>
       <Card style={styles.card}>
         <Row wrap gap={spacing.xs} justify="flex-end">
-          <Row style={styles.file}>
+          <Row style={[styles.file, {flexBasis}]}>
             <Icon
               name={
                 file.mimeType === 'application/pdf' ? 'picture-as-pdf' : 'image'
@@ -85,6 +88,6 @@ export default function ChosenFile({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.md, paddingRight: spacing.xs},
-  file: {flexGrow: 1, flexShrink: 1, flexBasis: 180},
+  file: {flexGrow: 1, flexShrink: 1},
   text: {flex: 1},
 });

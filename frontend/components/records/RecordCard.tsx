@@ -55,17 +55,19 @@ export default function RecordCard({
           navigation.navigate('RecordDetail', {recordId: record.id})
         }
         style={styles.content}>
-        <Row
-          align="flex-start"
-          style={action ? styles.besideAction : undefined}>
+        <Row align="flex-start">
           <View style={styles.icon}>
             <Icon name={TYPE_ICONS[type]} />
           </View>
           <View style={styles.text}>
-            <Text variant="bodyStrong">{getRecordTitle(record, language)}</Text>
-            <Text variant="small" color="muted">
-              {joinDetails(memberName, formatDate(record.date, language))}
-            </Text>
+            <View style={action ? styles.besideAction : undefined}>
+              <Text variant="bodyStrong">
+                {getRecordTitle(record, language)}
+              </Text>
+              <Text variant="small" color="muted">
+                {joinDetails(memberName, formatDate(record.date, language))}
+              </Text>
+            </View>
             <Text variant="small" color="muted">
               {joinDetails(
                 t(`records.types.${type}`),
@@ -104,7 +106,7 @@ const ICON_BOX_SIZE = 40;
 const styles = StyleSheet.create({
   card: {padding: 0},
   content: {gap: spacing.sm, padding: spacing.md},
-  besideAction: {paddingRight: TOUCH_TARGET},
+  besideAction: {paddingRight: TOUCH_TARGET - spacing.xs},
   icon: {
     width: ICON_BOX_SIZE,
     height: ICON_BOX_SIZE,

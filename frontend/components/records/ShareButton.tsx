@@ -2,16 +2,22 @@ import type {StoredFile} from '@kushalam/domain/contract/files';
 import type {RecordDetail} from '@kushalam/domain/contract/records';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useWindowDimensions} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {useShare, type ShareRequest} from '../../hooks/records/useShare';
 import {useLanguage} from '../../hooks/useLanguage';
 import {getErrorMessage} from '../../utils/apiError';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import ErrorText from '../ErrorText';
+import IconButton from '../IconButton';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
 import Sheet from '../Sheet';
 import Text from '../Text';
+
+/** In a narrower window, the label would crowd the button beside this one. */
+const MIN_LABELLED_WIDTH = 380;
 
 /** Shares a record's file. For a lab report it also offers the doctor's summary and the FHIR bundle. */
 export default function ShareButton({
@@ -25,6 +31,9 @@ export default function ShareButton({
   const language = useLanguage();
   const [isSheetVisible, setIsSheetVisible] = useState(false);
   const share = useShare(record.memberId);
+  const {useFontScale} = useDevice();
+  const isNarrow =
+    useWindowDimensions().width < MIN_LABELLED_WIDTH * useFontScale();
 
   function startSharing(): void {
     if (record.type === 'lab_report') {
@@ -50,13 +59,23 @@ export default function ShareButton({
 
   return (
     <>
-      <Button
-        variant="secondary"
-        icon="share"
-        label={t('common.share')}
-        isLoading={share.isPending}
-        onPress={startSharing}
-      />
+      {isNarrow ? (
+        <IconButton
+          variant="mist"
+          icon="share"
+          label={t('common.share')}
+          disabled={share.isPending}
+          onPress={startSharing}
+        />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="share"
+          label={t('common.share')}
+          isLoading={share.isPending}
+          onPress={startSharing}
+        />
+      )}
       <Sheet
         isVisible={isSheetVisible}
         title={t('records.share.title')}

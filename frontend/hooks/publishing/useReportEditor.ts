@@ -3,13 +3,14 @@ import {
   type ReportConfirmations,
   type ReportDraft,
 } from '@kushalam/domain/contract/reports';
+import {toReportRow} from '@kushalam/domain/results/row';
 import {useState} from 'react';
 import {hasErrorCode} from '../../utils/apiError';
 import {useFileUpload, type FileUpload} from '../records/useFileUpload';
 import {useApiMutation} from '../useApiMutation';
 import {useServices} from '../useServices';
 import type {ReportPurpose} from './useReportDraft';
-import {toReportRow, useRowEditor, type RowEditor} from './useRowEditor';
+import {useRowEditor, type RowEditor} from './useRowEditor';
 
 /** What the lab confirms or adds in the last step before publishing. */
 export interface ReviewAnswers extends Partial<ReportConfirmations> {

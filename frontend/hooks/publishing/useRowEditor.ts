@@ -1,6 +1,6 @@
 import type {ReportRow} from '@kushalam/domain/contract/reports';
 import {mergePastedRows} from '@kushalam/domain/results/changes';
-import type {PrintedRow} from '@kushalam/domain/results/row';
+import {toReportRow, type PrintedRow} from '@kushalam/domain/results/row';
 import {useCallback, useState} from 'react';
 import {useDevice} from '../../device/DeviceContext';
 
@@ -22,17 +22,6 @@ export interface RowEditor {
   loadRows: (rows: SourceRow[]) => void;
   hasPendingReplacement: boolean;
   answerReplacement: (isAccepted: boolean) => void;
-}
-
-export function toReportRow({
-  test,
-  value,
-  unit,
-  range,
-  section,
-  isCritical = false,
-}: SourceRow): ReportRow {
-  return {test, value, unit, range, section, isCritical};
 }
 
 /** The rows that a lab or a family checks against a report. */

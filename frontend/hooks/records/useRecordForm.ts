@@ -1,13 +1,9 @@
 import {recordFieldsSchema} from '@kushalam/domain/contract/records';
-import type {PrintedRow} from '@kushalam/domain/results/row';
+import {toReportRow, type PrintedRow} from '@kushalam/domain/results/row';
 import {useRef, useState} from 'react';
 import type {z} from 'zod';
 import {hasErrorCode} from '../../utils/apiError';
-import {
-  toReportRow,
-  useRowEditor,
-  type RowEditor,
-} from '../publishing/useRowEditor';
+import {useRowEditor, type RowEditor} from '../publishing/useRowEditor';
 import {useSchemaForm, type SchemaForm} from '../useSchemaForm';
 
 type RecordFields = z.infer<typeof recordFieldsSchema>;

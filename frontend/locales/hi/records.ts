@@ -32,7 +32,7 @@ export const records: typeof english = {
   unpin: '{{title}} से पिन हटाएँ',
   detail: {
     title: 'रिकॉर्ड',
-    collected: '{{name}} · सैंपल {{date}}',
+    collected: '{{name}} · {{date}}',
     original: 'लैब की रिपोर्ट',
     details: 'जानकारी',
     about: 'इस रिकॉर्ड के बारे में',

@@ -16,7 +16,7 @@ export const results: typeof english = {
   },
   range: 'लैब की सीमा {{range}}',
   noRange: 'लैब ने सीमा नहीं दी',
-  previous: '{{date}} को {{value}} था',
+  previous: 'पिछली बार {{value}} ({{date}})',
   showAll: 'सभी {{count}} नतीजे दिखाएँ',
   disclaimer:
     'हर नतीजे की तुलना सिर्फ़ उसी लैब की छपी सीमा से की गई है। इसका मतलब डॉक्टर बता सकते हैं।',

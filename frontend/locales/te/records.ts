@@ -32,7 +32,7 @@ export const records: typeof english = {
   unpin: '{{title}} పిన్ తీసేయండి',
   detail: {
     title: 'రికార్డు',
-    collected: '{{name}} · శాంపిల్ {{date}}',
+    collected: '{{name}} · {{date}}',
     original: 'ల్యాబ్ రిపోర్ట్',
     details: 'వివరాలు',
     about: 'ఈ రికార్డు గురించి',

@@ -16,7 +16,7 @@ export const results: typeof english = {
   },
   range: 'ల్యాబ్ పరిధి {{range}}',
   noRange: 'ల్యాబ్ పరిధి ఇవ్వలేదు',
-  previous: '{{date}}న {{value}}',
+  previous: 'గతసారి {{value}} ({{date}})',
   showAll: 'మొత్తం {{count}} ఫలితాలు చూపించు',
   disclaimer: 'ప్రతి ఫలితాన్ని ఆ ల్యాబ్ ఇచ్చిన పరిధితో మాత్రమే పోల్చాం. దాని అర్థం డాక్టర్ చెప్పగలరు.',
   partial: {

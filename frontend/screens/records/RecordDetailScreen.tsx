@@ -2,9 +2,9 @@ import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {formatDate} from '@kushalam/domain/dateFormat';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
-import ButtonRow from '../../components/ButtonRow';
 import EmptyState from '../../components/EmptyState';
 import QueryView from '../../components/QueryView';
 import FileView from '../../components/records/FileView';
@@ -15,6 +15,7 @@ import ShareButton from '../../components/records/ShareButton';
 import CriticalResultCards from '../../components/results/CriticalResultCards';
 import ReportNotices from '../../components/results/ReportNotices';
 import ResultList from '../../components/results/ResultList';
+import Row from '../../components/Row';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import Sheet from '../../components/Sheet';
@@ -22,6 +23,7 @@ import {useRecord} from '../../hooks/records/useRecord';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useMember} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
+import {spacing} from '../../theme';
 import {getProblem, hasErrorCode} from '../../utils/apiError';
 import {joinDetails} from '../../utils/resultText';
 
@@ -84,19 +86,21 @@ export default function RecordDetailScreen({
       isScrollable={!isFileShown}
       footer={
         file && (
-          <ButtonRow>
-            {isFileShown ? (
-              <Button
-                variant="secondary"
-                icon="info-outline"
-                label={t('records.detail.details')}
-                onPress={() => setIsAboutVisible(true)}
-              />
-            ) : (
-              <OriginalReportButton record={record} file={file} />
-            )}
+          <Row gap={spacing.sm}>
+            <View style={styles.mainAction}>
+              {isFileShown ? (
+                <Button
+                  variant="secondary"
+                  icon="info-outline"
+                  label={t('records.detail.details')}
+                  onPress={() => setIsAboutVisible(true)}
+                />
+              ) : (
+                <OriginalReportButton record={record} file={file} />
+              )}
+            </View>
             <ShareButton record={record} file={file} />
-          </ButtonRow>
+          </Row>
         )
       }>
       {isFileShown ? (
@@ -135,3 +139,7 @@ export default function RecordDetailScreen({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  mainAction: {flex: 1},
+});

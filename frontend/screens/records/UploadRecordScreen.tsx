@@ -8,21 +8,22 @@ import FieldFrame from '../../components/FieldFrame';
 import FileField from '../../components/records/FileField';
 import RecordFormFields from '../../components/records/RecordFormFields';
 import Screen from '../../components/Screen';
+import {useDevice} from '../../device/DeviceContext';
 import {useNewRecord} from '../../hooks/records/useNewRecord';
 import {useConsentedMembers, useMember} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
-import {showToast} from '../../utils/toast';
 
 export default function UploadRecordScreen({
   route,
   navigation,
 }: ScreenProps<'UploadRecord'>): ReactElement {
   const {t} = useTranslation();
+  const {haptics} = useDevice();
   const members = useConsentedMembers();
   const [memberId, setMemberId] = useState(route.params.memberId);
   const member = useMember(memberId);
   const {draft, fileUpload, form} = useNewRecord(memberId, record => {
-    showToast({title: t('records.form.saved')});
+    haptics.playFeedback('success');
     navigation.replace('RecordDetail', {recordId: record.id});
   });
 
