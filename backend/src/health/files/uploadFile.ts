@@ -42,6 +42,10 @@ function receiveFile(
   {request, response}: UploadRequest['http'],
   directory: string,
 ): Promise<Express.Multer.File> {
+  // multer never calls back for a request that was aborted before it started.
+  if (request.destroyed) {
+    throw new ProblemError('file_missing');
+  }
   const parseMultipart = multer({
     dest: directory,
     defParamCharset: 'utf8',

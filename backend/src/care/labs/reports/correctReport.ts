@@ -3,6 +3,7 @@ import type {
   Publication,
   reportRoutes,
 } from '@kushalam/domain/contract/reports';
+import {toReportRow} from '@kushalam/domain/results/row';
 import {
   readUpload,
   type ReaderContext,
@@ -20,7 +21,6 @@ import {
   createReportResults,
   diffResults,
   listPendingRowNames,
-  toReportRow,
 } from './reportResults';
 import {saveReportVersion} from './saveReportVersion';
 import {findStandingReport, hashRequest} from './standingReport';

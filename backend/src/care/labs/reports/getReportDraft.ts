@@ -5,7 +5,7 @@ import type {
   reportRoutes,
 } from '@kushalam/domain/contract/reports';
 import {getAnalyte} from '@kushalam/domain/results/analytes';
-import type {PrintedRow} from '@kushalam/domain/results/row';
+import {toReportRow, type PrintedRow} from '@kushalam/domain/results/row';
 import {getAge, toIndiaDate} from '@kushalam/domain/time';
 import {isPublishedForAnotherPatient} from '../../../health/records/duplicateFiles';
 import {REPORT_VERSIONS_JSON} from '../../../health/records/recordColumns';
@@ -22,7 +22,7 @@ import {createResult, hasValue} from '../../../health/results/storeResults';
 import type {Queryable} from '../../../platform/database';
 import type {RouteRequest} from '../../../platform/http/endpoint';
 import {getLabJob, type LabJob} from '../labJobs';
-import {mergeRows, toReportRow} from './reportResults';
+import {mergeRows} from './reportResults';
 import {findStandingReport, type StandingReport} from './standingReport';
 
 /** Ranges stay empty: a result is judged only against the range that its own lab gives. */

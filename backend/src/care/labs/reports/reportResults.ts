@@ -55,17 +55,6 @@ export function listPendingRowNames(
   ];
 }
 
-export function toReportRow({
-  test,
-  value,
-  unit,
-  range,
-  section,
-  isCritical,
-}: StoredResult): ReportRow {
-  return {test, value, unit, range, section, isCritical};
-}
-
 export function diffResults(
   oldResults: StoredResult[],
   newResults: StoredResult[],
