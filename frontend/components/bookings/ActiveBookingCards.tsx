@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBookings} from '../../hooks/bookings/useBookings';
+import {useActiveBookings} from '../../hooks/bookings/useBookings';
 import Button from '../Button';
 import BookingCard from './BookingCard';
 
@@ -11,17 +11,17 @@ const MAX_CARD_COUNT = 2;
 export default function ActiveBookingCards(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {items} = useBookings({scope: 'active'});
+  const bookings = useActiveBookings();
   return (
     <>
-      {items.slice(0, MAX_CARD_COUNT).map(booking => (
+      {bookings.slice(0, MAX_CARD_COUNT).map(booking => (
         <BookingCard key={booking.id} booking={booking} />
       ))}
-      {items.length > MAX_CARD_COUNT && (
+      {bookings.length > MAX_CARD_COUNT && (
         <Button
           variant="secondary"
           label={t('bookings.list.seeMore', {
-            count: items.length - MAX_CARD_COUNT,
+            count: bookings.length - MAX_CARD_COUNT,
           })}
           onPress={() =>
             navigation.navigate('Tabs', {screen: 'Bookings', params: {}})

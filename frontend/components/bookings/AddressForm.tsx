@@ -14,6 +14,12 @@ import DiscardGuard from '../DiscardGuard';
 import ErrorText from '../ErrorText';
 import TextField from '../TextField';
 
+const PLACE_FIELDS = [
+  {name: 'line', nextName: 'locality'},
+  {name: 'locality', nextName: 'city'},
+  {name: 'city', nextName: 'pinCode'},
+] as const;
+
 interface AddressFormProps {
   onSaved: (addressId: string) => void;
 }
@@ -39,31 +45,18 @@ export default function AddressForm({onSaved}: AddressFormProps): ReactElement {
 
   return (
     <Card tone="white" style={styles.card}>
-      <TextField
-        control={form.control}
-        name="line"
-        label={t('bookings.address.line')}
-        autoComplete="street-address"
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('locality')}
-      />
-      <TextField
-        control={form.control}
-        name="locality"
-        label={t('bookings.address.locality')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('city')}
-      />
-      <TextField
-        control={form.control}
-        name="city"
-        label={t('bookings.address.city')}
-        autoCapitalize="words"
-        returnKeyType="next"
-        onSubmitEditing={() => form.setFocus('pinCode')}
-      />
+      {PLACE_FIELDS.map(({name, nextName}) => (
+        <TextField
+          key={name}
+          control={form.control}
+          name={name}
+          label={t(`bookings.address.${name}`)}
+          autoCapitalize="words"
+          returnKeyType="next"
+          submitBehavior="submit"
+          onSubmitEditing={() => form.setFocus(nextName)}
+        />
+      ))}
       <TextField
         control={form.control}
         name="pinCode"

@@ -29,13 +29,15 @@ export default function Timeline({
   const format = useBookingFormat();
   const {timeline} = tracking;
 
-  function renderStep(entry: TimelineEntry): ReactElement {
-    const {recordId, occurredAt, dueAt, actorName, detail} = entry;
+  function renderStep(entry: TimelineEntry, index: number): ReactElement {
+    const {recordId, occurredAt, dueAt, actorName, detail, isProblem} = entry;
+    const hasNewActor = actorName?.en !== timeline[index - 1]?.actorName?.en;
     const caption = joinDetails([
       occurredAt && format.dateTime(occurredAt),
       dueAt &&
         t('bookings.timeline.due', {time: format.dueTime(tracking, dueAt)}),
-      actorName && format.localize(actorName),
+      actorName && (hasNewActor || isProblem) && format.localize(actorName),
+      detail && !isProblem && format.localize(detail),
     ]);
     const text = (
       <View style={styles.text}>
@@ -49,8 +51,8 @@ export default function Timeline({
             {caption}
           </Text>
         ) : null}
-        {detail && (
-          <Text variant="small" color={entry.isProblem ? 'amber' : 'ink'}>
+        {detail && isProblem && (
+          <Text variant="small" color="amber">
             {format.localize(detail)}
           </Text>
         )}
@@ -90,7 +92,7 @@ export default function Timeline({
               />
             )}
             <TimelineMarker entry={entry} />
-            {renderStep(entry)}
+            {renderStep(entry, index)}
           </Row>
         );
       })}

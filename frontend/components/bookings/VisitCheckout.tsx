@@ -21,10 +21,9 @@ import SectionTitle from '../SectionTitle';
 import DangerTextField from '../emergency/DangerTextField';
 import AddressPicker from './AddressPicker';
 import PatientPicker from './PatientPicker';
-import PreparationCard from './PreparationCard';
 import {sumPrices, type PricedItem} from './PriceList';
 import ReviewSheet, {type Visit} from './ReviewSheet';
-import WindowPicker from './WindowPicker';
+import WindowSection from './WindowSection';
 
 const notesSchema = z.object({notes: createTextSchema(MAX_NOTES_LENGTH)});
 
@@ -116,17 +115,12 @@ export default function VisitCheckout({
       </QueryView>
       {address && (
         <>
-          <SectionTitle title={t('bookings.checkout.when')} />
-          <QueryView query={availability}>
-            {data => (
-              <WindowPicker
-                availability={data}
-                value={startsAt}
-                onChange={setStartsAt}
-              />
-            )}
-          </QueryView>
-          <PreparationCard preparation={preparation} />
+          <WindowSection
+            query={availability}
+            value={startsAt}
+            onChange={setStartsAt}
+            preparation={preparation}
+          />
           <DangerTextField
             control={form.control}
             name="notes"

@@ -7,7 +7,7 @@ import Callout from '../Callout';
 import ChoiceGroup from '../ChoiceGroup';
 import Text from '../Text';
 
-interface WindowPickerProps {
+export interface WindowPickerProps {
   availability: Availability;
   /** The chosen window's `startsAt`. */
   value: string | undefined;

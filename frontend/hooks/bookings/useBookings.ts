@@ -5,12 +5,18 @@ import {
   type BookingType,
 } from '@kushalam/domain/contract/bookings';
 import type {Page} from '@kushalam/domain/contract/page';
-import type {UseQueryResult} from '@tanstack/react-query';
+import {useQueries, type UseQueryResult} from '@tanstack/react-query';
+import {buildQueryOptions, type ApiQueryOptions} from '../../api/queries';
 import {useApiPages, type PagesResult} from '../useApiPages';
 import {useApiQuery} from '../useApiQuery';
+import {useServices} from '../useServices';
+
+const QUERY_OPTIONS: ApiQueryOptions = {
+  events: ['booking.status', 'member.changed'],
+};
+const MAX_PREFETCH_COUNT = 5;
 
 interface BookingFilter {
-  scope: 'all' | 'active';
   memberId?: string;
   type?: BookingType;
 }
@@ -18,17 +24,35 @@ interface BookingFilter {
 export function useBookings(
   query: BookingFilter,
 ): PagesResult<Page<BookingSummary>> {
-  return useApiPages(
-    bookingRoutes.listBookings,
-    {query},
-    {events: ['booking.status', 'member.changed']},
-  );
+  return useApiPages(bookingRoutes.listBookings, {query}, QUERY_OPTIONS);
+}
+
+/**
+ * Returns the family's unfinished bookings. It shares the Bookings tab's query and
+ * prefetches the most urgent details, so that both can be read offline unopened.
+ */
+export function useActiveBookings(): BookingSummary[] {
+  const {client} = useServices();
+  const bookings = useBookings({}).items.filter(({group}) => group !== 'past');
+  useQueries({
+    queries: bookings
+      .slice(0, MAX_PREFETCH_COUNT)
+      .map(({id}) =>
+        buildQueryOptions(
+          client,
+          bookingRoutes.getBooking,
+          {params: {id}},
+          QUERY_OPTIONS,
+        ),
+      ),
+  });
+  return bookings;
 }
 
 export function useBooking(bookingId: string): UseQueryResult<Booking> {
   return useApiQuery(
     bookingRoutes.getBooking,
     {params: {id: bookingId}},
-    {events: ['booking.status', 'member.changed']},
+    QUERY_OPTIONS,
   );
 }

@@ -22,7 +22,7 @@ export default function BookingsScreen({
   const memberId = route.params?.memberId;
   const [type, setType] = useState<(typeof FILTER_TYPES)[number]>();
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
-  const query = useBookings({scope: 'all', memberId, type});
+  const query = useBookings({memberId, type});
   const {items} = query;
 
   function openCatalogue(): void {

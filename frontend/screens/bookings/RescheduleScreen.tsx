@@ -4,12 +4,9 @@ import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import ErrorText from '../../components/ErrorText';
-import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import SectionTitle from '../../components/SectionTitle';
-import PreparationCard from '../../components/bookings/PreparationCard';
 import StaleNotice from '../../components/bookings/StaleNotice';
-import WindowPicker from '../../components/bookings/WindowPicker';
+import WindowSection from '../../components/bookings/WindowSection';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useBooking} from '../../hooks/bookings/useBookings';
 import {useApiMutation} from '../../hooks/useApiMutation';
@@ -94,17 +91,12 @@ export default function RescheduleScreen({
         }
         message={t(`bookings.reschedule.${action}`)}
       />
-      <SectionTitle title={t('bookings.checkout.when')} />
-      <QueryView query={availability}>
-        {data => (
-          <WindowPicker
-            availability={data}
-            value={startsAt}
-            onChange={setStartsAt}
-          />
-        )}
-      </QueryView>
-      <PreparationCard preparation={booking?.preparation ?? []} />
+      <WindowSection
+        query={availability}
+        value={startsAt}
+        onChange={setStartsAt}
+        preparation={booking?.preparation ?? []}
+      />
     </Screen>
   );
 }
