@@ -48,10 +48,26 @@ function listClippedText(page: Page) {
     );
 }
 
+function listWrappedNumbers(page: Page) {
+  return page
+    .getByRole('main')
+    .getByText(/^\d{3,5}$/)
+    .evaluateAll(elements =>
+      elements
+        .filter(element => {
+          const range = document.createRange();
+          range.selectNodeContents(element);
+          return range.getClientRects().length > 1;
+        })
+        .map(element => element.textContent),
+    );
+}
+
 async function checkScreen(phone: Phone, name: string) {
   await phone.saveScreenshot(name);
   await expect(getBanner(phone.page)).toBeInViewport({ratio: 1});
   expect(await listClippedText(phone.page)).toEqual([]);
+  expect(await listWrappedNumbers(phone.page)).toEqual([]);
   await phone.expectAccessible();
 }
 

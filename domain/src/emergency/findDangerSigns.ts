@@ -20,6 +20,10 @@ function excludePastSymptoms(rule: Pattern): Pattern {
  * or romanised. An empty list is not evidence that the person is safe.
  */
 export function findDangerSigns(text: string): DangerSign[] {
+  // The first parse compiles the vocabulary, which must not delay a screen whose field is empty.
+  if (text === '') {
+    return [];
+  }
   const parsedText = parseText(text);
   return DANGER_SIGNS.filter(
     sign =>

@@ -64,6 +64,11 @@ test.each([
 test.each([
   'no fever chest pain since morning',
   'chest pain no fever',
+  "cannot tell if it's acidity or heart attack",
+  "can't take the chest pain anymore",
+  'pata nahi gas hai ya seene me dard',
+  'seene me dard se nahi so paye',
+  'heart attack koi nahi hai ghar pe',
   'not feeling well chest pain',
   'never had chest pain like this before',
   'bukhar nahi hai par seene me dard hai',

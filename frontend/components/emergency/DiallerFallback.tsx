@@ -52,14 +52,18 @@ export default function DiallerFallback({
               maxFontSizeMultiplier={1.3}>
               {t('emergency.diallerFailed.title')}
             </Text>
-            <Text
-              variant="display"
-              color="white"
-              align="center"
-              allowFontScaling={false}
-              style={{fontSize}}>
-              {digitGroups.join('\n')}
-            </Text>
+            {/* A screen reader speaks the digits one by one. */}
+            <View accessible role="img" aria-label={[...number].join(' ')}>
+              <Text
+                aria-hidden
+                variant="display"
+                color="white"
+                align="center"
+                allowFontScaling={false}
+                style={{fontSize}}>
+                {digitGroups.join('\n')}
+              </Text>
+            </View>
             <Text variant="heading" color="white" align="center">
               {t('emergency.diallerFailed.message')}
             </Text>

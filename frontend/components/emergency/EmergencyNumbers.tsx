@@ -2,6 +2,7 @@ import {INDIA_NUMBERS} from '@kushalam/domain/emergency/emergencyNumbers';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {useCallerCountry} from '../../hooks/emergency/useCallerCountry';
 import {colors, effects, radii, spacing, TOUCH_TARGET} from '../../theme';
 import Callout from '../Callout';
@@ -12,12 +13,15 @@ import CallButton from './CallButton';
 import CountryRow from './CountryRow';
 import NumberTile from './NumberTile';
 
-/** The main number is already large; more than this would not fit four digits on a small phone. */
-const MAX_NUMBER_FONT_SCALE = 1.2;
+/** From this text size on, the main number needs the card's whole width to stay on one line. */
+const LARGE_FONT_SCALE = 1.25;
+const MAX_NUMBER_FONT_SCALE = 2;
 
 export default function EmergencyNumbers(): ReactElement {
   const {t} = useTranslation();
   const {country, number, countryName, hasForeignNumber} = useCallerCountry();
+  const {useFontScale} = useDevice();
+  const isLargeText = useFontScale() >= LARGE_FONT_SCALE;
   const callNow = t('emergency.numbers.callNow');
 
   return (
@@ -35,14 +39,14 @@ export default function EmergencyNumbers(): ReactElement {
             variant="display"
             color="white"
             maxFontSizeMultiplier={MAX_NUMBER_FONT_SCALE}
-            style={styles.mainNumber}>
+            style={!isLargeText && styles.mainNumber}>
             {number}
           </Text>
           <Text variant="heading" color="white">
             {country === 'IN' ? callNow : `${callNow} · ${countryName}`}
           </Text>
         </View>
-        <Icon name="call" size={52} color="white" />
+        {!isLargeText && <Icon name="call" size={52} color="white" />}
       </CallButton>
       {country !== 'IN' && (
         <>

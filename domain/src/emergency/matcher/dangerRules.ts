@@ -42,7 +42,7 @@ function asEvent(condition: Pattern): Pattern {
 
 /** Matches `pattern` unless `explanation` accounts for it. Nothing accounts for a sudden onset. */
 function unexplained(explanation: Pattern, pattern: Pattern): Pattern {
-  return anyOf(unlessNear(explanation, pattern), given(SUDDEN, pattern));
+  return anyOf(unlessNear(explanation, pattern, 4), given(SUDDEN, pattern));
 }
 
 const leftArmPain = near(body.LEFT_ARM, anyOf(chest.PAIN, chest.PRESSURE));

@@ -150,7 +150,7 @@ export const ROLLED_UP = defineConcept(
 /** An everyday reason for not speaking, answering, waking or getting up. */
 export const EVERYDAY_REASON = defineConcept(
   `english, hindi, telugu, tamil, urdu, language, phone, calls, to call, message*, whatsapp, email, bell, doorbell, app, lab, otp, support, treatment,
-   antibiotic*, to medicine*|tablet*|paracetamol, early, before, until, till, alarm, hoarse, sore, deaf, hearing, loudly, loud, office, meeting, shy`,
+   antibiotic*, to medicine*|tablet*|paracetamol, up early|before|until|till, wake early, alarm, hoarse, sore, deaf, hearing, loudly, loud, office, meeting, shy`,
   'angrezi, inglish, bhasha, fon, ghanti, jaldi uth*|nahi|nhi, baje se|ke pehle|pahle, baje tak, gala baith*|kharab, kharash, ooncha',
   'ingleesh, tondaraga lev*, twaraga lev*, poddunne, bongur*, vinapad*, vinipinch*',
 );

@@ -37,8 +37,8 @@ export const HINDI_VERB_AFTER_NEGATOR = defineConcept(
 
 /** Contains a negator, but denies nothing. */
 export const FALSE_NEGATOR = defineConcept(
-  'not only|sure, without gasp*|panting, dont know, never had|felt * * like|this|so, never had|felt * like|this|so',
-  `pata ${NAHI}, ${NAHI} pata|malum, dard|pain|jakdan ${NAHI} ja|jata|gaya,
+  'cant|cannot take the|this, not only|sure, without gasp*|panting, dont know, never had|felt * * like|this|so, never had|felt * like|this|so',
+  `pata|koi ${NAHI}, dard|pain se ${NAHI}, ${NAHI} pata|malum, dard|pain|jakdan ${NAHI} ja|jata|gaya,
    aisa|itna * kabhi ${NAHI}, aisa|itna * * kabhi ${NAHI}, aisa|itna * * * kabhi ${NAHI}`,
   // Telugu "naa" is "my".
   `naa chaatilo*|chaateelo*|gunde*|chest|gontu*|pedav*|pedal*|naaluk*|tala*|mukham*|moham*|mooti*|noru|maata*|oopiri*|swaasa*,
@@ -71,8 +71,8 @@ export const LIST_SUMMARY = defineConcept(
 
 /** Marks a statement of its own, which a denied list cannot contain. */
 export const FINITE_VERB = defineConcept(
-  'is, are, was, has, have, having, had, got, feels, he, she, i, and, since, now, please, pls',
-  'hai, hain, h, he, tha, thi, the, raha, rahi, rahe, rha, rhi, rhe, gaya, gayi, gaye, gae, gya, hua, hui, liya, li, aaya, pada, kaata',
+  'is, are, was, has, have, having, had, got, feels, he, she, i, and, if, whether, its, since, now, please, pls',
+  'hai, hain, h, he, tha, thi, the, raha, rahi, rahe, rha, rhi, rhe, gaya, gayi, gaye, gae, gya, hua, hui, liya, li, aaya, pada, kaata, samajh',
   'undi, *indi, *undi, *aaru, *aadu, *aayi, *aanu, kaani',
 );
 

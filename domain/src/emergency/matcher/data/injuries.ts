@@ -139,7 +139,7 @@ const PILLS =
 export const MEDICINE = defineConcept(
   PILLS,
   'pill, strip, medicine*, medication*, paracetamol, insulin, syrup, dose*',
-  'goli, patta, patti, dawa*, dawaiya*, dawaye*, taiblet',
+  'goli, poora|poori patta|patti kha|nigal*|le|hi, dawa*, dawaiya*, dawaye*, taiblet',
   'maatra, maatral*, mandul*, nidramaatra*',
 );
 export const TOO_MANY = defineConcept(

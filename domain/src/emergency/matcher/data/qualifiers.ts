@@ -46,7 +46,7 @@ export const LONG_AGO = defineConcept(
   `${LONG_UNITS} ago|back|before|earlier|pehle|pahle|pahale|phle|pehele|kritam*|kinda*|mundu, in|since 19##|20##, 19##|20## me|mein|lo|se,
    last|previous|pichle|pichhale|gaye|gata|poyina|ninnati ${LONG_UNITS}, long ago|back, in the past, childhood, as a child|kid|teenager, used to, last time`,
   'bachpan, pichli baar, purana|purani|purane, pehle kabhi',
-  'gatam*, chinnappudu, chinnatanam*, appatlo, okappudu, poyinasari, poyina sari, nirudu, paata',
+  'gatam*, chinnappudu, chinnatanam*, appatlo, okappudu, poyinasari, poyina sari, nirudu',
 );
 
 /** The complaint has lasted for months or years. */
@@ -58,7 +58,7 @@ export const LONG_STANDING = defineConcept(
 
 /** The event is happening now, whatever else the sentence says about the past. */
 export const ONGOING = defineConcept(
-  'again, having, sudden*, right|just now, tonight, since|from|this morning|night|evening, now|today has|he|she|severe|chest|got|not',
+  'again, having, sudden*, right|just now, tonight, symptoms now, since|from|this morning|night|evening, now|today has|he|she|severe|chest|got|not',
   'phir, fir se, dobara, achanak~, ho|aa|pad|phool|beh raha|rahi|rahe|rha|rhi|rhe, subah|raat se, ab|abhi|aaj seene|chaati|saans|behosh',
   'malli, vastund*, vastond*, vastunn*, akasmat*, hathat*, ippudu chaati*|gunde*|oopiri*|spruha*',
 );
