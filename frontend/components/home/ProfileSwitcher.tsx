@@ -16,6 +16,8 @@ import Touchable from '../Touchable';
 
 /** The narrowest window, at the default text size, with room for two shortcuts. */
 const TWO_SHORTCUT_WIDTH = 360;
+/** In a narrower one the name needs the avatar's room. */
+const AVATAR_MIN_WIDTH = 260;
 const LONG_NAME_LENGTH = 11;
 
 export default function ProfileSwitcher({
@@ -43,9 +45,11 @@ export default function ProfileSwitcher({
 
   return (
     <Card tone="ink" style={styles.card}>
-      <View style={styles.ring}>
-        <Avatar name={member.name} />
-      </View>
+      {textWidth >= AVATAR_MIN_WIDTH && (
+        <View style={styles.ring}>
+          <Avatar name={member.name} />
+        </View>
+      )}
       <View style={styles.identity}>
         <Text
           variant={member.name.length > LONG_NAME_LENGTH ? 'heading' : 'title'}

@@ -20,20 +20,18 @@ export default function FamilyScreen({
     <Screen
       title={t('family.title')}
       subtitle={t('family.subtitle')}
-      query={members}
-      footer={
-        hasRelatives && (
-          <Button
-            variant="sage"
-            icon="person-add"
-            label={t('family.addMember')}
-            onPress={() => navigation.navigate('AddMember')}
-          />
-        )
-      }>
+      query={members}>
       <QueryView query={members}>
         {({items}) => (
           <>
+            {hasRelatives && (
+              <Button
+                variant="sage"
+                icon="person-add"
+                label={t('family.addMember')}
+                onPress={() => navigation.navigate('AddMember')}
+              />
+            )}
             {items.map(member => (
               <MemberCard key={member.id} member={member} />
             ))}
