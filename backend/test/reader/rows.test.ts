@@ -115,6 +115,13 @@ test('a legend directly below the header does not change the columns', async () 
   expect(rows).toEqual([UREA_ROW]);
 });
 
+test('a table of diagnostic criteria gives no results', async () => {
+  const rows = await readPrintoutRows(`${UREA_TABLE}
+  Test                Normal      Prediabetes  Diabetes
+  Fasting glucose     <100                     >=126`);
+  expect(rows).toEqual([UREA_ROW]);
+});
+
 test('a table ruled with characters is read', async () => {
   const rows = await readPrintoutRows(`
   | PARAMETER | FINDINGS | UNITS | NORMALS |

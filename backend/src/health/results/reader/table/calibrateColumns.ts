@@ -56,9 +56,14 @@ export function matchByForm(
 
 /** Moves each column from its header's position to where its cells are printed. */
 export function calibrateColumns({columns, sections}: Table): Column[] {
-  const matches = sections
+  const rows = sections
     .flatMap(section => section.lines)
-    .flatMap(line => [...(matchByForm(line, columns) ?? [])]);
+    .map(line => [...(matchByForm(line, columns) ?? [])]);
+  // A figure without a range may belong to a legend.
+  const rowsWithRange = rows.filter(row =>
+    row.some(([, column]) => column.role === 'range'),
+  );
+  const matches = (rowsWithRange.length > 0 ? rowsWithRange : rows).flat();
 
   return columns.map(column => {
     const tokens = matches
@@ -67,13 +72,11 @@ export function calibrateColumns({columns, sections}: Table): Column[] {
     // Names start at the margin even when their header is centred.
     const defaultLeft =
       column.role === 'test' && column === columns[0] ? 0 : column.left;
-    const left = getMedian(tokens.map(token => token.left)) ?? defaultLeft;
-
     return {
       role: column.role,
       headerSpan: column,
       edges: findColumnEdges(tokens),
-      left,
+      left: getMedian(tokens.map(token => token.left)) ?? defaultLeft,
       right: getMedian(tokens.map(token => token.right)) ?? column.right,
     };
   });

@@ -44,7 +44,7 @@ function scoreResult(result: Result, rowSpacing: number): number {
     (result.row.value === '' ? 0 : RESULT_SCORE) +
     lineScore -
     getHeight(nameLines) -
-    getHeight(rangeLines)
+    getHeight(result.cells.range)
   );
 }
 

@@ -1,6 +1,7 @@
 import {getGap, sliceBox, type TextBox} from '../layout/geometry';
 import type {Line} from '../layout/lines';
 import {isBillLabel, isHeaderLabel, isNotesHeading} from '../syntax/headings';
+import {isLabelledRange} from '../syntax/ranges';
 import {createColumns, type Column} from './columns';
 
 export interface Header {
@@ -12,6 +13,7 @@ export interface Header {
 
 const MAX_WRAP_DISTANCE_EM = 2.6;
 const MAX_WRAP_LINE_COUNT = 4;
+const MIN_SIDE_TEXT_DISTANCE_EM = 2;
 
 // Where one label ends and the next begins, when only a space separates them.
 const LABEL_BOUNDARY =
@@ -27,35 +29,45 @@ function splitAdjacentLabels(cell: TextBox): TextBox[] {
   );
 }
 
-/** Returns the leading `neighbours` that hold nothing but further words of the labels in `line`. */
-function takeWrappedLines(line: Line, neighbours: Line[]): Line[] {
-  const labels = line.filter(cell => isHeaderLabel(cell.text));
-  const isNear = (cell: TextBox): boolean =>
+function isWrappedLabel(cell: TextBox, labels: TextBox[]): boolean {
+  return (
+    isHeaderLabel(cell.text) &&
     labels.some(
       label =>
         Math.abs(cell.baseline - label.baseline) <=
         MAX_WRAP_DISTANCE_EM * label.fontSize,
-    );
-  const isBesideTable = (cell: TextBox): boolean =>
-    labels.every(label => cell.left > label.right);
-  const isHeadingBelow = ([first, ...others]: Line): boolean =>
-    first !== undefined &&
-    others.length === 0 &&
-    first.left < (labels[0]?.right ?? 0) &&
-    isNotesHeading(first.text);
+    )
+  );
+}
+
+/** Matches prose to the right of the table. A range there lies under a label on another line of the header. */
+function isBesideTable(cell: TextBox, labels: TextBox[]): boolean {
+  return (
+    !isLabelledRange(cell.text) &&
+    labels.every(
+      label =>
+        cell.left - label.right > MIN_SIDE_TEXT_DISTANCE_EM * label.fontSize,
+    )
+  );
+}
+
+function continuesHeader(line: Line, labels: TextBox[]): boolean {
+  const cells = line.filter(cell => !isBesideTable(cell, labels));
+  // "Interpretation" below the first label is a heading, although it can also label a column.
+  const isHeading = (cell: TextBox): boolean =>
+    cell.left < (labels[0]?.right ?? 0) && isNotesHeading(cell.text);
+  return cells.every(cell => isWrappedLabel(cell, labels) && !isHeading(cell));
+}
+
+/** Returns the leading `neighbours` that hold nothing but further words of the labels in `line`. */
+function takeWrappedLines(line: Line, neighbours: Line[]): Line[] {
+  const labels = line.filter(cell => isHeaderLabel(cell.text));
   const endIndex = neighbours.findIndex(
-    cells =>
-      isHeadingBelow(cells) ||
-      !cells.every(
-        cell =>
-          isNear(cell) &&
-          (isHeaderLabel(cell.text) ||
-            (isBesideTable(cell) && !/\d/.test(cell.text))),
-      ),
+    neighbour => !continuesHeader(neighbour, labels),
   );
   return neighbours
     .slice(0, endIndex < 0 ? undefined : endIndex)
-    .map(cells => cells.filter(cell => isHeaderLabel(cell.text)));
+    .map(cells => cells.filter(cell => isWrappedLabel(cell, labels)));
 }
 
 function stackLabels(lines: Line[]): TextBox[] {

@@ -61,14 +61,22 @@ export function isLabelLine(line: TableLine): boolean {
   return labelCount >= 2 && isInTable && !hasValue && !hasFigures(line);
 }
 
+/** Matches a line such as "Test | Normal | Prediabetes | Diabetes". */
+function isTierHeader(line: TableLine): boolean {
+  const tiers = line.tokens
+    .map(token => token.text)
+    .filter(
+      text => isRangeLabel(text) && (!isValue(text) || /^normal$/i.test(text)),
+    );
+  return new Set(tiers).size >= MIN_TIER_COUNT && !hasFigures(line);
+}
+
 export function startsLegend(line: TableLine): boolean {
   const texts = line.tokens
     .filter(({kind}) => kind === 'text' || kind === 'flag')
     .map(token => token.text);
-  const tierCount = texts.filter(isRangeLabel).length;
-  const isTierHeader = tierCount >= MIN_TIER_COUNT && !hasFigures(line);
   return (
-    isTierHeader ||
+    isTierHeader(line) ||
     texts.some(isEndOfReport) ||
     (isLabelLine(line) && texts.some(isLegendLabel))
   );

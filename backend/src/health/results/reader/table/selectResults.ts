@@ -1,4 +1,3 @@
-import type {ReadingRow} from '@kushalam/domain/results/reading';
 import {containsInterval, isIntervalSequence} from '../syntax/ranges';
 import {isReportDetail} from '../syntax/testNames';
 import {isKnownUnit} from '../syntax/units';
