@@ -1,5 +1,6 @@
 import type {TextBox} from '../layout/geometry';
 import {containsInterval} from '../syntax/ranges';
+import {isQualitativeValue} from '../syntax/values';
 import {ALIGNMENTS, type Alignment} from './cellLines';
 import {getNameLines, type Result} from './readRow';
 
@@ -36,15 +37,15 @@ function getWrappedNameLines(result: Result, rowSpacing: number): TextBox[] {
 
 function scoreResult(result: Result, rowSpacing: number): number {
   const nameLines = getWrappedNameLines(result, rowSpacing);
-  const rangeLines = result.cells.range.filter(line =>
-    containsInterval(line.text),
+  const rangeLines = result.cells.range.filter(
+    ({text}) => containsInterval(text) || isQualitativeValue(text),
   );
   const lineScore = (nameLines.length + rangeLines.length) * CELL_LINE_SCORE;
   return (
     (result.row.value === '' ? 0 : RESULT_SCORE) +
     lineScore -
     getHeight(nameLines) -
-    getHeight(result.cells.range)
+    getHeight(rangeLines)
   );
 }
 
