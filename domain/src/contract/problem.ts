@@ -4,6 +4,11 @@ import {BOOKING_FIELD_ERRORS, BOOKING_PROBLEMS} from './problems/booking';
 import {COMMON_FIELD_ERRORS, COMMON_PROBLEMS} from './problems/common';
 import {EMERGENCY_FIELD_ERRORS, EMERGENCY_PROBLEMS} from './problems/emergency';
 import {HEALTH_FIELD_ERRORS, HEALTH_PROBLEMS} from './problems/health';
+import {
+  MEDICATION_FIELD_ERRORS,
+  MEDICATION_PROBLEMS,
+} from './problems/medications';
+import {CHAT_FIELD_ERRORS, CHAT_PROBLEMS} from './problems/chat';
 import {PEOPLE_FIELD_ERRORS, PEOPLE_PROBLEMS} from './problems/people';
 
 export const PROBLEMS = {
@@ -12,6 +17,8 @@ export const PROBLEMS = {
   ...EMERGENCY_PROBLEMS,
   ...HEALTH_PROBLEMS,
   ...BOOKING_PROBLEMS,
+  ...CHAT_PROBLEMS,
+  ...MEDICATION_PROBLEMS,
 };
 export type ProblemCode = keyof typeof PROBLEMS;
 
@@ -21,6 +28,8 @@ export const FIELD_ERRORS = {
   ...EMERGENCY_FIELD_ERRORS,
   ...HEALTH_FIELD_ERRORS,
   ...BOOKING_FIELD_ERRORS,
+  ...CHAT_FIELD_ERRORS,
+  ...MEDICATION_FIELD_ERRORS,
 };
 export type FieldErrorCode = keyof typeof FIELD_ERRORS;
 
