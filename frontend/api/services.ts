@@ -9,6 +9,10 @@ import {createConnectionStore, type ConnectionStore} from './connection';
 import {createQueryClient} from './queries';
 import {persistQueries, reportStorageError} from './queryPersistence';
 import {createSessionStore, type SessionStore} from './session';
+import {
+  createSocketRequestSender,
+  type SendSocketRequest,
+} from './socketRequests';
 
 export type LiveEventListener = <Name extends keyof LiveEvents>(
   name: Name,
@@ -19,6 +23,7 @@ export interface Services {
   client: ApiClient;
   queryClient: QueryClient;
   socket: Socket;
+  sendSocketRequest: SendSocketRequest;
   sessionStore: SessionStore;
   connectionStore: ConnectionStore;
   cachePolicy: CachePolicy;
@@ -52,17 +57,19 @@ export async function createServices(
   });
 
   const connectionStore = createConnectionStore();
+  const socket = io(apiUrl, {
+    transports: ['websocket'],
+    autoConnect: false,
+    reconnectionDelayMax: 15_000,
+    auth: send => send({token: sessionStore.getState().session?.token}),
+  });
   return {
     queryClient,
     sessionStore,
     connectionStore,
     cachePolicy,
     client: createApiClient({apiUrl, device, sessionStore, connectionStore}),
-    socket: io(apiUrl, {
-      transports: ['websocket'],
-      autoConnect: false,
-      reconnectionDelayMax: 15_000,
-      auth: send => send({token: sessionStore.getState().session?.token}),
-    }),
+    socket,
+    sendSocketRequest: createSocketRequestSender(socket),
   };
 }

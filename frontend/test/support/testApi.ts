@@ -29,6 +29,9 @@ export function failConnection(): never {
 
 class TestSocket extends EventEmitter {
   active = false;
+  connected = false;
+  emitWithAck = jest.fn();
+  timeout = () => this;
   connect = jest.fn(() => (this.active = true));
   disconnect = jest.fn(() => (this.active = false));
   onAny = (listener: () => void) => this.on('*', listener);
@@ -37,6 +40,11 @@ class TestSocket extends EventEmitter {
   sendEvent(name: string, payload = {}) {
     this.emit('*', name, payload);
     this.emit(name, payload);
+  }
+
+  setConnected(isConnected: boolean) {
+    this.connected = isConnected;
+    this.emit(isConnected ? 'connect' : 'disconnect', 'transport close');
   }
 
   refuseConnection(message: string) {

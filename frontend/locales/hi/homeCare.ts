@@ -1,0 +1,3 @@
+import type {homeCare as english} from '../en/homeCare';
+
+export const homeCare: typeof english = {};

@@ -1,0 +1,3 @@
+import type {medicines as english} from '../en/medicines';
+
+export const medicines: typeof english = {};

@@ -1,0 +1,3 @@
+import type {AreaScreens} from './routes';
+
+export const careScreens: AreaScreens = {};

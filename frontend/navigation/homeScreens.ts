@@ -1,0 +1,18 @@
+import HomeScreen from '../screens/home/HomeScreen';
+import NoticesScreen from '../screens/notices/NoticesScreen';
+import ProviderHomeScreen from '../screens/provider/ProviderHomeScreen';
+import type {AreaScreens} from './routes';
+
+declare module './routes' {
+  interface StackParams {
+    ProviderHome: undefined;
+    Notices: undefined;
+  }
+}
+
+export const homeScreens: AreaScreens = {
+  tabs: {Home: HomeScreen},
+  family: {Notices: NoticesScreen},
+  provider: {ProviderHome: ProviderHomeScreen, Notices: NoticesScreen},
+  unverifiedProvider: {ProviderHome: ProviderHomeScreen},
+};
