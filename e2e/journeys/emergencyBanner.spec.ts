@@ -129,7 +129,6 @@ test('a user whose dialler does not open sees the number across the screen', asy
     (await fallback.getByText('112').boundingBox()).height,
   ).toBeGreaterThan(150);
   await phone.expectAccessible();
-  await phone.saveScreenshot('emergency-dialler-fallback');
 });
 
 test("a user in London is offered 999 first, with India's number beside it", async ({
@@ -174,7 +173,6 @@ test('a daughter who types a danger phrase in the notes is offered 112 until she
 
   await notes.pressSequentially('papa ke seene me dard');
   await expect(getButton(dangerCard, 'Call 112')).toBeInViewport();
-  await phone.saveScreenshot('emergency-danger-card');
   await notes.pressSequentially(' nahi hai');
 
   await expect(dangerCard).toBeHidden();
@@ -194,5 +192,4 @@ test('a user who writes of self-harm is offered Tele-MANAS under the emergency n
     phone.page.getByTestId('danger-card').getByRole('button'),
   ).toContainText(['112', '108', '14416']);
   await phone.expectAccessible();
-  await phone.saveScreenshot('emergency-self-harm');
 });

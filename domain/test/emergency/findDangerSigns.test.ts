@@ -50,6 +50,9 @@ test.each([
   'no shortness of breath or chest pain',
   'no breathing problem',
   'chest pain: nil',
+  'I am not thinking of harming myself',
+  'खुद को नुकसान पहुंचाने का ख्याल नहीं आता',
+  'na seene me dard hai na saans lene me takleef',
   'सीने में दर्द नहीं है',
   'न सीने में दर्द है न साँस फूलती है',
   'सीने में दर्द या सांस की तकलीफ नहीं है',
@@ -82,6 +85,7 @@ test.each([
 test.each([
   ['breathing', "he isn't breathing"],
   ['breathing', 'saans nahi aa rahi'],
+  ['breathing', 'dammu aadutaledu'],
   ['breathing', 'ఊపిరాడట్లేదు'],
   ['bleeding', 'खून नहीं रुक रहा'],
   ['unconscious', 'entha lepina levatledu'],

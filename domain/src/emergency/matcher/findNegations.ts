@@ -57,6 +57,17 @@ function findScopeAfter(classes: TokenClasses, negator: number): Span {
   };
 }
 
+/** "Na bukhar hai na saans ki takleef": each "na" covers a noun, or two joined by a postposition. */
+function findPairedScope(classes: TokenClasses, negator: number): Span {
+  const nearest = skipFillers(classes, negator, 1);
+  const phrase = listCandidates(classes, nearest, 1);
+  const hasPostposition = phrase.length > 2 && classes.fillers.has(nearest + 1);
+  return {
+    start: negator + 1,
+    end: hasPostposition ? skipFillers(classes, nearest, 1) : nearest,
+  };
+}
+
 /** "Dard ya bukhar nahi", "noppi, jwaram levu". */
 function findScopeBefore(classes: TokenClasses, negator: number): Span {
   const nearest = skipFillers(classes, negator, -1);
@@ -77,11 +88,11 @@ export function findNegations(keys: string[]): Map<number, number> {
   const keyText = keys.join(' ');
   const findStarts = (concept: Concept): number[] =>
     concept.findSpans(keyText).map(span => span.start);
-  const pairedNegators = findStarts(grammar.PAIRED_NEGATOR);
-  const leadingNegators = [
-    ...findStarts(grammar.LEADING_NEGATOR),
-    ...(pairedNegators.length > 1 ? pairedNegators : []),
-  ];
+  const candidates = findStarts(grammar.PAIRED_NEGATOR);
+  const isPaired =
+    candidates.length > 1 && findStarts(grammar.HINDI_MARKER).length > 0;
+  const pairedNegators = isPaired ? candidates : [];
+  const leadingNegators = findStarts(grammar.LEADING_NEGATOR);
   const trailingNegators = new Set(findStarts(grammar.TRAILING_NEGATOR));
   const falseNegators = findIndexes(grammar.FALSE_NEGATOR, keyText);
   const hindiVerbs = findIndexes(grammar.HINDI_VERB_AFTER_NEGATOR, keyText);
@@ -94,6 +105,7 @@ export function findNegations(keys: string[]): Map<number, number> {
       ...findIndexes(grammar.FINITE_VERB, keyText),
       ...findIndexes(grammar.CONTRAST, keyText),
       ...leadingNegators,
+      ...pairedNegators,
       ...trailingNegators,
     ]),
   };
@@ -110,6 +122,7 @@ export function findNegations(keys: string[]): Map<number, number> {
     }
   }
 
+  pairedNegators.forEach(index => negateScope(index, findPairedScope));
   leadingNegators.forEach(index => negateScope(index, findScopeAfter));
   trailingNegators.forEach(index =>
     negateScope(

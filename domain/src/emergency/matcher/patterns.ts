@@ -1,6 +1,6 @@
 import {listIndexes, type Concept, type Span} from './concept';
 import {BODY_PART} from './data/body';
-import {COMPLAINT, DIFFICULTY} from './data/qualifiers';
+import {COMPLAINT} from './data/qualifiers';
 import type {ParsedText} from './parseText';
 
 /** A concept, which matches wherever it is not denied, or a combination of patterns. */
@@ -60,7 +60,7 @@ function isDeniedComplaint(text: ParsedText, span: Span): boolean {
     (text.negations.get(span.start) ?? Infinity) < span.start;
   return (
     (hasLeadingNegator &&
-      text.findSpans(DIFFICULTY).some(noun => noun.start === span.end + 1)) ||
+      text.findSpans(COMPLAINT).some(noun => noun.start === span.end + 1)) ||
     text
       .findSpans(COMPLAINT)
       .some(noun => getGap(noun, span) <= 2 && isNegated(text, noun))

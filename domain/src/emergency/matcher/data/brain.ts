@@ -89,7 +89,7 @@ export const LOST = defineConcept(
 export const WAKE = defineConcept(
   'wake, wakes, waking, woke, woken, wakeup, awake*, rouse, roused, rousable, arousable, getting up',
   'uth, uthe, uthi, jaag, jaage, jaagi, jaaga',
-  'leva*, levt*, lechi, legat*, legad*, legav*, melko*, meluko*, melakuva*, melukuva*',
+  'leva*, levt*, lesta*, lechi, legat*, legad*, legav*, melko*, meluko*, melakuva*, melukuva*',
 );
 
 export const RESPOND = defineConcept(
@@ -100,7 +100,7 @@ export const RESPOND = defineConcept(
 export const OPEN = defineConcept(
   'open*',
   'khol*, khul*',
-  'terav*, teruv*, teruch*, terv*, terich*',
+  'terust*, terav*, teruv*, teruch*, terv*, terich*',
 );
 export const RECOGNISE = defineConcept(
   'recogni*, know where|who he|she|we|i, know his|her name|own, making sense, making any sense',
@@ -126,7 +126,7 @@ export const DIZZY = defineConcept(
 );
 
 export const SEIZURE = defineConcept(
-  `seizure~, seizures~, siezure*, seizing, seezar, convuls*, convulsion~, fits, fitting, a|another|epileptic|had|having|got|getting fit, fit aa|aaya|aayi|aaye|vach*|vast*|came|pada|padi,
+  `seizure~, seizures~, siezure*, seizing, seezar, convuls*, convulsion~, fits, fitting, a|another|epileptic|had|having|got|getting fit, fit aa|aaya|aayi|aaye|vach*|vast*|och*|ost*|came|pada|padi,
    epilep* attack*|episode, is|started frothing|foaming|jerking, jerking|shaking|twitching all over and|with, jerky|jerking movements`,
   'mirgi, mirgee, mrigi, daura, daure, dauraa, jhatke, jhatka aa*, daanti lag*|bandh*',
   'moorcha*, moorchal*, phitsu',

@@ -12,6 +12,9 @@ export const LEADING_NEGATOR = defineConcept(
 
 /** Hindi "na … na" is "neither … nor". A single "na" is a tag ("hai na") or Telugu for "my". */
 export const PAIRED_NEGATOR = defineConcept('na');
+export const HINDI_MARKER = defineConcept(
+  'hai, hain, h, tha, thi, me, mein, dard, hua, hui, hue, raha, rahi, rahe, rha, rhi, rhe',
+);
 
 /** Negates what precedes it. The Telugu verbs here have no meaning of their own: come, become, seem. */
 export const TRAILING_NEGATOR = defineConcept(
@@ -19,7 +22,7 @@ export const TRAILING_NEGATOR = defineConcept(
   `${NAHI}, ni aa|le|pa|ho|hai|h|ruk*|uth|bol|pee`,
   `ledu*, ledandi, ledanta, ledani, ledh, levu*, levandi, leru, ledem, lenu, leka, lekapo*, lekun*, leni, kaadu, kaadandi,
    raaled*, raale, raadu, raavu, raaka*, raavatl*, raavadl*, raatled*, raavadamled*, raavatamled*, kaaled*, kaavatl*,
-   avvaled*, avvatl*, avled*, undadu, undatl*, jaragaled*, anipinchal*, anipinchatl*, kanipinchal*, kanipinchatl*`,
+   avvaled*, avvatl*, avled*, undadu, undatl*, jaragaled*, anipinchal*, anipinchatl*, kanipinchal*, kanipinchatl*, vastaled*, ostaled*`,
 );
 
 /** A Telugu verb carries its negation as a suffix: aadatledu, matladalekapotunnaru, aagakunda. */
@@ -40,20 +43,17 @@ export const FALSE_NEGATOR = defineConcept(
   'cant|cannot take the|this, not only|sure, without gasp*|panting, dont know, never had|felt * * like|this|so, never had|felt * like|this|so',
   `pata|koi ${NAHI}, dard|pain se ${NAHI}, ${NAHI} pata|malum, dard|pain|jakdan ${NAHI} ja|jata|gaya,
    aisa|itna * kabhi ${NAHI}, aisa|itna * * kabhi ${NAHI}, aisa|itna * * * kabhi ${NAHI}`,
-  // Telugu "naa" is "my".
-  `naa chaatilo*|chaateelo*|gunde*|chest|gontu*|pedav*|pedal*|naaluk*|tala*|mukham*|moham*|mooti*|noru|maata*|oopiri*|swaasa*,
-   naa paapa*|babu*|bidda*|baby|koduku*|kooturu*|pilla*|edama|kudi|cheyi|cheti*|praanam*|jeevit*|life, naa chaati lo|noppi*|antaa|meeda`,
 );
 
 /** A negation passes over these words to the one it is about. */
 export const FILLER = defineConcept(
   `a, an, any, the, his, her, my, him, of, to, 2, be, been, is, are, was, have, has, had, having, get, getting, got, feel, feels,
    feeling, felt, able, even, at all, really, more, longer, other, further, known, current*, recent, history, sign*, symptom*,
-   complain*, episode*, thought*, experienc*, take, taking, catch, seem*, much, severe, heavy, major, serious, properly`,
+   complain*, episode*, thought*, thinking, about, intention*, plan, plans, planning, urge*, experienc*, take, taking, catch, seem*, much, severe, heavy, major, serious, properly`,
   `koi, kuch, bhi, hi, to, toh, tak, bilkul, kabhi, abhi, ab, ka, ki, ke, me, mein, se, jaisa, jaisi, jaise, aisa, aisi, vagera~,
-   shikayat, lakshan, naam, khayal*, khyal*, vichar*, irada, le, li, liya, aa, aata, aati, ho, hota, hoti, hua, hui, de, kar, theek se, thik se`,
+   karne, pahunchane, pahuchane, shikayat, lakshan, naam, khayal*, khyal*, vichar*, irada, lene, le, li, liya, aa, aata, aati, aate, ho, hota, hoti, hua, hui, de, kar, theek se, thik se`,
   `emi, em, emee, edi, evi, asalu, assalu, kooda, aithe, matram, eppudu, ippudu, inka, lo, loki, ga, lanti*, ani, elanti, etuvanti, sariga,
-   lakshan*, alochan*, raavadam, raavatam, raavat, raatam, avvadam, avvatam, kaavadam, kaavatam`,
+   lakshan*, alochan*, chesukovalane, chesukune, ane, raavadam, raavatam, raavat, raatam, avvadam, avvatam, kaavadam, kaavatam`,
 );
 
 export const LIST_CONNECTOR = defineConcept(

@@ -42,7 +42,7 @@ export const HEART = defineConcept('heart', 'dil', 'gunde');
 export const BREATH = defineConcept(
   'breath, breaths, breathe, breathes, breathing~, breth*, brething, breethe, breething, braeth*, brathe, enough air, get|getting|for air',
   'saans*, sanse*, swaas, swans, shwas, saas le|li|lene|leni|phool*|ruk*|atak*|ukhad*|band|chadh*, saas ki takleef|dikkat|problem',
-  `oopir*, upri, vupir*, oopri*, opiri*, swaasa*, gaali aad*|and*|peel*,
+  `oopir*, upri, vupir*, oopri*, opiri*, swaasa*, gaali|dammu aad*|and*|peel*|tees*,
    oopir*|swaasa*|breath* aad*|andat*|andad*|andak*|andal*|tees*|teesk*|peel*|salap*, oopir*|swaasa* * aad*|andat*|andad*|tees*|peel*`,
 );
 
@@ -55,7 +55,7 @@ export const LABOURED = defineConcept(
 export const BREATHLESS = defineConcept(
   'breathless*, breathless~, breathlessness~, brethless*, dyspn*, sob, panting',
   'haanf*, haaf rah*, dam|dum phool*',
-  'aayaasam*, aayaasang*, aayaasap*, aayaasa, dammu vast*|ekkuva*, roppu*',
+  'aayaasam*, aayaasang*, aayaasap*, aayaasa, dammu vast*|ost*|vach*|och*|ekkuva*|baaga|patt*, dammost*, mosa vast*|ost*, roppu*',
 );
 
 export const SUFFOCATING = defineConcept(

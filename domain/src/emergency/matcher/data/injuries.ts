@@ -12,7 +12,7 @@ export const BLEEDING = defineConcept(
 export const FLOWING = defineConcept(
   'flow*, coming, losing, loosing, lost, loss, oozing, running, there is, seeing, noticed, passing, lot|lots of, so|too much',
   'beh, bah, beha, baha, beht*, baht*, behn*, bahe, nikal, nikl*, nikla, aa, aaya, aara*, ja, gir*, dikh*',
-  'kaar*, pot*, poyi*, poindi, povad*, vast*, vach*, padut*, padind*, avut*, kanipis*',
+  'kaar*, pot*, poyi*, poindi, povad*, vast*, ostund*, ostond*, vach*, ochind*, padut*, padind*, avut*, kanipis*',
 );
 export const GUSHING = defineConcept(
   'gush*, spurt*, pour*, pool, soak*, everywhere, all over, covered, drench*',

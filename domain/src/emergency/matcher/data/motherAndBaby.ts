@@ -43,7 +43,7 @@ export const FEED = defineConcept(
   'paalu taag*|patt*|teesuk*|cheek*, paalu * taag*|patt*, paalutaag*',
 );
 export const MILK = defineConcept('milk, feeding', 'doodh', 'paalu');
-export const DRINK = defineConcept('pee, piya', 'taaga*, taagt*');
+export const DRINK = defineConcept('pee, piya', 'taaga*, taagt*, taagutal*');
 export const GAVE_UP = defineConcept(
   'stopped',
   'peena band|chhod*',

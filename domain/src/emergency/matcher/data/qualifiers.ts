@@ -8,7 +8,7 @@ export const SEVERE = defineConcept(
    unbearable~, terrible, excess*, continuous*, continous*, nonstop, non stop, uncontroll*, deep, deeply, big, keeps, hevi`,
   `bahut, bohot, bahot, bohut, bhot, bhut, bht, zyada, jada, jyda, kaafi, tez, buri, bura, gambhir, bhayankar, bhayanak, lagatar, lgatar,
    bhaari, gehr*, gahr*, zor, zordar, khoob, itna`,
-  'chaala, baaga, ekkuva*, teevra*, vipareet*, gatti*, balam*, balang*, pedda, lotu*, dhaara*, ghoram*, ghorang*, okate',
+  'mastu, chaala, baaga, ekkuva*, teevra*, vipareet*, gatti*, balam*, balang*, pedda, lotu*, dhaara*, ghoram*, ghorang*, okate',
 );
 
 export const MILD = defineConcept(
@@ -25,14 +25,14 @@ export const SUDDEN = defineConcept(
 
 export const DIFFICULTY = defineConcept(
   'difficult*, difficulty~, trouble*, problem*, problam, prob, issue*, struggl*, hard, distress, effort, fighting',
-  'takleef*, taklif~, dikkat*, dikat~, pareshani~, mushkil~, kathin*, samasya, kasht, phoolti, phoolna',
+  'takleef*, taklif~, dikkat*, dikat~, pareshani~, mushkil~, kathin*, samasya, kasht',
   'ibbandi*, ibandi~, kashtam*, kashtang*, kashtap*, praablam*',
 );
 
 export const STOP = defineConcept(
   'stop*, control*, ceas*',
   'ruk, ruka, ruki, ruke, rukt*, rukn*, rok*, band, bandh, tham, kaabu',
-  'aagi*, aagat*, aagad*, aagal*, aagak*, aaga, aagt*, aapal*, aapes*, taggat*, taggad*, nilichi*',
+  'aagutal*, aagi*, aagat*, aagad*, aagal*, aagak*, aaga, aagt*, aapal*, aapes*, taggat*, taggad*, nilichi*',
 );
 
 export const FALL = defineConcept(
@@ -60,7 +60,7 @@ export const LONG_STANDING = defineConcept(
 export const ONGOING = defineConcept(
   'again, having, sudden*, right|just now, tonight, symptoms now, since|from|this morning|night|evening, now|today has|he|she|severe|chest|got|not',
   'phir, fir se, dobara, achanak~, ho|aa|pad|phool|beh raha|rahi|rahe|rha|rhi|rhe, subah|raat se, ab|abhi|aaj seene|chaati|saans|behosh',
-  'malli, vastund*, vastond*, vastunn*, akasmat*, hathat*, ippudu chaati*|gunde*|oopiri*|spruha*',
+  'malli, vastund*, ostund*, vastond*, vastunn*, akasmat*, hathat*, ippudu chaati*|gunde*|oopiri*|spruha*',
 );
 
 /** The condition is named as a diagnosis, a risk or the reason for a test. */
@@ -74,7 +74,7 @@ export const MEDICAL_HISTORY = defineConcept(
 
 /** The noun that a denial is about in "no cough or shortness of breath". */
 export const COMPLAINT = defineConcept(
-  'short*, loss, lost, slurr*, difficult*, trouble*, problem*',
+  'short*, loss, lost, slurr*, difficult*, difficulty~, trouble*, problem*, prob, issue*, distress',
   'takl*, dikkat*, pareshani~, phool*',
   'ibbandi*',
 );

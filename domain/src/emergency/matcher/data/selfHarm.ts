@@ -20,7 +20,7 @@ export const SELF_HARM = defineConcept(
    zindagi|jindgi|jeevan|life khatam|khatm|samapt, sab khatam|khatm kar*, sab kuch khatam|khatm kar*, zindagi|jindgi|jeene se tang|thak*|ub,
    jeena ${NAHI}, ${NAHI} jeena, jeena bekar, jee|jeekar|jeeke kar|ke|kya kya|karu*, zinda ${NAHI} rehna|rahna, zinda rehna|rahna ${NAHI},
    phaansi, phaasi laga*|le*, phanda, phande, pankhe se|pe|par latak*, nas|nase*|kalai|kalaai kaat*`,
-  `aatmahaty*, chanipovaal*, chanipota*, chanipoda*, chanipovad*, chanipote, chachipovaal*, chachipota*, chachipoda*, chachipovad*, chachipote, sachipovaal*, sachipota*,
+  `aatmahaty*, chanipovaal*, chanipota*, sachipovad*, saavaal*, chanipoda*, chanipovad*, chanipote, chachipovaal*, chachipota*, chachipoda*, chachipovad*, chachipote, sachipovaal*, sachipota*,
    chani|chachi povaal*|pota*|poda*|pote, chaavaal*, chaavad*, chaavu tappa|okkate, chaave maargam|daari|melu|nayam|sharanyam, uri vesu*|vesk*|pett*|posu*, urives*, uresu*, uresk*,
    praanam*|praanaal* teesuk*|teesk*|teeses*, jeevit*|life mugin*|antam|chaalin*|end|virakti, jeevit* meeda virakti, jeevit* vaddu|chaalu, jeevit* * vaddu|chaalu, nannu nenu champ*|gaaya*|haani|baadh*|hurt, champuko*, champukun*,
    cheyi|chey|cheti*|manikattu*|naram|naraal* kosuk*|kosk*|koses*, batik*|bratik*|batakadam|batakatam enduku|vrudha|waste|vest|anavasaram|dandaga|em|laabham, enduku batak*|bratak*`,
