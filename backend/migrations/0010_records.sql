@@ -89,6 +89,18 @@ CREATE TABLE results (
 );
 CREATE INDEX ON results (patient_id, analyte_code, collected_on, record_sequence, position);
 
+-- One row per measurement, for trends. A value that the family added is omitted if another record
+-- of the same day has the same value, or a lab's correction of it.
+CREATE VIEW distinct_results AS
+SELECT * FROM results
+WHERE provider_name IS NOT NULL OR NOT EXISTS (
+  SELECT FROM results other
+  WHERE other.patient_id = results.patient_id AND other.analyte_code = results.analyte_code
+    AND other.collected_on = results.collected_on
+    AND (other.provider_name IS NOT NULL OR other.record_sequence < results.record_sequence)
+    AND (other.number = results.number OR lower(other.value) = lower(results.value)
+         OR (SELECT is_corrected FROM records WHERE id = other.record_id)));
+
 -- The audit trail of a lab's report. Rows are never updated.
 CREATE TABLE report_versions (
   record_id uuid NOT NULL REFERENCES records ON DELETE CASCADE,

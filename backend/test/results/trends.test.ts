@@ -1,6 +1,12 @@
 import {createCollectedBooking} from '@kushalam/dev-server/actions/bookings';
 import {createProvider, signUp} from '@kushalam/dev-server/actions/people';
-import {getRecord, publishReport} from '@kushalam/dev-server/actions/reports';
+import {createFamily} from '@kushalam/dev-server/actions/family';
+import {
+  addRecord,
+  correctReport,
+  getRecord,
+  publishReport,
+} from '@kushalam/dev-server/actions/reports';
 import {recordRoutes} from '@kushalam/domain/contract/records';
 import {resultRoutes} from '@kushalam/domain/contract/results';
 import {buildTrendSeries} from '@kushalam/domain/results/trend';
@@ -13,9 +19,10 @@ import {
   getTrend,
   GLUCOSE,
   HBA1C,
+  JPEG_HEADER,
 } from '../records/fixtures';
 import {setUpServer} from '../support/setUpServer';
-import {createCollectedVisit} from './fixtures';
+import {createCollectedVisit, getDraft} from './fixtures';
 
 const server = await setUpServer();
 
@@ -147,4 +154,59 @@ test("a daughter's value is never shown as her father's previous one", async () 
   expect((await getRecord(daughter, recordId)).results).toMatchObject([
     {previous: null},
   ]);
+});
+
+describe('a father who adds a report before the lab publishes it', () => {
+  async function addThenPublish() {
+    const visit = await createCollectedVisit(server, ['hba1c']);
+    const {father, lab, bookingId} = visit;
+    const {collectedOn} = await getDraft(lab, bookingId);
+    await addResults(father, father.memberId, collectedOn, [
+      createHba1cRow('7.20'),
+    ]);
+    const {recordId} = await publishReport(lab, bookingId, {
+      valuesByLoinc: {[HBA1C]: '7.2'},
+    });
+    return {...visit, recordId};
+  }
+
+  test("sees only the lab's value in his trend", async () => {
+    const {father, recordId} = await addThenPublish();
+
+    expect(await getTrend(father, father.memberId)).toMatchObject([{recordId}]);
+  });
+
+  test('is not shown his copy as the previous value', async () => {
+    const {father, recordId} = await addThenPublish();
+
+    expect((await getRecord(father, recordId)).results).toMatchObject([
+      {previous: null},
+    ]);
+  });
+
+  test('does not get the wrong value back when the lab corrects it', async () => {
+    const {father, lab, bookingId} = await addThenPublish();
+
+    await correctReport(lab, bookingId, {[HBA1C]: '5.2'});
+
+    expect(await getTrend(father, father.memberId)).toMatchObject([
+      {value: '5.2'},
+    ]);
+  });
+});
+
+test('a father and daughter who each add a photo of one report see one point', async () => {
+  const {daughter, father, fatherMemberId} = await createFamily(server);
+  await addResults(father, father.memberId, '2026-03-02', [
+    createHba1cRow('7.2'),
+  ]);
+  await addRecord(daughter, JPEG_HEADER, {
+    memberId: fatherMemberId,
+    type: 'lab_report',
+    title: 'March report',
+    date: '2026-03-02',
+    rows: [createHba1cRow('7.2')],
+  });
+
+  expect(await getTrend(father, father.memberId)).toHaveLength(1);
 });

@@ -23,7 +23,7 @@ export async function getTrend(
     DatedResult & {sequence: number; position: number}
   >(
     `SELECT ${DATED_RESULT_COLUMNS}, record_sequence AS sequence, position
-     FROM results
+     FROM distinct_results results
      WHERE patient_id = (SELECT patient_id FROM patient_access WHERE user_id = $1 AND member_id = $2)
        AND analyte_code = $3 AND (collected_on, record_sequence, position) < ($5, $6, $7)
      ORDER BY ${NEWEST_RESULT_FIRST} LIMIT $4`,

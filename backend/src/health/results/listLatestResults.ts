@@ -22,7 +22,8 @@ export async function listLatestResults(
   const items = await database.query<LatestResult>(
     `SELECT ${DATED_RESULT_COLUMNS}, ${PREVIOUS_RESULT_COLUMN}
      FROM patient_access access, unnest($3::text[]) AS code, LATERAL (
-       SELECT * FROM results WHERE patient_id = access.patient_id AND analyte_code = code
+       SELECT * FROM distinct_results results
+       WHERE patient_id = access.patient_id AND analyte_code = code
        ORDER BY ${NEWEST_RESULT_FIRST} LIMIT 1
      ) results
      WHERE access.user_id = $1 AND access.member_id = $2

@@ -14,9 +14,10 @@ export const DATED_RESULT_COLUMNS = `${RESULT_COLUMNS},
 export const PREVIOUS_RESULT_COLUMN = `(
   SELECT json_build_object('recordId', earlier.record_id, 'collectedOn', earlier.collected_on,
                            'value', earlier.value, 'unit', earlier.unit)
-  FROM results earlier
+  FROM distinct_results earlier
   WHERE earlier.patient_id = results.patient_id AND earlier.analyte_code = results.analyte_code
     AND (earlier.collected_on, earlier.record_sequence) < (results.collected_on, results.record_sequence)
+    AND (earlier.collected_on, earlier.value) <> (results.collected_on, results.value)
   ORDER BY earlier.collected_on DESC, earlier.record_sequence DESC, earlier.position DESC LIMIT 1
 ) AS previous`;
 
