@@ -51,13 +51,13 @@ function sendCorrection(lab, bookingId, body) {
 }
 
 /** Corrects with a PDF that lists only the changed test. */
-async function correctWithNewFile(lab, bookingId) {
+async function correctWithNewFile(lab, bookingId, confirmReplacedFile = true) {
   const {fileUrl} = await uploadFile(
     lab,
     await createReportPdf([createHba1cRow('5.2')]),
   );
   const {rows} = await getDraft(lab, bookingId, {fileUrl, purpose: 'correct'});
-  await sendCorrection(lab, bookingId, {fileUrl, rows});
+  await sendCorrection(lab, bookingId, {fileUrl, rows, confirmReplacedFile});
   return fileUrl;
 }
 
@@ -167,6 +167,16 @@ test('a lab cannot alarm a family with a correction that changes nothing', async
   await expect(correctReport(lab, bookingId, {})).rejects.toMatchObject({
     code: 'report_unchanged',
   });
+});
+
+test("a lab cannot replace a file until it confirms that the earlier one is this patient's", async () => {
+  const {lab, bookingId} = await createPublishedVisit();
+
+  await expect(correctWithNewFile(lab, bookingId, false)).rejects.toMatchObject(
+    {
+      code: 'report_replaced_file_unconfirmed',
+    },
+  );
 });
 
 test('a lab must give a reason for a correction', async () => {

@@ -139,11 +139,20 @@ test('a lab cannot change a published value in the final report without a reason
   ).rejects.toMatchObject({code: 'report_needs_reason'});
 });
 
+test("a lab whose final report changes a value must confirm that the earlier part is this patient's", async () => {
+  const {lab, bookingId} = await publishPartialReport();
+
+  await expect(
+    publishRows(lab, bookingId, [createHba1cRow('6.2')], {reason: 'Rerun'}),
+  ).rejects.toMatchObject({code: 'report_replaced_file_unconfirmed'});
+});
+
 test('a father is told of a correction when the final report changes a value', async () => {
   const {father, lab, bookingId, recordId} = await publishPartialReport();
 
   await publishRows(lab, bookingId, [createHba1cRow('6.2'), VITAMIN_D_ROW], {
     reason: 'Rerun',
+    confirmReplacedFile: true,
   });
 
   const {report} = await getRecord(father, recordId);

@@ -63,6 +63,8 @@ const reportRowsSchema = z
 const confirmationsSchema = z.object({
   confirmNameMismatch: z.boolean().default(false),
   confirmDuplicateFile: z.boolean().default(false),
+  /** The file that a correction replaces is this patient's. Otherwise the report must be withdrawn. */
+  confirmReplacedFile: z.boolean().default(false),
 });
 export type ReportConfirmations = z.infer<typeof confirmationsSchema>;
 

@@ -49,6 +49,12 @@ export const HEALTH_PROBLEMS = {
     hi: 'यह फ़ाइल किसी दूसरे मरीज़ को पहले ही भेजी जा चुकी है। रिपोर्ट देखकर पुष्टि करें या दूसरी फ़ाइल चुनें।',
     te: 'ఈ ఫైల్ ఇప్పటికే మరో రోగికి పంపబడింది. రిపోర్ట్ చూసి నిర్ధారించండి లేదా వేరే ఫైల్ ఎంచుకోండి.',
   },
+  report_replaced_file_unconfirmed: {
+    status: 409,
+    en: "The family keeps the earlier file after a correction. Confirm that it is this patient's, or withdraw the report instead.",
+    hi: 'सुधार के बाद भी पुरानी फ़ाइल परिवार के पास रहती है। पुष्टि करें कि वह इसी मरीज़ की है, नहीं तो रिपोर्ट वापस लें।',
+    te: 'సవరణ తర్వాత కూడా పాత ఫైల్ కుటుంబం దగ్గర ఉంటుంది. అది ఈ రోగిదే అని నిర్ధారించండి, లేకపోతే రిపోర్ట్‌ను వెనక్కి తీసుకోండి.',
+  },
   report_already_final: {
     status: 409,
     en: 'The final report is already published. To change it, publish a correction.',

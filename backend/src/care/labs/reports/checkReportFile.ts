@@ -50,3 +50,14 @@ export async function checkReportFile(
     isDuplicate,
   };
 }
+
+/** A corrected report keeps its earlier file and values, so these must be the same patient's. */
+export function assertReplacedFileConfirmed(
+  replacedFile: CheckedFile,
+  newFile: CheckedFile,
+  {confirmReplacedFile}: ReportConfirmations,
+): void {
+  if (replacedFile.sha256 !== newFile.sha256 && !confirmReplacedFile) {
+    throw new ProblemError('report_replaced_file_unconfirmed');
+  }
+}

@@ -16,7 +16,7 @@ import {runIdempotentTransaction} from '../../../platform/idempotency';
 import {ProblemError} from '../../../platform/problemError';
 import {lockLabJob} from '../labJobs';
 import {announceReportStep} from './announceReportStep';
-import {checkReportFile} from './checkReportFile';
+import {assertReplacedFileConfirmed, checkReportFile} from './checkReportFile';
 import {
   createReportResults,
   diffResults,
@@ -50,6 +50,7 @@ async function publishCorrection(
     upload && upload.sha256 !== standing.file.sha256
       ? await checkReportFile(transaction, job, upload, body)
       : standing.file;
+  assertReplacedFileConfirmed(standing.file, file, body);
   const results = createReportResults(job, rows, oldResults);
   if (
     file === standing.file &&

@@ -19,7 +19,7 @@ import {runIdempotentTransaction} from '../../../platform/idempotency';
 import {createFieldProblem, ProblemError} from '../../../platform/problemError';
 import {lockLabJob, type LabJob} from '../labJobs';
 import {announceReportStep} from './announceReportStep';
-import {checkReportFile} from './checkReportFile';
+import {assertReplacedFileConfirmed, checkReportFile} from './checkReportFile';
 import {
   createReportResults,
   diffResults,
@@ -143,6 +143,9 @@ async function publishVersion(
     correction: standing && findCorrection(oldResults, results, reason),
     requestHash,
   };
+  if (standing && newVersion.correction) {
+    assertReplacedFileConfirmed(standing.file, file, body);
+  }
 
   const publication = await saveReportVersion(
     transaction,
