@@ -1,10 +1,15 @@
+import {once} from 'node:events';
+import {mkdtemp, readdir, rm} from 'node:fs/promises';
+import {request} from 'node:http';
+import {tmpdir} from 'node:os';
+import {join} from 'node:path';
 import {crc32} from 'node:zlib';
 import {createFamily} from '@kushalam/dev-server/actions/family';
 import {createProvider, signUp} from '@kushalam/dev-server/actions/people';
 import {uploadFile} from '@kushalam/dev-server/actions/reports';
 import {fileRoutes, MAX_FILE_SIZE_BYTES} from '@kushalam/domain/contract/files';
 import {DAY_MINUTES} from '@kushalam/domain/time';
-import {expect, test, vi} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
 import {
   addDocument,
@@ -188,4 +193,34 @@ test('a person whose upload cannot be stored gets an error and can send it again
 
   await expect(uploadFile(asha, pdf)).rejects.toMatchObject({status: 500});
   expect(await uploadFile(asha, pdf)).toMatchObject({sizeBytes: pdf.length});
+});
+
+test('a person whose connection drops during an upload leaves no partial file', async () => {
+  const directory = await mkdtemp(join(tmpdir(), 'kushalam-test-'));
+  vi.stubEnv('TMPDIR', directory);
+  onTestFinished(async () => {
+    vi.unstubAllEnvs();
+    await rm(directory, {recursive: true});
+  });
+  const listTemporaryPaths = () =>
+    readdir(directory, {recursive: true}).catch(() => null);
+  const upload = request(server.url + fileRoutes.uploadFile.path, {
+    method: 'POST',
+    headers: {
+      Authorization: `Bearer ${await asha.getToken()}`,
+      'Content-Type': 'multipart/form-data; boundary=part',
+    },
+  });
+  const aborted = once(upload, 'error');
+  upload.write(
+    '--part\r\nContent-Disposition: form-data; name="file"; filename="report.pdf"\r\n\r\n',
+  );
+  upload.write(pdf);
+  // The upload's directory and its partial file.
+  await expect.poll(listTemporaryPaths, {timeout: 10_000}).toHaveLength(2);
+
+  upload.destroy();
+  await aborted;
+
+  await expect.poll(listTemporaryPaths, {timeout: 10_000}).toEqual([]);
 });

@@ -8,7 +8,9 @@ import {
 import {criticalResultRoutes as routes} from '@kushalam/domain/contract/criticalResults';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {describe, expect, test} from 'vitest';
+import {withdrawAlert as withdrawStoredAlert} from '../../src/health/results/critical/bookingAlerts';
 import {listUnattendedCriticalResults} from '../../src/health/results/critical/listUnattendedCriticalResults';
+import {criticalRepeatSweep} from '../../src/health/results/critical/repeatSweep';
 import {createRow, GLUCOSE, HBA1C, POTASSIUM} from '../records/fixtures';
 import {connectSocket} from '../support/connectSocket';
 import {setUpServer} from '../support/setUpServer';
@@ -240,6 +242,19 @@ describe('escalation', () => {
     expect(await listCards(father)).toHaveLength(1);
   });
 
+  test('operations take the call at 15 minutes from a lab that is no longer verified', async () => {
+    const {lab, id} = await createMarkedVisit();
+    await server.database.query(
+      "UPDATE providers SET verification = 'rejected' WHERE user_id = $1",
+      [lab.userId],
+    );
+
+    await server.advanceClock(15);
+
+    expect(await listSms(server, lab, 'critical_result_call')).toEqual([]);
+    expect(await isListedForOperations(id)).toBe(true);
+  });
+
   test('operations and the lab hear at once when there is nobody to tell', async () => {
     const {daughter, lab} = await createCollectedVisit(server);
     const grandmother = await daughter.call(familyRoutes.addMember, {
@@ -333,5 +348,51 @@ describe('taking back', () => {
     await expect(withdrawAlert(lab, id)).rejects.toMatchObject({
       code: 'critical_result_in_report',
     });
+  });
+});
+
+describe('a correction that races the 15-minute repeat', () => {
+  async function waitUntilBlocking(transaction) {
+    const {pid} = await transaction.queryOne('SELECT pg_backend_pid() AS pid');
+    const listBlocked = () =>
+      server.database.query(
+        'SELECT pid FROM pg_stat_activity WHERE $1 = ANY (pg_blocking_pids(pid))',
+        [pid],
+      );
+    await expect.poll(listBlocked, {timeout: 10_000}).not.toEqual([]);
+  }
+
+  test('clears the card and the call when it arrives during the repeat', async () => {
+    const {father, lab, bookingId} = await createReportedVisit();
+    const [{id}] = await listCards(father);
+
+    const {correction} = await server.database.runTransaction(
+      async transaction => {
+        await transaction.query(
+          'SELECT FROM critical_results WHERE id = $1 FOR UPDATE',
+          [id],
+        );
+        const correction = correctReport(lab, bookingId, {[POTASSIUM]: '4.9'});
+        await waitUntilBlocking(transaction);
+        await criticalRepeatSweep.processRow(transaction, id);
+        return {correction};
+      },
+    );
+    await correction;
+
+    expect(await listCards(father)).toEqual([]);
+    expect(await listLabAlerts(lab)).toEqual([]);
+  });
+
+  test('prevents a repeat that falls due before it commits', async () => {
+    const {father} = await createReportedVisit();
+    const [{id}] = await listCards(father);
+
+    await server.database.runTransaction(async transaction => {
+      await withdrawStoredAlert(transaction, id, 'Haemolysed sample');
+      await server.advanceClock(15);
+    });
+
+    expect(await listSms(server, father, 'critical_result_repeat')).toEqual([]);
   });
 });

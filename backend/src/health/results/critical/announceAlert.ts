@@ -15,6 +15,7 @@ export interface AlertParties {
   patientName: string;
   providerId: string;
   labPhone: string;
+  isProviderVerified: boolean;
   isOpen: boolean;
 }
 
@@ -25,7 +26,8 @@ export async function announceAlert(
 ): Promise<AlertParties> {
   const alert = await transaction.queryOne<AlertParties>(
     `SELECT alert.id, booking_id AS "bookingId", patient_id AS "patientId", patients.name AS "patientName",
-            provider_id AS "providerId", lab.phone AS "labPhone", is_open AS "isOpen"
+            provider_id AS "providerId", lab.phone AS "labPhone", is_open AS "isOpen",
+            (SELECT verification = 'verified' FROM providers WHERE user_id = provider_id) AS "isProviderVerified"
      FROM critical_results alert
      JOIN patients ON patients.id = patient_id JOIN users lab ON lab.id = provider_id
      WHERE alert.id = $1`,
@@ -54,10 +56,26 @@ export function notifyFamilyOfAlert(
   });
 }
 
+export async function escalateToOperations(
+  transaction: Transaction,
+  alertId: string,
+): Promise<void> {
+  await transaction.query(
+    `UPDATE critical_results
+     SET attention_at = least(attention_at, $2), escalated_at = coalesce(escalated_at, $2) WHERE id = $1`,
+    [alertId, transaction.now],
+  );
+}
+
+/** A provider that is no longer verified has no access, so operations take the call instead. */
 export async function askLabToCall(
   transaction: Transaction,
-  {bookingId, providerId, patientName}: AlertParties,
+  {id, bookingId, providerId, patientName, isProviderVerified}: AlertParties,
 ): Promise<void> {
+  if (!isProviderVerified) {
+    await escalateToOperations(transaction, id);
+    return;
+  }
   const notice = createMessage(criticalCallNotice, {patientName});
   await notifyAccount(transaction, providerId, {
     notice,

@@ -8,6 +8,7 @@ import type {Queryable, Transaction} from '../../../platform/database';
 import {
   announceAlert,
   askLabToCall,
+  escalateToOperations,
   notifyFamilyOfAlert,
   type AlertParties,
 } from './announceAlert';
@@ -84,10 +85,7 @@ export async function raiseAlert(
     criticalResultNotice,
   );
   if (recipientCount === 0) {
-    await transaction.query(
-      'UPDATE critical_results SET attention_at = $2, escalated_at = $2 WHERE id = $1',
-      [id, now],
-    );
+    await escalateToOperations(transaction, id);
     await askLabToCall(transaction, alert);
   }
   return id;
