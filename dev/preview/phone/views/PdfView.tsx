@@ -86,6 +86,7 @@ export default function PdfView({
 
   return (
     <div
+      ref={containerRef}
       className="pdf-view"
       role="document"
       tabIndex={0}
