@@ -5,9 +5,9 @@ import {
   createConfirmedBooking,
   createPaidBooking,
   payBooking,
+  receiveSample,
 } from '@kushalam/dev-server/actions/bookings';
-import {resetDemo} from '@kushalam/dev-server/demo/seedDemo';
-import type {Demo} from '@kushalam/dev-server/demo/seedPeople';
+import {seedPeople, type Demo} from '@kushalam/dev-server/demo/seedPeople';
 import type {DevServer} from '@kushalam/dev-server/DevServer';
 import {TEST_START_TIME} from '@kushalam/dev-server/startTestServer';
 import type {Page} from '@playwright/test';
@@ -28,7 +28,7 @@ interface Workbench {
 
 const test = base.extend<{workbench: Workbench}>({
   workbench: async ({server, openPreview}, use) => {
-    const demo = await resetDemo(server, TEST_START_TIME);
+    const demo = await seedPeople(server, TEST_START_TIME);
     const page = await openPreview({}, {viewport: {width: 1440, height: 900}});
     const left = getPhone(page, 'Left phone');
     const right = getPhone(page, 'Right phone');
@@ -161,6 +161,7 @@ test('the lab picks a generated report from its own file picker', async ({
     testIds: ['creatinine'],
   });
   await collectSample(demo.lab, booking.id, 'WB-7001');
+  await receiveSample(demo.lab, booking.id);
   const panel = page.getByRole('region', {name: 'Lab report'});
   await panel.getByLabel('Booking').selectOption(booking.id);
   await panel.getByRole('button', {name: 'Wrong name'}).click();
