@@ -37,7 +37,7 @@ test('a long table repeats its header on the next page', async () => {
 
 test('the counted pages are the rendered pages', async () => {
   expect(await renderPageTexts(LONG_TABLE)).toHaveLength(
-    countPdfPages(createContent(LONG_TABLE)),
+    await countPdfPages(createContent(LONG_TABLE)),
   );
 });
 
@@ -52,4 +52,17 @@ test('a word wider than the page wraps without losing letters', async () => {
 test('a limit keeps its meaning although the font lacks its symbol', async () => {
   const [page] = await renderPageTexts({type: 'paragraph', text: '≤ 35, ≥ 60'});
   expect(page).toContain('<= 35, >= 60');
+});
+
+test('other work runs between the rows of a long table', async () => {
+  let turnCount = 0;
+  let immediate = setImmediate(function countTurn() {
+    turnCount++;
+    immediate = setImmediate(countTurn);
+  });
+
+  await countPdfPages(createContent(LONG_TABLE));
+  clearImmediate(immediate);
+
+  expect(turnCount).toBeGreaterThanOrEqual(LONG_TABLE.rows.length);
 });

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import type {PageFlow, Row} from './pageFlow';
 import {PDF_COLORS, PDF_TEXT_STYLES} from './styles';
 import type {TextStyle} from './textBox';
@@ -47,11 +48,11 @@ function addFields(flow: PageFlow, fields: PdfField[]): void {
   }
 }
 
-function addTable(
+async function addTable(
   flow: PageFlow,
   columns: PdfColumn[],
   rows: PdfTableRow[],
-): void {
+): Promise<void> {
   const createRow = (
     texts: string[],
     style: TextStyle,
@@ -79,10 +80,13 @@ function addTable(
     const backgroundColor =
       emphasis === 'warning' ? PDF_COLORS.amberBackground : undefined;
     flow.addRow(createRow(cells, style, backgroundColor), header);
+    await setImmediate();
   }
 }
 
-export function addBlock(flow: PageFlow, block: PdfBlock): void {
+/** Yields to the event loop before each block and after each table row, because shaping text is slow. */
+export async function addBlock(flow: PageFlow, block: PdfBlock): Promise<void> {
+  await setImmediate();
   flow.addSpace(BLOCK_SPACING);
   switch (block.type) {
     case 'heading':

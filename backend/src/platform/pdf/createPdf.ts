@@ -17,14 +17,14 @@ export interface PdfContent {
   createdAt: Date;
 }
 
-function drawDocument({
+async function drawDocument({
   issuer = 'Kushalam',
   title,
   subtitle,
   blocks,
   footer,
   createdAt,
-}: PdfContent): PDFKit.PDFDocument {
+}: PdfContent): Promise<PDFKit.PDFDocument> {
   const document = new PDFDocument({
     size: 'A4',
     bufferPages: true,
@@ -43,7 +43,7 @@ function drawDocument({
     addText(flow, subtitle, PDF_TEXT_STYLES.label);
   }
   for (const block of blocks) {
-    addBlock(flow, block);
+    await addBlock(flow, block);
   }
   if (footer) {
     flow.addSpace(14);
@@ -53,13 +53,14 @@ function drawDocument({
   return document;
 }
 
-export function countPdfPages(content: PdfContent): number {
-  return drawDocument(content).bufferedPageRange().count;
+export async function countPdfPages(content: PdfContent): Promise<number> {
+  const document = await drawDocument(content);
+  return document.bufferedPageRange().count;
 }
 
 /** Renders an A4 document. Any text may mix English, Hindi and Telugu. */
-export function createPdf(content: PdfContent): Promise<Buffer> {
-  const document = drawDocument(content);
+export async function createPdf(content: PdfContent): Promise<Buffer> {
+  const document = await drawDocument(content);
   document.end();
   return buffer(document);
 }

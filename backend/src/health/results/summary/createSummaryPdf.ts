@@ -122,20 +122,20 @@ function createContent(
   };
 }
 
-/** A binary search, because each layout blocks the event loop. */
-function countFittingRows(summary: Summary): number {
-  const fitsOnePage = (rowCount: number): boolean =>
-    countPdfPages(createContent(summary, rowCount)) === 1;
+/** A binary search, because each probe lays out the whole document. */
+async function countFittingRows(summary: Summary): Promise<number> {
+  const fitsOnePage = async (rowCount: number): Promise<boolean> =>
+    (await countPdfPages(createContent(summary, rowCount))) === 1;
   let high = Math.min(summary.results.length, MAX_ROW_COUNT);
-  let low = fitsOnePage(high) ? high : 1;
+  let low = (await fitsOnePage(high)) ? high : 1;
   while (high - low > 1) {
     const middle = Math.floor((low + high) / 2);
-    [low, high] = fitsOnePage(middle) ? [middle, high] : [low, middle];
+    [low, high] = (await fitsOnePage(middle)) ? [middle, high] : [low, middle];
   }
   return low;
 }
 
 /** Renders one page. The least urgent rows are left out if need be, and the page says how many. */
-export function createSummaryPdf(summary: Summary): Promise<Buffer> {
-  return createPdf(createContent(summary, countFittingRows(summary)));
+export async function createSummaryPdf(summary: Summary): Promise<Buffer> {
+  return createPdf(createContent(summary, await countFittingRows(summary)));
 }
