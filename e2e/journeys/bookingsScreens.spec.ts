@@ -80,6 +80,8 @@ async function createFortyJobs(server: DevServer, lab: Person) {
 
 async function checkScreen(phone: Phone) {
   await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
+  // A sheet gets its dialog role when its fade-in ends.
+  await expect(phone.page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   await phone.expectAccessible();
 }
 
