@@ -1,9 +1,17 @@
 import {z} from 'zod';
 import {localizedTextSchema} from '../language';
+import {
+  consultDetailsSchema,
+  newConsultNowSchema,
+  newConsultSchema,
+} from './consults';
 import {idParamsSchema, idSchema, paiseSchema, timestampSchema} from './fields';
+import {newHomeCareBookingSchema, vitalsSchema} from './homeCare';
 import {availabilitySchema, newLabBookingSchema} from './labs';
 import {createPageSchema, pageQuerySchema} from './page';
 import {paymentSchema} from './payments';
+import {newMedicineOrderSchema, orderDetailsSchema} from './pharmacy';
+import {slotIdSchema} from './providers';
 import {defineRoute} from './route';
 
 export const BOOKING_TYPES = [
@@ -46,7 +54,10 @@ export type Party = z.infer<typeof partySchema>;
  * `cancel` and `refund` (the remedy for a provider's failure) call `cancelBooking`.
  */
 export const BOOKING_ACTIONS = [
+  'join_call',
   'pay',
+  'choose_quote',
+  'rate',
   'recollect',
   'new_window',
   'change_provider',
@@ -146,10 +157,14 @@ export const bookingSummarySchema = trackingSchema.extend({
 });
 export type BookingSummary = z.infer<typeof bookingSummarySchema>;
 
+/** What cancelling does to the booking's package credit. Null if it holds none. */
+const creditOutcomeSchema = z.enum(['restored', 'lost']).nullable();
+
 export const refundQuoteSchema = z.object({
   paidPaise: paiseSchema,
   refundPaise: paiseSchema,
-  /** Why the refund is this amount. */
+  credit: creditOutcomeSchema,
+  /** Why the refund is this amount, or why the credit is restored or lost. */
   explanation: localizedTextSchema,
 });
 export type RefundQuote = z.infer<typeof refundQuoteSchema>;
@@ -164,8 +179,19 @@ export const visitDetailsSchema = z.object({
 });
 export type VisitDetails = z.infer<typeof visitDetailsSchema>;
 
+/** Each is present only for its booking type, and never in the payer's view. */
+export const typeDetailsSchema = z.object({
+  slotId: slotIdSchema.optional(),
+  consult: consultDetailsSchema.optional(),
+  /** A home care visit's readings, oldest first. */
+  vitals: z.array(vitalsSchema).optional(),
+  order: orderDetailsSchema.optional(),
+});
+export type TypeDetails = z.infer<typeof typeDetailsSchema>;
+
 export const bookingSchema = bookingSummarySchema.extend({
   ...visitDetailsSchema.shape,
+  ...typeDetailsSchema.shape,
   timeline: z.array(timelineEntrySchema),
   /** `BOOKING_ACTIONS` values, the main action first. */
   actions: z.array(z.string()),
@@ -174,6 +200,8 @@ export const bookingSchema = bookingSummarySchema.extend({
   addressId: idSchema.nullable(),
   /** The payment that paid for the booking, or else the newest attempt. */
   payment: paymentSchema.nullable(),
+  /** Present if a package credit paid for the booking. */
+  packageCreditId: idSchema.optional(),
   /** `recordId` is null in the payer's view, which downloads `fileUrl` instead. */
   receipt: z
     .object({
@@ -187,7 +215,13 @@ export const bookingSchema = bookingSummarySchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-const newBookingSchema = z.discriminatedUnion('type', [newLabBookingSchema]);
+const newBookingSchema = z.discriminatedUnion('type', [
+  newConsultSchema,
+  newConsultNowSchema,
+  newLabBookingSchema,
+  newHomeCareBookingSchema,
+  newMedicineOrderSchema,
+]);
 export type NewBooking = z.infer<typeof newBookingSchema>;
 
 const bookingRoute = {access: ['patient'], params: idParamsSchema} as const;
@@ -223,6 +257,39 @@ export const bookingRoutes = {
     summary: 'Get a booking with its timeline, next step and allowed actions',
     response: bookingSchema,
   }),
+  payWithCredit: defineRoute({
+    ...bookingRoute,
+    method: 'POST',
+    path: '/bookings/:id/credit',
+    summary: 'Pay for a booking with the package credit that expires soonest',
+    idempotent: true,
+    response: bookingSchema,
+  }),
+  rateConsult: defineRoute({
+    ...bookingRoute,
+    method: 'POST',
+    path: '/bookings/:id/rating',
+    summary: 'Rate a completed consult, once',
+    idempotent: true,
+    body: z.object({stars: z.int('required').min(1).max(5)}),
+    response: bookingSchema,
+  }),
+  acceptQuote: defineRoute({
+    ...bookingRoute,
+    method: 'POST',
+    path: '/quotes/:id/accept',
+    summary: "Choose the quote that sets an unpaid medicine order's price",
+    idempotent: true,
+    response: bookingSchema,
+  }),
+  attachPrescription: defineRoute({
+    ...bookingRoute,
+    method: 'PUT',
+    path: '/bookings/:id/prescription',
+    summary: 'Attach a prescription record to an unpaid medicine order',
+    body: z.object({recordId: idSchema}),
+    response: bookingSchema,
+  }),
   getRefundQuote: defineRoute({
     ...bookingRoute,
     method: 'GET',
@@ -237,21 +304,24 @@ export const bookingRoutes = {
     summary: 'Cancel a booking, if the refund is still the expected amount',
     idempotent: true,
     /** A mismatch is the `refund_changed` problem, whose `details` is the new quote. */
-    body: z.object({expectedRefundPaise: paiseSchema}),
+    body: z.object({
+      expectedRefundPaise: paiseSchema,
+      expectedCredit: creditOutcomeSchema.default(null),
+    }),
     response: bookingSchema,
   }),
   getBookingAvailability: defineRoute({
     ...bookingRoute,
     method: 'GET',
     path: '/bookings/:id/availability',
-    summary: 'List the windows that a visit can move to',
+    summary: 'List the windows or slots that a booking can move to',
     response: availabilitySchema,
   }),
   rescheduleBooking: defineRoute({
     ...bookingRoute,
     method: 'POST',
     path: '/bookings/:id/reschedule',
-    summary: 'Move a visit to a new window at the same price',
+    summary: 'Move a booking to a new window or slot at the same price',
     idempotent: true,
     body: z.object({
       startsAt: timestampSchema,
@@ -264,7 +334,7 @@ export const bookingRoutes = {
     ...bookingRoute,
     method: 'GET',
     path: '/bookings/:id/calendar',
-    summary: 'Download the visit as an iCalendar file',
+    summary: 'Download the booking as an iCalendar file',
     response: 'file',
   }),
   getBookingReceipt: defineRoute({

@@ -6,6 +6,7 @@ import {
   bookingTypeSchema,
   timelineEntrySchema,
   trackingSchema,
+  typeDetailsSchema,
   visitDetailsSchema,
 } from './bookings';
 import {
@@ -19,13 +20,25 @@ import {
   plainDateSchema,
   timestampSchema,
 } from './fields';
+import {fileUrlSchema} from './files';
+import {checkOutSchema, vitalsFormSchema} from './homeCare';
 import {visitWindowSchema} from './labs';
+import {consultNoteSchema} from './prescriptions';
+import {CONSULTANT_KINDS} from './providers';
 import {defineRoute} from './route';
 
 // A job is a booking as its provider sees it, and has the booking's id.
 
 export const JOB_ACTIONS = [
+  'join_call',
+  'write_note',
   'start_trip',
+  'check_in',
+  'record_vitals',
+  'check_out',
+  'pack_order',
+  'dispatch_order',
+  'deliver_order',
   'collect_sample',
   'receive_sample',
   'publish_report',
@@ -76,6 +89,7 @@ export type JobSummary = z.infer<typeof jobSummarySchema>;
 
 export const jobSchema = jobSummarySchema.extend({
   ...visitDetailsSchema.shape,
+  ...typeDetailsSchema.shape,
   patientDob: plainDateSchema,
   patientPhone: z.string().nullable(),
   /** The number of the account that booked. */
@@ -133,6 +147,8 @@ const stepRoute = {
   response: jobSchema,
 } as const;
 const labStepRoute = {...stepRoute, access: ['lab']} as const;
+const homeCareStepRoute = {...stepRoute, access: ['care_assistant']} as const;
+const pharmacyStepRoute = {...stepRoute, access: ['pharmacy']} as const;
 
 export const jobRoutes = {
   getWorklist: defineRoute({
@@ -210,5 +226,53 @@ export const jobRoutes = {
     path: '/jobs/:id/reject-sample',
     summary: 'Reject the sample; the family chooses a recollection or a refund',
     body: rejectSampleSchema,
+  }),
+  acceptConsultNow: defineRoute({
+    ...stepRoute,
+    access: ['doctor'],
+    path: '/provider/queue/:id/accept',
+    summary: 'Accept a waiting patient; the first doctor to accept has them',
+  }),
+  completeConsult: defineRoute({
+    ...stepRoute,
+    access: CONSULTANT_KINDS,
+    path: '/jobs/:id/note',
+    summary:
+      'Sign the prescription, note or diet plan that completes a consult',
+    body: consultNoteSchema,
+  }),
+  checkIn: defineRoute({
+    ...homeCareStepRoute,
+    path: '/jobs/:id/check-in',
+    summary: 'Start a home care visit',
+  }),
+  recordVitals: defineRoute({
+    ...homeCareStepRoute,
+    path: '/jobs/:id/vitals',
+    summary: 'Add a set of readings; an alarming one alerts the family at once',
+    body: vitalsFormSchema,
+  }),
+  checkOut: defineRoute({
+    ...homeCareStepRoute,
+    path: '/jobs/:id/check-out',
+    summary:
+      "End the visit and file its vitals and note in the patient's Records",
+    body: checkOutSchema,
+  }),
+  packOrder: defineRoute({
+    ...pharmacyStepRoute,
+    path: '/jobs/:id/pack',
+    summary: 'Mark a medicine order as packed',
+  }),
+  dispatchOrder: defineRoute({
+    ...pharmacyStepRoute,
+    path: '/jobs/:id/dispatch',
+    summary: 'Mark a medicine order as dispatched',
+  }),
+  deliverOrder: defineRoute({
+    ...pharmacyStepRoute,
+    path: '/jobs/:id/deliver',
+    summary: 'Mark a medicine order as delivered and file its uploaded bill',
+    body: z.object({fileUrl: fileUrlSchema}),
   }),
 };

@@ -33,8 +33,10 @@ export const labTestSchema = z.object({
 });
 export type LabTest = z.infer<typeof labTestSchema>;
 
+export const catalogueIdSchema = z.string('required').regex(/^\w{1,60}$/);
+
 const testIdsSchema = z
-  .array(z.string().regex(/^\w{1,60}$/), 'required')
+  .array(catalogueIdSchema, 'required')
   .min(1, 'required')
   .max(MAX_TEST_COUNT, 'too_many_tests');
 

@@ -8,7 +8,8 @@ export type PaymentMethod = z.infer<typeof paymentMethodSchema>;
 
 export const paymentSchema = z.object({
   id: idSchema,
-  bookingId: idSchema,
+  /** Null for the purchase of a package. */
+  bookingId: idSchema.nullable(),
   method: paymentMethodSchema,
   amountPaise: paiseSchema,
   state: z.enum(['pending', 'success', 'failed', 'refunded']),

@@ -1,6 +1,8 @@
+import {CARE_FIELD_ERRORS, CARE_PROBLEMS} from './care';
 import type {FieldErrorTable, ProblemTable} from './definition';
 
 export const BOOKING_PROBLEMS = {
+  ...CARE_PROBLEMS,
   test_unavailable: {
     status: 422,
     en: 'One of these tests is no longer offered. Choose the tests again.',
@@ -124,6 +126,7 @@ export const BOOKING_PROBLEMS = {
 } satisfies ProblemTable;
 
 export const BOOKING_FIELD_ERRORS = {
+  ...CARE_FIELD_ERRORS,
   too_many_tests: {
     en: 'Choose up to 15 tests for one visit.',
     hi: 'एक विज़िट के लिए 15 जाँचें तक चुनें।',

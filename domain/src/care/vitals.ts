@@ -1,0 +1,101 @@
+import type {LocalizedText} from '../language';
+
+export const VITAL_FIELDS = [
+  'bpSys',
+  'bpDia',
+  'pulse',
+  'spo2',
+  'tempC',
+  'sugarMgdl',
+] as const;
+export type VitalField = (typeof VITAL_FIELDS)[number];
+
+/** A field is null if it was not measured. */
+export type VitalValues = Record<VitalField, number | null>;
+
+interface VitalLimits {
+  /** Values outside `min` and `max` are refused. */
+  min: number;
+  max: number;
+  /** Values at or beyond these are alarming. */
+  alarmLow: number;
+  alarmHigh?: number;
+}
+
+/** The alarm limits are for adults. */
+export const VITAL_LIMITS: Record<VitalField, VitalLimits> = {
+  bpSys: {min: 40, max: 300, alarmLow: 90, alarmHigh: 180},
+  bpDia: {min: 20, max: 200, alarmLow: 40, alarmHigh: 120},
+  pulse: {min: 20, max: 300, alarmLow: 40, alarmHigh: 131},
+  spo2: {min: 40, max: 100, alarmLow: 91},
+  tempC: {min: 25, max: 45, alarmLow: 35, alarmHigh: 39.5},
+  sugarMgdl: {min: 10, max: 1000, alarmLow: 54, alarmHigh: 400},
+};
+
+/** Returns the Celsius value of a temperature that is possible only in Fahrenheit, or else null. */
+export function convertFahrenheit(temperature: number): number | null {
+  const tempC = Math.round(((temperature - 32) * 50) / 9) / 10;
+  const {min, max} = VITAL_LIMITS.tempC;
+  return tempC >= min && tempC <= max ? tempC : null;
+}
+
+export interface VitalReading {
+  name: LocalizedText;
+  /** "120/80" or "37.2". */
+  value: string;
+  unit: string;
+  alarm: 'low' | 'high' | null;
+}
+
+const VITAL_SIGNS: {fields: VitalField[]; name: LocalizedText; unit: string}[] =
+  [
+    {
+      fields: ['bpSys', 'bpDia'],
+      name: {en: 'Blood pressure', hi: 'बीपी', te: 'బీపీ'},
+      unit: 'mmHg',
+    },
+    {fields: ['pulse'], name: {en: 'Pulse', hi: 'नब्ज़', te: 'నాడి'}, unit: '/min'},
+    {
+      fields: ['spo2'],
+      name: {en: 'Oxygen', hi: 'ऑक्सीजन', te: 'ఆక్సిజన్'},
+      unit: '%',
+    },
+    {
+      fields: ['tempC'],
+      name: {en: 'Temperature', hi: 'तापमान', te: 'ఉష్ణోగ్రత'},
+      unit: '°C',
+    },
+    {
+      fields: ['sugarMgdl'],
+      name: {en: 'Blood sugar', hi: 'शुगर', te: 'షుగర్'},
+      unit: 'mg/dL',
+    },
+  ];
+
+function getAlarm(
+  field: VitalField,
+  values: VitalValues,
+): VitalReading['alarm'] {
+  const value = values[field];
+  const {alarmLow, alarmHigh = Infinity} = VITAL_LIMITS[field];
+  if (value === null || (value > alarmLow && value < alarmHigh)) {
+    return null;
+  }
+  return value <= alarmLow ? 'low' : 'high';
+}
+
+/** Returns the signs that were measured, with both blood pressure figures as one. */
+export function listVitalReadings(values: VitalValues): VitalReading[] {
+  return VITAL_SIGNS.filter(({fields}) =>
+    fields.every(field => values[field] !== null),
+  ).map(({fields, name, unit}) => ({
+    name,
+    unit,
+    value: fields.map(field => values[field]).join('/'),
+    alarm: fields.map(field => getAlarm(field, values)).find(Boolean) ?? null,
+  }));
+}
+
+export function listAlarmingReadings(values: VitalValues): VitalReading[] {
+  return listVitalReadings(values).filter(reading => reading.alarm);
+}
