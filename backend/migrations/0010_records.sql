@@ -8,7 +8,8 @@ CREATE TABLE files (
   name text NOT NULL,
   mime_type text NOT NULL,
   size_bytes integer NOT NULL,
-  sha256 text NOT NULL,
+  -- Null until the content is stored.
+  sha256 text,
   -- The report reader's cached output. Not jsonb, which rejects some text that a PDF can hold.
   reading json,
   created_at timestamptz NOT NULL,

@@ -22,7 +22,7 @@ export async function retainFile(
   }
 }
 
-/** Deletes the row now and the content after commit, unless a record still references the file. */
+/** Deletes the row now and the content after commit, unless a record or message still references the file. */
 export async function deleteUnusedFile(
   transaction: Transaction,
   fileId: string,
@@ -33,6 +33,7 @@ export async function deleteUnusedFile(
   ]);
   const deleted = await transaction.query<{fileId: string}>(
     `DELETE FROM files WHERE id = $1 AND NOT EXISTS (SELECT FROM record_files WHERE file_id = $1)
+       AND NOT EXISTS (SELECT FROM messages WHERE file_id = $1)
      RETURNING id AS "fileId"`,
     [fileId],
   );

@@ -31,29 +31,31 @@ export async function storeFile(
   const hash = createHash('sha256');
   const now = clock.now();
   try {
-    await fileStore.putStream(id, Readable.from(hashChunks(content, hash)), {
-      contentType: mimeType,
-      contentLength: sizeBytes,
-    });
+    // The row commits first, so that its expiry also deletes content that a crash left behind.
     await database.query(
-      `INSERT INTO files (id, uploaded_by, name, mime_type, size_bytes, sha256, created_at, expires_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+      `INSERT INTO files (id, uploaded_by, name, mime_type, size_bytes, created_at, expires_at)
+       VALUES ($1, $2, $3, $4, $5, $6, $7)`,
       [
         id,
         uploadedBy,
         name,
         mimeType,
         sizeBytes,
-        hash.digest('hex'),
         now,
         addMinutes(now, DAY_MINUTES),
       ],
     );
-  } catch (error) {
+    await fileStore.putStream(id, Readable.from(hashChunks(content, hash)), {
+      contentType: mimeType,
+      contentLength: sizeBytes,
+    });
+  } finally {
     content.destroy();
-    await fileStore.delete(id);
-    throw error;
   }
+  await database.query('UPDATE files SET sha256 = $2 WHERE id = $1', [
+    id,
+    hash.digest('hex'),
+  ]);
   return {id, fileUrl: FILE_URL_PREFIX + id, name, mimeType, sizeBytes};
 }
 
