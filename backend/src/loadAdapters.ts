@@ -1,8 +1,10 @@
+import {existsSync} from 'node:fs';
+import {resolve} from 'node:path';
 import {pathToFileURL} from 'node:url';
 import {z} from 'zod';
 import type {Adapters} from './adapters';
 import {systemClock} from './platform/systemClock';
-import {ConfigurationError, type Environment} from './settings';
+import {ConfigurationError} from './settings';
 
 const adapterModuleSchema = z.object({
   smsSender: z.object({sendSms: z.function()}),
@@ -11,17 +13,15 @@ const adapterModuleSchema = z.object({
     getCharge: z.function(),
     refundCharge: z.function(),
   }),
+  abhaGateway: z.object({requestOtp: z.function(), verifyOtp: z.function()}),
   notifier: z.object({sendNotification: z.function()}),
 });
 
 /** Imports the operator's module that ADAPTERS_MODULE names. */
-export async function loadAdapters(
-  environment: Environment,
-): Promise<Adapters> {
-  const modulePath = environment.ADAPTERS_MODULE;
-  if (!modulePath) {
+export async function loadAdapters(modulePath: string): Promise<Adapters> {
+  if (!existsSync(modulePath)) {
     throw new ConfigurationError(
-      'ADAPTERS_MODULE is required: the path of a module that exports smsSender, paymentGateway and notifier.',
+      `ADAPTERS_MODULE ${resolve(modulePath)} does not exist.`,
     );
   }
   const adapterModule: unknown = await import(pathToFileURL(modulePath).href);
@@ -32,6 +32,7 @@ export async function loadAdapters(
       `ADAPTERS_MODULE ${modulePath} does not export: ${missingNames.join(', ')}.`,
     );
   }
-  const {smsSender, paymentGateway, notifier} = adapterModule as Adapters;
-  return {smsSender, paymentGateway, notifier, clock: systemClock};
+  const {smsSender, paymentGateway, abhaGateway, notifier} =
+    adapterModule as Adapters;
+  return {smsSender, paymentGateway, abhaGateway, notifier, clock: systemClock};
 }

@@ -1,21 +1,22 @@
-import {once} from 'node:events';
-import {createServer} from 'node:http';
-import type {AddressInfo} from 'node:net';
 import {Router} from 'express';
 import type {Adapters} from './adapters';
 import type {Context} from './platform/context';
-import {openDatabase} from './platform/database';
-import {createFileStore} from './platform/fileStore';
 import {createHttpApp} from './platform/http/createHttpApp';
+import {
+  createHttpServer,
+  drainConnections,
+  listenOnPort,
+} from './platform/http/httpServer';
 import {startSocketServer} from './platform/live/startSocketServer';
-import {createLogger} from './platform/logger';
 import {migrateDatabase} from './platform/migrateDatabase';
+import {
+  startMonitoring,
+  type Monitoring,
+} from './platform/monitoring/startMonitoring';
+import {openContext} from './platform/openContext';
 import {startWorker} from './platform/work/startWorker';
 import {createServices} from './services';
 import type {Settings} from './settings';
-
-/** How long `close` waits for requests in progress. */
-const DRAIN_TIMEOUT_MS = 5_000;
 
 export interface RunningServer {
   port: number;
@@ -23,6 +24,7 @@ export interface RunningServer {
   /** An entry point mounts its own routes here. */
   router: Router;
   runDueWork: () => Promise<void>;
+  /** Stops accepting requests, and waits for those in progress and for background work. */
   close: () => Promise<void>;
 }
 
@@ -30,47 +32,56 @@ export async function startServer(
   settings: Settings,
   adapters: Adapters,
 ): Promise<RunningServer> {
-  const logger = createLogger(settings.LOG_LEVEL);
+  const context = await openContext(settings, adapters);
+  const {database, logger} = context;
   await migrateDatabase(settings.DATABASE_URL, logger);
-  const database = openDatabase({
-    url: settings.DATABASE_URL,
-    poolSize: settings.DATABASE_POOL_SIZE,
-    clock: adapters.clock,
-    logger,
-  });
-  const fileStore = createFileStore(settings.FILES_DIRECTORY);
-  const context: Context = {...adapters, settings, database, fileStore, logger};
 
+  let monitoring: Monitoring | undefined;
+  let isDraining = false;
   const services = createServices(context);
   const router = Router();
-  const httpServer = createServer(
+  const httpServer = createHttpServer(
     createHttpApp(context, {
       endpoints: services.features.flatMap(feature => feature.endpoints),
       authenticate: services.authenticate,
       fallbackRouter: router,
+      onResponse(request) {
+        logger.info(request);
+        monitoring?.recordRequest(request);
+      },
     }),
   );
   const closeServers = await startSocketServer(context, httpServer, services);
   const worker = startWorker(context, services.features);
 
   async function close(): Promise<void> {
-    const drainTimer = setTimeout(
-      () => httpServer.closeAllConnections(),
-      DRAIN_TIMEOUT_MS,
-    );
+    isDraining = true;
+    drainConnections(httpServer, settings.SHUTDOWN_TIMEOUT_SECONDS * 1000);
     await Promise.all([closeServers(), worker.stop()]);
-    clearTimeout(drainTimer);
     services.close();
+    monitoring?.close();
     await database.close();
   }
 
   try {
-    await once(httpServer.listen(settings.PORT, settings.HOST), 'listening');
+    const port = await listenOnPort(httpServer, settings.PORT, settings.HOST);
+    if (settings.MONITORING_PORT !== undefined) {
+      monitoring = await startMonitoring(
+        context,
+        settings.MONITORING_PORT,
+        () => !isDraining,
+      );
+    }
+    logger.info({port, monitoringPort: monitoring?.port}, 'server started');
+    return {
+      port,
+      context,
+      router,
+      runDueWork: () => worker.runDueWork(),
+      close,
+    };
   } catch (error) {
     await close();
     throw error;
   }
-  const {port} = httpServer.address() as AddressInfo;
-  logger.info({port}, 'server started');
-  return {port, context, router, runDueWork: () => worker.runDueWork(), close};
 }

@@ -3,6 +3,7 @@ import type {Logger} from 'pino';
 import type {Adapters} from '../adapters';
 import type {Settings} from '../settings';
 import type {Database} from './database';
+import type {RequestQuota} from './requestQuota';
 
 /** What every operation receives as its first argument. */
 export interface Context extends Adapters {
@@ -10,4 +11,5 @@ export interface Context extends Adapters {
   database: Database;
   fileStore: Disk;
   logger: Logger;
+  consumeRequestQuota: RequestQuota;
 }

@@ -1,6 +1,11 @@
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Clock} from '../adapters';
+import {
+  isDeadlock,
+  rethrowConnectError,
+  rethrowQueryError,
+} from './databaseErrors';
 
 /** Every statement is prepared, so `sql` must be constant text with values in `values`. */
 export interface Queryable {
@@ -16,9 +21,12 @@ export interface Transaction extends Queryable {
 }
 
 export interface Database extends Queryable {
+  /** `work` runs again after a deadlock, so it must have no effect outside the transaction. */
   runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result>;
+  /** The number of callers that are waiting for a connection. */
+  getWaitingCount(): number;
   close(): Promise<void>;
 }
 
@@ -29,7 +37,9 @@ export interface DatabaseOptions {
   logger: Logger;
 }
 
-const CONNECTION_TIMEOUT_MS = 10_000;
+export const CONNECTION_TIMEOUT_MS = 10_000;
+const STATEMENT_TIMEOUT_MS = 60_000;
+const MAX_TRANSACTION_ATTEMPTS = 3;
 
 // Rows use the contract's representation: ISO strings for dates and timestamps, numbers for bigint.
 const typeParsers = new pg.TypeOverrides();
@@ -52,11 +62,13 @@ function getStatementName(sql: string): string {
 
 function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
   async function query<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
-    const result = await client.query({
-      name: getStatementName(sql),
-      text: sql,
-      values,
-    });
+    const result = await client
+      .query({
+        name: getStatementName(sql),
+        text: sql,
+        values,
+      })
+      .catch(rethrowQueryError);
     return result.rows as Row[];
   }
 
@@ -89,6 +101,12 @@ export function openDatabase({
     connectionString: url,
     max: poolSize,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
+    statement_timeout: STATEMENT_TIMEOUT_MS,
+    // The client's own timeout, for a server that has stopped answering.
+    query_timeout: STATEMENT_TIMEOUT_MS + CONNECTION_TIMEOUT_MS,
+    // Releases the locks of a process that froze or lost its network.
+    idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
+    keepAlive: true,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types: typeParsers,
   });
@@ -103,22 +121,48 @@ export function openDatabase({
     client.off('error', logConnectionError),
   );
 
-  async function runTransaction<Result>(
+  async function attemptTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
-    const client = await pool.connect();
+    const client = await pool.connect().catch(rethrowConnectError);
+    let isBroken = false;
     try {
-      await client.query('BEGIN');
+      await client.query('BEGIN').catch(rethrowQueryError);
       const result = await work({...createQueryable(client), now: clock.now()});
-      await client.query('COMMIT');
+      const {command} = await client.query('COMMIT').catch(rethrowQueryError);
+      if (command !== 'COMMIT') {
+        throw new Error('COMMIT rolled back: `work` caught a failed statement');
+      }
       return result;
     } catch (error) {
-      await client.query('ROLLBACK').catch(logConnectionError);
+      await client.query('ROLLBACK').catch(() => {
+        isBroken = true;
+      });
       throw error;
     } finally {
-      client.release();
+      client.release(isBroken);
     }
   }
 
-  return {...createQueryable(pool), runTransaction, close: () => pool.end()};
+  async function runTransaction<Result>(
+    work: (transaction: Transaction) => Promise<Result>,
+  ): Promise<Result> {
+    for (let attemptCount = 1; ; attemptCount++) {
+      try {
+        return await attemptTransaction(work);
+      } catch (error) {
+        if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPTS) {
+          throw error;
+        }
+        logger.warn({error, attemptCount}, 'transaction deadlocked');
+      }
+    }
+  }
+
+  return {
+    ...createQueryable(pool),
+    runTransaction,
+    getWaitingCount: () => pool.waitingCount,
+    close: () => pool.end(),
+  };
 }

@@ -5,7 +5,7 @@ import type {Settings} from '../settings';
 const DATA_EXCEPTION_CLASS = '22';
 
 /** Keeps an allowlist of fields: others, such as pg's `detail`, quote row values. */
-function serializeError(error: unknown): Record<string, unknown> {
+function describeError(error: unknown): Record<string, unknown> {
   if (!(error instanceof Error)) {
     return {type: typeof error};
   }
@@ -23,6 +23,14 @@ function serializeError(error: unknown): Record<string, unknown> {
       ?.split('\n')
       .filter(line => line.startsWith('    at '))
       .map(line => line.trim()),
+  };
+}
+
+function serializeError(error: unknown): Record<string, unknown> {
+  const cause = error instanceof Error ? error.cause : undefined;
+  return {
+    ...describeError(error),
+    cause: cause ? describeError(cause) : undefined,
   };
 }
 

@@ -1,10 +1,6 @@
-import {fileURLToPath} from 'node:url';
 import {runner} from 'node-pg-migrate';
 import type {Logger} from 'pino';
-
-const MIGRATIONS_DIRECTORY = fileURLToPath(
-  new URL('../../migrations', import.meta.url),
-);
+import {MIGRATIONS_DIRECTORY} from '../migrationsDirectory';
 
 export async function migrateDatabase(
   databaseUrl: string,

@@ -4,15 +4,9 @@ import type {Context} from './context';
 import type {Feature} from './feature';
 import {createOpenApiDocument} from './http/createOpenApiDocument';
 import {createEndpoint} from './http/endpoint';
-import {ProblemError} from './problemError';
 
-async function getHealth({database, logger}: Context): Promise<{status: 'ok'}> {
-  try {
-    await database.query('SELECT 1');
-  } catch (error) {
-    logger.error({error}, 'health check failed');
-    throw new ProblemError('service_unavailable');
-  }
+async function getHealth({database}: Context): Promise<{status: 'ok'}> {
+  await database.query('SELECT 1');
   return {status: 'ok'};
 }
 

@@ -1,7 +1,22 @@
 import type {RouteAccess} from '@kushalam/domain/contract/route';
+import type {Role} from '@kushalam/domain/roles';
 import type {Request} from 'express';
 import {ProblemError} from '../problemError';
 import type {AuthenticatedUser, Authenticator} from './endpoint';
+
+export function assertRoleAccess(
+  user: AuthenticatedUser,
+  roles: readonly Role[],
+): void {
+  if (!roles.includes(user.role)) {
+    throw new ProblemError('forbidden');
+  }
+  if (!user.isActive) {
+    throw new ProblemError(
+      user.role === 'patient' ? 'profile_required' : 'provider_not_verified',
+    );
+  }
+}
 
 export async function authorizeRequest(
   request: Request,
@@ -18,16 +33,8 @@ export async function authorizeRequest(
     throw new ProblemError('unauthenticated');
   }
   const user = await authenticate(token);
-  if (access === 'session') {
-    return user;
-  }
-  if (!access.includes(user.role)) {
-    throw new ProblemError('forbidden');
-  }
-  if (!user.isActive) {
-    throw new ProblemError(
-      user.role === 'patient' ? 'profile_required' : 'provider_not_verified',
-    );
+  if (access !== 'session') {
+    assertRoleAccess(user, access);
   }
   return user;
 }

@@ -9,8 +9,10 @@ import {
   type Language,
 } from '@kushalam/domain/language';
 import type {ErrorRequestHandler, Request} from 'express';
+import {errors as fileStoreErrors} from 'flydrive';
 import type {Logger} from 'pino';
 import {z} from 'zod';
+import {DatabaseUnavailableError} from '../databaseErrors';
 import {ProblemError} from '../problemError';
 
 // Express and its body parser mark a malformed request with a 4xx `status`.
@@ -26,6 +28,14 @@ function toProblemError(error: unknown): ProblemError {
   if (error instanceof ProblemError) {
     return error;
   }
+  if (
+    error instanceof DatabaseUnavailableError ||
+    error instanceof fileStoreErrors.E_CANNOT_WRITE_FILE ||
+    error instanceof fileStoreErrors.E_CANNOT_READ_FILE ||
+    error instanceof fileStoreErrors.E_CANNOT_DELETE_FILE
+  ) {
+    return new ProblemError('service_unavailable');
+  }
   const clientError = clientErrorSchema.safeParse(error);
   if (!clientError.success) {
     return new ProblemError('internal_error');
@@ -35,7 +45,7 @@ function toProblemError(error: unknown): ProblemError {
   );
 }
 
-function renderProblem(
+export function renderProblem(
   {code, options}: ProblemError,
   language: Language,
 ): Problem {
@@ -52,6 +62,19 @@ function renderProblem(
   };
 }
 
+/** Returns the problem that answers `error`, and logs `error` if it is a fault of the server. */
+export function reportProblem(
+  logger: Logger,
+  error: unknown,
+  language: Language,
+): Problem {
+  const problem = renderProblem(toProblemError(error), language);
+  if (problem.status >= 500 && !(error instanceof ProblemError)) {
+    logger.error({error}, 'request failed');
+  }
+  return problem;
+}
+
 export function createErrorHandler(logger: Logger): ErrorRequestHandler {
   return (error: unknown, request, response, _next) => {
     if (response.headersSent) {
@@ -59,13 +82,7 @@ export function createErrorHandler(logger: Logger): ErrorRequestHandler {
       response.destroy();
       return;
     }
-    const problem = renderProblem(
-      toProblemError(error),
-      getRequestLanguage(request),
-    );
-    if (problem.code === 'internal_error') {
-      logger.error({error}, 'request failed');
-    }
+    const problem = reportProblem(logger, error, getRequestLanguage(request));
     if (problem.retryAfterSeconds !== undefined) {
       response.setHeader('Retry-After', problem.retryAfterSeconds);
     }

@@ -2,32 +2,39 @@ import type {Route} from '@kushalam/domain/contract/route';
 import cors from 'cors';
 import express, {type Express, type RequestHandler, type Router} from 'express';
 import helmet from 'helmet';
-import type {Logger} from 'pino';
 import type {Context} from '../context';
 import {ProblemError} from '../problemError';
 import {createErrorHandler} from './createErrorHandler';
 import {createRequestHandler} from './createRequestHandler';
 import type {Authenticator, Endpoint} from './endpoint';
 
-const MAX_JSON_BODY_SIZE = '1mb';
+/** Holds the route's pattern, never the URL: a query string can hold a name or a search term. */
+export interface RequestSummary {
+  method: string;
+  route: string | undefined;
+  status: number;
+  durationMs: number;
+}
 
 export interface HttpAppOptions {
   endpoints: Endpoint[];
   authenticate: Authenticator;
   /** Receives the requests that no endpoint matches. */
   fallbackRouter: Router;
+  onResponse: (request: RequestSummary) => void;
 }
 
 export function toLowerCaseMethod(route: Route): Lowercase<Route['method']> {
   return route.method.toLowerCase() as Lowercase<Route['method']>;
 }
 
-/** Logs the route's pattern, never the URL: a query string can hold a name or a search term. */
-function createRequestLogger(logger: Logger): RequestHandler {
+function createResponseObserver(
+  onResponse: HttpAppOptions['onResponse'],
+): RequestHandler {
   return (request, response, next) => {
     const startTime = performance.now();
     response.on('finish', () => {
-      logger.info({
+      onResponse({
         method: request.method,
         route: response.locals.routePath as string | undefined,
         status: response.statusCode,
@@ -38,19 +45,34 @@ function createRequestLogger(logger: Logger): RequestHandler {
   };
 }
 
+// The server sends no pages, so a browser may load and frame nothing.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    useDefaults: false,
+    directives: {defaultSrc: ["'none'"], frameAncestors: ["'none'"]},
+  },
+  xFrameOptions: {action: 'deny'},
+});
+
 const disableCaching: RequestHandler = (_request, response, next) => {
   response.setHeader('Cache-Control', 'no-store');
   next();
 };
 
 export function createHttpApp(
-  {settings, logger}: Context,
-  {endpoints, authenticate, fallbackRouter}: HttpAppOptions,
+  context: Context,
+  {endpoints, authenticate, fallbackRouter, onResponse}: HttpAppOptions,
 ): Express {
+  const {settings, logger} = context;
   const app = express();
   app.set('trust proxy', settings.TRUSTED_PROXY_COUNT);
   app.disable('etag');
-  app.use(createRequestLogger(logger), helmet(), disableCaching);
+  app.disable('x-powered-by');
+  app.use(
+    createResponseObserver(onResponse),
+    setSecurityHeaders,
+    disableCaching,
+  );
   if (settings.ALLOWED_ORIGINS.length > 0) {
     app.use(
       cors({
@@ -61,14 +83,11 @@ export function createHttpApp(
     );
   }
 
-  const parseJson = express.json({limit: MAX_JSON_BODY_SIZE});
   for (const endpoint of endpoints) {
     const {route} = endpoint;
-    const bodyParsers = route.body ? [parseJson] : [];
     app[toLowerCaseMethod(route)](
       route.path,
-      ...bodyParsers,
-      createRequestHandler(endpoint, authenticate),
+      createRequestHandler(context, endpoint, authenticate),
     );
   }
 

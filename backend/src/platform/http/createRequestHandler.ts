@@ -1,14 +1,24 @@
 import {createHash} from 'node:crypto';
 import {pipeline} from 'node:stream/promises';
+import {promisify} from 'node:util';
 import type {Route} from '@kushalam/domain/contract/route';
-import type {Request, RequestHandler, Response} from 'express';
+import express, {
+  type Request,
+  type RequestHandler,
+  type Response,
+} from 'express';
+import type {Context} from '../context';
 import type {IdempotencyKey} from '../idempotency';
 import {createFieldProblem} from '../problemError';
 import {authorizeRequest} from './authorizeRequest';
 import type {Authenticator, Download, Endpoint} from './endpoint';
+import {enforceLimits} from './enforceLimits';
 import {parseInput} from './parseInput';
 
 const MAX_IDEMPOTENCY_KEY_LENGTH = 200;
+const MAX_JSON_BODY_SIZE = '1mb';
+
+const readJsonBody = promisify(express.json({limit: MAX_JSON_BODY_SIZE}));
 
 function readIdempotencyKey(
   request: Request,
@@ -57,7 +67,9 @@ async function sendResult(
   }
 }
 
+/** The body is read only after the caller has passed the access check and the limits. */
 export function createRequestHandler(
+  context: Context,
   endpoint: Endpoint,
   authenticate: Authenticator,
 ): RequestHandler {
@@ -65,6 +77,10 @@ export function createRequestHandler(
   return async (request, response) => {
     response.locals.routePath = route.path;
     const user = await authorizeRequest(request, route.access, authenticate);
+    await enforceLimits(context, route, request, user);
+    if (route.body) {
+      await readJsonBody(request, response);
+    }
     const input = parseInput(route, request);
     const idempotencyKey =
       route.idempotent && user

@@ -1,3 +1,4 @@
+import pLimit, {type LimitFunction} from 'p-limit';
 import type {Context} from '../context';
 import type {Feature} from '../feature';
 import {deleteExpiredRows} from './deleteExpiredRows';
@@ -6,6 +7,8 @@ import {runSweep} from './sweep';
 
 const POLL_INTERVAL_MS = 1_000;
 const EXPIRY_INTERVAL_MS = 60_000;
+/** A sweep holds a connection, and the rest of the pool is for requests. */
+const MAX_CONCURRENT_SWEEPS = 2;
 
 export interface Worker {
   /** Resolves when no sweep or outbox message is due. */
@@ -19,12 +22,16 @@ interface Task {
   runBatch(): Promise<number>;
 }
 
-function listTasks(context: Context, feature: Feature): Task[] {
+function listTasks(
+  context: Context,
+  feature: Feature,
+  limitSweeps: LimitFunction,
+): Task[] {
   const {sweeps = [], outboxHandlers = [], expiringTables = []} = feature;
   return [
     ...sweeps.map(sweep => ({
       intervalMs: POLL_INTERVAL_MS,
-      runBatch: () => runSweep(context, sweep),
+      runBatch: () => limitSweeps(runSweep, context, sweep),
     })),
     ...outboxHandlers.map(handler => ({
       intervalMs: POLL_INTERVAL_MS,
@@ -32,14 +39,17 @@ function listTasks(context: Context, feature: Feature): Task[] {
     })),
     ...expiringTables.map(table => ({
       intervalMs: EXPIRY_INTERVAL_MS,
-      runBatch: () => deleteExpiredRows(context, table),
+      runBatch: () => limitSweeps(deleteExpiredRows, context, table),
     })),
   ];
 }
 
 /** Polls each task on its own timer, so that a slow gateway delays no SMS and no deadline. */
 export function startWorker(context: Context, features: Feature[]): Worker {
-  const tasks = features.flatMap(feature => listTasks(context, feature));
+  const limitSweeps = pLimit(MAX_CONCURRENT_SWEEPS);
+  const tasks = features.flatMap(feature =>
+    listTasks(context, feature, limitSweeps),
+  );
   const activeRuns = new Map<Task, Promise<void>>();
   let completedBatchCount = 0;
   let isStopped = false;
