@@ -1,5 +1,6 @@
 import {createBookingReportPdf} from '@kushalam/dev-server/actions/reports';
 import {expectHeading, getButton, openJob} from '../support/bookings';
+import {expectAccessible} from '../support/pageChecks';
 import {
   createCollectedJob,
   getText,
@@ -55,7 +56,13 @@ test('a lab raises a critical result before the report, and phones when nobody r
   await page.getByLabel('Value', {exact: true}).fill('6.8');
   await getButton(page, 'Alert the family').click();
   await getButton(page.getByRole('dialog'), 'Alert the family').click();
+  await getButton(familyPage, /^Notices/).click();
+  await getButton(familyPage.getByRole('main'), /critical|urgent/i)
+    .first()
+    .click();
+  await expectHeading(familyPage, 'Critical result');
   await expectHeading(familyPage, 'Critical result for Ramarao');
+  await expectAccessible(familyPage);
 
   await expect(getButton(page, 'Upload report')).toBeVisible();
   await getButton(page, 'Back').click();

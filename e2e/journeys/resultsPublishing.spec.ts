@@ -6,6 +6,7 @@ import {
 import {createLockedPdf} from '@kushalam/dev-server/reports/createLockedPdf';
 import {createReportRows} from '@kushalam/dev-server/reports/reportRows';
 import {dropNextResponse, getButton, openJob} from '../support/bookings';
+import {expectAccessible, saveScreenshot} from '../support/pageChecks';
 import {
   choosePdf,
   createCollectedJob,
@@ -72,6 +73,8 @@ test('a family reads a partial report, and the rest joins it', async ({
 
   await openLabReport(page);
   await expect(getText(page, /To follow: .*creatinine/i)).toBeVisible();
+  await expectAccessible(page);
+  await saveScreenshot(page, 'results-partial');
   expect((await getBooking(father, bookingId)).status).toBe('sample_collected');
 
   await getButton(labPhone.page, 'Upload report').click();
@@ -191,8 +194,10 @@ test('a lab whose reply was lost keeps its edits and publishes once', async ({
 
   await dropNextResponse(page, '**/report');
   await getButton(page, 'Publish report').click();
-  await expect(page.getByRole('main').getByRole('alert')).toBeVisible();
-  await getButton(page, 'Publish report').click();
+  await expect(getText(page, 'No value for: Creatinine')).toBeVisible();
+  await getButton(page, 'Confirm and publish').click();
+  await expect(page.getByRole('dialog').getByRole('alert')).toBeVisible();
+  await getButton(page, 'Confirm and publish').click();
   await expect(getButton(page, 'Correct report')).toBeVisible();
 
   const {page: familyPage} = await openPhone({person: father});
