@@ -1,3 +1,5 @@
+import {createAccountFeature} from './account/routes';
+import {createChatFeature} from './bookings/chat/routes';
 import {createCheckoutFeature} from './bookings/checkout/routes';
 import type {BookingHooks} from './bookings/journey/hooks';
 import {createJourneyFeature} from './bookings/journey/routes';
@@ -7,13 +9,16 @@ import {createReportFeature} from './care/labs/reports/routes';
 import {createLabFeature} from './care/labs/routes';
 import {createEmergencyFeature} from './health/emergency/routes';
 import {createFileFeature} from './health/files/routes';
+import {createMedicationFeature} from './health/medications/routes';
 import {createRecordFeature} from './health/records/routes';
 import {createCriticalResultFeature} from './health/results/critical/routes';
 import {createReportReader} from './health/results/reader/reportReader';
 import {createResultFeature} from './health/results/routes';
+import {createAbhaFeature} from './people/abha/routes';
 import {listEventDeliveries} from './people/access/listEventDeliveries';
 import {createAddressFeature} from './people/addresses/routes';
 import {createAuthenticator} from './people/auth/createAuthenticator';
+import {getSessionUser} from './people/auth/getSessionUser';
 import {createAuthFeature} from './people/auth/routes';
 import {createFamilyFeature} from './people/family/routes';
 import {createNoticeFeature} from './people/notices/routes';
@@ -38,16 +43,20 @@ export function createServices(context: Context): Services {
     createFamilyFeature(context),
     createAddressFeature(context),
     createAuthFeature(context),
+    createAbhaFeature(context),
     createResultFeature(context),
     createCriticalResultFeature(context),
     createFileFeature(context),
     createRecordFeature(readerContext),
+    createMedicationFeature(context),
     createEmergencyFeature(context),
     createJourneyFeature(bookingContext),
     createCheckoutFeature(bookingContext),
     createVisitFeature(bookingContext),
+    createChatFeature(context),
     createLabFeature(bookingContext),
     createReportFeature(readerContext),
+    createAccountFeature(bookingContext),
   ];
   const routes = features.flatMap(feature =>
     feature.endpoints.map(endpoint => endpoint.route),
@@ -55,6 +64,7 @@ export function createServices(context: Context): Services {
   return {
     features: [...features, createPlatformFeature(context, routes)],
     authenticate: createAuthenticator(context),
+    getSessionUser,
     listEventDeliveries,
     close: () => reportReader.close(),
   };

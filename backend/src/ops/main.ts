@@ -1,11 +1,13 @@
+import {recordDatabaseEnvironment} from '../platform/databaseEnvironment';
 import {systemClock} from '../platform/systemClock';
 import {runEntryPoint} from '../runEntryPoint';
 import {readDatabaseUrl} from '../settings';
-import {runOpsProgram} from './program';
+import {runOpsProgram, type OpsTarget} from './program';
 
-await runEntryPoint(() =>
-  runOpsProgram(() => ({
-    databaseUrl: readDatabaseUrl(process.env),
-    clock: systemClock,
-  })),
-);
+async function resolveProductionTarget(): Promise<OpsTarget> {
+  const databaseUrl = readDatabaseUrl(process.env);
+  await recordDatabaseEnvironment(databaseUrl, 'production');
+  return {databaseUrl, clock: systemClock};
+}
+
+await runEntryPoint(() => runOpsProgram(resolveProductionTarget));

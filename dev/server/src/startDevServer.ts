@@ -1,6 +1,7 @@
 import {startServer} from '@kushalam/backend/server';
 import {readSettings, type Environment} from '@kushalam/backend/settings';
 import express, {type RequestHandler} from 'express';
+import {createLocalAbhaGateway} from './adapters/localAbhaGateway';
 import {createLocalClock} from './adapters/localClock';
 import {createLocalGateway} from './adapters/localGateway';
 import {
@@ -15,12 +16,18 @@ import {createWorkbenchRouter} from './workbench/router';
 
 const LOOPBACK_ORIGIN = /^http:\/\/(localhost|127\.0\.0\.1|\[::1\])(:\d+)?$/;
 
-const DEFAULT_ENVIRONMENT: Environment = {
+export const DEFAULT_ENVIRONMENT: Environment = {
   TOKEN_SECRET: 'development-secret-that-protects-nothing',
   ALLOWED_PHONE_COUNTRIES: 'IN,US,CA,GB,AE,AU,SG',
   // Every local client has the same IP address.
   OTP_HOURLY_LIMIT_PER_IP: '100000',
+  REQUEST_LIMIT_PER_MINUTE: '1000000',
+  UPLOAD_DAILY_LIMIT: '1000000',
+  SHUTDOWN_TIMEOUT_SECONDS: '2',
   LOG_LEVEL: 'warn',
+  OPERATOR_NAME: 'Kushalam Health',
+  OPERATOR_EMAIL: 'privacy@kushalam.example',
+  OPERATOR_PHONE: '+919000000099',
 };
 
 // `dev:phone` opens the server to the local network, which must not reach the controls.
@@ -55,6 +62,7 @@ export async function startDevServer({
   const {router, ...runningServer} = await startServer(settings, {
     clock,
     paymentGateway: gateway,
+    abhaGateway: createLocalAbhaGateway(clock, smsSender),
     smsSender,
     notifier,
   });

@@ -8,10 +8,10 @@ import {defineRoute} from './route';
 /** What a notice opens. `job` is a booking as its provider sees it. */
 export const noticeTargetSchema = z.union([
   z.object({
-    type: z.enum(['booking', 'job', 'record', 'critical_result']),
+    type: z.enum(['booking', 'job', 'record', 'critical_result', 'thread']),
     id: idSchema,
   }),
-  z.object({type: z.enum(['family', 'consents', 'worklist'])}),
+  z.object({type: z.enum(['family', 'consents', 'worklist', 'packages'])}),
 ]);
 export type NoticeTarget = z.infer<typeof noticeTargetSchema>;
 

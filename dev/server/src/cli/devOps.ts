@@ -1,5 +1,6 @@
 import {runOpsProgram, type OpsTarget} from '@kushalam/backend/ops/program';
 import {openDatabase} from '@kushalam/backend/platform/database';
+import {claimDatabase} from '@kushalam/backend/platform/databaseEnvironment';
 import {createLogger} from '@kushalam/backend/platform/logger';
 import {runEntryPoint} from '@kushalam/backend/runEntryPoint';
 import {createLocalClock} from '../adapters/localClock';
@@ -12,6 +13,7 @@ async function resolveDevTarget(): Promise<OpsTarget> {
   loadEnvironmentFile();
   const databaseUrl = getDevDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  await claimDatabase(databaseUrl, 'development');
   const clock = createLocalClock(false);
   const database = openDatabase({
     url: databaseUrl,

@@ -1,5 +1,6 @@
 import {fileURLToPath} from 'node:url';
 import {join} from 'node:path';
+import {claimDatabase} from '@kushalam/backend/platform/databaseEnvironment';
 import {ConfigurationError} from '@kushalam/backend/settings';
 import {getDatabaseName, getDevDatabaseUrl} from '../database/databaseUrl';
 import {SQL_STATES} from '../database/describeConnectionError';
@@ -32,6 +33,7 @@ export async function launchDevServer(host = '127.0.0.1'): Promise<DevServer> {
   loadEnvironmentFile();
   const databaseUrl = getDevDatabaseUrl();
   await createDatabaseIfMissing(databaseUrl);
+  await claimDatabase(databaseUrl, 'development').catch(rethrowStartError);
   const environment = {
     FILES_DIRECTORY: join(DATA_DIRECTORY, getDatabaseName(databaseUrl)),
     ...process.env,

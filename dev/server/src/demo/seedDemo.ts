@@ -5,6 +5,7 @@ import {loadDevState, saveSeedState} from '../database/devState';
 import type {DevServer} from '../DevServer';
 import {seedBookings} from './seedBookings';
 import {seedEmergencyCards} from './seedEmergencyCards';
+import {seedMedications} from './seedMedications';
 import {seedPeople, type Demo} from './seedPeople';
 import {seedResults} from './seedResults';
 
@@ -38,6 +39,9 @@ export async function resetDemo(
   await seedBookings(server, demo);
 
   clock.setTime(now);
+  // Marks both accounts as in use; sign-in asks a dormant account for its date of birth.
+  await Promise.all([demo.daughter.getToken(), demo.father.getToken()]);
+  await seedMedications(server, demo);
   await server.runDueWork();
   server.smsSender.clearSms();
   server.notifier.notifications = [];
