@@ -1,0 +1,33 @@
+import {
+  MAX_CURRENT_MEDICATION_COUNT,
+  type MedicationFields,
+} from '@kushalam/domain/contract/medications';
+import {
+  isOverlappingCourse,
+  isUnfinished,
+} from '@kushalam/domain/medications/schedule';
+import {toIndiaDate} from '@kushalam/domain/time';
+import {createFieldProblem, ProblemError} from '../../platform/problemError';
+import type {MedicationRow} from './lockMedication';
+
+/** Throws if `fields` would overfill the list, or repeat a dose that `others` already have. */
+export function checkMedicationList(
+  others: MedicationRow[],
+  fields: MedicationFields,
+  now: Date,
+): void {
+  const unfinished = others.filter(other =>
+    isUnfinished(other, toIndiaDate(now)),
+  );
+  if (unfinished.length >= MAX_CURRENT_MEDICATION_COUNT) {
+    throw new ProblemError('too_many_medications');
+  }
+  const isDuplicate = unfinished.some(
+    other =>
+      isOverlappingCourse(other, fields) &&
+      other.times.some(time => fields.times.includes(time)),
+  );
+  if (isDuplicate) {
+    throw createFieldProblem('name', 'duplicate_medication');
+  }
+}

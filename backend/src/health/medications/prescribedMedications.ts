@@ -1,0 +1,82 @@
+import type {
+  medicationRoutes,
+  PrescriptionLine,
+} from '@kushalam/domain/contract/medications';
+import {
+  listPrescriptionLines,
+  type Prescription,
+} from '@kushalam/domain/medications/prescriptionLines';
+import {toIndiaDate} from '@kushalam/domain/time';
+import type {Context} from '../../platform/context';
+import type {Queryable} from '../../platform/database';
+import type {RouteRequest, RouteResult} from '../../platform/http/endpoint';
+import {requireFound} from '../../platform/problemError';
+import {insertMedication} from './addMedication';
+import {findMedications} from './listMedications';
+import {lockMedicationList} from './lockMedication';
+
+type AddRoute = typeof medicationRoutes.addPrescribedMedications;
+
+interface PatientPrescription extends Prescription {
+  patientId: string;
+  memberId: string;
+}
+
+async function getPrescription(
+  database: Queryable,
+  userId: string,
+  recordId: string,
+): Promise<PatientPrescription> {
+  return requireFound(
+    await database.queryOptional<PatientPrescription>(
+      `SELECT records.id AS "recordId", records.created_at AS "issuedAt", patient_id AS "patientId",
+              access.member_id AS "memberId", coalesce(medicines, '[]') AS medicines
+       FROM records JOIN patient_access access USING (patient_id)
+       LEFT JOIN prescriptions ON prescriptions.record_id = records.id
+       WHERE access.user_id = $1 AND records.id = $2 AND records.withdrawn_at IS NULL`,
+      [userId, recordId],
+    ),
+  );
+}
+
+export async function listPrescribedMedications(
+  context: Context,
+  {
+    user,
+    params,
+  }: RouteRequest<typeof medicationRoutes.listPrescribedMedications>,
+): Promise<{memberId: string; items: PrescriptionLine[]}> {
+  const prescription = await getPrescription(
+    context.database,
+    user.id,
+    params.id,
+  );
+  const {memberId} = prescription;
+  const medications = await findMedications(context, user.id, {memberId});
+  const today = toIndiaDate(context.clock.now());
+  return {
+    memberId,
+    items: listPrescriptionLines(prescription, medications, today),
+  };
+}
+
+export async function addPrescribedMedications(
+  context: Context,
+  {user, params}: RouteRequest<AddRoute>,
+): Promise<RouteResult<AddRoute>> {
+  const medicationIds: string[] = [];
+  await context.database.runTransaction(async transaction => {
+    const prescription = await getPrescription(transaction, user.id, params.id);
+    const lines = listPrescriptionLines(
+      prescription,
+      await lockMedicationList(transaction, prescription.patientId),
+      toIndiaDate(transaction.now),
+    );
+    for (const line of lines.filter(({status}) => status === 'new')) {
+      medicationIds.push(
+        await insertMedication(transaction, prescription, line),
+      );
+    }
+  });
+  return {items: await findMedications(context, user.id, {medicationIds})};
+}

@@ -1,0 +1,95 @@
+import type {Medication, MedicationFields} from '../contract/medications';
+import {
+  DAY_MINUTES,
+  fromIndiaTime,
+  MINUTE_MS,
+  toIndiaDate,
+  type Instant,
+  type PlainDate,
+} from '../time';
+
+export const DAY_MS = DAY_MINUTES * MINUTE_MS;
+
+export type Schedule = Pick<
+  Medication,
+  'times' | 'startDate' | 'endDate' | 'active' | 'scheduledAfter'
+>;
+
+/** Bounded by `until` (inclusive) or by `dayCount`. `after` is exclusive. */
+type OccurrenceRange = {after: Instant} & (
+  {until: Instant; dayCount?: never} | {dayCount: number; until?: never}
+);
+
+/** Returns the schedule's dose instants in `range`, as ascending epoch milliseconds. */
+export function listOccurrences(
+  {times, startDate, endDate, active, scheduledAfter}: Schedule,
+  {after, until, dayCount = Infinity}: OccurrenceRange,
+): number[] {
+  const afterMs = Math.max(
+    new Date(after).getTime(),
+    Date.parse(scheduledAfter),
+  );
+  const untilMs = until ? new Date(until).getTime() : Infinity;
+
+  function listDays(time: string): number[] {
+    const startMs = fromIndiaTime(startDate, time).getTime();
+    const endMs = endDate ? fromIndiaTime(endDate, time).getTime() : Infinity;
+    const elapsedDayCount = Math.floor((afterMs - startMs) / DAY_MS) + 1;
+    const firstMs = startMs + Math.max(elapsedDayCount, 0) * DAY_MS;
+    const remainingDayCount =
+      Math.floor((Math.min(endMs, untilMs) - firstMs) / DAY_MS) + 1;
+    return Array.from(
+      {length: Math.max(Math.min(remainingDayCount, dayCount), 0)},
+      (_value, index) => firstMs + index * DAY_MS,
+    );
+  }
+
+  return active
+    ? times.flatMap(listDays).sort((first, second) => first - second)
+    : [];
+}
+
+/**
+ * Returns the instant after which edited `times` apply. Today's `storedDoseCount` doses stand for
+ * the day's first times, so moving a dose that has passed to a later hour does not repeat it.
+ */
+export function getEditStart(
+  previous: Schedule,
+  times: string[],
+  {storedDoseCount, now}: {storedDoseCount: number; now: Date},
+): Date {
+  const unmovedTimes = listOccurrences(previous, {after: now, dayCount: 1});
+  const movedTimes = times
+    .slice(0, storedDoseCount)
+    .map(time => fromIndiaTime(toIndiaDate(now), time).getTime())
+    .filter(time => !unmovedTimes.includes(time));
+  return new Date(Math.max(now.getTime(), ...movedTimes));
+}
+
+/** True for a running course and for one that has yet to start. */
+export function isUnfinished(
+  {active, endDate}: Pick<Medication, 'active' | 'endDate'>,
+  today: PlainDate,
+): boolean {
+  return active && (endDate ?? today) >= today;
+}
+
+export function isCurrent(medication: Schedule, today: PlainDate): boolean {
+  return isUnfinished(medication, today) && medication.startDate <= today;
+}
+
+function normalizeName(name: string): string {
+  return name.toLowerCase().replace(/\s/g, '');
+}
+
+/** True if both are courses of one medicine with a day in common. */
+export function isOverlappingCourse(
+  first: MedicationFields,
+  second: MedicationFields,
+): boolean {
+  return (
+    normalizeName(first.name) === normalizeName(second.name) &&
+    (first.endDate ?? second.startDate) >= second.startDate &&
+    (second.endDate ?? first.startDate) >= first.startDate
+  );
+}
