@@ -1,5 +1,6 @@
 // These packages ship untranspiled source.
 const TRANSFORMED_PACKAGES = [
+  '@flyerhq',
   '(jest-)?react-native',
   '@react-native',
   'expo',

@@ -6,7 +6,7 @@ import {
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
 import type {Query, QueryClient} from '@tanstack/react-query';
 import type {Device} from '../device/Device';
-import {getProblem} from '../utils/apiError';
+import {getProblem, hasErrorCode} from '../utils/apiError';
 import {
   evictListItems,
   evictMemberQueries,
@@ -105,7 +105,8 @@ export async function createCachePolicy(
     } else if (
       event.action.type === 'error' &&
       error &&
-      getProblem(error)?.status === 404
+      (getProblem(error)?.status === 404 ||
+        hasErrorCode(error, 'consent_required'))
     ) {
       evictMissing(query, error).catch(reportStorageError);
     }

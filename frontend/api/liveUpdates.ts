@@ -1,7 +1,7 @@
 import {MINUTE_MS} from '@kushalam/domain/time';
 import {AppState} from 'react-native';
 import type {Device, Unsubscribe} from '../device/Device';
-import {refreshQueries} from './queries';
+import {refreshEventQueries, refreshQueries} from './queries';
 import {reportStorageError} from './queryPersistence';
 import type {LiveEventListener, Services} from './services';
 
@@ -78,9 +78,7 @@ export function startLiveUpdates(
   }
 
   const refreshSubscribers: LiveEventListener = name => {
-    void refreshQueries(queryClient, {
-      predicate: query => query.meta?.events?.includes(name) ?? false,
-    });
+    void refreshEventQueries(queryClient, name);
   };
 
   socket.on('connect', refreshAll);

@@ -120,3 +120,12 @@ export async function refreshQueries(
   });
   await queryClient.invalidateQueries(filters);
 }
+
+export function refreshEventQueries(
+  queryClient: QueryClient,
+  name: LiveEventName,
+): Promise<void> {
+  return refreshQueries(queryClient, {
+    predicate: query => query.meta?.events?.includes(name) ?? false,
+  });
+}

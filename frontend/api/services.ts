@@ -6,8 +6,14 @@ import {restoreLanguage} from '../locales';
 import {createCachePolicy, type CachePolicy} from './cachePolicy';
 import {createApiClient, type ApiClient} from './client';
 import {createConnectionStore, type ConnectionStore} from './connection';
+import {createDoseLogQueue, type DoseLogQueue} from './doseLogQueue';
+import {createEasyHomeStore, type EasyHomeStore} from './easyHomeStore';
 import {createQueryClient} from './queries';
 import {persistQueries, reportStorageError} from './queryPersistence';
+import {
+  createReminderScheduler,
+  type ApplyReminderPlan,
+} from './reminderScheduler';
 import {createSessionStore, type SessionStore} from './session';
 import {
   createSocketRequestSender,
@@ -27,6 +33,9 @@ export interface Services {
   sessionStore: SessionStore;
   connectionStore: ConnectionStore;
   cachePolicy: CachePolicy;
+  doseLogQueue: DoseLogQueue;
+  easyHomeStore: EasyHomeStore;
+  applyReminderPlan: ApplyReminderPlan;
 }
 
 /** Restores the language, the session and the offline cache. Makes no request. */
@@ -35,8 +44,9 @@ export async function createServices(
   apiUrl: string,
 ): Promise<Services> {
   const queryClient = createQueryClient();
-  const [sessionStore] = await Promise.all([
+  const [sessionStore, easyHomeStore] = await Promise.all([
     createSessionStore(device),
+    createEasyHomeStore(device.keyValueStore),
     restoreLanguage(device),
     persistQueries(queryClient, device.keyValueStore),
   ]);
@@ -57,6 +67,12 @@ export async function createServices(
   });
 
   const connectionStore = createConnectionStore();
+  const client = createApiClient({
+    apiUrl,
+    device,
+    sessionStore,
+    connectionStore,
+  });
   const socket = io(apiUrl, {
     transports: ['websocket'],
     autoConnect: false,
@@ -68,7 +84,15 @@ export async function createServices(
     sessionStore,
     connectionStore,
     cachePolicy,
-    client: createApiClient({apiUrl, device, sessionStore, connectionStore}),
+    client,
+    easyHomeStore,
+    doseLogQueue: await createDoseLogQueue({
+      device,
+      client,
+      queryClient,
+      sessionStore,
+    }),
+    applyReminderPlan: createReminderScheduler(device.reminders),
     socket,
     sendSocketRequest: createSocketRequestSender(socket),
   };

@@ -28,6 +28,8 @@ export interface ButtonProps {
   disabled?: boolean;
   /** Sizes the button to its label. */
   isCompact?: boolean;
+  /** For the easy Home. */
+  isLarge?: boolean;
   'aria-label'?: string;
   style?: StyleProp<ViewStyle>;
 }
@@ -40,6 +42,7 @@ export default function Button({
   isLoading = false,
   disabled = false,
   isCompact = false,
+  isLarge = false,
   'aria-label': ariaLabel,
   style,
 }: ButtonProps): ReactElement {
@@ -54,15 +57,19 @@ export default function Button({
         styles.button,
         background ? {backgroundColor: colors[background]} : styles.link,
         isCompact && styles.compact,
+        isLarge && styles.large,
         isLoading && styles.loading,
         style,
       ]}>
       {isLoading ? (
         <ActivityIndicator aria-hidden color={colors[foreground]} />
       ) : (
-        icon && <Icon name={icon} size={22} color={foreground} />
+        icon && <Icon name={icon} size={isLarge ? 32 : 22} color={foreground} />
       )}
-      <Text variant="bodyStrong" color={foreground} align="center">
+      <Text
+        variant={isLarge ? 'headline' : 'bodyStrong'}
+        color={foreground}
+        align="center">
         {label}
       </Text>
     </Touchable>
@@ -84,5 +91,6 @@ const styles = StyleSheet.create({
   },
   link: {paddingHorizontal: spacing.xs},
   compact: {alignSelf: 'flex-start'},
+  large: {minHeight: 72, borderRadius: 36},
   loading: {opacity: 0.8},
 });

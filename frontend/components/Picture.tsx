@@ -36,6 +36,16 @@ const DRAWINGS = {
       />
     </>
   ),
+  medications: (
+    <>
+      <Rect x={46} y={36} width={50} height={64} rx={10} fill={sage} />
+      <Rect x={50} y={22} width={42} height={14} rx={5} fill={cream} />
+      <Path d="M46 54h50v28H46z" fill={cream} />
+      <Path d="M71 61v14M64 68h14" />
+      <Circle cx={106} cy={86} r={15} fill={white} />
+      <Path d="M98 94l16-16" />
+    </>
+  ),
   notices: (
     <>
       <Circle cx={80} cy={92} r={10} fill={cream} />

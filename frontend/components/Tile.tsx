@@ -1,9 +1,13 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
+import {useDevice} from '../device/DeviceContext';
 import {spacing, tones, type IconName, type Tone} from '../theme';
 import Card from './Card';
 import Icon from './Icon';
 import Text from './Text';
+
+/** Three tiles fit side by side at 320 px and the default text size. */
+const MIN_WIDTH = 88;
 
 interface TileProps {
   icon: IconName;
@@ -19,8 +23,14 @@ export default function Tile({
   onPress,
 }: TileProps): ReactElement {
   const {foreground} = tones[tone];
+  const {useFontScale} = useDevice();
+  const flexBasis = MIN_WIDTH * useFontScale();
   return (
-    <Card tone={tone} aria-label={label} onPress={onPress} style={styles.tile}>
+    <Card
+      tone={tone}
+      aria-label={label}
+      onPress={onPress}
+      style={[styles.tile, {flexBasis}]}>
       <Icon name={icon} size={28} color={foreground} />
       <Text variant="bodyStrong" color={foreground} align="center">
         {label}
@@ -31,10 +41,12 @@ export default function Tile({
 
 const styles = StyleSheet.create({
   tile: {
-    flex: 1,
+    flexGrow: 1,
+    flexShrink: 1,
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.xs,
-    padding: spacing.md,
+    paddingVertical: spacing.md,
+    paddingHorizontal: 2,
   },
 });

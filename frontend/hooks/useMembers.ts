@@ -7,22 +7,19 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useMemo} from 'react';
 import {useStore} from 'zustand';
 import {useApiQuery} from './useApiQuery';
+import {useIsFamilyAccount} from './useIsFamilyAccount';
 import {useServices} from './useServices';
 
 // Many components read the list, and `member.changed` keeps it current.
 const MEMBERS_STALE_TIME_MS = 30_000;
 
 export function useMembers(): UseQueryResult<{items: Member[]}> {
-  const isPatient = useStore(
-    useServices().sessionStore,
-    ({session}) => session?.user.role === 'patient' && !!session.user.name,
-  );
   return useApiQuery(
     familyRoutes.listMembers,
     {},
     {
       events: ['member.changed'],
-      enabled: isPatient,
+      enabled: useIsFamilyAccount(),
       staleTime: MEMBERS_STALE_TIME_MS,
     },
   );

@@ -1,5 +1,6 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ComponentType, ReactElement} from 'react';
+import {useEmergencyCards} from '../hooks/emergency/useEmergencyCards';
 import {useRecordEviction} from '../hooks/records/useRecordEviction';
 import {AREAS} from './areas';
 import type {TabParamList} from './routes';
@@ -7,10 +8,18 @@ import TabBar from './TabBar';
 
 const Tabs = createBottomTabNavigator<TabParamList>();
 
-const TAB_NAMES = ['Home', 'Bookings', 'Records', 'Family'] as const;
+const TAB_NAMES = [
+  'Home',
+  'Bookings',
+  'Records',
+  'Medications',
+  'Family',
+] as const;
 
 export default function FamilyTabs(): ReactElement {
   useRecordEviction();
+  // Keeps the cards on the phone, whichever Home is in use.
+  useEmergencyCards();
   return (
     <Tabs.Navigator
       screenOptions={{headerShown: false}}

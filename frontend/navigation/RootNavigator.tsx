@@ -2,6 +2,7 @@ import type {User} from '@kushalam/domain/contract/auth';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ComponentType, type ReactElement} from 'react';
+import MedicationSync from '../components/medications/MedicationSync';
 import NoticeListener from '../components/notices/NoticeListener';
 import {useServerSync} from '../hooks/useServerSync';
 import {useUser} from '../hooks/useSession';
@@ -21,6 +22,9 @@ const NAVIGATION_THEME = {
 function getAudience(user: User | null): Audience {
   if (!user) {
     return 'signedOut';
+  }
+  if (user.deletionDueAt) {
+    return 'closedAccount';
   }
   if (user.role === 'patient') {
     return user.name ? 'family' : 'newUser';
@@ -60,6 +64,7 @@ export default function RootNavigator(): ReactElement {
         </Stack.Group>
       </Stack.Navigator>
       {isReady && hasInbox && <NoticeListener />}
+      {isReady && <MedicationSync isFamily={audience === 'family'} />}
     </NavigationContainer>
   );
 }

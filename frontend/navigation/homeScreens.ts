@@ -1,3 +1,4 @@
+import AllServicesScreen from '../screens/home/AllServicesScreen';
 import HomeScreen from '../screens/home/HomeScreen';
 import NoticesScreen from '../screens/notices/NoticesScreen';
 import ProviderHomeScreen from '../screens/provider/ProviderHomeScreen';
@@ -5,6 +6,7 @@ import type {AreaScreens} from './routes';
 
 declare module './routes' {
   interface StackParams {
+    AllServices: undefined;
     ProviderHome: undefined;
     Notices: undefined;
   }
@@ -12,7 +14,7 @@ declare module './routes' {
 
 export const homeScreens: AreaScreens = {
   tabs: {Home: HomeScreen},
-  family: {Notices: NoticesScreen},
+  family: {AllServices: AllServicesScreen, Notices: NoticesScreen},
   provider: {ProviderHome: ProviderHomeScreen, Notices: NoticesScreen},
   unverifiedProvider: {ProviderHome: ProviderHomeScreen},
 };

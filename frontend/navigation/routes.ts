@@ -10,6 +10,7 @@ export type TabParamList = {
   Home: undefined;
   Bookings: {memberId?: string} | undefined;
   Records: {memberId?: string} | undefined;
+  Medications: undefined;
   Family: undefined;
 };
 
@@ -37,7 +38,12 @@ export type ScreenTable = {
 
 /** Who is using the app. Each audience has its own stack. */
 export type Audience =
-  'signedOut' | 'newUser' | 'family' | 'provider' | 'unverifiedProvider';
+  | 'signedOut'
+  | 'newUser'
+  | 'closedAccount'
+  | 'family'
+  | 'provider'
+  | 'unverifiedProvider';
 
 export interface AreaScreens extends Partial<Record<Audience, ScreenTable>> {
   /** For every audience. */

@@ -49,6 +49,8 @@ export const TOUCH_TARGET = 48;
 
 export const textVariants = {
   display: {fontSize: 40, isBold: true},
+  easyTitle: {fontSize: 30, isBold: true},
+  easyBody: {fontSize: 24, isBold: false},
   headline: {fontSize: 26, isBold: true},
   title: {fontSize: 22, isBold: true},
   heading: {fontSize: 18, isBold: true},

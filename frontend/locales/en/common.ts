@@ -57,6 +57,7 @@ export const common = {
     Home: 'Home',
     Bookings: 'Bookings',
     Records: 'Records',
+    Medications: 'Medications',
     Family: 'Family',
   },
   fields: {

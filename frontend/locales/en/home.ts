@@ -6,7 +6,28 @@ export const home = {
     message:
       'Add parents or children to book their tests and keep their reports here.',
   },
-  addRecord: 'Add a record',
+  services: {
+    consultNow: 'Consult now',
+    consult: 'Consult',
+    homeCare: 'Home care',
+    medicines: 'Medicines',
+    packages: 'Packages',
+    packagesHint: 'Pay less for regular care',
+  },
+  bloodPressure: 'BP',
+  easy: {
+    name: 'Easy Home',
+    description: 'Large letters, and only your next dose, visit and report.',
+    offer: 'Would you like a simpler Home?',
+    offerNote: 'You can change this in Settings.',
+    accept: 'Yes, simpler',
+    decline: 'No, thanks',
+    nextDose: 'Next dose',
+    noDose: 'None. Tap to add a medicine.',
+    nextVisit: 'Next visit',
+    noVisit: 'None booked',
+    everythingElse: 'Everything else',
+  },
   reviewRequest: 'Review request',
   provider: {
     roles: {

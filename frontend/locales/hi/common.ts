@@ -59,6 +59,7 @@ export const common: typeof english = {
     Home: 'होम',
     Bookings: 'बुकिंग',
     Records: 'रिकॉर्ड',
+    Medications: 'दवाएँ',
     Family: 'परिवार',
   },
   fields: {

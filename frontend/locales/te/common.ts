@@ -59,6 +59,7 @@ export const common: typeof english = {
     Home: 'హోమ్',
     Bookings: 'బుకింగ్‌లు',
     Records: 'రికార్డులు',
+    Medications: 'మందులు',
     Family: 'కుటుంబం',
   },
   fields: {

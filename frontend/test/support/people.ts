@@ -10,6 +10,7 @@ export const ASHA: User = {
   language: 'en',
   role: 'patient',
   verification: null,
+  deletionDueAt: null,
   createdAt: '2026-01-01T00:00:00.000Z',
 };
 
@@ -33,6 +34,8 @@ export const SELF: Member = {
   phone: ASHA.phone,
   consent: 'not_required',
   consentMethod: null,
+  abhaNumber: null,
+  abhaAddress: null,
 };
 
 export const FATHER: Member = {

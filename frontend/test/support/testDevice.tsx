@@ -3,6 +3,8 @@ import {addMinutes} from '@kushalam/domain/time';
 import {randomUUID} from 'node:crypto';
 import {TextInput, View} from 'react-native';
 import type {Device} from '../../device/Device';
+import {createFakeCallClient} from './fakeCallClient';
+import {createTestReminders} from './testReminders';
 
 export const START_TIME = '2027-01-08T04:30:00.000Z';
 
@@ -54,6 +56,7 @@ export function createTestDevice() {
   const networkSignal = createSignal<boolean>();
   const clockSignal = createSignal();
   const tapSignal = createSignal<NoticeTarget>();
+  const callClient = createFakeCallClient();
 
   const device = {
     secureStore: createMemoryStore(),
@@ -84,10 +87,13 @@ export function createTestDevice() {
     locator: {getCurrentLocation: jest.fn()},
     haptics: {playFeedback: jest.fn()},
     notifications: {subscribeToTaps: tapSignal.subscribe},
+    createCallClient: () => callClient,
+    reminders: createTestReminders(),
     createUuid: randomUUID,
     getLanguageTags: () => ['en-IN'],
     useFontScale: () => 1,
     PdfView: ({accessibilityLabel}) => <View aria-label={accessibilityLabel} />,
+    VideoView: () => <View testID="video" />,
     DateTimePicker: ({onConfirm}) => (
       <TextInput testID="date-time-picker" onChangeText={onConfirm} />
     ),
@@ -95,6 +101,7 @@ export function createTestDevice() {
 
   return {
     ...device,
+    callClient,
     tapNotification: tapSignal.emit,
     setOnline(value: boolean) {
       isOnline = value;

@@ -1,5 +1,6 @@
 import {authRoutes, type User} from '@kushalam/domain/contract/auth';
 import {familyRoutes} from '@kushalam/domain/contract/family';
+import {medicationRoutes} from '@kushalam/domain/contract/medications';
 import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import {saveSession} from '../../api/session';
 import {ASHA, createToken, DAUGHTER, FATHER, SELF} from './people';
@@ -15,6 +16,7 @@ export async function createTestPhone(user: User | null = ASHA) {
     items: [SELF, FATHER, DAUGHTER],
   }));
   api.handleRoute(familyRoutes.listConsents, () => ({items: []}));
+  api.handleRoute(medicationRoutes.listMedications, () => ({items: []}));
   api.handleRoute(noticeRoutes.listNotices, () => ({
     items: [],
     nextCursor: null,

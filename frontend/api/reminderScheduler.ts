@@ -1,0 +1,36 @@
+import type {Reminder, Reminders} from '../device/reminders';
+
+/** Makes `plan` the phone's only scheduled reminders. Never rejects. */
+export type ApplyReminderPlan = (plan: Reminder[]) => Promise<void>;
+
+export function createReminderScheduler(
+  reminders: Reminders,
+): ApplyReminderPlan {
+  let latestPlan: Reminder[] = [];
+  let lastRun = Promise.resolve();
+
+  async function applyPlan(plan: Reminder[]): Promise<void> {
+    const scheduledIds = await reminders.listScheduledIds();
+    // Cancelling comes first, to stay within the system's limit.
+    await Promise.all(
+      scheduledIds
+        .filter(id => !plan.some(reminder => reminder.id === id))
+        .map(id => reminders.cancelReminder(id)),
+    );
+    // An unchanged reminder is scheduled again: Android drops its alarm on a force stop and still lists it.
+    await Promise.all(
+      plan.map(reminder => reminders.scheduleReminder(reminder)),
+    );
+  }
+
+  // Runs are serial, so that an earlier plan cannot overtake a sign-out.
+  return plan => {
+    latestPlan = plan;
+    lastRun = lastRun
+      .then(() => (plan === latestPlan ? applyPlan(plan) : undefined))
+      .catch((error: unknown) =>
+        console.warn('Scheduling reminders failed', error),
+      );
+    return lastRun;
+  };
+}

@@ -1,0 +1,46 @@
+import type {Member} from '@kushalam/domain/contract/family';
+import {getRecordTitle, recordRoutes} from '@kushalam/domain/contract/records';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiQuery} from '../../hooks/useApiQuery';
+import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import Text from '../Text';
+import EasyCard from './EasyCard';
+
+export default function EasyReportCard({
+  member,
+}: {
+  member: Member;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const language = useLanguage();
+  const navigation = useNavigation();
+  const record = useApiQuery(
+    recordRoutes.getNewestReport,
+    {params: {id: member.id}},
+    {events: ['record.changed']},
+  ).data?.record;
+  if (!record) {
+    return null;
+  }
+
+  const details = [
+    format.relativeDate(record.date),
+    record.isUnread && t('records.badges.unread'),
+    record.isCorrected && t('records.badges.corrected'),
+  ];
+  return (
+    <EasyCard
+      icon="description"
+      title={t('results.latest.newestReport')}
+      onPress={() =>
+        navigation.navigate('RecordDetail', {recordId: record.id})
+      }>
+      <Text variant="easyTitle">{getRecordTitle(record, language)}</Text>
+      <Text variant="easyBody">{details.filter(Boolean).join(' · ')}</Text>
+    </EasyCard>
+  );
+}

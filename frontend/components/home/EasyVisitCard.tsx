@@ -1,0 +1,45 @@
+import type {Member} from '@kushalam/domain/contract/family';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
+import {useActiveBookings, useBookings} from '../../hooks/bookings/useBookings';
+import {selectNextVisit} from '../../utils/nextVisit';
+import Text from '../Text';
+import EasyCard from './EasyCard';
+
+export default function EasyVisitCard({
+  member,
+}: {
+  member: Member;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useBookingFormat();
+  const navigation = useNavigation();
+  const isLoaded = useBookings({}).data !== undefined;
+  const visit = selectNextVisit(useActiveBookings(), member.id);
+  if (!isLoaded) {
+    return null;
+  }
+
+  return (
+    <EasyCard
+      icon="event"
+      title={t('home.easy.nextVisit')}
+      onPress={
+        visit &&
+        (() => navigation.navigate('BookingDetail', {bookingId: visit.id}))
+      }>
+      {visit ? (
+        <>
+          <Text variant="easyTitle">{format.window(visit)}</Text>
+          <Text variant="easyBody">
+            {`${format.localize(visit.title)} · ${format.localize(visit.statusLabel)}`}
+          </Text>
+        </>
+      ) : (
+        <Text variant="headline">{t('home.easy.noVisit')}</Text>
+      )}
+    </EasyCard>
+  );
+}

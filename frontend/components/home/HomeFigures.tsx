@@ -1,0 +1,43 @@
+import type {Member} from '@kushalam/domain/contract/family';
+import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
+import {toIndiaDate} from '@kushalam/domain/time';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useAdherence} from '../../hooks/medications/useMedications';
+import {useApiQuery} from '../../hooks/useApiQuery';
+import {useFormat} from '../../hooks/useFormat';
+import Figure from '../Figure';
+import AdherenceFigure from '../medications/AdherenceFigure';
+import LatestFigures from '../results/LatestFigures';
+import Text from '../Text';
+
+export default function HomeFigures({member}: {member: Member}): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const adherence = useAdherence(member.id);
+  const vitals = useApiQuery(
+    homeCareRoutes.getLatestBloodPressure,
+    {params: {id: member.id}},
+    {events: ['booking.status']},
+  ).data?.vitals;
+
+  return (
+    <LatestFigures member={member}>
+      {vitals && (
+        <Figure
+          label={t('home.bloodPressure')}
+          caption={format.date(toIndiaDate(vitals.measuredAt))}
+          onPress={() =>
+            navigation.navigate('BookingDetail', {bookingId: vitals.bookingId})
+          }>
+          <Text
+            variant="title"
+            align="center">{`${vitals.bpSys}/${vitals.bpDia}`}</Text>
+        </Figure>
+      )}
+      {adherence && <AdherenceFigure percent={adherence.percent} />}
+    </LatestFigures>
+  );
+}

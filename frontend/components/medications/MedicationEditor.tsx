@@ -1,0 +1,79 @@
+import type {Member} from '@kushalam/domain/contract/family';
+import type {Medication} from '@kushalam/domain/contract/medications';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useMedicationForm} from '../../hooks/medications/useMedicationForm';
+import Button from '../Button';
+import Callout from '../Callout';
+import DiscardGuard from '../DiscardGuard';
+import ErrorText from '../ErrorText';
+import Screen from '../Screen';
+import TextField from '../TextField';
+import CourseFields from './CourseFields';
+import DoseTimesField from './DoseTimesField';
+import StopMedicationButton from './StopMedicationButton';
+
+interface MedicationEditorProps {
+  member: Member;
+  /** Omitted when adding. */
+  medication?: Medication;
+}
+
+export default function MedicationEditor({
+  member,
+  medication,
+}: MedicationEditorProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const closeScreen = (): void => navigation.goBack();
+  const form = useMedicationForm(member.id, medication, closeScreen);
+  const {control} = form;
+
+  return (
+    <Screen
+      title={t(medication ? 'medications.edit' : 'medications.add')}
+      subtitle={member.name}
+      footer={
+        <>
+          <ErrorText error={form.submitError} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      {medication && (
+        <Callout
+          tone="mist"
+          icon="history"
+          message={t(
+            medication.active
+              ? 'medications.form.editNote'
+              : 'medications.form.stoppedNote',
+          )}
+        />
+      )}
+      <TextField
+        control={control}
+        name="name"
+        label={t('medications.form.name')}
+        hint={t('medications.form.nameHint')}
+        autoCorrect={false}
+      />
+      <TextField
+        control={control}
+        name="dose"
+        label={t('medications.form.dose')}
+        hint={t('medications.form.doseHint')}
+      />
+      <DoseTimesField control={control} />
+      <CourseFields control={control} />
+      {medication && (
+        <StopMedicationButton medication={medication} onChanged={closeScreen} />
+      )}
+      <DiscardGuard when={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}

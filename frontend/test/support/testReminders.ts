@@ -1,0 +1,23 @@
+import type {ReminderTarget} from '@kushalam/domain/medications/planReminders';
+import type {Reminder} from '../../device/reminders';
+
+export function createTestReminders() {
+  const scheduled = new Map<string, Reminder>();
+  const listeners = new Set<(target: ReminderTarget) => void>();
+  return {
+    scheduled,
+    hasPermission: jest.fn(async () => true),
+    requestPermission: jest.fn(async () => {}),
+    listScheduledIds: async () => [...scheduled.keys()],
+    scheduleReminder: async (reminder: Reminder) =>
+      void scheduled.set(reminder.id, reminder),
+    cancelReminder: async (id: string) => void scheduled.delete(id),
+    subscribeToTaps(listener: (target: ReminderTarget) => void) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    tapReminder: (target: ReminderTarget) =>
+      listeners.forEach(listener => listener(target)),
+    openExactAlarmSettings: null,
+  };
+}
