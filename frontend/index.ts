@@ -1,12 +1,10 @@
 import {registerRootComponent} from 'expo';
 import {createElement} from 'react';
-import {z} from 'zod';
+import {parseServerUrl} from './api/serverUrl';
 import App from './App';
 import {createPhoneDevice} from './device/phone/createPhoneDevice';
 
-const apiUrl = z
-  .url("EXPO_PUBLIC_API_URL must be the server's URL when the app is bundled")
-  .parse(process.env.EXPO_PUBLIC_API_URL);
+const apiUrl = parseServerUrl(process.env.EXPO_PUBLIC_API_URL);
 const device = createPhoneDevice();
 
 registerRootComponent(() => createElement(App, {device, apiUrl}));

@@ -29,7 +29,7 @@ await runEntryPoint(async () => {
   );
   await runMetro(
     {
-      project: 'frontend',
+      project: 'dev/phone',
       args: ['start', '--dev-client', '--port', String(metroPort)],
       env: {
         EXPO_PUBLIC_API_URL: apiUrl,
