@@ -2,11 +2,11 @@ import type {Booking} from '@kushalam/domain/contract/bookings';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useBookAgain} from '../../hooks/bookings/useBookAgain';
 import {useCalendarExport} from '../../hooks/bookings/useCalendarExport';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import ErrorText from '../ErrorText';
+import {PARTS_BY_TYPE} from './partsByType';
 
 /** The actions that leave the booking unchanged: receipt, calendar and booking again. */
 export default function BookingShortcuts({
@@ -17,7 +17,7 @@ export default function BookingShortcuts({
   const {t} = useTranslation();
   const navigation = useNavigation();
   const calendarExport = useCalendarExport(booking);
-  const bookAgain = useBookAgain(booking);
+  const {bookAgain} = PARTS_BY_TYPE[booking.type];
   const {receipt, actions} = booking;
 
   return (
@@ -49,12 +49,12 @@ export default function BookingShortcuts({
             onPress={calendarExport.mutate}
           />
         )}
-        {actions.includes('book_again') && bookAgain && (
+        {actions.includes('book_again') && (
           <Button
             variant="secondary"
             icon="replay"
             label={t('bookings.actions.book_again')}
-            onPress={bookAgain}
+            onPress={() => bookAgain(navigation, booking)}
           />
         )}
       </ButtonRow>

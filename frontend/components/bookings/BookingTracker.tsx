@@ -1,6 +1,5 @@
 import type {Booking} from '@kushalam/domain/contract/bookings';
 import {findDangerSigns} from '@kushalam/domain/emergency/findDangerSigns';
-import {formatPhone} from '@kushalam/domain/phone';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -19,13 +18,14 @@ import Text from '../Text';
 import DangerCard from '../emergency/DangerCard';
 import BookingShortcuts from './BookingShortcuts';
 import CancelSheet from './CancelSheet';
-import ContactCard from './ContactCard';
+import {PARTS_BY_TYPE} from './partsByType';
 import PaymentDue from './PaymentDue';
 import PaymentPending from './PaymentPending';
 import PreparationCard from './PreparationCard';
+import ProviderContactCard from './ProviderContactCard';
 import StatusCard from './StatusCard';
 import Timeline from './Timeline';
-import VisitCard from './VisitCard';
+import VisitDetailsCard from './VisitDetailsCard';
 
 const REMEDY_ACTIONS = [
   'recollect',
@@ -49,7 +49,13 @@ export default function BookingTracker({
   const navigation = useNavigation();
   const isOffline = useIsOffline();
   const [cancelAction, setCancelAction] = useState<CancelAction | null>(null);
-  const {actions, payment, provider, recordId} = booking;
+  const {actions, payment, recordId, type, isPayerView} = booking;
+  const {
+    StatusSection,
+    BookingSection,
+    ProviderCard = ProviderContactCard,
+    DetailsCard = VisitDetailsCard,
+  } = PARTS_BY_TYPE[type];
   const isWindowFixed =
     booking.startsAt !== null &&
     booking.status !== 'created' &&
@@ -84,6 +90,7 @@ export default function BookingTracker({
       <StatusCard
         tracking={booking}
         headline={format.localize(booking.headline)}>
+        {StatusSection && !isPayerView && <StatusSection booking={booking} />}
         {actions.includes('pay') && (
           <>
             <DangerCard signs={findDangerSigns(booking.notes ?? '')} />
@@ -96,7 +103,7 @@ export default function BookingTracker({
         {recordId ? (
           <Button
             icon="description"
-            label={t('bookings.detail.openReport')}
+            label={t(`bookings.byType.${type}.openRecord`)}
             onPress={() => openRecord(recordId)}
           />
         ) : null}
@@ -104,21 +111,14 @@ export default function BookingTracker({
           renderAction(action, index === 0 && !recordId ? 'primary' : 'white'),
         )}
       </StatusCard>
+      {BookingSection && !isPayerView && <BookingSection booking={booking} />}
       {isBeforeVisit(booking) && (
         <PreparationCard preparation={booking.preparation} />
       )}
       <Timeline tracking={booking} onOpenRecord={openRecord} />
-      {provider && (
-        <ContactCard {...provider} caption={formatPhone(provider.phone)} />
-      )}
+      <ProviderCard booking={booking} />
       <BookingShortcuts booking={booking} />
-      {!booking.isPayerView && (
-        <VisitCard
-          title={t('bookings.detail.visit')}
-          visit={booking}
-          items={booking.items}
-        />
-      )}
+      {!isPayerView && <DetailsCard details={booking} />}
       <ButtonRow>
         {filterActions(actions, CHANGE_ACTIONS).map(action =>
           renderAction(action, 'secondary'),

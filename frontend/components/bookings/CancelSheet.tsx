@@ -13,6 +13,7 @@ import {tones} from '../../theme';
 import type {CancelAction} from '../../utils/bookings';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
+import Callout from '../Callout';
 import Card from '../Card';
 import ErrorText from '../ErrorText';
 import QueryView from '../QueryView';
@@ -51,12 +52,24 @@ export default function CancelSheet({
   function renderQuote({
     paidPaise,
     refundPaise,
+    credit,
     explanation,
   }: RefundQuote): ReactElement {
     const tone = refundPaise < paidPaise ? 'amber' : 'mint';
     const amount = format.money(refundPaise);
+    const moneyLabel =
+      refundPaise > 0
+        ? t(`bookings.cancel.confirm.${action}`, {amount})
+        : t('bookings.actions.cancel');
     return (
       <>
+        {credit && (
+          <Callout
+            tone={credit === 'lost' ? 'amber' : 'mint'}
+            icon="confirmation-number"
+            title={t(`bookings.cancel.credit.${credit}.title`)}
+          />
+        )}
         {paidPaise > 0 && (
           <Card tone={tone} style={styles.refund}>
             <Text variant="display" color={tones[tone].foreground}>
@@ -72,15 +85,13 @@ export default function CancelSheet({
         <Button
           variant={action === 'cancel' ? 'danger' : 'primary'}
           label={
-            refundPaise > 0
-              ? t(`bookings.cancel.confirm.${action}`, {amount})
-              : t('bookings.actions.cancel')
+            credit ? t(`bookings.cancel.credit.${credit}.confirm`) : moneyLabel
           }
           isLoading={cancellation.isPending}
           onPress={() =>
             cancellation.mutate({
               params,
-              body: {expectedRefundPaise: refundPaise},
+              body: {expectedRefundPaise: refundPaise, expectedCredit: credit},
             })
           }
         />

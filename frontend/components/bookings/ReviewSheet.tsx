@@ -1,83 +1,84 @@
-import {formatAddress, type Address} from '@kushalam/domain/contract/addresses';
-import type {Member} from '@kushalam/domain/contract/family';
-import type {VisitWindow} from '@kushalam/domain/contract/labs';
 import type {PaymentMethod} from '@kushalam/domain/contract/payments';
 import {findDangerSigns} from '@kushalam/domain/emergency/findDangerSigns';
-import {useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useState,
+  type ComponentProps,
+  type PropsWithChildren,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {Checkout, NewBooking} from '../../hooks/bookings/useCheckout';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import DangerCard from '../emergency/DangerCard';
-import PaymentForm from './PaymentForm';
+import BookingPaymentForm from './BookingPaymentForm';
 import {sumPrices, type PricedItem} from './PriceList';
 import VisitCard from './VisitCard';
 
-export interface Visit {
-  member: Member;
-  address: Address;
-  window: VisitWindow;
-  notes: string;
-}
-
-interface ReviewSheetProps {
-  visit: Visit;
+interface ReviewSheetProps extends PropsWithChildren {
+  booking: NewBooking;
+  patientName: string;
+  visit: ComponentProps<typeof VisitCard>['visit'];
   items: PricedItem[];
+  checkout: Checkout;
   /** Replaces the review while the user has to answer it. */
   warning?: ReactNode;
-  isPaying: boolean;
-  error: unknown;
-  onPay: (method: PaymentMethod) => void;
   onClose: () => void;
 }
 
 export default function ReviewSheet({
+  booking,
+  patientName,
   visit,
   items,
+  checkout,
   warning,
-  isPaying,
-  error,
-  onPay,
   onClose,
+  children,
 }: ReviewSheetProps): ReactElement {
   const {t} = useTranslation();
   const [method, setMethod] = useState<PaymentMethod>('upi');
-  const {member, address, window, notes} = visit;
+  const amountPaise = sumPrices(items);
+  const sheetProps = {
+    isVisible: true,
+    title: t('bookings.checkout.review'),
+    onClose(): void {
+      if (!checkout.isSubmitting) {
+        checkout.clearError();
+        onClose();
+      }
+    },
+  };
 
   if (warning) {
-    return (
-      <Sheet isVisible title={t('bookings.checkout.review')} onClose={onClose}>
-        {warning}
-      </Sheet>
-    );
+    return <Sheet {...sheetProps}>{warning}</Sheet>;
   }
   return (
     <Sheet
-      isVisible
-      title={t('bookings.checkout.review')}
-      onClose={onClose}
+      {...sheetProps}
       footer={
-        <PaymentForm
-          amountPaise={sumPrices(items)}
+        <BookingPaymentForm
+          type={booking.type}
+          items={items}
+          amountPaise={amountPaise}
           method={method}
           onChangeMethod={setMethod}
-          isPaying={isPaying}
-          error={error}
-          onPay={() => onPay(method)}
+          isPaying={checkout.isSubmitting}
+          error={checkout.error}
+          onPay={() => checkout.submit(booking, {method, amountPaise})}
+          onUseCredit={() => checkout.submit(booking, 'credit')}
         />
       }>
-      <DangerCard signs={findDangerSigns(notes)} />
+      <DangerCard signs={findDangerSigns(visit.notes ?? '')} />
       <VisitCard
-        title={t('bookings.checkout.forPatient', {name: member.name})}
-        visit={{
-          ...window,
-          address: formatAddress(address),
-          landmark: address.landmark,
-          notes,
-        }}
-        items={items}
-      />
+        title={t('bookings.checkout.forPatient', {name: patientName})}
+        visit={visit}
+        items={items}>
+        {children}
+      </VisitCard>
       <Text variant="small" color="muted">
-        {t('bookings.checkout.refundRule')}
+        {t(`bookings.byType.${booking.type}.refundRule`)}
       </Text>
     </Sheet>
   );

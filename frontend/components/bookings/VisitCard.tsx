@@ -1,4 +1,4 @@
-import type {ComponentProps, ReactElement} from 'react';
+import type {ComponentProps, ReactElement, ReactNode} from 'react';
 import Card from '../Card';
 import Divider from '../Divider';
 import Text from '../Text';
@@ -8,12 +8,15 @@ import VisitFacts from './VisitFacts';
 interface VisitCardProps extends ComponentProps<typeof VisitFacts> {
   title: string;
   items: PricedItem[];
+  /** Further facts. */
+  children?: ReactNode;
 }
 
 export default function VisitCard({
   title,
   visit,
   items,
+  children,
 }: VisitCardProps): ReactElement {
   return (
     <Card tone="white">
@@ -21,6 +24,7 @@ export default function VisitCard({
         {title}
       </Text>
       <VisitFacts visit={visit} />
+      {children}
       <Divider />
       <PriceList items={items} />
     </Card>

@@ -1,7 +1,10 @@
+import {formatAddress, type Address} from '@kushalam/domain/contract/addresses';
+import type {Member} from '@kushalam/domain/contract/family';
 import {createTextSchema} from '@kushalam/domain/contract/fields';
 import {
   MAX_NOTES_LENGTH,
   type Availability,
+  type VisitWindow,
 } from '@kushalam/domain/contract/labs';
 import type {LocalizedText} from '@kushalam/domain/language';
 import {useState, type ReactElement, type ReactNode} from 'react';
@@ -22,10 +25,17 @@ import DangerTextField from '../emergency/DangerTextField';
 import AddressPicker from './AddressPicker';
 import PatientPicker from './PatientPicker';
 import {sumPrices, type PricedItem} from './PriceList';
-import ReviewSheet, {type Visit} from './ReviewSheet';
+import ReviewSheet from './ReviewSheet';
 import WindowSection from './WindowSection';
 
 const notesSchema = z.object({notes: createTextSchema(MAX_NOTES_LENGTH)});
+
+interface Visit {
+  member: Member;
+  address: Address;
+  window: VisitWindow;
+  notes: string;
+}
 
 interface VisitCheckoutProps {
   title: string;
@@ -78,13 +88,6 @@ export default function VisitCheckout({
     return window ? null : t('bookings.checkout.missing.window');
   }
 
-  function closeReview(): void {
-    if (!checkout.isSubmitting) {
-      setReviewedVisit(null);
-      checkout.clearError();
-    }
-  }
-
   const missingChoice = isSubmitted ? describeMissingChoice() : null;
   return (
     <Screen
@@ -132,18 +135,18 @@ export default function VisitCheckout({
       )}
       {reviewedVisit && (
         <ReviewSheet
-          visit={reviewedVisit}
+          booking={buildBooking(reviewedVisit)}
+          patientName={reviewedVisit.member.name}
+          visit={{
+            ...reviewedVisit.window,
+            address: formatAddress(reviewedVisit.address),
+            landmark: reviewedVisit.address.landmark,
+            notes: reviewedVisit.notes,
+          }}
           items={items}
+          checkout={checkout}
           warning={warning}
-          isPaying={checkout.isSubmitting}
-          error={checkout.error}
-          onPay={method =>
-            checkout.submit(buildBooking(reviewedVisit), {
-              method,
-              amountPaise: sumPrices(items),
-            })
-          }
-          onClose={closeReview}
+          onClose={() => setReviewedVisit(null)}
         />
       )}
     </Screen>

@@ -6,9 +6,12 @@ import {useFormat} from '../../hooks/useFormat';
 import Callout from '../Callout';
 import ChoiceGroup from '../ChoiceGroup';
 import Text from '../Text';
+import SlotGrid from './SlotGrid';
 
 export interface WindowPickerProps {
   availability: Availability;
+  /** True if the windows are a provider's slots, which are many and short. */
+  hasSlots?: boolean;
   /** The chosen window's `startsAt`. */
   value: string | undefined;
   onChange: (startsAt: string | undefined) => void;
@@ -16,6 +19,7 @@ export interface WindowPickerProps {
 
 export default function WindowPicker({
   availability,
+  hasSlots,
   value,
   onChange,
 }: WindowPickerProps): ReactElement {
@@ -47,16 +51,24 @@ export default function WindowPicker({
           onChange(undefined);
         }}
       />
-      <ChoiceGroup
-        layout="list"
-        label={t('bookings.window.time')}
-        options={selectedDay.windows.map(({startsAt, endsAt}) => ({
-          value: startsAt,
-          label: format.timeRange(startsAt, endsAt),
-        }))}
-        value={value}
-        onChange={onChange}
-      />
+      {hasSlots ? (
+        <SlotGrid
+          windows={selectedDay.windows}
+          value={value}
+          onChange={onChange}
+        />
+      ) : (
+        <ChoiceGroup
+          layout="list"
+          label={t('bookings.window.time')}
+          options={selectedDay.windows.map(({startsAt, endsAt}) => ({
+            value: startsAt,
+            label: format.timeRange(startsAt, endsAt),
+          }))}
+          value={value}
+          onChange={onChange}
+        />
+      )}
       {isMorningOnly && (
         <Text variant="small" color="muted">
           {t('bookings.window.morningOnly')}

@@ -21,7 +21,13 @@ export default function WindowSection({
   const {t} = useTranslation();
   return (
     <>
-      <SectionTitle title={t('bookings.checkout.when')} />
+      <SectionTitle
+        title={t(
+          pickerProps.hasSlots
+            ? 'bookings.window.chooseSlot'
+            : 'bookings.checkout.when',
+        )}
+      />
       <QueryView query={query}>
         {availability => (
           <WindowPicker {...pickerProps} availability={availability} />

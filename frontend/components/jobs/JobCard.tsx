@@ -1,4 +1,4 @@
-import {JOB_ACTIONS, type JobSummary} from '@kushalam/domain/contract/jobs';
+import type {JobSummary} from '@kushalam/domain/contract/jobs';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,16 +6,12 @@ import {StyleSheet} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import type {JobActions} from '../../hooks/jobs/useJobActions';
 import {spacing, TOUCH_TARGET} from '../../theme';
-import {
-  filterActions,
-  isBeforeVisit,
-  joinDetails,
-  needsAttention,
-} from '../../utils/bookings';
+import {isBeforeVisit, joinDetails, needsAttention} from '../../utils/bookings';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
 import Touchable from '../Touchable';
+import {listJobSteps} from './listJobSteps';
 
 interface JobCardProps {
   job: JobSummary;
@@ -33,7 +29,7 @@ export default function JobCard({
   const format = useBookingFormat();
   const navigation = useNavigation();
   const {nextStep} = job;
-  const [nextAction] = filterActions([job.nextAction], JOB_ACTIONS);
+  const [step] = listJobSteps(job, [job.nextAction]);
   const isOverdue = needsAttention(job);
 
   return (
@@ -48,7 +44,7 @@ export default function JobCard({
             format.localize(job.title),
           ])}
         </Text>
-        {(isOverdue || !nextAction) && (
+        {(isOverdue || !step) && (
           <Text variant="smallStrong" color={isOverdue ? 'amber' : 'forest'}>
             {format.localize(job.statusLabel)}
           </Text>
@@ -61,13 +57,13 @@ export default function JobCard({
           </Text>
         )}
       </Touchable>
-      {nextAction && (
+      {step && (
         <Button
           variant={isOverdue ? 'primary' : 'sage'}
-          label={t(`jobs.actions.${nextAction}`)}
-          aria-label={`${t(`jobs.actions.${nextAction}`)}: ${job.patientName}`}
+          label={t(`jobs.actions.${step.action}`)}
+          aria-label={`${t(`jobs.actions.${step.action}`)}: ${job.patientName}`}
           isLoading={jobActions.pendingJobId === job.id}
-          onPress={() => jobActions.startAction(job.id, nextAction)}
+          onPress={() => jobActions.startStep(step)}
           style={styles.action}
         />
       )}

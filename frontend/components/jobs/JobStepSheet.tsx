@@ -1,9 +1,8 @@
-import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {useIsMutating} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/DeviceContext';
-import type {FormAction, JobStep} from '../../hooks/jobs/useJobActions';
+import type {FormStep} from '../../hooks/jobs/useJobActions';
 import {useJob} from '../../hooks/jobs/useJobs';
 import {useFormat} from '../../hooks/useFormat';
 import {joinDetails} from '../../utils/bookings';
@@ -12,40 +11,15 @@ import QueryView from '../QueryView';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import StaleNotice from '../bookings/StaleNotice';
-import CollectSampleForm from '../labs/CollectSampleForm';
-import RejectSampleForm from '../labs/RejectSampleForm';
-import DelayForm from './DelayForm';
-import DropForm from './DropForm';
-import MissedVisitForm from './MissedVisitForm';
-import StartTripForm from './StartTripForm';
-import type {StepFormProps} from './StepSubmit';
 
-interface JobStepSheetProps extends JobStep {
+interface JobStepSheetProps extends FormStep {
   onClose: () => void;
-}
-
-function renderForm(action: FormAction, props: StepFormProps): ReactElement {
-  switch (action) {
-    case 'start_trip':
-      return <StartTripForm {...props} />;
-    case 'delay':
-      return <DelayForm {...props} />;
-    case 'drop':
-      return <DropForm {...props} />;
-    case 'nobody_home':
-      return <MissedVisitForm {...props} route={jobRoutes.reportNobodyHome} />;
-    case 'not_fasting':
-      return <MissedVisitForm {...props} route={jobRoutes.reportNotFasting} />;
-    case 'collect_sample':
-      return <CollectSampleForm {...props} />;
-    case 'reject_sample':
-      return <RejectSampleForm {...props} />;
-  }
 }
 
 export default function JobStepSheet({
   bookingId,
   action,
+  Form,
   onClose,
 }: JobStepSheetProps): ReactElement {
   const {t} = useTranslation();
@@ -76,7 +50,7 @@ export default function JobStepSheet({
             {isStale ? (
               <StaleNotice status={job.statusLabel} />
             ) : (
-              renderForm(action, {job, onDone: finishStep})
+              <Form job={job} onDone={finishStep} />
             )}
           </>
         )}

@@ -1,50 +1,33 @@
-import {
-  JOB_ACTIONS,
-  type Job,
-  type JobAction,
-} from '@kushalam/domain/contract/jobs';
+import type {Job} from '@kushalam/domain/contract/jobs';
 import {formatPhone} from '@kushalam/domain/phone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useJobActions} from '../../hooks/jobs/useJobActions';
 import {useFormat} from '../../hooks/useFormat';
-import type {IconName} from '../../theme';
-import {filterActions, isBeforeVisit, joinDetails} from '../../utils/bookings';
+import {isBeforeVisit, joinDetails} from '../../utils/bookings';
 import Button from '../Button';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
-import CriticalCallList from '../publishing/CriticalCallList';
 import SectionTitle from '../SectionTitle';
 import ContactCard from '../bookings/ContactCard';
+import {PARTS_BY_TYPE} from '../bookings/partsByType';
 import PreparationCard from '../bookings/PreparationCard';
 import StatusCard from '../bookings/StatusCard';
 import Timeline from '../bookings/Timeline';
-import VisitCard from '../bookings/VisitCard';
+import VisitDetailsCard from '../bookings/VisitDetailsCard';
 import JobStepSheet from './JobStepSheet';
-
-const ACTION_ICONS: Record<JobAction, IconName> = {
-  start_trip: 'two-wheeler',
-  collect_sample: 'water-drop',
-  receive_sample: 'science',
-  publish_report: 'upload-file',
-  delay: 'more-time',
-  nobody_home: 'door-front',
-  not_fasting: 'restaurant',
-  reject_sample: 'block',
-  drop: 'logout',
-  raise_critical: 'warning-amber',
-  correct_report: 'edit',
-  withdraw_report: 'undo',
-};
+import {listJobSteps} from './listJobSteps';
 
 export default function JobTracker({job}: {job: Job}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
-  const {startAction, pendingJobId, openStep, closeStep} = useJobActions();
-  const [nextAction] = filterActions([job.nextAction], JOB_ACTIONS);
-  const otherActions = JOB_ACTIONS.filter(
-    action => job.actions.includes(action) && action !== nextAction,
+  const {startStep, pendingJobId, openStep, closeStep} = useJobActions();
+  const [mainStep] = listJobSteps(job, [job.nextAction]);
+  const otherSteps = listJobSteps(
+    job,
+    job.actions.filter(action => action !== job.nextAction),
   );
+  const {JobSection, DetailsCard = VisitDetailsCard} = PARTS_BY_TYPE[job.type];
   const {patientPhone, callbackPhone, sampleNumber} = job;
 
   return (
@@ -55,16 +38,16 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
           format.localize(job.statusLabel),
           !isBeforeVisit(job) && sampleNumber,
         ])}>
-        {nextAction && (
+        {mainStep && (
           <Button
-            icon={ACTION_ICONS[nextAction]}
-            label={t(`jobs.actions.${nextAction}`)}
+            icon={mainStep.icon}
+            label={t(`jobs.actions.${mainStep.action}`)}
             isLoading={pendingJobId === job.id}
-            onPress={() => startAction(job.id, nextAction)}
+            onPress={() => startStep(mainStep)}
           />
         )}
       </StatusCard>
-      <CriticalCallList bookingId={job.id} />
+      {JobSection && <JobSection job={job} />}
       <ContactCard
         name={job.patientName}
         caption={joinDetails([
@@ -81,22 +64,18 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
           phone={callbackPhone}
         />
       )}
-      <VisitCard
-        title={t('bookings.detail.visit')}
-        visit={job}
-        items={job.items}
-      />
+      <DetailsCard details={job} />
       {isBeforeVisit(job) && <PreparationCard preparation={job.preparation} />}
-      {otherActions.length > 0 && (
+      {otherSteps.length > 0 && (
         <>
           <SectionTitle title={t('jobs.detail.otherActions')} />
           <ListGroup>
-            {otherActions.map(action => (
+            {otherSteps.map(step => (
               <ListRow
-                key={action}
-                icon={ACTION_ICONS[action]}
-                title={t(`jobs.actions.${action}`)}
-                onPress={() => startAction(job.id, action)}
+                key={step.action}
+                icon={step.icon}
+                title={t(`jobs.actions.${step.action}`)}
+                onPress={() => startStep(step)}
               />
             ))}
           </ListGroup>

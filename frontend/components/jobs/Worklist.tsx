@@ -1,3 +1,4 @@
+import type {ProviderRole} from '@kushalam/domain/roles';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
@@ -15,16 +16,25 @@ import ListScreen from '../ListScreen';
 import type {ScreenHeaderProps} from '../ScreenHeader';
 import SearchField from '../SearchField';
 import SectionTitle from '../SectionTitle';
-import CriticalCallList from '../publishing/CriticalCallList';
+import {PARTS_BY_TYPE, TYPE_BY_ROLE} from '../bookings/partsByType';
 import JobCard from './JobCard';
 import JobStepSheet from './JobStepSheet';
 import OfferCard from './OfferCard';
 import WorklistCounts from './WorklistCounts';
 
-/** Provider Home: offers, today's visits by window, reports due, and later and finished jobs. */
-export default function Worklist(headerProps: ScreenHeaderProps): ReactElement {
+interface WorklistProps extends ScreenHeaderProps {
+  providerRole: ProviderRole;
+}
+
+/** Provider Home: offers, today's jobs by window, jobs in progress, and later and finished ones. */
+export default function Worklist({
+  providerRole,
+  ...headerProps
+}: WorklistProps): ReactElement {
   const {t} = useTranslation();
   const format = useBookingFormat();
+  const type = TYPE_BY_ROLE[providerRole];
+  const {HomeSection, countedSections} = PARTS_BY_TYPE[type];
   const [searchText, setSearchText] = useState('');
   const [section, setSection] = useState<WorklistSection | null>(null);
   const search = useDebouncedValue(searchText.trim());
@@ -37,18 +47,25 @@ export default function Worklist(headerProps: ScreenHeaderProps): ReactElement {
       ? allRows.filter(row => row.section === section)
       : allRows;
 
+  function getSectionTitle(name: WorklistSection): string {
+    return name === 'visitsToday' || name === 'reportsDue'
+      ? t(`jobs.byType.${type}.${name}`)
+      : t(`jobs.sections.${name}`);
+  }
+
   function renderRow(row: WorklistRow, index: number): ReactElement {
     const previousRow = rows[index - 1];
     const startsSection = row.section !== previousRow?.section;
     const isVisit = row.section === 'visitsToday';
     const startsWindow =
       isVisit &&
+      row.item.startsAt !== null &&
       (startsSection || row.item.startsAt !== previousRow.item.startsAt);
     return (
       <>
         {startsSection && (
           <SectionTitle
-            title={t(`jobs.sections.${row.section}`)}
+            title={getSectionTitle(row.section)}
             actionLabel={rows === allRows ? undefined : t('common.seeAll')}
             onAction={() => setSection(null)}
           />
@@ -80,15 +97,17 @@ export default function Worklist(headerProps: ScreenHeaderProps): ReactElement {
       renderItem={renderRow}
       header={
         <>
-          <CriticalCallList />
+          {HomeSection && <HomeSection />}
           <SearchField
-            label={t('jobs.search')}
+            label={t(`jobs.byType.${type}.search`)}
             value={searchText}
             onChange={setSearchText}
           />
           {query.data && !isSearching && (
             <WorklistCounts
               worklist={query.data}
+              sections={countedSections}
+              getTitle={getSectionTitle}
               value={section}
               onChange={setSection}
             />
@@ -106,7 +125,7 @@ export default function Worklist(headerProps: ScreenHeaderProps): ReactElement {
           <EmptyState
             picture="bookings"
             title={t('jobs.emptyTitle')}
-            message={t('jobs.emptyMessage')}
+            message={t(`jobs.byType.${type}.emptyMessage`)}
             actionLabel={section ? t('common.seeAll') : undefined}
             onAction={() => setSection(null)}
           />

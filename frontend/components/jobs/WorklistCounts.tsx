@@ -10,10 +10,10 @@ import Row from '../Row';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-const COUNTED_SECTIONS = ['offers', 'visitsToday', 'reportsDue'] as const;
-
 interface WorklistCountsProps {
   worklist: Worklist;
+  sections: readonly WorklistSection[];
+  getTitle: (section: WorklistSection) => string;
   /** The only section shown, or null for all. */
   value: WorklistSection | null;
   onChange: (section: WorklistSection | null) => void;
@@ -22,6 +22,8 @@ interface WorklistCountsProps {
 /** The day's figures, each of which narrows the list to its section. */
 export default function WorklistCounts({
   worklist,
+  sections,
+  getTitle,
   value,
   onChange,
 }: WorklistCountsProps): ReactElement {
@@ -30,7 +32,7 @@ export default function WorklistCounts({
   const flexBasis = 80 * useFontScale();
   return (
     <Row wrap gap={spacing.sm} align="stretch">
-      {COUNTED_SECTIONS.map(section => {
+      {sections.map(section => {
         const isSelected = section === value;
         const overdueCount =
           section === 'offers'
@@ -53,7 +55,7 @@ export default function WorklistCounts({
               {worklist[section].length}
             </Text>
             <Text variant="small" color={foreground} align="center">
-              {t(`jobs.sections.${section}`)}
+              {getTitle(section)}
             </Text>
             {overdueCount > 0 && (
               <Text variant="smallStrong" color={foreground} align="center">

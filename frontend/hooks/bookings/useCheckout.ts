@@ -13,7 +13,7 @@ import {useStartPayment} from './usePayment';
 export type NewBooking = RouteInput<typeof bookingRoutes.createBooking>['body'];
 
 /** What the user agreed to pay. */
-type AgreedPayment = Pick<Payment, 'method' | 'amountPaise'>;
+type AgreedPayment = Pick<Payment, 'method' | 'amountPaise'> | 'credit';
 
 export interface Checkout {
   /** Creates the booking, starts its payment and opens its detail. Ignored while in flight. */
@@ -29,19 +29,23 @@ export function useCheckout(): Checkout {
   const navigation = useNavigation();
   const creation = useApiMutation(bookingRoutes.createBooking);
   const payment = useStartPayment();
+  const creditPayment = useApiMutation(bookingRoutes.payWithCredit);
   const isInFlight = useRef(false);
 
   async function startPayment(
     booking: Booking,
-    {method, amountPaise}: AgreedPayment,
+    agreed: AgreedPayment,
   ): Promise<void> {
     const title = t('bookings.payment.notConfirmed');
-    if (booking.amountPaise !== amountPaise) {
+    const params = {id: booking.id};
+    if (agreed !== 'credit' && booking.amountPaise !== agreed.amountPaise) {
       showToast({title, message: t('bookings.payment.priceChanged')});
       return;
     }
     try {
-      await payment.mutateAsync({params: {id: booking.id}, body: {method}});
+      await (agreed === 'credit'
+        ? creditPayment.mutateAsync({params})
+        : payment.mutateAsync({params, body: {method: agreed.method}}));
     } catch (error) {
       showToast({title, message: getErrorMessage(error, language)});
     }

@@ -1,55 +1,73 @@
-import {jobRoutes, type JobAction} from '@kushalam/domain/contract/jobs';
+import type {Job, JobAction, jobRoutes} from '@kushalam/domain/contract/jobs';
 import {useNavigation} from '@react-navigation/native';
-import {useState} from 'react';
-import {useApiMutation} from '../useApiMutation';
+import {useMutation} from '@tanstack/react-query';
+import {useState, type ComponentType} from 'react';
+import type {RouteName, StackParamList} from '../../navigation/routes';
+import type {IconName} from '../../theme';
+import {useRefreshAll} from '../useRefreshAll';
+import {useServices} from '../useServices';
 import {useFailureToast} from './useFailureToast';
 
-const ACTION_SCREENS = {
-  publish_report: 'PublishReport',
-  correct_report: 'CorrectReport',
-  withdraw_report: 'WithdrawReport',
-  raise_critical: 'MarkCritical',
-} as const;
+/** The screens whose only parameter is `bookingId`. */
+type JobScreenName = {
+  [Name in RouteName]: StackParamList[Name] extends {bookingId: string}
+    ? {bookingId: string} extends StackParamList[Name]
+      ? Name
+      : never
+    : never;
+}[RouteName];
 
-type ScreenAction = keyof typeof ACTION_SCREENS;
-export type FormAction = Exclude<JobAction, ScreenAction | 'receive_sample'>;
+type OneTapRoute = (typeof jobRoutes)[
+  'receiveSample' | 'checkIn' | 'packOrder' | 'dispatchOrder'];
 
-export interface JobStep {
-  bookingId: string;
-  action: FormAction;
+interface FormHandler {
+  Form: ComponentType<{job: Job; onDone: () => void}>;
 }
 
+/** Opens `Form` in a sheet, opens `screen`, or calls `route` at once. */
+export type JobActionHandler = {icon: IconName} & (
+  FormHandler | {screen: JobScreenName} | {route: OneTapRoute}
+);
+
+interface StepTarget {
+  bookingId: string;
+  action: JobAction;
+}
+export type JobStep = StepTarget & JobActionHandler;
+export type FormStep = StepTarget & FormHandler;
+
 export interface JobActions {
-  /** Takes the step at once, or opens its form or screen. */
-  startAction: (bookingId: string, action: JobAction) => void;
+  startStep: (step: JobStep) => void;
   /** The job whose one-tap step is in flight. */
   pendingJobId: string | null;
   /** The step whose form is open. */
-  openStep: JobStep | null;
+  openStep: FormStep | null;
   closeStep: () => void;
-}
-
-function isScreenAction(action: JobAction): action is ScreenAction {
-  return action in ACTION_SCREENS;
 }
 
 export function useJobActions(): JobActions {
   const navigation = useNavigation();
-  const showFailure = useFailureToast();
-  const [openStep, setOpenStep] = useState<JobStep | null>(null);
-  const reception = useApiMutation(jobRoutes.receiveSample);
+  const {client} = useServices();
+  const refreshAll = useRefreshAll();
+  const [openStep, setOpenStep] = useState<FormStep | null>(null);
+  const request = useMutation({
+    mutationFn: ({route, bookingId}: StepTarget & {route: OneTapRoute}) =>
+      client.request(route, {params: {id: bookingId}}),
+    onError: useFailureToast(),
+    onSettled: () => refreshAll(),
+  });
 
   return {
-    startAction(bookingId, action) {
-      if (isScreenAction(action)) {
-        navigation.navigate(ACTION_SCREENS[action], {bookingId});
-      } else if (action === 'receive_sample') {
-        reception.mutateAsync({params: {id: bookingId}}).catch(showFailure);
+    startStep(step) {
+      if ('screen' in step) {
+        navigation.navigate(step.screen, {bookingId: step.bookingId});
+      } else if ('route' in step) {
+        request.mutate(step);
       } else {
-        setOpenStep({bookingId, action});
+        setOpenStep(step);
       }
     },
-    pendingJobId: reception.isPending ? reception.variables.params.id : null,
+    pendingJobId: request.isPending ? request.variables.bookingId : null,
     openStep,
     closeStep: () => setOpenStep(null),
   };

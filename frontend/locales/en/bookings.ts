@@ -1,3 +1,6 @@
+const VISIT_REFUND_RULE =
+  'Reschedule or cancel for free until 4 hours before. After that, half comes back until the visit starts.';
+
 export const bookings = {
   deadline: '{{day}} by {{time}}',
   dueLabel: '{{title}}',
@@ -6,8 +9,42 @@ export const bookings = {
   types: {
     all: 'All services',
     lab: 'Lab tests',
+    consult: 'Consult',
+    consult_now: 'Consult now',
+    home_care: 'Home care',
+    medicine: 'Medicines',
+  },
+  byType: {
+    consult: {
+      details: 'Consult details',
+      openRecord: 'Open prescription or note',
+      refundRule:
+        'The slot is held for 10 minutes while you pay. Reschedule or cancel for free until 4 hours before. After that, half comes back until the consult starts.',
+    },
+    consult_now: {
+      details: 'Consult details',
+      openRecord: 'Open prescription or note',
+      refundRule:
+        'If no doctor accepts within 10 minutes, you get all your money back. You can cancel for free until the call starts.',
+    },
+    lab: {
+      details: 'Visit details',
+      openRecord: 'Open report',
+      refundRule: VISIT_REFUND_RULE,
+    },
+    home_care: {
+      details: 'Visit details',
+      openRecord: 'Open visit record',
+      refundRule: VISIT_REFUND_RULE,
+    },
+    medicine: {
+      details: 'Order details',
+      openRecord: 'Open bill',
+      refundRule: 'You can cancel for free until the order is dispatched.',
+    },
   },
   list: {
+    add: 'New booking',
     title: 'Bookings',
     filter: 'Filter by service',
     needs_you: 'Needs you',
@@ -17,16 +54,15 @@ export const bookings = {
     seeMore_other: 'See {{count}} more bookings',
     emptyTitle: 'No bookings yet',
     emptyMessage:
-      'Book a test at home and follow every step here, up to the report.',
+      'Book a consult, a test, a home visit or medicines, and follow every step here.',
+    emptyAction: 'Choose a service',
   },
   detail: {
     title: 'Booking',
     reference: 'booking {{reference}}',
     call: 'Call {{name}}',
     preparation: 'Before the visit',
-    visit: 'Visit details',
     receipt: 'Receipt',
-    openReport: 'Open report',
   },
   timeline: {
     title: 'Timeline',
@@ -64,6 +100,16 @@ export const bookings = {
       cancel: 'Cancel and refund {{amount}}',
       refund: 'Refund {{amount}}',
     },
+    credit: {
+      restored: {
+        title: 'Your credit comes back',
+        confirm: 'Cancel and restore credit',
+      },
+      lost: {
+        title: 'You will lose this credit',
+        confirm: 'Cancel and lose credit',
+      },
+    },
     refundOf: 'refund, out of {{paid}} paid',
     keep: 'Keep booking',
   },
@@ -71,6 +117,7 @@ export const bookings = {
     current: 'Now booked: {{window}}',
     confirm: 'Confirm new time',
     done: 'New time booked',
+    slot: 'The price stays the same, and the new time is yours at once.',
     tooLate: 'The time can be changed only until 4 hours before the start.',
     reschedule:
       'The price stays the same. We will tell you when the new time is accepted.',
@@ -88,8 +135,6 @@ export const bookings = {
     notesHint: 'Such as “second floor” or “hard of hearing”.',
     review: 'Review and pay',
     forPatient: 'For {{name}}',
-    refundRule:
-      'Reschedule or cancel for free until 4 hours before. After that, half comes back until the visit starts.',
     offline: 'You’re offline. Connect to the internet to book.',
     missing: {
       patient: 'Choose who the visit is for.',
@@ -112,12 +157,22 @@ export const bookings = {
   window: {
     day: 'Day',
     time: 'Time',
+    chooseSlot: 'Choose a time',
+    morning: 'Morning',
+    afternoon: 'Afternoon',
+    evening: 'Evening',
     morningOnly: 'This visit needs fasting, so only mornings are offered.',
     none: 'No time is free at present. Please try again later.',
     notCovered: 'We do not visit this PIN code at present.',
   },
   payment: {
     method: 'Payment method',
+    credit: {
+      name: 'Package credit',
+      balance:
+        '{{name}} · {{remaining}} left. A late cancellation loses the credit.',
+      pay: 'Use a credit',
+    },
     upi: {
       name: 'UPI',
       pay: 'Pay {{amount}} by UPI',

@@ -1,15 +1,40 @@
 export const jobs = {
-  search: 'Name or sample number',
+  byType: {
+    consult: {
+      search: 'Name or booking number',
+      visitsToday: 'Consults today',
+      reportsDue: 'Notes due',
+      emptyMessage:
+        'Consults appear here as soon as a family books one of your slots.',
+    },
+    lab: {
+      search: 'Name or sample number',
+      visitsToday: 'Visits today',
+      reportsDue: 'Reports due',
+      emptyMessage:
+        'New jobs in your area appear here as soon as they are booked.',
+    },
+    home_care: {
+      search: 'Name or booking number',
+      visitsToday: 'Visits today',
+      reportsDue: 'In progress',
+      emptyMessage:
+        'New jobs in your area appear here as soon as they are booked.',
+    },
+    medicine: {
+      search: 'Name or booking number',
+      visitsToday: 'To deliver',
+      reportsDue: 'On the way',
+      emptyMessage: 'An order appears here when a family pays for your quote.',
+    },
+  },
   sections: {
     offers: 'New offers',
-    visitsToday: 'Visits today',
-    reportsDue: 'Reports due',
     later: 'Later',
     finished: 'Finished',
   },
   overdueCount: '{{overdueCount}} overdue',
   emptyTitle: 'Nothing is waiting',
-  emptyMessage: 'New jobs in your area appear here as soon as they are booked.',
   noMatchTitle: 'No job matches',
   noMatchMessage:
     'Try part of the patient’s name, the sample number or the booking number.',
@@ -24,6 +49,14 @@ export const jobs = {
   },
   actions: {
     start_trip: 'Start trip',
+    join_call: 'Join call',
+    write_note: 'Write note',
+    check_in: 'Check in',
+    record_vitals: 'Record vitals',
+    check_out: 'Check out',
+    pack_order: 'Mark packed',
+    dispatch_order: 'Mark dispatched',
+    deliver_order: 'Mark delivered',
     collect_sample: 'Collect sample',
     receive_sample: 'Reached lab',
     publish_report: 'Upload report',

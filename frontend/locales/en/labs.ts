@@ -1,7 +1,6 @@
 export const labs = {
   title: 'Lab tests',
   subtitle: 'Sample collected at home',
-  book: 'Book a lab test',
   choose: 'Choose tests',
   search: 'Search: sugar, thyroid, CBC',
   fasting: 'Fast {{hours}} hours',

@@ -1,5 +1,8 @@
 import type {bookings as english} from '../en/bookings';
 
+const VISIT_REFUND_RULE =
+  '4 घंटे पहले तक समय बदलना या रद्द करना मुफ़्त है। उसके बाद विज़िट शुरू होने तक आधे पैसे वापस मिलते हैं।';
+
 export const bookings: typeof english = {
   deadline: '{{day}} {{time}} तक',
   dueLabel: '{{title}}:',
@@ -8,8 +11,42 @@ export const bookings: typeof english = {
   types: {
     all: 'सभी सेवाएँ',
     lab: 'लैब जाँच',
+    consult: 'परामर्श',
+    consult_now: 'तुरंत परामर्श',
+    home_care: 'घर पर देखभाल',
+    medicine: 'दवाइयाँ',
+  },
+  byType: {
+    consult: {
+      details: 'परामर्श की जानकारी',
+      openRecord: 'पर्चा या सलाह खोलें',
+      refundRule:
+        'भुगतान के लिए यह समय 10 मिनट तक आपके नाम रहेगा। 4 घंटे पहले तक समय बदलना या रद्द करना मुफ़्त है। उसके बाद परामर्श शुरू होने तक आधे पैसे वापस मिलते हैं।',
+    },
+    consult_now: {
+      details: 'परामर्श की जानकारी',
+      openRecord: 'पर्चा या सलाह खोलें',
+      refundRule:
+        '10 मिनट में कोई डॉक्टर न मिले तो पूरे पैसे वापस मिलेंगे। कॉल शुरू होने तक रद्द करना मुफ़्त है।',
+    },
+    lab: {
+      details: 'विज़िट की जानकारी',
+      openRecord: 'रिपोर्ट खोलें',
+      refundRule: VISIT_REFUND_RULE,
+    },
+    home_care: {
+      details: 'विज़िट की जानकारी',
+      openRecord: 'विज़िट का रिकॉर्ड खोलें',
+      refundRule: VISIT_REFUND_RULE,
+    },
+    medicine: {
+      details: 'ऑर्डर की जानकारी',
+      openRecord: 'बिल खोलें',
+      refundRule: 'ऑर्डर रवाना होने तक रद्द करना मुफ़्त है।',
+    },
   },
   list: {
+    add: 'नई बुकिंग',
     title: 'बुकिंग',
     filter: 'सेवा के हिसाब से देखें',
     needs_you: 'आपका ध्यान चाहिए',
@@ -18,16 +55,15 @@ export const bookings: typeof english = {
     seeMore_one: '{{count}} और बुकिंग देखें',
     seeMore_other: '{{count}} और बुकिंग देखें',
     emptyTitle: 'अभी कोई बुकिंग नहीं',
-    emptyMessage: 'घर पर जाँच बुक करें और रिपोर्ट आने तक हर चरण यहाँ देखें।',
+    emptyMessage: 'परामर्श, जाँच, घर पर देखभाल या दवाइयाँ बुक करें और हर चरण यहाँ देखें।',
+    emptyAction: 'सेवा चुनें',
   },
   detail: {
     title: 'बुकिंग',
     reference: 'बुकिंग {{reference}}',
     call: '{{name}} को कॉल करें',
     preparation: 'विज़िट से पहले',
-    visit: 'विज़िट की जानकारी',
     receipt: 'रसीद',
-    openReport: 'रिपोर्ट खोलें',
   },
   timeline: {
     title: 'अब तक क्या हुआ',
@@ -65,6 +101,13 @@ export const bookings: typeof english = {
       cancel: 'रद्द करें, {{amount}} वापस लें',
       refund: '{{amount}} वापस लें',
     },
+    credit: {
+      restored: {
+        title: 'आपका क्रेडिट वापस मिलेगा',
+        confirm: 'रद्द करें, क्रेडिट वापस लें',
+      },
+      lost: {title: 'यह क्रेडिट वापस नहीं मिलेगा', confirm: 'रद्द करें, क्रेडिट छोड़ें'},
+    },
     refundOf: 'वापस मिलेंगे ({{paid}} दिए थे)',
     keep: 'बुकिंग रहने दें',
   },
@@ -72,6 +115,7 @@ export const bookings: typeof english = {
     current: 'अभी का समय: {{window}}',
     confirm: 'नया समय पक्का करें',
     done: 'नया समय बुक हुआ',
+    slot: 'कीमत वही रहेगी और नया समय तुरंत आपका हो जाएगा।',
     tooLate: 'समय सिर्फ़ शुरू होने से 4 घंटे पहले तक बदला जा सकता है।',
     reschedule: 'कीमत वही रहेगी। नया समय पक्का होते ही हम बताएँगे।',
     new_window: 'नई विज़िट के लिए और पैसे नहीं लगेंगे।',
@@ -88,8 +132,6 @@ export const bookings: typeof english = {
     notesHint: 'जैसे “दूसरी मंज़िल” या “कम सुनाई देता है”।',
     review: 'देखें और भुगतान करें',
     forPatient: '{{name}} के लिए',
-    refundRule:
-      '4 घंटे पहले तक समय बदलना या रद्द करना मुफ़्त है। उसके बाद विज़िट शुरू होने तक आधे पैसे वापस मिलते हैं।',
     offline: 'आप ऑफ़लाइन हैं। बुक करने के लिए इंटरनेट से जुड़ें।',
     missing: {
       patient: 'चुनें कि विज़िट किसके लिए है।',
@@ -112,12 +154,22 @@ export const bookings: typeof english = {
   window: {
     day: 'दिन',
     time: 'समय',
+    chooseSlot: 'समय चुनें',
+    morning: 'सुबह',
+    afternoon: 'दोपहर',
+    evening: 'शाम',
     morningOnly: 'इस विज़िट के लिए खाली पेट रहना है, इसलिए सिर्फ़ सुबह के समय हैं।',
     none: 'अभी कोई समय खाली नहीं है। कुछ देर बाद देखें।',
     notCovered: 'हम अभी इस पिन कोड पर नहीं आते।',
   },
   payment: {
     method: 'भुगतान का तरीका',
+    credit: {
+      name: 'पैकेज क्रेडिट',
+      balance:
+        '{{name}} · {{remaining}} बाकी। देर से रद्द करने पर क्रेडिट वापस नहीं मिलता।',
+      pay: 'क्रेडिट इस्तेमाल करें',
+    },
     upi: {
       name: 'UPI',
       pay: 'UPI से {{amount}} दें',

@@ -1,17 +1,39 @@
 import type {jobs as english} from '../en/jobs';
 
 export const jobs: typeof english = {
-  search: 'नाम या सैंपल नंबर',
+  byType: {
+    consult: {
+      search: 'नाम या बुकिंग नंबर',
+      visitsToday: 'आज के परामर्श',
+      reportsDue: 'बाकी पर्चे',
+      emptyMessage: 'कोई परिवार आपका समय बुक करेगा तो परामर्श यहाँ दिखेगा।',
+    },
+    lab: {
+      search: 'नाम या सैंपल नंबर',
+      visitsToday: 'आज की विज़िट',
+      reportsDue: 'बाकी रिपोर्ट',
+      emptyMessage: 'आपके इलाके के नए काम बुक होते ही यहाँ दिखेंगे।',
+    },
+    home_care: {
+      search: 'नाम या बुकिंग नंबर',
+      visitsToday: 'आज की विज़िट',
+      reportsDue: 'चल रही हैं',
+      emptyMessage: 'आपके इलाके के नए काम बुक होते ही यहाँ दिखेंगे।',
+    },
+    medicine: {
+      search: 'नाम या बुकिंग नंबर',
+      visitsToday: 'पहुँचाने हैं',
+      reportsDue: 'रास्ते में',
+      emptyMessage: 'परिवार आपके बताए दाम का भुगतान करेगा तो ऑर्डर यहाँ दिखेगा।',
+    },
+  },
   sections: {
     offers: 'नए काम',
-    visitsToday: 'आज की विज़िट',
-    reportsDue: 'बाकी रिपोर्ट',
     later: 'आगे के काम',
     finished: 'पूरे हुए',
   },
   overdueCount: '{{overdueCount}} में देर',
   emptyTitle: 'कोई काम बाकी नहीं',
-  emptyMessage: 'आपके इलाके के नए काम बुक होते ही यहाँ दिखेंगे।',
   noMatchTitle: 'ऐसा कोई काम नहीं मिला',
   noMatchMessage: 'मरीज़ के नाम का हिस्सा, सैंपल नंबर या बुकिंग नंबर लिखें।',
   actionFailed: 'यह नहीं हो पाया',
@@ -25,6 +47,14 @@ export const jobs: typeof english = {
   },
   actions: {
     start_trip: 'निकलें',
+    join_call: 'कॉल से जुड़ें',
+    write_note: 'पर्चा लिखें',
+    check_in: 'विज़िट शुरू करें',
+    record_vitals: 'रीडिंग लिखें',
+    check_out: 'विज़िट पूरी करें',
+    pack_order: 'पैक हो गया',
+    dispatch_order: 'रवाना हो गया',
+    deliver_order: 'पहुँचा दिया',
     collect_sample: 'सैंपल लें',
     receive_sample: 'लैब पहुँचा',
     publish_report: 'रिपोर्ट भेजें',

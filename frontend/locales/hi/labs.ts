@@ -3,7 +3,6 @@ import type {labs as english} from '../en/labs';
 export const labs: typeof english = {
   title: 'लैब जाँच',
   subtitle: 'सैंपल घर से लिया जाएगा',
-  book: 'लैब जाँच बुक करें',
   choose: 'जाँच चुनें',
   search: 'खोजें: शुगर, थायराइड, CBC',
   fasting: '{{hours}} घंटे खाली पेट',

@@ -1,5 +1,8 @@
 import type {bookings as english} from '../en/bookings';
 
+const VISIT_REFUND_RULE =
+  '4 గంటల ముందు వరకు సమయం మార్చడం, రద్దు చేయడం ఉచితం. ఆ తర్వాత విజిట్ మొదలయ్యే వరకు సగం డబ్బు తిరిగి వస్తుంది.';
+
 export const bookings: typeof english = {
   deadline: '{{day}} {{time}} లోపు',
   dueLabel: '{{title}}:',
@@ -8,8 +11,42 @@ export const bookings: typeof english = {
   types: {
     all: 'అన్ని సేవలు',
     lab: 'ల్యాబ్ పరీక్షలు',
+    consult: 'కన్సల్టేషన్',
+    consult_now: 'వెంటనే డాక్టర్',
+    home_care: 'ఇంటి వద్ద సేవ',
+    medicine: 'మందులు',
+  },
+  byType: {
+    consult: {
+      details: 'కన్సల్టేషన్ వివరాలు',
+      openRecord: 'చీటీ లేదా సలహా చూడండి',
+      refundRule:
+        'చెల్లించడానికి ఈ సమయం 10 నిమిషాలు మీ కోసం ఉంచుతాం. 4 గంటల ముందు వరకు సమయం మార్చడం, రద్దు చేయడం ఉచితం. ఆ తర్వాత కన్సల్టేషన్ మొదలయ్యే వరకు సగం డబ్బు తిరిగి వస్తుంది.',
+    },
+    consult_now: {
+      details: 'కన్సల్టేషన్ వివరాలు',
+      openRecord: 'చీటీ లేదా సలహా చూడండి',
+      refundRule:
+        '10 నిమిషాల్లో డాక్టర్ దొరకకపోతే మొత్తం డబ్బు తిరిగి వస్తుంది. కాల్ మొదలయ్యే వరకు ఉచితంగా రద్దు చేయవచ్చు.',
+    },
+    lab: {
+      details: 'విజిట్ వివరాలు',
+      openRecord: 'రిపోర్ట్ చూడండి',
+      refundRule: VISIT_REFUND_RULE,
+    },
+    home_care: {
+      details: 'విజిట్ వివరాలు',
+      openRecord: 'విజిట్ రికార్డు చూడండి',
+      refundRule: VISIT_REFUND_RULE,
+    },
+    medicine: {
+      details: 'ఆర్డర్ వివరాలు',
+      openRecord: 'బిల్లు చూడండి',
+      refundRule: 'ఆర్డర్ బయలుదేరే వరకు ఉచితంగా రద్దు చేయవచ్చు.',
+    },
   },
   list: {
+    add: 'కొత్త బుకింగ్',
     title: 'బుకింగ్‌లు',
     filter: 'సేవ వారీగా చూడండి',
     needs_you: 'మీరు చూడాల్సినవి',
@@ -18,16 +55,16 @@ export const bookings: typeof english = {
     seeMore_one: 'మరో {{count}} బుకింగ్ చూడండి',
     seeMore_other: 'మరో {{count}} బుకింగ్‌లు చూడండి',
     emptyTitle: 'ఇంకా బుకింగ్‌లు లేవు',
-    emptyMessage: 'ఇంటి వద్దే పరీక్ష బుక్ చేసి, రిపోర్ట్ వచ్చే వరకు ప్రతి దశను ఇక్కడ చూడండి.',
+    emptyMessage:
+      'కన్సల్టేషన్, పరీక్ష, ఇంటి వద్ద సేవ లేదా మందులు బుక్ చేసి, ప్రతి దశను ఇక్కడ చూడండి.',
+    emptyAction: 'సేవను ఎంచుకోండి',
   },
   detail: {
     title: 'బుకింగ్',
     reference: 'బుకింగ్ {{reference}}',
     call: '{{name}}కి కాల్ చేయండి',
     preparation: 'విజిట్‌కు ముందు',
-    visit: 'విజిట్ వివరాలు',
     receipt: 'రసీదు',
-    openReport: 'రిపోర్ట్ చూడండి',
   },
   timeline: {
     title: 'ఇప్పటివరకు జరిగినవి',
@@ -65,6 +102,10 @@ export const bookings: typeof english = {
       cancel: 'రద్దు చేసి {{amount}} పొందండి',
       refund: '{{amount}} రీఫండ్ పొందండి',
     },
+    credit: {
+      restored: {title: 'మీ క్రెడిట్ తిరిగి వస్తుంది', confirm: 'రద్దు చేసి క్రెడిట్ పొందండి'},
+      lost: {title: 'ఈ క్రెడిట్ తిరిగి రాదు', confirm: 'క్రెడిట్ వదులుకుని రద్దు చేయండి'},
+    },
     refundOf: 'తిరిగి వస్తుంది (చెల్లించింది {{paid}})',
     keep: 'బుకింగ్ ఉంచండి',
   },
@@ -72,6 +113,7 @@ export const bookings: typeof english = {
     current: 'ప్రస్తుత సమయం: {{window}}',
     confirm: 'కొత్త సమయం ఖరారు చేయండి',
     done: 'కొత్త సమయం బుక్ అయింది',
+    slot: 'ధర మారదు. కొత్త సమయం వెంటనే మీదవుతుంది.',
     tooLate: 'మొదలయ్యే 4 గంటల ముందు వరకే సమయం మార్చవచ్చు.',
     reschedule: 'ధర మారదు. కొత్త సమయం ఖరారు కాగానే మీకు తెలియజేస్తాం.',
     new_window: 'కొత్త విజిట్‌కు అదనంగా ఏమీ చెల్లించనక్కర్లేదు.',
@@ -87,8 +129,6 @@ export const bookings: typeof english = {
     notesHint: 'ఉదా: “రెండో అంతస్తు”, “సరిగా వినపడదు”.',
     review: 'చూసి చెల్లించండి',
     forPatient: '{{name}} కోసం',
-    refundRule:
-      '4 గంటల ముందు వరకు సమయం మార్చడం, రద్దు చేయడం ఉచితం. ఆ తర్వాత విజిట్ మొదలయ్యే వరకు సగం డబ్బు తిరిగి వస్తుంది.',
     offline: 'మీరు ఆఫ్‌లైన్‌లో ఉన్నారు. బుక్ చేయడానికి ఇంటర్నెట్‌కు కనెక్ట్ అవ్వండి.',
     missing: {
       patient: 'విజిట్ ఎవరి కోసమో ఎంచుకోండి.',
@@ -111,12 +151,21 @@ export const bookings: typeof english = {
   window: {
     day: 'రోజు',
     time: 'సమయం',
+    chooseSlot: 'సమయం ఎంచుకోండి',
+    morning: 'ఉదయం',
+    afternoon: 'మధ్యాహ్నం',
+    evening: 'సాయంత్రం',
     morningOnly: 'ఈ విజిట్‌కు పరగడుపున ఉండాలి, అందుకే ఉదయం సమయాలే ఉన్నాయి.',
     none: 'ప్రస్తుతం ఖాళీ సమయం లేదు. కాసేపటి తర్వాత చూడండి.',
     notCovered: 'ప్రస్తుతం ఈ పిన్ కోడ్‌కు మా సేవలు లేవు.',
   },
   payment: {
     method: 'చెల్లింపు విధానం',
+    credit: {
+      name: 'ప్యాకేజీ క్రెడిట్',
+      balance: '{{name}} · మిగిలినవి {{remaining}}. ఆలస్యంగా రద్దు చేస్తే క్రెడిట్ పోతుంది.',
+      pay: 'క్రెడిట్ వాడండి',
+    },
     upi: {
       name: 'UPI',
       pay: 'UPIతో {{amount}} చెల్లించండి',

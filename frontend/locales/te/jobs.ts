@@ -1,17 +1,39 @@
 import type {jobs as english} from '../en/jobs';
 
 export const jobs: typeof english = {
-  search: 'పేరు లేదా శాంపిల్ నంబర్',
+  byType: {
+    consult: {
+      search: 'పేరు లేదా బుకింగ్ నంబర్',
+      visitsToday: 'నేటి కాల్స్',
+      reportsDue: 'రాయాల్సిన చీటీలు',
+      emptyMessage: 'ఎవరైనా మీ సమయం బుక్ చేయగానే కన్సల్టేషన్ ఇక్కడ కనిపిస్తుంది.',
+    },
+    lab: {
+      search: 'పేరు లేదా శాంపిల్ నంబర్',
+      visitsToday: 'నేటి విజిట్‌లు',
+      reportsDue: 'ఇవ్వాల్సిన రిపోర్ట్‌లు',
+      emptyMessage: 'మీ ప్రాంతంలో కొత్త పనులు బుక్ కాగానే ఇక్కడ కనిపిస్తాయి.',
+    },
+    home_care: {
+      search: 'పేరు లేదా బుకింగ్ నంబర్',
+      visitsToday: 'నేటి విజిట్‌లు',
+      reportsDue: 'జరుగుతున్నవి',
+      emptyMessage: 'మీ ప్రాంతంలో కొత్త పనులు బుక్ కాగానే ఇక్కడ కనిపిస్తాయి.',
+    },
+    medicine: {
+      search: 'పేరు లేదా బుకింగ్ నంబర్',
+      visitsToday: 'అందించాల్సినవి',
+      reportsDue: 'దారిలో ఉన్నవి',
+      emptyMessage: 'మీరు చెప్పిన ధరను కుటుంబం చెల్లించగానే ఆర్డర్ ఇక్కడ కనిపిస్తుంది.',
+    },
+  },
   sections: {
     offers: 'కొత్త పనులు',
-    visitsToday: 'నేటి విజిట్‌లు',
-    reportsDue: 'ఇవ్వాల్సిన రిపోర్ట్‌లు',
     later: 'తర్వాతి పనులు',
     finished: 'పూర్తయినవి',
   },
   overdueCount: '{{overdueCount}} ఆలస్యం',
   emptyTitle: 'పనులేవీ బాకీ లేవు',
-  emptyMessage: 'మీ ప్రాంతంలో కొత్త పనులు బుక్ కాగానే ఇక్కడ కనిపిస్తాయి.',
   noMatchTitle: 'అలాంటి పని దొరకలేదు',
   noMatchMessage: 'రోగి పేరులో కొంత భాగం, శాంపిల్ నంబర్ లేదా బుకింగ్ నంబర్‌తో వెతకండి.',
   actionFailed: 'ఇది పూర్తి కాలేదు',
@@ -25,6 +47,14 @@ export const jobs: typeof english = {
   },
   actions: {
     start_trip: 'బయలుదేరండి',
+    join_call: 'కాల్‌లో చేరండి',
+    write_note: 'చీటీ రాయండి',
+    check_in: 'విజిట్ మొదలుపెట్టండి',
+    record_vitals: 'రీడింగ్‌లు రాయండి',
+    check_out: 'విజిట్ ముగించండి',
+    pack_order: 'ప్యాక్ అయింది',
+    dispatch_order: 'బయలుదేరింది',
+    deliver_order: 'అందజేశాం',
     collect_sample: 'శాంపిల్ తీయండి',
     receive_sample: 'ల్యాబ్‌కు చేరింది',
     publish_report: 'రిపోర్ట్ పంపండి',

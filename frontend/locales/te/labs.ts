@@ -3,7 +3,6 @@ import type {labs as english} from '../en/labs';
 export const labs: typeof english = {
   title: 'ల్యాబ్ పరీక్షలు',
   subtitle: 'శాంపిల్ ఇంటి వద్దే తీసుకుంటారు',
-  book: 'ల్యాబ్ పరీక్ష బుక్ చేయండి',
   choose: 'పరీక్షలు ఎంచుకోండి',
   search: 'వెతకండి: షుగర్, థైరాయిడ్',
   fasting: '{{hours}} గంటలు పరగడుపు',

@@ -1,3 +1,7 @@
+import {
+  BOOKING_TYPES,
+  type BookingType,
+} from '@kushalam/domain/contract/bookings';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import ChoiceGroup from '../../components/ChoiceGroup';
@@ -8,11 +12,9 @@ import MemberFilter from '../../components/MemberFilter';
 import SectionTitle from '../../components/SectionTitle';
 import Sheet from '../../components/Sheet';
 import BookingCard from '../../components/bookings/BookingCard';
+import NewBookingSheet from '../../components/bookings/NewBookingSheet';
 import {useBookings} from '../../hooks/bookings/useBookings';
 import type {TabProps} from '../../navigation/routes';
-
-/** The booking types that the app offers. */
-const FILTER_TYPES = ['lab'] as const;
 
 export default function BookingsScreen({
   route,
@@ -20,14 +22,11 @@ export default function BookingsScreen({
 }: TabProps<'Bookings'>): ReactElement {
   const {t} = useTranslation();
   const memberId = route.params?.memberId;
-  const [type, setType] = useState<(typeof FILTER_TYPES)[number]>();
+  const [type, setType] = useState<BookingType>();
   const [isTypeSheetOpen, setIsTypeSheetOpen] = useState(false);
+  const [isNewBookingOpen, setIsNewBookingOpen] = useState(false);
   const query = useBookings({memberId, type});
   const {items} = query;
-
-  function openCatalogue(): void {
-    navigation.navigate('LabTests', {memberId});
-  }
 
   return (
     <ListScreen
@@ -45,8 +44,8 @@ export default function BookingsScreen({
           <IconButton
             variant="onDark"
             icon="add"
-            label={t('labs.book')}
-            onPress={openCatalogue}
+            label={t('bookings.list.add')}
+            onPress={() => setIsNewBookingOpen(true)}
           />
         </>
       }
@@ -72,8 +71,8 @@ export default function BookingsScreen({
           picture="bookings"
           title={t('bookings.list.emptyTitle')}
           message={t('bookings.list.emptyMessage')}
-          actionLabel={t('labs.choose')}
-          onAction={openCatalogue}
+          actionLabel={t('bookings.list.emptyAction')}
+          onAction={() => setIsNewBookingOpen(true)}
         />
       }>
       <Sheet
@@ -83,7 +82,7 @@ export default function BookingsScreen({
         <ChoiceGroup
           layout="list"
           label={t('bookings.list.filter')}
-          options={[undefined, ...FILTER_TYPES].map(value => ({
+          options={[undefined, ...BOOKING_TYPES].map(value => ({
             value,
             label: t(`bookings.types.${value ?? 'all'}`),
           }))}
@@ -94,6 +93,12 @@ export default function BookingsScreen({
           }}
         />
       </Sheet>
+      {isNewBookingOpen && (
+        <NewBookingSheet
+          memberId={memberId}
+          onClose={() => setIsNewBookingOpen(false)}
+        />
+      )}
     </ListScreen>
   );
 }

@@ -5,6 +5,7 @@ import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import ErrorText from '../../components/ErrorText';
 import Screen from '../../components/Screen';
+import {PARTS_BY_TYPE} from '../../components/bookings/partsByType';
 import StaleNotice from '../../components/bookings/StaleNotice';
 import WindowSection from '../../components/bookings/WindowSection';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
@@ -46,6 +47,7 @@ export default function RescheduleScreen({
       booking &&
       joinDetails([booking.patientName, format.localize(booking.title)]),
   };
+  const hasSlots = booking && PARTS_BY_TYPE[booking.type].hasSlots;
   const isSubmitted = rescheduling.isPending || rescheduling.isSuccess;
 
   if (booking && !booking.actions.includes(action) && !isSubmitted) {
@@ -89,10 +91,11 @@ export default function RescheduleScreen({
             ? t('bookings.reschedule.current', {window: format.window(booking)})
             : undefined
         }
-        message={t(`bookings.reschedule.${action}`)}
+        message={t(`bookings.reschedule.${hasSlots ? 'slot' : action}`)}
       />
       <WindowSection
         query={availability}
+        hasSlots={hasSlots}
         value={startsAt}
         onChange={setStartsAt}
         preparation={booking?.preparation ?? []}

@@ -10,7 +10,6 @@ import {useUser} from '../../hooks/useSession';
 const PICTURES = {
   pending: 'search',
   rejected: 'error',
-  verified: 'shield',
 } as const;
 
 export default function ProviderHomeScreen(): ReactElement | null {
@@ -32,8 +31,8 @@ export default function ProviderHomeScreen(): ReactElement | null {
     ),
   };
 
-  if (user.role === 'lab' && verification === 'verified') {
-    return <Worklist {...headerProps} />;
+  if (verification === 'verified') {
+    return <Worklist {...headerProps} providerRole={user.role} />;
   }
   return (
     <Screen {...headerProps}>

@@ -1,0 +1,14 @@
+import {
+  packageRoutes,
+  type PackageList,
+} from '@kushalam/domain/contract/packages';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useApiQuery} from '../useApiQuery';
+
+export function usePackages(): UseQueryResult<PackageList> {
+  return useApiQuery(
+    packageRoutes.listPackages,
+    {},
+    {events: ['credits.changed']},
+  );
+}
