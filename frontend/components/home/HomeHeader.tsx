@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {spacing} from '../../theme';
+import ChatButton from '../chat/ChatButton';
 import NoticeBell from '../notices/NoticeBell';
 import Row from '../Row';
 import Text from '../Text';
@@ -22,6 +23,7 @@ export default function HomeHeader({
           style={styles.title}>
           {t('common.appName')}
         </Text>
+        <ChatButton variant="plain" />
         <NoticeBell variant="plain" />
         <SettingsButton variant="plain" />
       </Row>

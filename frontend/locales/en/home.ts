@@ -47,10 +47,5 @@ export const home = {
       message:
         'You cannot take jobs or see patients. Speak to your contact at Kushalam to have it looked at again.',
     },
-    verified: {
-      title: 'No jobs for you right now',
-      message:
-        'Your account is verified. Families can book only lab tests at present.',
-    },
   },
 };

@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import ChatButton from '../../components/chat/ChatButton';
 import EmptyState from '../../components/EmptyState';
 import SettingsButton from '../../components/home/SettingsButton';
 import Worklist from '../../components/jobs/Worklist';
@@ -25,6 +26,7 @@ export default function ProviderHomeScreen(): ReactElement | null {
     subtitle: t(`home.provider.roles.${user.role}`),
     actions: (
       <>
+        {verification === 'verified' && <ChatButton variant="onDark" />}
         {verification === 'verified' && <NoticeBell variant="onDark" />}
         <SettingsButton variant="onDark" />
       </>
