@@ -1,0 +1,72 @@
+import {expect, test} from 'vitest';
+import {listPrescriptionLines} from '../../src/medications/prescriptionLines';
+
+const TODAY = '2027-01-11';
+const AMOXICILLIN = {
+  genericName: 'Amoxicillin',
+  strength: '500 mg',
+  dose: '1 capsule',
+  frequency: 'twice_daily',
+  durationDays: 5,
+  instructions: 'After food',
+};
+
+function listLines(medicines, medications = [], today = TODAY) {
+  const issuedAt = `${TODAY}T10:00:00+05:30`;
+  return listPrescriptionLines(
+    {recordId: 'record', issuedAt, medicines},
+    medications,
+    today,
+  );
+}
+
+test('twice a day for five days becomes a course with two times', () => {
+  expect(listLines([AMOXICILLIN])).toEqual([
+    {
+      name: 'Amoxicillin 500 mg',
+      dose: '1 capsule, After food',
+      times: ['08:00', '20:00'],
+      startDate: TODAY,
+      endDate: '2027-01-15',
+      status: 'new',
+    },
+  ]);
+});
+
+test('a morning medicine prescribed at 10:00 starts the next day and keeps all its days', () => {
+  expect(listLines([{...AMOXICILLIN, frequency: 'morning'}])).toMatchObject([
+    {startDate: '2027-01-12', endDate: '2027-01-16'},
+  ]);
+});
+
+test.each(['weekly', 'as_needed'])(
+  'a %s medicine is never given daily doses',
+  frequency => {
+    expect(listLines([{...AMOXICILLIN, frequency}])).toMatchObject([
+      {status: 'irregular'},
+    ]);
+  },
+);
+
+test('the steps of a taper are not scheduled on top of each other', () => {
+  const lines = listLines([AMOXICILLIN, {...AMOXICILLIN, strength: '250 mg'}]);
+
+  expect(lines.map(({status}) => status)).toEqual(['irregular', 'irregular']);
+});
+
+test('a medicine that the family already typed in is not added again', () => {
+  const typed = {
+    name: 'amoxicillin 500mg',
+    startDate: TODAY,
+    endDate: null,
+    active: true,
+  };
+
+  expect(listLines([AMOXICILLIN], [typed])).toMatchObject([{status: 'listed'}]);
+});
+
+test("last month's five-day course is not started again", () => {
+  expect(listLines([AMOXICILLIN], [], '2027-02-11')).toMatchObject([
+    {status: 'ended'},
+  ]);
+});
