@@ -6,28 +6,30 @@ import {insertRecord} from './writeRecord';
 
 export interface ProviderRecord {
   patientId: string;
-  bookingId: string;
+  bookingId?: string;
+  /** Undefined for a document that Kushalam issues. */
+  provider?: {id: string; name: string};
   type: Exclude<RecordType, 'lab_report'>;
   title: LocalizedText;
   date: PlainDate;
-  /** From `storeGeneratedPdf`. */
+  /** From `storeGeneratedPdf` or `getUpload`. */
   fileId: string;
 }
 
-/** Files a booking's document, such as its receipt, and returns the record's id. */
+/** Files a document such as a receipt or prescription, and returns the record's id. */
 export function fileProviderRecord(
   transaction: Transaction,
-  {patientId, bookingId, type, title, date, fileId}: ProviderRecord,
+  {patientId, bookingId, provider, type, title, date, fileId}: ProviderRecord,
 ): Promise<string> {
   return insertRecord(
     transaction,
-    {patientId, bookingId, source: 'provider'},
+    {patientId, bookingId, providerId: provider?.id, source: 'provider'},
     {
       type,
       title: title.en,
       localizedTitle: title,
       date,
-      providerName: null,
+      providerName: provider?.name ?? null,
       fileId,
       issuedAt: transaction.now,
       results: [],
