@@ -1,14 +1,25 @@
 import type {Server as HttpServer} from 'node:http';
 import pLimit from 'p-limit';
-import {Server, type Socket} from 'socket.io';
+import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {Context} from '../context';
 import type {Queryable} from '../database';
-import type {Authenticator} from '../http/endpoint';
+import type {Feature} from '../feature';
+import type {AuthenticatedUser, Authenticator} from '../http/endpoint';
 import {ProblemError} from '../problemError';
 import {listenToChannel} from './listenToChannel';
 import {LIVE_EVENT_CHANNEL} from './publishEvent';
+import {serveSocketRequests} from './serveSocketRequests';
 
-const MAX_MESSAGE_BYTES = 64 * 1024;
+/** A larger frame closes the socket. It is well above any valid request, which is refused by field. */
+const MAX_FRAME_BYTES = 256 * 1024;
+const MAX_SOCKETS_PER_ACCOUNT = 20;
+
+type UserSocket = Socket<
+  DefaultEventsMap,
+  DefaultEventsMap,
+  DefaultEventsMap,
+  {user: AuthenticatedUser}
+>;
 
 export interface EventDelivery {
   name: string;
@@ -17,7 +28,13 @@ export interface EventDelivery {
 }
 
 export interface SocketServerOptions {
+  features: Feature[];
   authenticate: Authenticator;
+  /** Throws the `unauthenticated` problem if the session has ended. */
+  getSessionUser: (
+    database: Queryable,
+    sessionId: string,
+  ) => Promise<AuthenticatedUser>;
   /** Returns, in the order of `eventIds`, the events that have at least one recipient. */
   listEventDeliveries: (
     database: Queryable,
@@ -29,21 +46,37 @@ export interface SocketServerOptions {
 export async function startSocketServer(
   context: Context,
   httpServer: HttpServer,
-  {authenticate, listEventDeliveries}: SocketServerOptions,
+  {
+    features,
+    authenticate,
+    getSessionUser,
+    listEventDeliveries,
+  }: SocketServerOptions,
 ): Promise<() => Promise<void>> {
   const io = new Server(httpServer, {
     transports: ['websocket'],
     serveClient: false,
-    maxHttpBufferSize: MAX_MESSAGE_BYTES,
+    maxHttpBufferSize: MAX_FRAME_BYTES,
   });
   const pendingEventIds: string[] = [];
   const runSerially = pLimit(1);
+  const handlers = new Map(
+    features
+      .flatMap(feature => feature.socketHandlers ?? [])
+      .map(handler => [handler.request.name, handler]),
+  );
 
-  // A room per session, not per user, so that events stop when the session ends.
-  async function joinSessionRoom(socket: Socket): Promise<void> {
+  async function admitSocket(socket: UserSocket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
     const user = await authenticate(typeof token === 'string' ? token : '');
-    await socket.join(user.sessionId);
+    await context.consumeRequestQuota(user.id);
+    const socketCount = io.sockets.adapter.rooms.get(user.id)?.size ?? 0;
+    if (socketCount >= MAX_SOCKETS_PER_ACCOUNT) {
+      throw new ProblemError('rate_limited');
+    }
+    socket.data.user = user;
+    // Events go to the session's room, so that they stop when the session ends.
+    await socket.join([user.sessionId, user.id]);
   }
 
   // Clients reconnect and refetch, which covers any event that was lost.
@@ -69,8 +102,8 @@ export async function startSocketServer(
     }
   }
 
-  io.use((socket, next) => {
-    joinSessionRoom(socket).then(
+  io.use((socket: UserSocket, next) => {
+    admitSocket(socket).then(
       () => next(),
       (error: unknown) =>
         next(
@@ -80,6 +113,12 @@ export async function startSocketServer(
         ),
     );
   });
+
+  io.on('connection', (socket: UserSocket) =>
+    serveSocketRequests(context, socket, handlers, () =>
+      getSessionUser(context.database, socket.data.user.sessionId),
+    ),
+  );
 
   const stopListening = await listenToChannel(context, LIVE_EVENT_CHANNEL, {
     onNotification(eventId) {
