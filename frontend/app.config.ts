@@ -4,6 +4,10 @@ import englishPermissions from './assets/permissions/en.json';
 const APP_ID = 'app.kushalam';
 const INK = '#111111';
 
+if (process.env.EXPO_PUBLIC_API_URL?.startsWith('https://') === false) {
+  throw new Error('EXPO_PUBLIC_API_URL must start with https://');
+}
+
 const config: ExpoConfig = {
   name: 'Kushalam',
   slug: 'kushalam',
@@ -24,6 +28,8 @@ const config: ExpoConfig = {
     infoPlist: {
       ...englishPermissions.ios,
       CFBundleAllowMixedLocalizations: true,
+      // A call's sound goes on while another app is in front.
+      UIBackgroundModes: ['audio'],
       NSAppTransportSecurity: {
         NSAllowsArbitraryLoads: false,
         NSAllowsLocalNetworking: true,
@@ -39,8 +45,9 @@ const config: ExpoConfig = {
       monochromeImage: './assets/brand/adaptive-icon.png',
       backgroundColor: INK,
     },
-    // The camera, photos, files and dialler open as system screens, which need no permission.
+    // Photos, files and the dialler open as system screens, which need no permission.
     permissions: [
+      // The server and calls.
       'android.permission.INTERNET',
       // The offline state.
       'android.permission.ACCESS_NETWORK_STATE',
@@ -49,15 +56,30 @@ const config: ExpoConfig = {
       'android.permission.ACCESS_FINE_LOCATION',
       // Haptic feedback.
       'android.permission.VIBRATE',
+      // Video consultations, and photographing a record.
+      'android.permission.CAMERA',
+      // Speaking in a consultation.
+      'android.permission.RECORD_AUDIO',
+      // A call's sound on the speaker.
+      'android.permission.MODIFY_AUDIO_SETTINGS',
+      // The processor stays awake during a call.
+      'android.permission.WAKE_LOCK',
+      // Dose reminders.
+      'android.permission.POST_NOTIFICATIONS',
+      // Reminders are scheduled again after a reboot.
+      'android.permission.RECEIVE_BOOT_COMPLETED',
+      // A reminder rings at the dose's minute.
+      'android.permission.SCHEDULE_EXACT_ALARM',
     ],
     // Libraries declare these for features that the app does not use.
     blockedPermissions: [
       'android.permission.ACCESS_WIFI_STATE',
+      'android.permission.BLUETOOTH',
       'android.permission.DOWNLOAD_WITHOUT_NOTIFICATION',
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
-      'android.permission.WAKE_LOCK',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      'com.google.android.c2dm.permission.RECEIVE',
     ],
   },
   plugins: [
@@ -83,6 +105,7 @@ const config: ExpoConfig = {
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',
+    '@config-plugins/react-native-webrtc',
   ],
 };
 

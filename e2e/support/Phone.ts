@@ -44,6 +44,14 @@ export class Phone {
     await this.changeSetting('hasDialler', false);
   }
 
+  async denyNotifications() {
+    await this.changeSetting('allowsNotifications', false);
+  }
+
+  async useTestPatternCamera() {
+    await this.changeSetting('usesTestPattern', true);
+  }
+
   /** Taps `trigger` and answers the document, photo or camera picker that it opens. */
   async chooseFile(
     trigger: Locator,

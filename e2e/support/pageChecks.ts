@@ -5,6 +5,8 @@ import path from 'node:path';
 const WCAG_TAGS = ['wcag2a', 'wcag2aa', 'wcag21a', 'wcag21aa', 'wcag22aa'];
 
 export async function expectAccessible(page: Page) {
+  // A sheet gets its dialog role when its fade-in ends.
+  await expect(page.locator('[aria-modal]:not([role])')).toHaveCount(0);
   const {violations} = await new AxeBuilder({page})
     .withTags(WCAG_TAGS)
     .analyze();

@@ -22,6 +22,8 @@ export interface PhoneOptions {
   fontScale?: number;
   /** Omit it to refuse the location permission. */
   location?: {latitude: number; longitude: number};
+  /** The devices that are allowed. Chromium simulates them. */
+  permissions?: ('camera' | 'microphone')[];
 }
 
 interface Fixtures {
@@ -72,6 +74,7 @@ export const test = base.extend<Fixtures>({
         timeZone = 'Asia/Kolkata',
         fontScale = 1,
         location,
+        permissions = [],
       } = {}) => {
         const page = await openPreview(
           {
@@ -86,7 +89,9 @@ export const test = base.extend<Fixtures>({
             // Chromium applies `text-size-adjust` only to a mobile device.
             isMobile: fontScale !== 1,
             geolocation: location,
-            permissions: location ? ['geolocation'] : [],
+            permissions: location
+              ? [...permissions, 'geolocation']
+              : permissions,
           },
         );
         const phone = new Phone(page);

@@ -1,20 +1,15 @@
 import type {
+  SendSocketRequest,
   SocketAcknowledgement,
-  SocketRequest,
-  SocketResponse,
 } from '@kushalam/domain/contract/socketRequest';
 import type {Socket} from 'socket.io-client';
-import type {z} from 'zod';
 import {ApiError} from '../utils/apiError';
+
+export type {SendSocketRequest};
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 10_000;
 
-/** Rejects with an `ApiError`. Nothing is buffered while the socket is disconnected. */
-export type SendSocketRequest = <Request extends SocketRequest>(
-  request: Request,
-  payload: z.input<Request['payload']>,
-) => Promise<SocketResponse<Request>>;
-
+/** The sender rejects with an `ApiError`. Nothing is buffered while the socket is disconnected. */
 export function createSocketRequestSender(socket: Socket): SendSocketRequest {
   return async (request, payload) => {
     if (!socket.connected) {

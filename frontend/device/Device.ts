@@ -1,6 +1,8 @@
 import type {NoticeTarget} from '@kushalam/domain/contract/notices';
 import type {ComponentType} from 'react';
+import type {CallClient, CallOptions, VideoViewProps} from './calls';
 import type {FilePicker, FileStore, Sharing} from './files';
+import type {Reminders} from './reminders';
 import type {DateTimePickerProps, PdfViewProps} from './views';
 
 export type Unsubscribe = () => void;
@@ -80,11 +82,14 @@ export interface Device {
   locator: Locator;
   haptics: Haptics;
   notifications: Notifications;
+  reminders: Reminders;
+  createCallClient: (options: CallOptions) => CallClient;
   createUuid: () => string;
   /** Returns the system's preferred languages, most preferred first, such as `['te-IN', 'en-IN']`. */
   getLanguageTags: () => readonly string[];
   /** A hook that returns the system's text size as a factor: 2 at 200%. */
   useFontScale: () => number;
   PdfView: ComponentType<PdfViewProps>;
+  VideoView: ComponentType<VideoViewProps>;
   DateTimePicker: ComponentType<DateTimePickerProps>;
 }

@@ -7,6 +7,8 @@ export function openNoticeTarget(target: NoticeTarget): void {
       return navigationRef.navigate('BookingDetail', {bookingId: target.id});
     case 'job':
       return navigationRef.navigate('JobDetail', {bookingId: target.id});
+    case 'thread':
+      return navigationRef.navigate('Chat', {bookingId: target.id});
     case 'record':
       return navigationRef.navigate('RecordDetail', {recordId: target.id});
     case 'critical_result':

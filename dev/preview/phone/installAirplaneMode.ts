@@ -10,7 +10,7 @@ function isApiUrl(url: string | URL): boolean {
   );
 }
 
-/** Fails the app's requests and sockets, new or in flight, while `network` is offline. */
+/** Fails the app's requests, sockets and calls, new or in flight, while `network` is offline. */
 function installAirplaneMode(network: Network): void {
   function disconnectWhenOffline(
     connection: EventTarget,
@@ -56,6 +56,19 @@ function installAirplaneMode(network: Network): void {
       } else {
         this.close();
       }
+    }
+  };
+
+  window.RTCPeerConnection = class extends RTCPeerConnection {
+    private readonly unsubscribe = network.subscribe(isOnline => {
+      if (!isOnline) {
+        this.close();
+      }
+    });
+
+    override close(): void {
+      this.unsubscribe();
+      super.close();
     }
   };
 }

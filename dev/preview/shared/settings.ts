@@ -39,6 +39,8 @@ export const clockOffsetMs = createSetting<number>('clockOffsetMs', 0);
 export interface PhoneSettings {
   isAirplaneMode: Setting<boolean>;
   hasDialler: Setting<boolean>;
+  /** Calls use colour bars and a tone, not this computer's camera and microphone. */
+  usesTestPattern: Setting<boolean>;
   /** An IANA name, or null for the browser's time zone. */
   timeZone: Setting<string | null>;
 }
@@ -48,6 +50,7 @@ export function createPhoneSettings(phoneId: string): PhoneSettings {
   return {
     isAirplaneMode: createSetting<boolean>(`${prefix}isAirplaneMode`, false),
     hasDialler: createSetting<boolean>(`${prefix}hasDialler`, true),
+    usesTestPattern: createSetting<boolean>(`${prefix}usesTestPattern`, false),
     timeZone: createSetting<string | null>(`${prefix}timeZone`, null),
   };
 }

@@ -24,6 +24,7 @@ export default function StatusBar({
   const now = useDevTime();
   const timeZone = useSetting(settings.timeZone);
   const isAirplaneMode = useSetting(settings.isAirplaneMode);
+  const usesTestPattern = useSetting(settings.usesTestPattern);
   return (
     <div className="status-bar">
       <time>
@@ -43,6 +44,18 @@ export default function StatusBar({
         ))}
       </select>
       {children}
+      <button
+        role="switch"
+        aria-label="Test-pattern camera"
+        title="Test-pattern camera"
+        aria-checked={usesTestPattern}
+        onClick={() => settings.usesTestPattern.set(!usesTestPattern)}>
+        <Icon
+          name="videocam"
+          size={16}
+          color={usesTestPattern ? 'amber' : 'white'}
+        />
+      </button>
       <button
         role="switch"
         aria-label="Airplane mode"

@@ -3,6 +3,7 @@ import {randomUUID} from 'expo-crypto';
 import {getLocales} from 'expo-localization';
 import {useWindowDimensions} from 'react-native';
 import type {Device} from '../Device';
+import {createCallClient} from '../webrtc/createCallClient';
 import {clock} from './clock';
 import DateTimePicker from './DateTimePicker';
 import {filePicker} from './filePicker';
@@ -13,14 +14,20 @@ import {locator} from './locator';
 import {createNetwork} from './network';
 import {createNotifications} from './notifications';
 import PdfView from './PdfView';
+import {createReminders} from './reminders';
 import {secureStore} from './secureStore';
 import {sharing} from './sharing';
+import {removeTemporaryFiles} from './temporaryFiles';
+import VideoView from './VideoView';
+import {webRtc} from './webRtc';
 
 function useFontScale(): number {
   return useWindowDimensions().fontScale;
 }
 
 export function createPhoneDevice(): Device {
+  // Photos of reports that an earlier run picked must not outlast their records.
+  removeTemporaryFiles('picked');
   return {
     secureStore,
     keyValueStore: AsyncStorage,
@@ -33,10 +40,13 @@ export function createPhoneDevice(): Device {
     locator,
     haptics,
     notifications: createNotifications(),
+    reminders: createReminders(),
+    createCallClient: options => createCallClient(webRtc, options),
     createUuid: randomUUID,
     getLanguageTags: () => getLocales().map(locale => locale.languageTag),
     useFontScale,
     PdfView,
+    VideoView,
     DateTimePicker,
   };
 }

@@ -1,5 +1,6 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {File, Paths} from 'expo-file-system';
+import {PermissionsAndroid, Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
@@ -64,6 +65,19 @@ async function pickDocument(): Promise<PickResult> {
     : {status: 'cancelled'};
 }
 
+async function takePhoto(): Promise<PickResult> {
+  // An app that declares CAMERA, as calls require, must hold it to open the system camera.
+  if (Platform.OS === 'android') {
+    const status = await PermissionsAndroid.request(
+      'android.permission.CAMERA',
+    );
+    if (status !== 'granted') {
+      return {status: 'denied'};
+    }
+  }
+  return importPhoto(await launchCamera(PHOTO_OPTIONS));
+}
+
 function reportUnavailable(): PickResult {
   return {status: 'unavailable'};
 }
@@ -74,6 +88,5 @@ export const filePicker: FilePicker = {
     launchImageLibrary(PHOTO_OPTIONS)
       .then(importPhoto)
       .catch(reportUnavailable),
-  takePhoto: () =>
-    launchCamera(PHOTO_OPTIONS).then(importPhoto).catch(reportUnavailable),
+  takePhoto: () => takePhoto().catch(reportUnavailable),
 };

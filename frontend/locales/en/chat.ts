@@ -1,1 +1,24 @@
-export const chat = {};
+export const chat = {
+  title: 'Chat',
+  listTitle: 'Chats',
+  unreadCount_one: '{{count}} unread',
+  unreadCount_other: '{{count}} unread',
+  emptyTitle: 'No chats yet',
+  emptyMessage:
+    'Each booking has its own chat. Open a booking to write the first message.',
+  emptyThread: 'No messages yet. Write the first one below.',
+  participantsTitle: 'Who is in this chat',
+  participantsPending:
+    '{{names}}. The provider joins once the booking is confirmed.',
+  showOlder: 'Show earlier messages',
+  you: 'You',
+  deletedAccount: 'Deleted account',
+  message: 'Message',
+  send: 'Send',
+  attach: 'Attach a file',
+  removeAttachment: 'Remove the file',
+  openAttachment: 'Open {{name}}',
+  openBooking: 'Open the booking',
+  notWatched: 'This chat is not watched for emergencies.',
+  disconnected: 'Not connected. You can send once you are back online.',
+};

@@ -1,0 +1,76 @@
+import {execFile} from 'node:child_process';
+import {readFile} from 'node:fs/promises';
+import {createRequire} from 'node:module';
+import {promisify} from 'node:util';
+import {expect, test} from 'vitest';
+
+const FRONTEND_URL = new URL('../../../frontend/', import.meta.url);
+
+const {stdout} = await promisify(execFile)(
+  process.execPath,
+  [
+    createRequire(FRONTEND_URL).resolve('expo/bin/cli'),
+    'config',
+    '--type',
+    'introspect',
+    '--json',
+  ],
+  {
+    cwd: FRONTEND_URL,
+    env: {...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1'},
+  },
+);
+const {android, ios} = JSON.parse(stdout)._internal.modResults;
+const usageKeys = Object.keys(ios.infoPlist)
+  .filter(key => key.endsWith('UsageDescription'))
+  .sort();
+
+test('an Android user is asked only for the permissions that the app uses', () => {
+  const declarations: {$: Record<string, string>}[] =
+    android.manifest.manifest['uses-permission'];
+  const names = declarations
+    .filter(({$: attributes}) => attributes['tools:node'] !== 'remove')
+    .map(({$: attributes}) =>
+      attributes['android:name']?.replace('android.permission.', ''),
+    );
+
+  expect(names.sort()).toEqual([
+    'ACCESS_COARSE_LOCATION',
+    'ACCESS_FINE_LOCATION',
+    'ACCESS_NETWORK_STATE',
+    'CAMERA',
+    'INTERNET',
+    'MODIFY_AUDIO_SETTINGS',
+    'POST_NOTIFICATIONS',
+    'RECEIVE_BOOT_COMPLETED',
+    'RECORD_AUDIO',
+    'SCHEDULE_EXACT_ALARM',
+    'VIBRATE',
+    'WAKE_LOCK',
+  ]);
+});
+
+test('an iPhone user is asked only for the permissions that the app uses', () => {
+  expect(usageKeys).toEqual([
+    'NSCameraUsageDescription',
+    'NSLocationWhenInUseUsageDescription',
+    'NSMicrophoneUsageDescription',
+    'NSPhotoLibraryUsageDescription',
+  ]);
+  expect(ios.infoPlist.UIBackgroundModes).toEqual(['audio']);
+  expect(ios.entitlements).toEqual({});
+});
+
+test.each(['en', 'hi', 'te'])(
+  'an iPhone user reads the reason for each permission in %s',
+  async language => {
+    const reasons = JSON.parse(
+      await readFile(
+        new URL(`assets/permissions/${language}.json`, FRONTEND_URL),
+        'utf8',
+      ),
+    );
+
+    expect(Object.keys(reasons.ios).sort()).toEqual(usageKeys);
+  },
+);
