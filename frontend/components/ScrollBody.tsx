@@ -1,4 +1,4 @@
-import type {PropsWithChildren, ReactElement} from 'react';
+import type {PropsWithChildren, ReactElement, Ref} from 'react';
 import {
   RefreshControl,
   ScrollView,
@@ -10,11 +10,13 @@ import {usePullToRefresh} from '../hooks/usePullToRefresh';
 import {spacing} from '../theme';
 
 interface ScrollBodyProps extends PropsWithChildren {
+  ref?: Ref<ScrollView>;
   onRefresh?: () => Promise<unknown>;
   style?: StyleProp<ViewStyle>;
 }
 
 export default function ScrollBody({
+  ref,
   onRefresh,
   style,
   children,
@@ -22,6 +24,7 @@ export default function ScrollBody({
   const pullToRefresh = usePullToRefresh(onRefresh);
   return (
     <ScrollView
+      ref={ref}
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       refreshControl={onRefresh && <RefreshControl {...pullToRefresh} />}
