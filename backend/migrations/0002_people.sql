@@ -3,16 +3,23 @@
 CREATE DOMAIN language_code AS text CHECK (VALUE IN ('en', 'hi', 'te'));
 CREATE DOMAIN gender AS text CHECK (VALUE IN ('female', 'male', 'other'));
 
+-- A deleted account keeps its row, with no phone and an empty name, because the ledger and
+-- other patients' histories reference it.
 CREATE TABLE users (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
-  phone text NOT NULL UNIQUE,
+  phone text UNIQUE,
   -- Null until an account holder creates a profile.
   name text,
   language language_code NOT NULL,
   role text NOT NULL CHECK (role IN ('patient', 'doctor', 'nutritionist', 'lab', 'care_assistant', 'pharmacy')),
   created_at timestamptz NOT NULL,
-  last_active_at timestamptz NOT NULL
+  last_active_at timestamptz NOT NULL,
+  privacy_notice_version integer,
+  privacy_agreed_at timestamptz,
+  muted_categories text[] NOT NULL DEFAULT '{}',
+  deletion_due_at timestamptz
 );
+CREATE INDEX ON users (deletion_due_at) WHERE deletion_due_at IS NOT NULL;
 
 CREATE TABLE sessions (
   id uuid PRIMARY KEY DEFAULT gen_random_uuid(),
@@ -33,9 +40,20 @@ CREATE TABLE patients (
   language language_code NOT NULL,
   -- Set only after the patient has consented or signed in from this number.
   phone text,
-  created_at timestamptz NOT NULL
+  created_at timestamptz NOT NULL,
+  -- When the patient is purged, if no link remains by then.
+  orphan_check_at timestamptz
 );
 CREATE INDEX ON patients (phone, dob);
+CREATE INDEX ON patients (orphan_check_at) WHERE orphan_check_at IS NOT NULL;
+
+-- One row for each date of birth that was recently tried with a number and matched nobody.
+CREATE TABLE dob_attempts (
+  phone text NOT NULL,
+  expires_at timestamptz NOT NULL
+);
+CREATE INDEX ON dob_attempts (phone);
+CREATE INDEX ON dob_attempts (expires_at);
 
 -- One account holder's link to a patient. The personal details are those that the owner
 -- entered, which are all that the owner sees without consent.
@@ -52,6 +70,8 @@ CREATE TABLE members (
   phone text,
   consent text NOT NULL CHECK (consent IN ('not_required', 'pending', 'granted', 'revoked')),
   consent_method text CHECK (consent_method IN ('app', 'code', 'in_person')),
+  -- True while the account on either side is awaiting deletion.
+  is_severed boolean NOT NULL DEFAULT false,
   -- For a minor: the advance notice, then the 18th birthday.
   guardianship_due_at timestamptz,
   created_at timestamptz NOT NULL,
@@ -63,22 +83,50 @@ CREATE INDEX ON members (phone) WHERE phone IS NOT NULL;
 CREATE INDEX ON members (guardianship_due_at) WHERE guardianship_due_at IS NOT NULL;
 CREATE UNIQUE INDEX ON members (owner_id) WHERE relation = 'self';
 
--- Proof of consent. The state `not_required` records the owner's declaration of guardianship.
+-- Proof of consent, which outlives the link. The kind `not_required` records a declaration of guardianship.
 CREATE TABLE consent_events (
   id bigint GENERATED ALWAYS AS IDENTITY PRIMARY KEY,
-  member_id uuid NOT NULL REFERENCES members ON DELETE CASCADE,
-  consent text NOT NULL,
+  patient_id uuid NOT NULL REFERENCES patients,
+  manager_id uuid NOT NULL REFERENCES users,
+  -- The number that was asked, or that answered.
+  phone text,
+  kind text NOT NULL CHECK (kind IN ('not_required', 'pending', 'granted', 'declined', 'revoked', 'ended', 'restored')),
   method text,
   actor_id uuid REFERENCES users ON DELETE SET NULL,
   created_at timestamptz NOT NULL
 );
-CREATE INDEX ON consent_events (member_id);
+CREATE INDEX ON consent_events (patient_id);
+CREATE INDEX ON consent_events (phone);
 
 -- The only rule for "may this user see this patient now?". Queries join it at the moment of use.
 CREATE VIEW patient_access AS
 SELECT owner_id AS user_id, patient_id, id AS member_id
 FROM members
-WHERE consent IN ('not_required', 'granted');
+WHERE consent IN ('not_required', 'granted') AND NOT is_severed;
+
+CREATE VIEW patient_foreign_keys AS
+SELECT conrelid::regclass::text AS table_name, attname AS column_name
+FROM pg_constraint
+JOIN pg_attribute ON attrelid = conrelid AND attnum = conkey[1]
+WHERE contype = 'f' AND confrelid = 'patients'::regclass;
+
+-- True once anything other than links and their notices belongs to the patient.
+CREATE FUNCTION has_history(patient_id uuid) RETURNS boolean
+LANGUAGE plpgsql STABLE AS $$
+DECLARE
+  foreign_key record;
+  has_rows boolean := false;
+BEGIN
+  FOR foreign_key IN
+    SELECT * FROM patient_foreign_keys WHERE table_name NOT IN ('members', 'consent_events', 'notices')
+  LOOP
+    EXECUTE format('SELECT EXISTS (SELECT FROM %s WHERE %I = $1)', foreign_key.table_name, foreign_key.column_name)
+    INTO has_rows USING patient_id;
+    EXIT WHEN has_rows;
+  END LOOP;
+  RETURN has_rows;
+END
+$$;
 
 -- Moves every row that references source_id to target_id, then deletes source_id.
 -- It follows foreign keys, so that a new table cannot be left behind.
@@ -89,12 +137,9 @@ DECLARE
   foreign_key record;
   row_id tid;
 BEGIN
-  FOR foreign_key IN
-    SELECT conrelid::regclass AS table_name, attname AS column_name
-    FROM pg_constraint
-    JOIN pg_attribute ON attrelid = conrelid AND attnum = conkey[1]
-    WHERE contype = 'f' AND confrelid = 'patients'::regclass
-  LOOP
+  -- Blocks new references, which would otherwise be deleted with the source.
+  PERFORM FROM patients WHERE id = source_id FOR UPDATE;
+  FOR foreign_key IN SELECT * FROM patient_foreign_keys LOOP
     FOR row_id IN EXECUTE
       format('SELECT ctid FROM %s WHERE %I = $1 FOR UPDATE', foreign_key.table_name, foreign_key.column_name)
       USING source_id
@@ -129,6 +174,9 @@ CREATE TABLE notices (
   user_id uuid NOT NULL REFERENCES users ON DELETE CASCADE,
   -- Null for a notice addressed to the account.
   patient_id uuid REFERENCES patients ON DELETE CASCADE,
+  -- Others whom the text names. The notice is purged with them.
+  mentioned_user_id uuid REFERENCES users,
+  mentioned_patient_id uuid REFERENCES patients ON DELETE CASCADE,
   kind text NOT NULL,
   title jsonb NOT NULL,
   body jsonb NOT NULL,
@@ -139,6 +187,8 @@ CREATE TABLE notices (
 CREATE INDEX ON notices (user_id, sequence DESC);
 CREATE INDEX ON notices (user_id) WHERE read_at IS NULL;
 CREATE INDEX ON notices (patient_id);
+CREATE INDEX ON notices (mentioned_user_id) WHERE mentioned_user_id IS NOT NULL;
+CREATE INDEX ON notices (mentioned_patient_id) WHERE mentioned_patient_id IS NOT NULL;
 
 CREATE VIEW visible_notices AS
 SELECT notices.*, access.member_id

@@ -1,3 +1,4 @@
+import type {AbhaIdentifier, AbhaProfile} from '@kushalam/domain/contract/abha';
 import type {NoticeTarget} from '@kushalam/domain/contract/notices';
 import type {Language} from '@kushalam/domain/language';
 
@@ -46,6 +47,25 @@ export interface PaymentGateway {
   refundCharge(request: RefundRequest): Promise<{refundRef: string}>;
 }
 
+export type AbhaFailure =
+  'unknown' | 'wrong' | 'expired' | 'locked' | 'unavailable';
+
+export type AbhaResult<Value> =
+  {outcome: 'success'; value: Value} | {outcome: AbhaFailure};
+
+/** Its calls are not repeated: a rejected promise counts as `unavailable`. */
+export interface AbhaGateway {
+  /** Has ABDM send an OTP. `mobileEnding` is the last four digits of the number that receives it. */
+  requestOtp(
+    identifier: AbhaIdentifier,
+  ): Promise<AbhaResult<{txnId: string; mobileEnding: string}>>;
+  /** ABDM answers a wrong OTP with HTTP 200 and `authResult: "failed"`, which is `wrong`. */
+  verifyOtp(request: {
+    txnId: string;
+    otp: string;
+  }): Promise<AbhaResult<AbhaProfile>>;
+}
+
 export interface PushNotification {
   userId: string;
   /** Also the idempotency key. */
@@ -66,6 +86,7 @@ export interface Clock {
 export interface Adapters {
   smsSender: SmsSender;
   paymentGateway: PaymentGateway;
+  abhaGateway: AbhaGateway;
   notifier: Notifier;
   clock: Clock;
 }

@@ -1,6 +1,7 @@
 import type {DevServer} from '@kushalam/dev-server/DevServer';
 import {Command} from 'commander';
 import {vi} from 'vitest';
+import {addAccountCommands} from '../../src/ops/accountCommands';
 import {addBookingCommands} from '../../src/ops/bookingCommands';
 import {addProviderCommands} from '../../src/ops/providerCommands';
 import {BOOKING_HOOKS} from '../../src/services';
@@ -10,6 +11,7 @@ export async function runOpsCommand(server: DevServer, ...args: string[]) {
   const program = new Command()
     .exitOverride()
     .configureOutput({writeErr: () => {}});
+  addAccountCommands(program, server.database.runTransaction);
   addBookingCommands(program, server.database.runTransaction, BOOKING_HOOKS);
   addProviderCommands(program, server.database.runTransaction, BOOKING_HOOKS);
   const lines: string[] = [];

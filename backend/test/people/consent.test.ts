@@ -1,6 +1,7 @@
 import {
   addConsentedMember,
   createFamily,
+  removeMember,
   revokeConsent,
 } from '@kushalam/dev-server/actions/family';
 import {
@@ -244,11 +245,12 @@ describe('reading out the code', () => {
     const member = await addFatherByCode(daughter);
     const {token, user} = await signIn(server, member.phone);
     const client = createApiClient(server.url, async () => token);
+    const profile = {...FATHER, privacyNoticeVersion: 1};
     const {details} = await (
-      await client.send(authRoutes.createProfile, {body: FATHER})
+      await client.send(authRoutes.createProfile, {body: profile})
     ).json();
     await client.call(authRoutes.createProfile, {
-      body: {...FATHER, patientId: details.candidates[0].patientId},
+      body: {...profile, patientId: details.candidates[0].patientId},
     });
     expect(
       (await daughter.call(familyRoutes.listMembers)).items[1]?.linkedUserId,
@@ -341,5 +343,43 @@ describe('declining and revoking', () => {
     expect(await getPatientId(daughter, fatherMemberId)).toBe(
       await getPatientId(father, father.memberId),
     );
+  });
+});
+
+describe('the history', () => {
+  async function listEventKinds(person: Person) {
+    const {items} = await person.call(familyRoutes.listConsentEvents);
+    return items.map(event => event.kind);
+  }
+
+  test('a father undoes a revocation, and sees every step', async () => {
+    const {father, fatherMemberId} = await createFamily(server);
+    await revokeConsent(father, fatherMemberId);
+    await approveConsent(father, fatherMemberId);
+    expect(await listEventKinds(father)).toEqual([
+      'granted',
+      'revoked',
+      'granted',
+      'pending',
+    ]);
+  });
+
+  test('the proof of consent outlives the link', async () => {
+    const {daughter, father, fatherMemberId} = await createFamily(server);
+    await removeMember(daughter, fatherMemberId);
+    expect(await listEventKinds(father)).toEqual([
+      'ended',
+      'granted',
+      'pending',
+    ]);
+  });
+
+  test('a stranger at a mistyped number sees only the request that reached them', async () => {
+    const daughter = await signUp(server);
+    const stranger = await signUp(server);
+    const {id} = await addFather(daughter, null);
+    await recordInPersonConsent(daughter, id, true);
+    await requestConsent(daughter, id, stranger.phone);
+    expect(await listEventKinds(stranger)).toEqual(['pending']);
   });
 });

@@ -1,17 +1,12 @@
+import {addChild} from '@kushalam/dev-server/actions/family';
 import {signUp, type Person} from '@kushalam/dev-server/actions/people';
 import {familyRoutes, MAX_MEMBER_COUNT} from '@kushalam/domain/contract/family';
 import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import {fromIndiaTime} from '@kushalam/domain/time';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
-
-function addChild(parent: Person, overrides = {}) {
-  return parent.call(familyRoutes.addMember, {
-    body: {name: 'Ishaan', dob: '2020-06-01', relation: 'son', ...overrides},
-  });
-}
 
 async function getChildConsent(parent: Person, date: string, time: string) {
   server.clock.setTime(fromIndiaTime(date, time));
@@ -69,11 +64,20 @@ test('a parent is told 30 days before the 18th birthday', async () => {
   );
 });
 
-test('a child born on 29 February becomes pending at midnight IST on 1 March', async () => {
-  const parent = await signUp(server);
-  await addChild(parent, {dob: '2012-02-29'});
-  expect(await getChildConsent(parent, '2030-02-28', '23:59')).toBe(
-    'not_required',
-  );
-  expect(await getChildConsent(parent, '2030-03-01', '00:00')).toBe('pending');
-});
+test.each([
+  ['UTC', '2012', '2030'],
+  ['America/Los_Angeles', '2016', '2034'],
+  ['Pacific/Auckland', '2020', '2038'],
+])(
+  'on a server in %s, a child born on 29 February %s becomes pending at midnight IST on 1 March',
+  async (timeZone, birthYear, adultYear) => {
+    vi.stubEnv('TZ', timeZone);
+    onTestFinished(() => void vi.unstubAllEnvs());
+    const parent = await signUp(server);
+    await addChild(parent, {dob: `${birthYear}-02-29`});
+    expect([
+      await getChildConsent(parent, `${adultYear}-02-28`, '23:59'),
+      await getChildConsent(parent, `${adultYear}-03-01`, '00:00'),
+    ]).toEqual(['not_required', 'pending']);
+  },
+);

@@ -7,7 +7,12 @@ import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
 const UNAUTHENTICATED = {status: 401, code: 'unauthenticated'};
-const PROFILE = {name: 'Asha', dob: '1986-04-12', gender: 'female'} as const;
+const PROFILE = {
+  name: 'Asha',
+  dob: '1986-04-12',
+  gender: 'female',
+  privacyNoticeVersion: 1,
+} as const;
 
 function createClient(token: string) {
   return createApiClient(server.url, async () => token);
@@ -111,5 +116,29 @@ test.each([
     client.call(authRoutes.createProfile, {body: {...PROFILE, dob}}),
   ).rejects.toMatchObject({
     problem: {errors: [{field: 'dob', code}]},
+  });
+});
+
+test('signing out everywhere ends the session on a lost phone', async () => {
+  const phone = createPhoneNumber();
+  const lostSession = await signIn(server, phone);
+  const {token} = await signIn(server, phone);
+  await createClient(token).call(authRoutes.signOutEverywhere);
+  await expect(refreshSession(lostSession)).rejects.toMatchObject(
+    UNAUTHENTICATED,
+  );
+});
+
+test("a new user's agreement to the privacy notice is recorded", async () => {
+  const {token, user} = await openSession();
+  await createClient(token).call(authRoutes.createProfile, {body: PROFILE});
+  expect(
+    await server.database.queryOne(
+      'SELECT privacy_notice_version, privacy_agreed_at FROM users WHERE id = $1',
+      [user.id],
+    ),
+  ).toEqual({
+    privacy_notice_version: 1,
+    privacy_agreed_at: server.clock.now().toISOString(),
   });
 });

@@ -12,6 +12,9 @@ import {
 } from './fields';
 import {defineRoute} from './route';
 
+/** Incremented when the substance of the privacy notice changes. */
+export const PRIVACY_NOTICE_VERSION = 1;
+
 export const verificationSchema = z.enum(['pending', 'verified', 'rejected']);
 export type Verification = z.infer<typeof verificationSchema>;
 
@@ -27,6 +30,8 @@ export const userSchema = z.object({
   /** Null for the patient role. */
   verification: verificationSchema.nullable(),
   createdAt: timestampSchema,
+  /** Set while the account is closed and can still be kept. */
+  deletionDueAt: timestampSchema.nullable(),
 });
 export type User = z.infer<typeof userSchema>;
 
@@ -39,6 +44,8 @@ export const profileSchema = z.object({
   name: personNameSchema,
   dob: plainDateSchema,
   gender: genderSchema,
+  /** The version of the privacy notice that the user agreed to. */
+  privacyNoticeVersion: z.int('required').min(1).max(PRIVACY_NOTICE_VERSION),
   /**
    * The answer to "Is this you?" after a `patient_match_found` problem:
    * a candidate's id, or null for none of them.
@@ -72,6 +79,8 @@ export const authRoutes = {
     body: z.object({
       phone: phoneSchema,
       code: oneTimeCodeSchema,
+      /** Needed after a `dob_required` problem. */
+      dob: plainDateSchema.optional(),
       language: languageSchema.optional(),
     }),
     response: tokensSchema.extend({user: userSchema}),
@@ -90,6 +99,13 @@ export const authRoutes = {
     summary: 'End the session that a refresh token belongs to',
     access: 'public',
     body: refreshTokenBodySchema,
+    response: 'empty',
+  }),
+  signOutEverywhere: defineRoute({
+    method: 'POST',
+    path: '/auth/sign-out-everywhere',
+    summary: "End all of the user's sessions",
+    access: 'session',
     response: 'empty',
   }),
   getCurrentUser: defineRoute({

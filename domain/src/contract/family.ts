@@ -10,9 +10,12 @@ import {
   plainDateSchema,
   timestampSchema,
 } from './fields';
+import {createPageSchema, pageQuerySchema} from './page';
 import {defineRoute} from './route';
 
 export const MAX_MEMBER_COUNT = 20;
+/** How long the data of a deleted account, or of a patient without any link, is kept. */
+export const RETENTION_DAY_COUNT = 30;
 
 /** What the member is to the account holder. */
 export const FAMILY_RELATIONS = [
@@ -57,6 +60,8 @@ export const memberSchema = z.object({
   /** A declined request is `revoked` with a null `consentMethod`. */
   consent: consentStateSchema,
   consentMethod: consentMethodSchema.nullable(),
+  abhaNumber: z.string().nullable(),
+  abhaAddress: z.string().nullable(),
 });
 export type Member = z.infer<typeof memberSchema>;
 
@@ -73,6 +78,39 @@ export const newMemberSchema = z.object({
   /** The language of the member's SMS. Defaults to the account holder's. */
   language: languageSchema.optional(),
 });
+
+/** A new number is a new consent request, so `requestConsent` changes it. */
+export const memberChangesSchema = newMemberSchema
+  .omit({phone: true})
+  .partial();
+
+const memberPermissionsSchema = z.object({
+  /** Name, gender and language. */
+  canEditDetails: z.boolean(),
+  canEditDob: z.boolean(),
+  canEditPhone: z.boolean(),
+  canRemove: z.boolean(),
+  /** True if the patient has a history, and no account or other manager to keep it. */
+  removalPurgesHistory: z.boolean(),
+});
+export type MemberPermissions = z.infer<typeof memberPermissionsSchema>;
+
+const consentEventSchema = z.object({
+  id: z.int(),
+  /** `ended` is a removed or severed link, and `restored` one whose account was kept. */
+  kind: z.enum([
+    ...consentStateSchema.options,
+    'declined',
+    'ended',
+    'restored',
+  ]),
+  method: consentMethodSchema.nullable(),
+  /** Null once the manager's account is deleted. */
+  managerName: z.string().nullable(),
+  patientName: z.string(),
+  createdAt: timestampSchema,
+});
+export type ConsentEvent = z.infer<typeof consentEventSchema>;
 
 /** A member link as seen by the person whose consent it needs. */
 export const consentSchema = z.object({
@@ -105,6 +143,31 @@ export const familyRoutes = {
     response: memberSchema,
     status: 201,
   }),
+  getMemberPermissions: defineRoute({
+    method: 'GET',
+    path: '/members/:id/permissions',
+    summary: 'Get what the account holder may change about a member',
+    access: ['patient'],
+    params: idParamsSchema,
+    response: memberPermissionsSchema,
+  }),
+  updateMember: defineRoute({
+    method: 'PATCH',
+    path: '/members/:id',
+    summary: "Change a member's details, or the account holder's own",
+    access: ['patient'],
+    params: idParamsSchema,
+    body: memberChangesSchema,
+    response: memberSchema,
+  }),
+  removeMember: defineRoute({
+    method: 'DELETE',
+    path: '/members/:id',
+    summary: 'Delete the link to a member',
+    access: ['patient'],
+    params: idParamsSchema,
+    response: 'empty',
+  }),
   requestConsent: defineRoute({
     method: 'POST',
     path: '/members/:id/consent/request',
@@ -112,7 +175,7 @@ export const familyRoutes = {
     access: ['patient'],
     idempotent: true,
     params: idParamsSchema,
-    /** `phone` adds or corrects the number of a member who has never consented from one. */
+    /** `phone` adds a first number, or corrects that of a member without any history. */
     body: z.object({phone: phoneSchema.optional()}),
     response: memberSchema,
   }),
@@ -143,10 +206,18 @@ export const familyRoutes = {
     access: ['patient'],
     response: z.object({items: z.array(consentSchema)}),
   }),
+  listConsentEvents: defineRoute({
+    method: 'GET',
+    path: '/consents/history',
+    summary: "List the history of consent on the user's number, newest first",
+    access: ['patient'],
+    query: pageQuerySchema,
+    response: createPageSchema(consentEventSchema),
+  }),
   approveConsent: defineRoute({
     method: 'POST',
     path: '/consents/:id/approve',
-    summary: 'Approve a consent request',
+    summary: 'Approve a consent request, or undo a revocation',
     access: ['patient'],
     params: idParamsSchema,
     /** `asSelf: false` approves for another person who shares the number. */

@@ -16,7 +16,7 @@ export function createAuthenticator({
   return async token => {
     const user = await database.queryOptional<AuthenticatedUser>(
       `SELECT users.id, sessions.id AS "sessionId", users.role,
-              CASE WHEN users.role = 'patient' THEN users.name IS NOT NULL
+              CASE WHEN users.role = 'patient' THEN users.name IS NOT NULL AND users.deletion_due_at IS NULL
                    ELSE (SELECT verification = 'verified' FROM providers WHERE user_id = users.id)
               END AS "isActive"
        FROM sessions JOIN users ON users.id = sessions.user_id WHERE sessions.id = $1`,

@@ -4,28 +4,27 @@ import type {
   User,
 } from '@kushalam/domain/contract/auth';
 import type {Language} from '@kushalam/domain/language';
-import {isAdult, toIndiaDate} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {runIdempotentTransaction} from '../../platform/idempotency';
 import {publishEvent} from '../../platform/live/publishEvent';
-import {
-  createFieldProblem,
-  ProblemError,
-  requireFound,
-} from '../../platform/problemError';
-import {lockPhone} from '../family/grantConsent';
+import {ProblemError, requireFound} from '../../platform/problemError';
+import {lockPhone} from '../family/dobAttempts';
 import {
   insertMember,
   insertPatient,
   type PersonDetails,
 } from '../family/insertMember';
+import {assertAdultDob} from '../family/memberChecks';
 import {getUser} from './getUser';
 
 type CreateProfileRequest = RouteRequest<typeof authRoutes.createProfile>;
 
-/** `answer` is undefined before "Is this you?" has been asked, and null for "no". */
+/**
+ * `answer` is undefined before "Is this you?" has been asked, and null for "no".
+ * A date of birth that matches nobody completes the profile, so an account gets one attempt.
+ */
 async function resolvePatientId(
   transaction: Transaction,
   person: PersonDetails,
@@ -55,18 +54,14 @@ async function saveProfile(
   {user, body}: CreateProfileRequest,
 ): Promise<void> {
   const {name, dob, gender} = body;
-  if (!isAdult(dob, transaction.now)) {
-    throw createFieldProblem(
-      'dob',
-      dob > toIndiaDate(transaction.now) ? 'future_date' : 'under_age',
-    );
-  }
+  assertAdultDob(dob, transaction.now);
   const account = await transaction.queryOptional<{
     phone: string;
     language: Language;
   }>(
-    'UPDATE users SET name = $2 WHERE id = $1 AND name IS NULL RETURNING phone, language',
-    [user.id, name],
+    `UPDATE users SET name = $2, privacy_notice_version = $3, privacy_agreed_at = $4
+     WHERE id = $1 AND name IS NULL RETURNING phone, language`,
+    [user.id, name, body.privacyNoticeVersion, transaction.now],
   );
   if (!account) {
     throw new ProblemError('profile_exists');

@@ -6,7 +6,8 @@ import type {RouteRequest} from '../../platform/http/endpoint';
 export function getUser(database: Queryable, userId: string): Promise<User> {
   return database.queryOne<User>(
     `SELECT users.id, users.phone, users.name, patients.dob, patients.gender, users.language,
-            users.role, providers.verification, users.created_at AS "createdAt"
+            users.role, providers.verification, users.created_at AS "createdAt",
+            users.deletion_due_at AS "deletionDueAt"
      FROM users
      LEFT JOIN patients ON patients.user_id = users.id
      LEFT JOIN providers ON providers.user_id = users.id

@@ -5,6 +5,7 @@ import {DAY_MINUTES, HOUR_MINUTES} from '@kushalam/domain/time';
 import pTimeout from 'p-timeout';
 import type {Context} from '../../platform/context';
 import type {RouteRequest} from '../../platform/http/endpoint';
+import {getClientNetwork} from '../../platform/http/enforceLimits';
 import {issueCode, type CodeScope} from '../../platform/oneTimeCodes';
 import {ProblemError} from '../../platform/problemError';
 import {consumeRateLimit} from '../../platform/rateLimit';
@@ -41,7 +42,7 @@ export async function requestOtp(
   assertSmsAllowed(settings, phone);
   const rateLimits = [
     {
-      key: `otp:ip:${http.request.ip}`,
+      key: `otp:ip:${getClientNetwork(http.request)}`,
       limit: settings.OTP_HOURLY_LIMIT_PER_IP,
       windowMinutes: HOUR_MINUTES,
     },

@@ -6,7 +6,7 @@ import {createProfile} from './createProfile';
 import {getCurrentUser} from './getUser';
 import {refreshSession} from './refreshSession';
 import {requestOtp} from './requestOtp';
-import {signOut} from './signOut';
+import {signOut, signOutEverywhere} from './signOut';
 import {updateCurrentUser} from './updateCurrentUser';
 import {verifyOtp} from './verifyOtp';
 
@@ -17,6 +17,7 @@ export function createAuthFeature(context: Context): Feature {
       createEndpoint(context, authRoutes.verifyOtp, verifyOtp),
       createEndpoint(context, authRoutes.refreshSession, refreshSession),
       createEndpoint(context, authRoutes.signOut, signOut),
+      createEndpoint(context, authRoutes.signOutEverywhere, signOutEverywhere),
       createEndpoint(context, authRoutes.getCurrentUser, getCurrentUser),
       createEndpoint(context, authRoutes.createProfile, createProfile),
       createEndpoint(context, authRoutes.updateCurrentUser, updateCurrentUser),

@@ -1,7 +1,7 @@
 import type {authRoutes} from '@kushalam/domain/contract/auth';
 import type {Context} from '../../platform/context';
 import type {RouteRequest} from '../../platform/http/endpoint';
-import {deleteSession} from './sessions';
+import {deleteSession, deleteUserSessions} from './sessions';
 import {readRefreshToken} from './tokens';
 
 export async function signOut(
@@ -13,4 +13,11 @@ export async function signOut(
     body.refreshToken,
   );
   await deleteSession(database, sessionId);
+}
+
+export function signOutEverywhere(
+  {database}: Context,
+  {user}: RouteRequest<typeof authRoutes.signOutEverywhere>,
+): Promise<void> {
+  return deleteUserSessions(database, user.id);
 }

@@ -1,27 +1,77 @@
 import type {authRoutes} from '@kushalam/domain/contract/auth';
+import type {ProblemCode} from '@kushalam/domain/contract/problem';
 import type {RouteOutput} from '@kushalam/domain/contract/route';
+import {addMinutes, type PlainDate} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {redeemCode} from '../../platform/oneTimeCodes';
 import {ProblemError} from '../../platform/problemError';
+import type {Settings} from '../../settings';
+import {
+  assertDobAttemptAllowed,
+  lockPhone,
+  recordDobAttempt,
+} from '../family/dobAttempts';
 import {getUser} from './getUser';
 import {getSignInCodeScope} from './requestOtp';
-import {createSession} from './sessions';
+import {createSession, IDLE_TIMEOUT_MINUTES} from './sessions';
 import {setUserLanguage} from './setUserLanguage';
+
+type VerifyOtpRequest = RouteRequest<typeof authRoutes.verifyOtp>;
+
+/** Returns the date of birth of an account that is idle long enough for its number to be recycled. */
+async function findDormantAccountDob(
+  transaction: Transaction,
+  phone: string,
+): Promise<PlainDate | undefined> {
+  const patient = await transaction.queryOptional<{dob: PlainDate}>(
+    `SELECT dob FROM users JOIN patients ON patients.user_id = users.id
+     WHERE users.phone = $1 AND last_active_at <= $2`,
+    [phone, addMinutes(transaction.now, -IDLE_TIMEOUT_MINUTES)],
+  );
+  return patient?.dob;
+}
+
+/** A refusal is returned, not thrown, so that the failed attempt is committed. */
+async function checkCredentials(
+  transaction: Transaction,
+  settings: Settings,
+  {phone, code, dob}: VerifyOtpRequest['body'],
+): Promise<ProblemCode | null> {
+  await lockPhone(transaction, phone);
+  await transaction.query('SAVEPOINT before_redemption');
+  const scope = getSignInCodeScope(settings, phone);
+  const outcome = await redeemCode(transaction, scope, code);
+  if (outcome !== 'accepted') {
+    return outcome === 'wrong' ? 'otp_wrong' : 'otp_expired';
+  }
+  const expectedDob = await findDormantAccountDob(transaction, phone);
+  if (!expectedDob) {
+    return null;
+  }
+  await assertDobAttemptAllowed(transaction, phone);
+  if (dob === expectedDob) {
+    return null;
+  }
+  // The code stays valid for the next attempt.
+  await transaction.query('ROLLBACK TO SAVEPOINT before_redemption');
+  if (!dob) {
+    return 'dob_required';
+  }
+  await recordDobAttempt(transaction, phone);
+  return 'dob_wrong';
+}
 
 export async function verifyOtp(
   {database, settings}: Context,
-  {body}: RouteRequest<typeof authRoutes.verifyOtp>,
+  {body}: VerifyOtpRequest,
 ): Promise<RouteOutput<typeof authRoutes.verifyOtp>> {
-  const outcome = await database.runTransaction(transaction =>
-    redeemCode(
-      transaction,
-      getSignInCodeScope(settings, body.phone),
-      body.code,
-    ),
+  const refusal = await database.runTransaction(transaction =>
+    checkCredentials(transaction, settings, body),
   );
-  if (outcome !== 'accepted') {
-    throw new ProblemError(outcome === 'wrong' ? 'otp_wrong' : 'otp_expired');
+  if (refusal) {
+    throw new ProblemError(refusal);
   }
   return database.runTransaction(async transaction => {
     const {id} = await transaction.queryOne<{id: string}>(

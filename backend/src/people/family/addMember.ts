@@ -4,48 +4,30 @@ import {
   type Member,
 } from '@kushalam/domain/contract/family';
 import type {Language} from '@kushalam/domain/language';
-import {isAdult, toIndiaDate} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {runIdempotentTransaction} from '../../platform/idempotency';
-import {createFieldProblem, ProblemError} from '../../platform/problemError';
+import {ProblemError} from '../../platform/problemError';
 import type {Settings} from '../../settings';
-import {startGuardianship} from './guardianship';
-import {insertMember, insertPatient, type PersonDetails} from './insertMember';
+import {insertMember, insertPatient} from './insertMember';
 import {getMember} from './listMembers';
+import {assertDobNotInFuture, assertNoDuplicateMember} from './memberChecks';
 import {lockMember} from './memberLink';
-import {
-  assertMemberPhoneAllowed,
-  consumeConsentRequestLimits,
-  sendConsentRequest,
-} from './sendConsentRequest';
-import {setConsent} from './setConsent';
+import {assertMemberPhoneAllowed} from './sendConsentRequest';
+import {startConsent} from './startConsent';
 
 type AddMemberRequest = RouteRequest<typeof familyRoutes.addMember>;
 
-async function assertMemberCanBeAdded(
+async function assertBelowMemberLimit(
   transaction: Transaction,
   ownerId: string,
-  person: PersonDetails,
 ): Promise<void> {
-  // Minor twins may share a number; for adults, number and date of birth identify the patient.
-  const identifyingPhone = isAdult(person.dob, transaction.now)
-    ? person.phone
-    : null;
-  const family = await transaction.queryOne<{
-    memberCount: number;
-    hasDuplicate: boolean | null;
-  }>(
-    `SELECT count(*) AS "memberCount",
-            bool_or(dob = $2 AND (lower(name) = lower($3) OR phone = $4)) AS "hasDuplicate"
-     FROM members WHERE owner_id = $1`,
-    [ownerId, person.dob, person.name, identifyingPhone],
+  const members = await transaction.query(
+    'SELECT FROM members WHERE owner_id = $1',
+    [ownerId],
   );
-  if (family.hasDuplicate) {
-    throw new ProblemError('member_exists');
-  }
-  if (family.memberCount >= MAX_MEMBER_COUNT) {
+  if (members.length >= MAX_MEMBER_COUNT) {
     throw new ProblemError('member_limit_reached');
   }
 }
@@ -55,9 +37,7 @@ async function createMember(
   settings: Settings,
   {user, body}: AddMemberRequest,
 ): Promise<string> {
-  if (body.dob > toIndiaDate(transaction.now)) {
-    throw createFieldProblem('dob', 'future_date');
-  }
+  assertDobNotInFuture(body.dob, transaction.now);
   // The lock serializes the duplicate and limit checks for one owner.
   const owner = await transaction.queryOne<{phone: string; language: Language}>(
     'SELECT phone, language FROM users WHERE id = $1 FOR NO KEY UPDATE',
@@ -75,7 +55,12 @@ async function createMember(
   if (phone) {
     assertMemberPhoneAllowed(settings, phone, owner.phone);
   }
-  await assertMemberCanBeAdded(transaction, user.id, person);
+  await assertNoDuplicateMember(transaction, {
+    ...person,
+    id: null,
+    ownerId: user.id,
+  });
+  await assertBelowMemberLimit(transaction, user.id);
 
   // Always a new patient: a link joins an existing patient only at approval.
   const patientId = await insertPatient(transaction, {...person, phone: null});
@@ -86,17 +71,11 @@ async function createMember(
     relation,
     consent: 'pending',
   });
-  const member = await lockMember(transaction, memberId);
-
-  if (!isAdult(dob, transaction.now)) {
-    await startGuardianship(transaction, member);
-    return memberId;
-  }
-  await setConsent(transaction, member, {consent: 'pending', actorId: user.id});
-  if (phone) {
-    await consumeConsentRequestLimits(transaction, member);
-    await sendConsentRequest(transaction, settings, member, phone);
-  }
+  await startConsent(
+    transaction,
+    settings,
+    await lockMember(transaction, memberId),
+  );
   return memberId;
 }
 

@@ -11,14 +11,14 @@ interface OwnPatient {
   dob: string;
 }
 
-async function hasEverHadAccess(
+async function hasEverBeenManaged(
   transaction: Transaction,
-  memberId: string,
+  patientId: string,
 ): Promise<boolean> {
   const event = await transaction.queryOptional(
     `SELECT id FROM consent_events
-     WHERE member_id = $1 AND consent IN ('not_required', 'granted') LIMIT 1`,
-    [memberId],
+     WHERE patient_id = $1 AND kind IN ('not_required', 'granted') LIMIT 1`,
+    [patientId],
   );
   return event !== undefined;
 }
@@ -40,7 +40,7 @@ async function selectPatientId(
   // hand that history to the holder of a mistyped number.
   if (
     member.dob !== ownPatient.dob &&
-    (await hasEverHadAccess(transaction, member.id))
+    (await hasEverBeenManaged(transaction, member.patientId))
   ) {
     throw new ProblemError('consent_dob_mismatch');
   }
@@ -56,7 +56,8 @@ export function approveConsent(
     if (member.consent === 'granted') {
       return;
     }
-    if (member.consent !== 'pending') {
+    const isUndo = member.consent === 'revoked' && member.isPatientConfirmed;
+    if (member.consent !== 'pending' && !isUndo) {
       throw new ProblemError('consent_state_changed');
     }
     const ownPatient = await transaction.queryOne<OwnPatient>(

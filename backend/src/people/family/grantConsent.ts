@@ -1,28 +1,17 @@
 import type {ConsentMethod} from '@kushalam/domain/contract/family';
+import type {PlainDate} from '@kushalam/domain/time';
 import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
-import {notifyFamily} from '../notices/sendNotice';
-import {createMessage, toSmsMessage} from '../notices/templates';
+import {assertDobAttemptAllowed, recordDobAttempt} from './dobAttempts';
 import type {MemberLink} from './memberLink';
 import {consentGrantedNotice, managerAddedNotice} from './messages';
-import {notifyOwner, setConsent} from './setConsent';
+import {notifyOtherManagers, notifyOwner, setConsent} from './setConsent';
 
 export interface Grant {
   /** The patient that the link belongs to from now on. */
   patientId: string;
   method: ConsentMethod;
   actorId: string;
-}
-
-/** Serializes patient matching on one number, so that concurrent matches create no duplicate. */
-export async function lockPhone(
-  transaction: Transaction,
-  phone: string | null,
-): Promise<void> {
-  await transaction.query(
-    'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-    [phone],
-  );
 }
 
 /** Returns the patient with the link's number and date of birth, or else the link's current patient. */
@@ -33,13 +22,16 @@ export async function findMatchingPatientId(
   if (member.isPatientConfirmed) {
     return member.patientId;
   }
-  await lockPhone(transaction, member.phone);
-  const patient = await transaction.queryOptional<{id: string}>(
-    `SELECT id FROM patients WHERE phone = $1 AND dob = $2
-     ORDER BY user_id NULLS FIRST, created_at LIMIT 1`,
-    [member.phone, member.dob],
+  await assertDobAttemptAllowed(transaction, member.phone);
+  const patients = await transaction.query<{id: string; dob: PlainDate}>(
+    'SELECT id, dob FROM patients WHERE phone = $1 ORDER BY user_id NULLS FIRST, created_at',
+    [member.phone],
   );
-  return patient?.id ?? member.patientId;
+  const match = patients.find(patient => patient.dob === member.dob);
+  if (!match && patients.length > 0) {
+    await recordDobAttempt(transaction, member.phone);
+  }
+  return match?.id ?? member.patientId;
 }
 
 async function mergeIntoPatient(
@@ -69,23 +61,14 @@ export async function grantConsent(
   if (patientId !== member.patientId) {
     await mergeIntoPatient(transaction, member, patientId);
   }
-  const {patientName} = await transaction.queryOne<{patientName: string}>(
-    'UPDATE patients SET phone = $2 WHERE id = $1 RETURNING name AS "patientName"',
-    [patientId, member.phone],
-  );
-  await setConsent(transaction, member, {consent: 'granted', method, actorId});
-
-  if (actorId !== member.ownerId) {
-    await notifyOwner(transaction, member, consentGrantedNotice);
+  await transaction.query('UPDATE patients SET phone = $2 WHERE id = $1', [
+    patientId,
+    member.phone,
+  ]);
+  const link = {...member, patientId};
+  await setConsent(transaction, link, {consent: 'granted', method, actorId});
+  if (actorId !== link.ownerId) {
+    await notifyOwner(transaction, link, consentGrantedNotice);
   }
-  const notice = createMessage(managerAddedNotice, {
-    patientName,
-    managerName: member.ownerName,
-  });
-  await notifyFamily(transaction, patientId, {
-    notice,
-    sms: toSmsMessage(notice),
-    target: {type: 'family'},
-    excludedUserIds: [member.ownerId, actorId],
-  });
+  await notifyOtherManagers(transaction, link, managerAddedNotice, actorId);
 }

@@ -19,7 +19,7 @@ import {notifyOwner, setConsent} from './setConsent';
 
 const ADVANCE_NOTICE_MINUTES = 30 * DAY_MINUTES;
 
-async function setDueTime(
+export async function setGuardianshipDueTime(
   transaction: Transaction,
   memberId: string,
   dueAt: Date | null,
@@ -38,7 +38,7 @@ export async function startGuardianship(
     consent: 'not_required',
     actorId: member.ownerId,
   });
-  await setDueTime(
+  await setGuardianshipDueTime(
     transaction,
     member.id,
     addMinutes(getAdulthoodStart(member.dob), -ADVANCE_NOTICE_MINUTES),
@@ -59,8 +59,9 @@ async function sendAdvanceNotice(
       date,
     }),
     target: {type: 'family'},
+    mentionedPatientId: member.patientId,
   });
-  await setDueTime(transaction, member.id, adulthoodStart);
+  await setGuardianshipDueTime(transaction, member.id, adulthoodStart);
 }
 
 async function endGuardianship(
@@ -69,7 +70,7 @@ async function endGuardianship(
   member: MemberLink,
 ): Promise<void> {
   await setConsent(transaction, member, {consent: 'pending', actorId: null});
-  await setDueTime(transaction, member.id, null);
+  await setGuardianshipDueTime(transaction, member.id, null);
   await notifyOwner(transaction, member, guardianshipEndedNotice);
   if (member.phone) {
     await sendConsentRequest(transaction, settings, member, member.phone);

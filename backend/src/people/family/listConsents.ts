@@ -17,6 +17,7 @@ export async function listConsents(
      JOIN patients patient ON patient.id = member.patient_id
      JOIN users manager ON manager.id = member.owner_id
      WHERE own_patient.user_id = $1 AND member.consent IN ('pending', 'granted')
+       AND NOT member.is_severed
      ORDER BY member.consent = 'pending' DESC, member.sequence DESC`,
     [user.id],
   );

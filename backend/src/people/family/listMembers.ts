@@ -11,11 +11,13 @@ const SELECT_MEMBERS = `
          coalesce(patient.dob, member.dob) AS dob,
          coalesce(patient.gender, member.gender) AS gender,
          coalesce(patient.language, member.language) AS language,
-         member.relation, member.phone, member.consent, member.consent_method AS "consentMethod"
+         member.relation, member.phone, member.consent, member.consent_method AS "consentMethod",
+         abha.abha_number AS "abhaNumber", abha.abha_address AS "abhaAddress"
   FROM members member
   LEFT JOIN patient_access access ON access.member_id = member.id
   LEFT JOIN patients patient ON patient.id = access.patient_id
-  WHERE member.owner_id = $1`;
+  LEFT JOIN abha_links abha ON abha.patient_id = access.patient_id
+  WHERE member.owner_id = $1 AND NOT member.is_severed`;
 
 export async function getMember(
   database: Queryable,

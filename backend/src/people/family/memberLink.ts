@@ -61,10 +61,11 @@ export function lockOwnMember(
   ownerId: string,
   memberId: string,
 ): Promise<MemberLink> {
-  return lockMemberWhere(transaction, 'id = $1 AND owner_id = $2', [
-    memberId,
-    ownerId,
-  ]);
+  return lockMemberWhere(
+    transaction,
+    'id = $1 AND owner_id = $2 AND NOT is_severed',
+    [memberId, ownerId],
+  );
 }
 
 /** Locks a link whose consent is asked of, or was given from, the user's number. */
@@ -75,7 +76,8 @@ export function lockMemberByConsenter(
 ): Promise<MemberLink> {
   return lockMemberWhere(
     transaction,
-    `id = $1 AND consent <> 'not_required' AND phone = (SELECT phone FROM users WHERE id = $2)`,
+    `id = $1 AND consent <> 'not_required' AND NOT is_severed
+     AND phone = (SELECT phone FROM users WHERE id = $2)`,
     [memberId, userId],
   );
 }

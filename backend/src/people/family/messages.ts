@@ -102,6 +102,22 @@ export const managerAddedNotice: NoticeTemplate<Names> = {
   }),
 };
 
+export const managerLeftNotice: NoticeTemplate<Names> = {
+  name: 'manager_left',
+  en: ({patientName, managerName}) => ({
+    title: `${managerName} no longer manages care for ${patientName}`,
+    body: 'They will not see the records or get notices about them.',
+  }),
+  hi: ({patientName, managerName}) => ({
+    title: `${patientName} की देखभाल अब ${managerName} के पास नहीं है`,
+    body: 'उन्हें अब न रिकॉर्ड दिखेंगे, न उनकी सूचनाएँ मिलेंगी।',
+  }),
+  te: ({patientName, managerName}) => ({
+    title: `${managerName} ఇకపై ${patientName} ఆరోగ్యం చూసుకోరు`,
+    body: 'వారికి ఇక రికార్డులు కనిపించవు, నోటిఫికేషన్లు రావు.',
+  }),
+};
+
 export const guardianshipEndingNotice: NoticeTemplate<'patientName' | 'date'> =
   {
     name: 'guardianship_ending',

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {Language} from '@kushalam/domain/language';
 import {DAY_MINUTES} from '@kushalam/domain/time';
 import type {Transaction} from '../../platform/database';
@@ -18,12 +19,20 @@ import {
 } from './messages';
 
 const DAILY_REQUEST_LIMITS = {member: 3, phone: 10, owner: 20};
+const MONTHLY_LIMIT_PER_OWNER_AND_PHONE = 12;
+
+export function getConsentCodeSubject(memberId: string): string {
+  return `consent:${memberId}`;
+}
 
 export function getConsentCodeScope(
   settings: Settings,
   memberId: string,
 ): CodeScope {
-  return {subject: `consent:${memberId}`, secret: settings.TOKEN_SECRET};
+  return {
+    subject: getConsentCodeSubject(memberId),
+    secret: settings.TOKEN_SECRET,
+  };
 }
 
 export function assertMemberPhoneAllowed(
@@ -49,6 +58,12 @@ export async function consumeConsentRequestLimits(
   for (const limit of limits) {
     await consumeRateLimit(transaction, {...limit, windowMinutes: DAY_MINUTES});
   }
+  // Each request allows five more attempts at a code, and Remove resets the member's limit.
+  await consumeRateLimit(transaction, {
+    key: `consent:owner_phone:${member.ownerId}:${member.phone}`,
+    limit: MONTHLY_LIMIT_PER_OWNER_AND_PHONE,
+    windowMinutes: 30 * DAY_MINUTES,
+  });
 }
 
 export async function sendConsentRequest(
@@ -60,21 +75,23 @@ export async function sendConsentRequest(
   const account = await transaction.queryOptional<{
     id: string;
     language: Language;
-    hasSameDob: boolean;
+    isMember: boolean;
   }>(
-    `SELECT users.id, users.language, patients.dob = $2 AS "hasSameDob"
+    `SELECT users.id, users.language, patients.dob = $2 OR patients.id = $3 AS "isMember"
      FROM users JOIN patients ON patients.user_id = users.id WHERE users.phone = $1`,
-    [phone, member.dob],
+    [phone, member.dob, member.patientId],
   );
-  // Issued even when it is not sent, so that the response to a guess does not reveal an account.
+  // An account holder's code is issued too, so that the response to a guess does not reveal the
+  // account. It is hashed with a discarded secret, so nothing matches it.
+  const scope = getConsentCodeScope(settings, member.id);
   const code = await issueCode(
     transaction,
-    getConsentCodeScope(settings, member.id),
+    account?.isMember ? {...scope, secret: randomUUID()} : scope,
     DAY_MINUTES,
   );
   const names = {patientName: member.name, managerName: member.ownerName};
 
-  if (account?.hasSameDob) {
+  if (account?.isMember) {
     await enqueueSms(transaction, createMessage(consentRequestSms, names), [
       {phone, language: account.language},
     ]);
@@ -89,6 +106,8 @@ export async function sendConsentRequest(
     await notifyAccount(transaction, account.id, {
       notice: createMessage(consentRequestNotice, names),
       target: {type: 'consents'},
+      mentionedUserId: member.ownerId,
+      mentionedPatientId: member.patientId,
     });
     await publishEvent(
       transaction,

@@ -1,10 +1,11 @@
 import type {
+  ConsentEvent,
   ConsentMethod,
   ConsentState,
 } from '@kushalam/domain/contract/family';
 import type {Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
-import {notifyAccount} from '../notices/sendNotice';
+import {notifyAccount, notifyFamily} from '../notices/sendNotice';
 import {
   createMessage,
   toSmsMessage,
@@ -12,29 +13,34 @@ import {
 } from '../notices/templates';
 import type {MemberLink} from './memberLink';
 
-export interface ConsentChange {
-  consent: ConsentState;
+interface ConsentAction {
   method?: ConsentMethod;
   /** Null when a deadline caused the change. */
   actorId: string | null;
 }
 
-/** The only writer of `members.consent` after insertion: updates it, records the proof and tells open apps. */
-export async function setConsent(
+/** Records the proof of a change to a link, and tells the open apps on both sides. */
+export async function recordConsentEvent(
   transaction: Transaction,
   member: MemberLink,
-  {consent, method, actorId}: ConsentChange,
+  {kind, method, actorId}: ConsentAction & Pick<ConsentEvent, 'kind'>,
 ): Promise<void> {
+  // A minor's number has not been asked anything.
+  const isMinor =
+    kind === 'not_required' ||
+    (member.consent === 'not_required' && kind !== 'pending');
   await transaction.query(
-    `UPDATE members SET consent = $2, updated_at = $4,
-       consent_method = CASE WHEN $2 = 'revoked' THEN consent_method ELSE $3 END
-     WHERE id = $1`,
-    [member.id, consent, method, transaction.now],
-  );
-  await transaction.query(
-    `INSERT INTO consent_events (member_id, consent, method, actor_id, created_at)
-     VALUES ($1, $2, $3, $4, $5)`,
-    [member.id, consent, method, actorId, transaction.now],
+    `INSERT INTO consent_events (patient_id, manager_id, phone, kind, method, actor_id, created_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7)`,
+    [
+      member.patientId,
+      member.ownerId,
+      isMinor ? null : member.phone,
+      kind,
+      method,
+      actorId,
+      transaction.now,
+    ],
   );
   const affectedUsers = await transaction.query<{id: string}>(
     'SELECT id FROM users WHERE id = $1 OR phone = $2',
@@ -48,6 +54,26 @@ export async function setConsent(
   );
 }
 
+/** The only writer of `members.consent` after insertion. */
+export async function setConsent(
+  transaction: Transaction,
+  member: MemberLink,
+  {consent, method, actorId}: ConsentAction & {consent: ConsentState},
+): Promise<void> {
+  await transaction.query(
+    `UPDATE members SET consent = $2, updated_at = $4,
+       consent_method = CASE WHEN $2 = 'revoked' THEN consent_method ELSE $3 END
+     WHERE id = $1`,
+    [member.id, consent, method, transaction.now],
+  );
+  const isDeclined = consent === 'revoked' && member.consent === 'pending';
+  await recordConsentEvent(transaction, member, {
+    kind: isDeclined ? 'declined' : consent,
+    method,
+    actorId,
+  });
+}
+
 export function notifyOwner(
   transaction: Transaction,
   member: MemberLink,
@@ -58,5 +84,30 @@ export function notifyOwner(
     notice,
     sms: toSmsMessage(notice),
     target: {type: 'family'},
+    mentionedPatientId: member.patientId,
+  });
+}
+
+/** Tells the patient and their other managers about the link's owner. */
+export async function notifyOtherManagers(
+  transaction: Transaction,
+  member: MemberLink,
+  template: NoticeTemplate<'patientName' | 'managerName'>,
+  actorId = member.ownerId,
+): Promise<void> {
+  const {patientName} = await transaction.queryOne<{patientName: string}>(
+    'SELECT name AS "patientName" FROM patients WHERE id = $1',
+    [member.patientId],
+  );
+  const notice = createMessage(template, {
+    patientName,
+    managerName: member.ownerName,
+  });
+  await notifyFamily(transaction, member.patientId, {
+    notice,
+    sms: toSmsMessage(notice),
+    target: {type: 'family'},
+    excludedUserIds: [member.ownerId, actorId],
+    mentionedUserId: member.ownerId,
   });
 }

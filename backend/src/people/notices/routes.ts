@@ -1,9 +1,11 @@
+import {accountRoutes} from '@kushalam/domain/contract/account';
 import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import type {Context} from '../../platform/context';
 import type {Feature} from '../../platform/feature';
 import {createEndpoint} from '../../platform/http/endpoint';
 import {listNotices} from './listNotices';
 import {markAllNoticesRead, markNoticeRead} from './markNoticesRead';
+import {getNoticePreferences, saveNoticePreferences} from './noticePreferences';
 import {pushOutboxHandler} from './push';
 import {smsOutboxHandler} from './sms';
 
@@ -16,6 +18,16 @@ export function createNoticeFeature(context: Context): Feature {
         context,
         noticeRoutes.markAllNoticesRead,
         markAllNoticesRead,
+      ),
+      createEndpoint(
+        context,
+        accountRoutes.getNoticePreferences,
+        getNoticePreferences,
+      ),
+      createEndpoint(
+        context,
+        accountRoutes.saveNoticePreferences,
+        saveNoticePreferences,
       ),
     ],
     outboxHandlers: [smsOutboxHandler, pushOutboxHandler],

@@ -3,6 +3,7 @@ import {createLocalizedText} from '@kushalam/domain/language';
 import type {Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
 import {enqueueMessages} from '../../platform/work/outbox';
+import {getNoticeCategory} from './noticeCategories';
 import {pushOutboxHandler} from './push';
 import {enqueueSms, type SmsRecipient} from './sms';
 import type {Message, NoticeText} from './templates';
@@ -13,6 +14,10 @@ export interface OutgoingNotice {
   /** For a notice that cannot wait until the app is opened. */
   sms?: Message<string>;
   target: NoticeTarget;
+  /** An account holder whom the text names. The notice is purged with that account. */
+  mentionedUserId?: string;
+  /** A patient whom a notice to an account names. The notice is purged with that patient. */
+  mentionedPatientId?: string;
 }
 
 interface PatientContacts {
@@ -20,22 +25,29 @@ interface PatientContacts {
   viewers: (SmsRecipient & {userId: string})[];
 }
 
+/** Stores and pushes a notice. Returns the users who have not muted its category. */
 async function insertNotices(
   transaction: Transaction,
   userIds: string[],
   patientId: string | null,
-  {notice, target}: OutgoingNotice,
-): Promise<void> {
+  {notice, target, mentionedUserId, mentionedPatientId}: OutgoingNotice,
+): Promise<string[]> {
   const title = createLocalizedText(
     language => notice.render(language).text.title,
   );
   const body = createLocalizedText(
     language => notice.render(language).text.body,
   );
-  const rows = await transaction.query<{noticeId: string; userId: string}>(
-    `INSERT INTO notices (user_id, patient_id, kind, title, body, target, created_at)
-     SELECT unnest($1::uuid[]), $2, $3, $4, $5, $6, $7
-     RETURNING id AS "noticeId", user_id AS "userId"`,
+  const rows = await transaction.query<{
+    noticeId: string;
+    userId: string;
+    isMuted: boolean | null;
+  }>(
+    `INSERT INTO notices (user_id, patient_id, kind, title, body, target, created_at,
+                          mentioned_user_id, mentioned_patient_id)
+     SELECT id, $2, $3, $4, $5, $6, $7, $8, $9 FROM users WHERE id = ANY ($1) AND phone IS NOT NULL
+     RETURNING id AS "noticeId", user_id AS "userId",
+               (SELECT $10 = ANY (muted_categories) FROM users WHERE id = user_id) AS "isMuted"`,
     [
       userIds,
       patientId,
@@ -44,6 +56,9 @@ async function insertNotices(
       body,
       target,
       transaction.now,
+      mentionedUserId,
+      mentionedPatientId,
+      getNoticeCategory(notice.templateName),
     ],
   );
   for (const {noticeId, userId} of rows) {
@@ -54,11 +69,13 @@ async function insertNotices(
       {userIds: [userId]},
     );
   }
+  const unmutedRows = rows.filter(row => !row.isMuted);
   await enqueueMessages(
     transaction,
     pushOutboxHandler,
-    rows.map(({noticeId}) => ({noticeId})),
+    unmutedRows.map(({noticeId}) => ({noticeId})),
   );
+  return unmutedRows.map(row => row.userId);
 }
 
 /** Sends a notice about the account itself. It stays visible whatever becomes of any consent. */
@@ -67,8 +84,13 @@ export async function notifyAccount(
   userId: string,
   outgoing: OutgoingNotice,
 ): Promise<void> {
-  await insertNotices(transaction, [userId], null, outgoing);
-  if (outgoing.sms) {
+  const unmutedUserIds = await insertNotices(
+    transaction,
+    [userId],
+    null,
+    outgoing,
+  );
+  if (outgoing.sms && unmutedUserIds.includes(userId)) {
     const recipients = await transaction.query<SmsRecipient>(
       'SELECT phone, language FROM users WHERE id = $1',
       [userId],
@@ -97,7 +119,7 @@ export async function notifyFamily(
     [patientId, outgoing.excludedUserIds ?? []],
   );
   const {patient, viewers} = contacts;
-  await insertNotices(
+  const unmutedUserIds = await insertNotices(
     transaction,
     viewers.map(viewer => viewer.userId),
     patientId,
@@ -106,9 +128,13 @@ export async function notifyFamily(
   if (!outgoing.sms) {
     return viewers.length;
   }
-  const recipients = patient
-    ? [patient, ...viewers.filter(viewer => viewer.phone !== patient.phone)]
-    : viewers;
-  await enqueueSms(transaction, outgoing.sms, recipients);
-  return recipients.length;
+  const patientRecipients = patient ? [patient] : [];
+  const otherViewers = viewers.filter(
+    viewer => viewer.phone !== patient?.phone,
+  );
+  await enqueueSms(transaction, outgoing.sms, [
+    ...patientRecipients,
+    ...otherViewers.filter(viewer => unmutedUserIds.includes(viewer.userId)),
+  ]);
+  return patientRecipients.length + otherViewers.length;
 }

@@ -3,9 +3,15 @@ import {
   type Address,
   type AddressFields,
 } from '@kushalam/domain/contract/addresses';
-import {familyRoutes, type Relation} from '@kushalam/domain/contract/family';
+import {
+  familyRoutes,
+  type Member,
+  type newMemberSchema,
+  type Relation,
+} from '@kushalam/domain/contract/family';
+import type {z} from 'zod';
 import type {DevServer} from '../DevServer';
-import {signUp, type AccountHolder, type Person} from './people';
+import {readSmsCode, signUp, type AccountHolder, type Person} from './people';
 
 export interface Family {
   daughter: AccountHolder;
@@ -29,6 +35,36 @@ export async function addConsentedMember(
     body: {asSelf: true},
   });
   return id;
+}
+
+/** Adds an adult who has no account and reads out the consent code. Returns the member id. */
+export async function addMemberByCode(
+  server: DevServer,
+  manager: Person,
+  relative: Pick<AccountHolder, 'name' | 'dob' | 'phone'>,
+): Promise<string> {
+  const {id} = await manager.call(familyRoutes.addMember, {
+    body: {...relative, relation: 'other'},
+  });
+  await server.runDueWork();
+  await manager.call(familyRoutes.submitConsentCode, {
+    params: {id},
+    body: {code: readSmsCode(server, relative.phone)},
+  });
+  return id;
+}
+
+export function addChild(
+  parent: Person,
+  details: Partial<z.input<typeof newMemberSchema>> = {},
+): Promise<Member> {
+  return parent.call(familyRoutes.addMember, {
+    body: {name: 'Ishaan', dob: '2020-06-01', relation: 'son', ...details},
+  });
+}
+
+export function removeMember(manager: Person, memberId: string): Promise<void> {
+  return manager.call(familyRoutes.removeMember, {params: {id: memberId}});
 }
 
 export function revokeConsent(

@@ -7,6 +7,7 @@ import {setServiceAreas} from '@kushalam/backend/people/providers/setServiceArea
 import {setVerification} from '@kushalam/backend/people/providers/setVerification';
 import {
   authRoutes,
+  PRIVACY_NOTICE_VERSION,
   type Tokens,
   type Verification,
 } from '@kushalam/domain/contract/auth';
@@ -120,7 +121,9 @@ export async function signUp(
   } = details;
   const {user} = await signIn(server, phone, language);
   const person = createPerson(server, {userId: user.id, phone, name});
-  await person.call(authRoutes.createProfile, {body: {name, dob, gender}});
+  await person.call(authRoutes.createProfile, {
+    body: {name, dob, gender, privacyNoticeVersion: PRIVACY_NOTICE_VERSION},
+  });
   const [ownMember] = (await person.call(familyRoutes.listMembers)).items;
   if (!ownMember) {
     throw new Error(`The account of ${phone} has no member for itself`);

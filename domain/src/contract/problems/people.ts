@@ -103,6 +103,66 @@ export const PEOPLE_PROBLEMS = {
     hi: 'ज़्यादा से ज़्यादा 20 पते सेव कर सकते हैं। पहले एक हटाएँ।',
     te: 'గరిష్ఠంగా 20 చిరునామాలు సేవ్ చేయవచ్చు. ముందుగా ఒకటి తొలగించండి.',
   },
+  dob_required: {
+    status: 403,
+    en: 'This account has not been used for a while. Give your date of birth to sign in.',
+    hi: 'यह खाता काफ़ी समय से इस्तेमाल नहीं हुआ। साइन इन के लिए अपनी जन्म की तारीख़ बताएँ।',
+    te: 'ఈ ఖాతాను చాలా కాలంగా వాడలేదు. సైన్ ఇన్ చేయడానికి మీ పుట్టిన తేదీ చెప్పండి.',
+  },
+  dob_wrong: {
+    status: 403,
+    en: 'That is not the date of birth on this account. If this number is new to you, contact us.',
+    hi: 'इस खाते में जन्म की तारीख़ यह नहीं है। अगर यह नंबर आपको नया मिला है, तो हमसे संपर्क करें।',
+    te: 'ఈ ఖాతాలోని పుట్టిన తేదీ ఇది కాదు. ఈ నంబర్ మీకు కొత్తగా వచ్చి ఉంటే మమ్మల్ని సంప్రదించండి.',
+  },
+  dob_attempts_exhausted: {
+    status: 429,
+    en: 'Too many dates of birth were tried with this number. Contact us, and we will help.',
+    hi: 'इस नंबर के साथ बहुत सारी जन्म तारीख़ें आज़माई जा चुकी हैं। हमसे संपर्क करें, हम मदद करेंगे।',
+    te: 'ఈ నంబర్‌తో చాలా పుట్టిన తేదీలు ప్రయత్నించారు. మమ్మల్ని సంప్రదించండి, సాయం చేస్తాం.',
+  },
+  member_has_live_booking: {
+    status: 409,
+    en: 'You have a booking under way for them. Wait for it to finish, or cancel it first.',
+    hi: 'उनके लिए आपकी एक बुकिंग चल रही है। उसके पूरा होने तक रुकें, या पहले उसे रद्द करें।',
+    te: 'వారి కోసం మీరు చేసిన బుకింగ్ ఒకటి జరుగుతోంది. అది పూర్తయ్యే వరకు ఆగండి, లేదా ముందుగా రద్దు చేయండి.',
+  },
+  member_is_self: {
+    status: 409,
+    en: 'You cannot remove yourself. To leave Kushalam, delete your account in Settings.',
+    hi: 'आप ख़ुद को नहीं हटा सकते। कुशलम छोड़ने के लिए सेटिंग में जाकर खाता मिटाएँ।',
+    te: 'మిమ్మల్ని మీరు తీసివేయలేరు. కుశలం వదిలేయాలంటే సెట్టింగ్స్‌లో ఖాతాను తొలగించండి.',
+  },
+  abha_unknown: {
+    status: 422,
+    en: 'No ABHA was found with those details. Check them against the ABHA card.',
+    hi: 'इस जानकारी से कोई ABHA नहीं मिला। ABHA कार्ड से मिलाकर देखें।',
+    te: 'ఈ వివరాలతో ABHA ఏదీ దొరకలేదు. ABHA కార్డుతో సరిచూడండి.',
+  },
+  abha_otp_wrong: {
+    status: 422,
+    en: 'That OTP is not right. Check the SMS from ABHA and try again.',
+    hi: 'यह OTP सही नहीं है। ABHA का SMS देखकर फिर से डालें।',
+    te: 'ఈ OTP సరైనది కాదు. ABHA పంపిన SMS చూసి మళ్లీ ఇవ్వండి.',
+  },
+  abha_otp_expired: {
+    status: 422,
+    en: 'That OTP has expired. Ask for a new one.',
+    hi: 'इस OTP का समय ख़त्म हो गया। नया OTP मँगाएँ।',
+    te: 'ఈ OTP గడువు ముగిసింది. కొత్తది అడగండి.',
+  },
+  abha_locked: {
+    status: 429,
+    en: 'This ABHA is locked after too many wrong OTPs. Try again in 30 minutes.',
+    hi: 'कई बार ग़लत OTP डालने से यह ABHA लॉक हो गया है। 30 मिनट बाद फिर से कोशिश करें।',
+    te: 'చాలాసార్లు తప్పు OTP ఇవ్వడంతో ఈ ABHA లాక్ అయింది. 30 నిమిషాల తర్వాత ప్రయత్నించండి.',
+  },
+  abha_unavailable: {
+    status: 503,
+    en: 'The national ABHA service is not answering. Nothing was changed. Try again later.',
+    hi: 'सरकारी ABHA सेवा अभी जवाब नहीं दे रही। कुछ नहीं बदला है। बाद में फिर से कोशिश करें।',
+    te: 'ప్రభుత్వ ABHA సేవ ఇప్పుడు స్పందించడం లేదు. ఏమీ మారలేదు. తర్వాత మళ్లీ ప్రయత్నించండి.',
+  },
 } satisfies ProblemTable;
 
 export const PEOPLE_FIELD_ERRORS = {
@@ -117,9 +177,9 @@ export const PEOPLE_FIELD_ERRORS = {
     te: 'ఇది మీ నంబరే. వారు మీ ఫోనే వాడితే దీన్ని ఖాళీగా వదిలేయండి, వారు స్వయంగా అనుమతి ఇవ్వవచ్చు.',
   },
   phone_locked: {
-    en: 'They have confirmed their number, so you cannot change it.',
-    hi: 'वे अपना नंबर पक्का कर चुके हैं, इसलिए आप इसे नहीं बदल सकते।',
-    te: 'వారు తమ నంబర్‌ను నిర్ధారించారు, కాబట్టి మీరు దాన్ని మార్చలేరు.',
+    en: 'This number protects their records, so only the Kushalam team can change it.',
+    hi: 'इस नंबर से उनके रिकॉर्ड सुरक्षित हैं, इसलिए इसे सिर्फ़ कुशलम की टीम बदल सकती है।',
+    te: 'ఈ నంబర్ వారి రికార్డులకు రక్షణ, కాబట్టి దీన్ని కుశలం బృందం మాత్రమే మార్చగలదు.',
   },
   phone_in_use: {
     en: 'This number already has an account.',
@@ -130,5 +190,20 @@ export const PEOPLE_FIELD_ERRORS = {
     en: 'You must be 18 or over. A parent or guardian can add you to their family.',
     hi: 'आपकी उम्र 18 या ज़्यादा होनी चाहिए। माता-पिता या अभिभावक आपको अपने परिवार में जोड़ सकते हैं।',
     te: 'మీకు 18 ఏళ్లు నిండి ఉండాలి. తల్లిదండ్రులు లేదా సంరక్షకులు మిమ్మల్ని తమ కుటుంబంలో చేర్చవచ్చు.',
+  },
+  detail_locked: {
+    en: 'Only they, or the Kushalam team, can change this now.',
+    hi: 'अब इसे सिर्फ़ वे ख़ुद या कुशलम की टीम बदल सकती है।',
+    te: 'ఇప్పుడు దీన్ని వారు లేదా కుశలం బృందం మాత్రమే మార్చగలరు.',
+  },
+  invalid_abha_number: {
+    en: 'An ABHA number has 14 digits.',
+    hi: 'ABHA नंबर में 14 अंक होते हैं।',
+    te: 'ABHA నంబర్‌లో 14 అంకెలు ఉంటాయి.',
+  },
+  invalid_abha_address: {
+    en: 'An ABHA address has 4 to 32 letters, digits, dots or underscores, then @abdm.',
+    hi: 'ABHA पते में 4 से 32 अंग्रेज़ी अक्षर, अंक, बिंदु या _ होते हैं, और आख़िर में @abdm।',
+    te: 'ABHA చిరునామాలో 4 నుంచి 32 ఇంగ్లీష్ అక్షరాలు, అంకెలు, చుక్కలు లేదా _ ఉండి, చివర @abdm ఉంటుంది.',
   },
 } satisfies FieldErrorTable;

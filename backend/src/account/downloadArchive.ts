@@ -1,0 +1,54 @@
+import type {accountRoutes} from '@kushalam/domain/contract/account';
+import {HOUR_MINUTES, toIndiaDate} from '@kushalam/domain/time';
+import {requirePatientAccess} from '../people/access/requirePatientAccess';
+import type {Context} from '../platform/context';
+import type {Transaction} from '../platform/database';
+import type {Download, RouteRequest} from '../platform/http/endpoint';
+import {consumeRateLimit} from '../platform/rateLimit';
+import {createZipStream} from './createZipStream';
+import {
+  listAccountEntries,
+  listPatientEntries,
+  type ArchiveEntry,
+} from './listArchiveEntries';
+
+const HOURLY_LIMIT = 10;
+
+async function listFamilyEntries(
+  transaction: Transaction,
+  userId: string,
+): Promise<ArchiveEntry[]> {
+  const patients = await transaction.query<{id: string; name: string}>(
+    `SELECT id, name FROM patient_access access JOIN patients ON patients.id = access.patient_id
+     WHERE access.user_id = $1`,
+    [userId],
+  );
+  const entries = await listAccountEntries(transaction, userId);
+  for (const patient of patients) {
+    entries.push(...(await listPatientEntries(transaction, patient)));
+  }
+  return entries;
+}
+
+export async function downloadArchive(
+  context: Context,
+  {user, query: {memberId}}: RouteRequest<typeof accountRoutes.downloadArchive>,
+): Promise<Download> {
+  const entries = await context.database.runTransaction(async transaction => {
+    await consumeRateLimit(transaction, {
+      key: `archive:${user.id}`,
+      limit: HOURLY_LIMIT,
+      windowMinutes: HOUR_MINUTES,
+    });
+    if (!memberId) {
+      return listFamilyEntries(transaction, user.id);
+    }
+    const patient = await requirePatientAccess(transaction, user.id, memberId);
+    return listPatientEntries(transaction, patient);
+  });
+  return {
+    fileName: `Kushalam ${toIndiaDate(context.clock.now())}.zip`,
+    contentType: 'application/zip',
+    content: createZipStream(context, entries),
+  };
+}
