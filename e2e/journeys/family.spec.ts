@@ -181,7 +181,7 @@ test('a father who declines can be asked again', async ({
   await expectHeading(fatherPhone, 'Asha asks to manage your care');
 });
 
-test("a father who revokes consent leaves his daughter's Home at once", async ({
+test("a father who revokes consent with one tap leaves his daughter's Home at once", async ({
   server,
   openPhone,
 }) => {
@@ -197,10 +197,15 @@ test("a father who revokes consent leaves his daughter's Home at once", async ({
   await fatherPhone.page
     .getByRole('button', {name: 'Who manages my care'})
     .click();
-  await confirmAction(fatherPhone, 'Withdraw consent');
+  await fatherPhone.page
+    .getByRole('button', {name: 'Withdraw consent'})
+    .click();
 
   await expectHeading(daughterPhone, 'Asha');
   await expect(switchButton).toBeHidden();
+  await expect(
+    fatherPhone.page.getByRole('button', {name: 'Give consent again'}),
+  ).toBeVisible();
 });
 
 test('a father approves for his wife, who shares his number, without sharing his own records', async ({

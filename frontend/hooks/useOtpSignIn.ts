@@ -1,6 +1,8 @@
 import {authRoutes} from '@kushalam/domain/contract/auth';
 import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
+import type {z} from 'zod';
+import {hasErrorCode} from '../utils/apiError';
 import {showToast} from '../utils/toast';
 import {useApiMutation} from './useApiMutation';
 import {useCountdown, type Countdown} from './useCountdown';
@@ -10,10 +12,13 @@ import {useServices} from './useServices';
 
 const RESEND_DELAY_SECONDS = 30;
 
-const codeFormSchema = authRoutes.verifyOtp.body.pick({code: true});
+const codeFormSchema = authRoutes.verifyOtp.body.pick({code: true, dob: true});
+type CodeForm = z.infer<typeof codeFormSchema>;
 
 interface OtpSignIn {
-  form: SchemaForm<{code: string}, {code: string}>;
+  form: SchemaForm<CodeForm, CodeForm>;
+  /** True once the server has asked for the date of birth of a dormant account. */
+  isDobRequired: boolean;
   /** Runs while the server refuses every code for this number. */
   cooldown: Countdown;
   resend: {
@@ -31,6 +36,7 @@ export function useOtpSignIn(phone: string): OtpSignIn {
   const cooldown = useCountdown();
   const delay = useCountdown(RESEND_DELAY_SECONDS);
   const [resendError, setResendError] = useState<unknown>(null);
+  const [isDobRequired, setIsDobRequired] = useState(false);
 
   const verifyOtp = useApiMutation(authRoutes.verifyOtp, {
     onSuccess: session => sessionStore.getState().startSession(session),
@@ -38,11 +44,17 @@ export function useOtpSignIn(phone: string): OtpSignIn {
   });
   const form = useSchemaForm(codeFormSchema, {
     defaultValues: {code: ''},
-    onSubmit({code}) {
+    async onSubmit({code, dob}) {
       setResendError(null);
-      return verifyOtp
-        .mutateAsync({body: {phone, code, language}})
-        .catch(cooldown.catchRateLimit);
+      try {
+        await verifyOtp.mutateAsync({body: {phone, code, dob, language}});
+      } catch (error) {
+        if (hasErrorCode(error, 'dob_required') && !isDobRequired) {
+          setIsDobRequired(true);
+        } else {
+          cooldown.catchRateLimit(error);
+        }
+      }
     },
   });
   const requestOtp = useApiMutation(authRoutes.requestOtp, {
@@ -64,6 +76,7 @@ export function useOtpSignIn(phone: string): OtpSignIn {
 
   return {
     form,
+    isDobRequired,
     cooldown,
     resend: {
       sendCode,

@@ -1,6 +1,7 @@
 import {
   authRoutes,
   patientMatchSchema,
+  PRIVACY_NOTICE_VERSION,
   profileSchema,
   type PatientMatch,
 } from '@kushalam/domain/contract/auth';
@@ -31,7 +32,12 @@ export function useProfileForm(): ProfileForm {
   });
 
   const form = useSchemaForm(profileSchema, {
-    defaultValues: {name: '', dob: ''},
+    // This form is reached only by agreeing to the privacy notice.
+    defaultValues: {
+      name: '',
+      dob: '',
+      privacyNoticeVersion: PRIVACY_NOTICE_VERSION,
+    },
     async onSubmit(profile) {
       // An answer holds for one submission: the date of birth may be edited after it.
       const patientId = matchAnswer.current;

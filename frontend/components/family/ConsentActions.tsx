@@ -6,6 +6,7 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useMemberPermissions} from '../../hooks/account/useMemberPermissions';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCountdown} from '../../hooks/useCountdown';
 import {getProblem} from '../../utils/apiError';
@@ -28,12 +29,12 @@ export default function ConsentActions({
   const navigation = useNavigation();
   const cooldown = useCountdown();
   const [isPhoneSheetOpen, setIsPhoneSheetOpen] = useState(false);
-  const {id, name, phone, consent, consentMethod} = member;
+  const {id, name, phone, consent} = member;
+  const canEditPhone = useMemberPermissions(id).data?.canEditPhone ?? !phone;
   const requestConsent = useApiMutation(familyRoutes.requestConsent, {
     onSuccess: () => showToast({title: t('family.member.askedAgain', {name})}),
   });
   const isRateLimited = !!getProblem(requestConsent.error)?.retryAfterSeconds;
-  const isPhoneConfirmed = consentMethod === 'app' || consentMethod === 'code';
   const phoneLabel = t(
     phone ? 'family.member.correctPhone' : 'family.member.addPhone',
   );
@@ -81,7 +82,7 @@ export default function ConsentActions({
             onPress={askAgain}
           />
         ) : null}
-        {!isPhoneConfirmed && (
+        {canEditPhone && (
           <Button
             variant="secondary"
             label={phoneLabel}

@@ -17,23 +17,26 @@ import Sheet from '../Sheet';
 import Text from '../Text';
 import PermissionList from './PermissionList';
 
+interface ConsentCardProps {
+  consent: Consent;
+  onRevoked: () => void;
+}
+
 /** A request to approve or decline, or a consent to withdraw. */
 export default function ConsentCard({
   consent,
-}: {
-  consent: Consent;
-}): ReactElement {
+  onRevoked,
+}: ConsentCardProps): ReactElement {
   const {t} = useTranslation();
   const [openSheet, setOpenSheet] = useState<'identity' | 'refusal'>();
   const closeSheet = (): void => setOpenSheet(undefined);
+  const isPending = consent.state === 'pending';
   const approve = useApiMutation(familyRoutes.approveConsent);
   const revoke = useApiMutation(familyRoutes.revokeConsent, {
-    onSuccess: closeSheet,
+    onSuccess: isPending ? closeSheet : onRevoked,
   });
   const params = {id: consent.id};
   const names = {manager: consent.managerName, patient: consent.patientName};
-  const isPending = consent.state === 'pending';
-  const refusal = isPending ? 'decline' : 'revoke';
 
   function approveRequest(asSelf: boolean): void {
     closeSheet();
@@ -54,15 +57,15 @@ export default function ConsentCard({
         </View>
       </Row>
       <PermissionList />
-      <ErrorText error={approve.error} />
-      <ButtonRow>
-        <Button
-          variant="secondary"
-          label={t(`family.consents.${refusal}`)}
-          disabled={approve.isPending}
-          onPress={() => setOpenSheet('refusal')}
-        />
-        {isPending && (
+      <ErrorText error={isPending ? approve.error : revoke.error} />
+      {isPending ? (
+        <ButtonRow>
+          <Button
+            variant="secondary"
+            label={t('family.consents.decline')}
+            disabled={approve.isPending}
+            onPress={() => setOpenSheet('refusal')}
+          />
           <Button
             label={t('family.consents.approve')}
             isLoading={approve.isPending}
@@ -70,8 +73,15 @@ export default function ConsentCard({
               consent.isOwn ? approveRequest(true) : setOpenSheet('identity')
             }
           />
-        )}
-      </ButtonRow>
+        </ButtonRow>
+      ) : (
+        <Button
+          variant="secondary"
+          label={t('family.consents.revoke')}
+          isLoading={revoke.isPending}
+          onPress={() => revoke.mutate({params})}
+        />
+      )}
       <Sheet
         isVisible={openSheet === 'identity'}
         title={t('family.consents.whoTitle', names)}
@@ -90,9 +100,9 @@ export default function ConsentCard({
       </Sheet>
       <ConfirmDialog
         isVisible={openSheet === 'refusal'}
-        title={t(`family.consents.${refusal}Title`)}
-        message={t(`family.consents.${refusal}Message`, names)}
-        confirmLabel={t(`family.consents.${refusal}`)}
+        title={t('family.consents.declineTitle')}
+        message={t('family.consents.declineMessage', names)}
+        confirmLabel={t('family.consents.decline')}
         isLoading={revoke.isPending}
         error={revoke.error}
         onConfirm={() => revoke.mutate({params})}

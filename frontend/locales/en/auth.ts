@@ -23,6 +23,8 @@ export const auth = {
     resend: 'Send a new code',
     resendIn: 'No SMS? You can ask for a new code in {{time}}.',
     resent: 'A new code is on its way',
+    dobHint:
+      'This account has not been used for a while, so we check that it is you.',
   },
   privacy: {
     title: 'Your privacy',
@@ -41,12 +43,12 @@ export const auth = {
     audience: {
       title: 'Who sees it',
       message:
-        'You, and the relatives you give consent to. A lab sees only what it needs for your booking. Our staff see a booking when it needs their help.',
+        'You, and the relatives you give consent to. A doctor, lab, care assistant or pharmacy sees only what your booking needs. Our staff see a booking when it needs their help.',
     },
     control: {
       title: 'You decide',
       message:
-        'Withdraw a consent at any time under Family. Signing out removes your records from this phone.',
+        'Withdraw a consent at any time under Family. In Settings, download your data or delete your account. After 30 days only the amounts paid remain, without your name.',
     },
   },
   profile: {
@@ -59,5 +61,11 @@ export const auth = {
       'A relative already looks after someone with your number and date of birth. If that is you, those records become yours.',
     confirm: 'Yes, I am {{name}}',
     reject: 'No, that is someone else',
+  },
+  contact: {
+    title: 'Contact us',
+    message:
+      '{{name}} runs this service, and answers questions, corrections and complaints about your data.',
+    email: 'Email',
   },
 };

@@ -118,8 +118,54 @@ export const family = {
     asOther: 'They share my number, and agree',
     declineTitle: 'Decline this request?',
     declineMessage: '{{manager}} will be told, and will see no records.',
-    revokeTitle: 'Withdraw consent?',
-    revokeMessage:
-      '{{manager}} will be told, and will stop seeing the records at once. Bookings already paid for go ahead.',
+    revoked:
+      '{{manager}} has been told, and no longer sees the records. Bookings already paid for go ahead.',
+    undo: 'Give consent again',
+  },
+  edit: {
+    title: 'Edit details',
+    locked: {
+      ownPhone:
+        'Have a new mobile number? Contact us, and we will move your account to it.',
+      details: 'Only {{name}} can change their name and other details.',
+      identity:
+        "The date of birth and mobile number protect {{name}}'s records. To correct them, contact us.",
+    },
+  },
+  remove: {
+    action: 'Remove from family',
+    title: 'Remove {{name}}?',
+    message:
+      'You will stop managing care for {{name}}. No records are deleted.',
+    purgeTitle: 'Their records will be deleted in 30 days',
+    purgeMessage:
+      '{{name}} has no account and no other carer. You lose access at once, and cannot undo this.',
+    downloadFirst: 'Download their records first',
+    confirm: 'Remove',
+    removed: '{{name}} was removed',
+    liveBooking:
+      'You have a booking or refund under way for {{name}}. You can remove them once it is finished.',
+    openBookings: 'See bookings',
+  },
+  history: {
+    title: 'History of consent',
+    emptyTitle: 'Nothing yet',
+    emptyMessage:
+      'Every request to your number, and every answer, is kept here.',
+    deletedManager: 'A former carer',
+    kinds: {
+      not_required: '{{manager}} was recorded as guardian of {{patient}}',
+      pending: '{{manager}} asked {{patient}} for consent',
+      granted: '{{manager}} got consent from {{patient}}',
+      declined: "{{manager}}'s request was declined by {{patient}}",
+      revoked: "{{manager}}'s access was withdrawn by {{patient}}",
+      ended: '{{manager}} is no longer linked to {{patient}}',
+      restored: '{{manager}} is linked to {{patient}} again',
+    },
+    methods: {
+      app: 'In the app',
+      code: 'By SMS code',
+      in_person: 'In person',
+    },
   },
 };

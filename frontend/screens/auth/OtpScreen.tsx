@@ -1,6 +1,9 @@
 import {formatPhone} from '@kushalam/domain/phone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import OperatorContact from '../../components/auth/OperatorContact';
+import ResendButton from '../../components/auth/ResendButton';
+import BirthDateField from '../../components/BirthDateField';
 import Button from '../../components/Button';
 import CodeField from '../../components/CodeField';
 import CooldownCallout from '../../components/CooldownCallout';
@@ -14,22 +17,7 @@ import {isRetryable} from '../../utils/apiError';
 export default function OtpScreen({route}: ScreenProps<'Otp'>): ReactElement {
   const {t} = useTranslation();
   const {phone} = route.params;
-  const {form, cooldown, resend} = useOtpSignIn(phone);
-
-  const resendControl = resend.delay.isRunning ? (
-    <Text variant="small" color="muted">
-      {t('auth.otp.resendIn', {time: resend.delay.label})}
-    </Text>
-  ) : (
-    <Button
-      variant="link"
-      icon="refresh"
-      isCompact
-      label={t('auth.otp.resend')}
-      isLoading={resend.isPending}
-      onPress={resend.sendCode}
-    />
-  );
+  const {form, isDobRequired, cooldown, resend} = useOtpSignIn(phone);
 
   return (
     <Screen
@@ -59,9 +47,23 @@ export default function OtpScreen({route}: ScreenProps<'Otp'>): ReactElement {
         readOnly={cooldown.isRunning}
         onComplete={form.submit}
       />
+      {isDobRequired && (
+        <BirthDateField
+          control={form.control}
+          name="dob"
+          hint={t('auth.otp.dobHint')}
+        />
+      )}
       <ErrorText error={resend.error ?? form.submitError} />
       <CooldownCallout cooldown={cooldown} />
-      {!cooldown.isRunning && resendControl}
+      {!cooldown.isRunning && (
+        <ResendButton
+          delay={resend.delay}
+          isLoading={resend.isPending}
+          onPress={resend.sendCode}
+        />
+      )}
+      {isDobRequired && <OperatorContact />}
     </Screen>
   );
 }

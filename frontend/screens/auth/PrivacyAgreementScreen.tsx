@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import OperatorContact from '../../components/auth/OperatorContact';
 import PrivacyNotice from '../../components/auth/PrivacyNotice';
 import Button from '../../components/Button';
 import Screen from '../../components/Screen';
@@ -21,6 +22,7 @@ export default function PrivacyAgreementScreen({
         />
       }>
       <PrivacyNotice />
+      <OperatorContact />
       <Button
         variant="link"
         label={t('auth.privacy.decline')}

@@ -1,5 +1,4 @@
 import {
-  FAMILY_RELATIONS,
   familyRoutes,
   hasConsent,
   newMemberSchema,
@@ -16,6 +15,7 @@ import ChoiceField from '../../components/ChoiceField';
 import DiscardGuard from '../../components/DiscardGuard';
 import ErrorMessage from '../../components/ErrorMessage';
 import ErrorText from '../../components/ErrorText';
+import RelationField from '../../components/family/RelationField';
 import GenderField from '../../components/GenderField';
 import NameField from '../../components/NameField';
 import Screen from '../../components/Screen';
@@ -107,15 +107,7 @@ export default function AddMemberScreen({
           />
         </>
       )}
-      <ChoiceField
-        control={control}
-        name="relation"
-        label={t('family.add.relation')}
-        options={FAMILY_RELATIONS.map(value => ({
-          value,
-          label: t(`family.relations.${value}`),
-        }))}
-      />
+      <RelationField control={control} name="relation" />
       <GenderField
         control={control}
         name="gender"

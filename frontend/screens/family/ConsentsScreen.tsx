@@ -1,30 +1,55 @@
-import type {ReactElement} from 'react';
+import type {Consent} from '@kushalam/domain/contract/family';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
 import ConsentCard from '../../components/family/ConsentCard';
+import RevocationNotice from '../../components/family/RevocationNotice';
+import ListGroup from '../../components/ListGroup';
+import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useConsents} from '../../hooks/useConsents';
+import type {ScreenProps} from '../../navigation/routes';
 
-export default function ConsentsScreen(): ReactElement {
+export default function ConsentsScreen({
+  navigation,
+}: ScreenProps<'Consents'>): ReactElement {
   const {t} = useTranslation();
   const consents = useConsents();
+  const [revokedConsent, setRevokedConsent] = useState<Consent>();
+
   return (
     <Screen title={t('family.consents.title')} query={consents}>
       <QueryView query={consents}>
-        {({items}) =>
-          items.length === 0 ? (
-            <EmptyState
-              picture="shield"
-              title={t('family.consents.emptyTitle')}
-              message={t('family.consents.emptyMessage')}
-            />
-          ) : (
-            items.map(consent => (
-              <ConsentCard key={consent.id} consent={consent} />
-            ))
-          )
-        }
+        {({items}) => (
+          <>
+            {revokedConsent &&
+              !items.some(({id}) => id === revokedConsent.id) && (
+                <RevocationNotice consent={revokedConsent} />
+              )}
+            {items.length === 0 && (
+              <EmptyState
+                picture="shield"
+                title={t('family.consents.emptyTitle')}
+                message={t('family.consents.emptyMessage')}
+              />
+            )}
+            {items.map(consent => (
+              <ConsentCard
+                key={consent.id}
+                consent={consent}
+                onRevoked={() => setRevokedConsent(consent)}
+              />
+            ))}
+            <ListGroup>
+              <ListRow
+                icon="history"
+                title={t('family.history.title')}
+                onPress={() => navigation.navigate('ConsentHistory')}
+              />
+            </ListGroup>
+          </>
+        )}
       </QueryView>
     </Screen>
   );

@@ -7,6 +7,7 @@ import EmptyFamilyPrompt from '../../components/home/EmptyFamilyPrompt';
 import ListGroup from '../../components/ListGroup';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import {useAbhaCards} from '../../hooks/account/useAbhaCards';
 import {useMembers} from '../../hooks/useMembers';
 import type {TabProps} from '../../navigation/routes';
 
@@ -15,6 +16,8 @@ export default function FamilyScreen({
 }: TabProps<'Family'>): ReactElement {
   const {t} = useTranslation();
   const members = useMembers();
+  // Keeps every card on the phone, so that one opens offline the first time.
+  useAbhaCards();
   const hasRelatives = (members.data?.items.length ?? 0) > 1;
   return (
     <Screen

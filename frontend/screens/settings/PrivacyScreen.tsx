@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import OperatorContact from '../../components/auth/OperatorContact';
 import PrivacyNotice from '../../components/auth/PrivacyNotice';
 import Screen from '../../components/Screen';
 
@@ -8,6 +9,7 @@ export default function PrivacyScreen(): ReactElement {
   return (
     <Screen title={t('auth.privacy.title')}>
       <PrivacyNotice />
+      <OperatorContact />
     </Screen>
   );
 }

@@ -4,13 +4,18 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
-import ConfirmDialog from '../../components/ConfirmDialog';
+import EasyHomeSetting from '../../components/home/EasyHomeSetting';
 import LanguagePicker from '../../components/LanguagePicker';
 import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
-import {useSignOut, useUser} from '../../hooks/useSession';
+import ArchiveButton from '../../components/settings/ArchiveButton';
+import SignOutDialog from '../../components/settings/SignOutDialog';
+import Sheet from '../../components/Sheet';
+import Text from '../../components/Text';
+import {useMembers} from '../../hooks/useMembers';
+import {useUser} from '../../hooks/useSession';
 import type {ScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme';
 
@@ -19,8 +24,12 @@ export default function SettingsScreen({
 }: ScreenProps<'Settings'>): ReactElement {
   const {t} = useTranslation();
   const user = useUser();
-  const signOut = useSignOut();
-  const [isConfirmingSignOut, setIsConfirmingSignOut] = useState(false);
+  const ownMember = useMembers().data?.items.find(
+    member => member.relation === 'self',
+  );
+  const [openSheet, setOpenSheet] = useState<'archive' | 'signOut'>();
+  const closeSheet = (): void => setOpenSheet(undefined);
+  const isFamilyAccount = user?.role === 'patient';
 
   return (
     <Screen title={t('settings.title')}>
@@ -30,31 +39,64 @@ export default function SettingsScreen({
             leading={<Avatar name={user.name} />}
             title={user.name}
             subtitle={formatPhone(user.phone)}
+            onPress={
+              ownMember &&
+              (() =>
+                navigation.navigate('EditMember', {memberId: ownMember.id}))
+            }
           />
         </Card>
       ) : null}
       <SectionTitle title={t('common.fields.language')} />
-      <LanguagePicker layout="list" />
+      <LanguagePicker layout="wrap" />
+      <Text variant="small" color="muted">
+        {t('settings.languageHint')}
+      </Text>
+      {isFamilyAccount && <EasyHomeSetting />}
       <ListGroup>
+        {isFamilyAccount && (
+          <ListRow
+            icon="notifications-none"
+            title={t('settings.notices.title')}
+            onPress={() => navigation.navigate('NoticePreferences')}
+          />
+        )}
         <ListRow
           icon="lock-outline"
           title={t('auth.privacy.title')}
+          subtitle={t('settings.privacyHint')}
           onPress={() => navigation.navigate('Privacy')}
         />
+        {isFamilyAccount && (
+          <ListRow
+            icon="download"
+            title={t('account.archive.title')}
+            onPress={() => setOpenSheet('archive')}
+          />
+        )}
+      </ListGroup>
+      <ListGroup>
         <ListRow
           icon="logout"
           title={t('settings.signOut')}
-          onPress={() => setIsConfirmingSignOut(true)}
+          onPress={() => setOpenSheet('signOut')}
         />
+        {isFamilyAccount && (
+          <ListRow
+            icon="delete-outline"
+            title={t('account.deletion.title')}
+            onPress={() => navigation.navigate('DeleteAccount')}
+          />
+        )}
       </ListGroup>
-      <ConfirmDialog
-        isVisible={isConfirmingSignOut}
-        title={t('settings.signOutTitle')}
-        message={t('settings.signOutMessage')}
-        confirmLabel={t('settings.signOut')}
-        onConfirm={signOut}
-        onCancel={() => setIsConfirmingSignOut(false)}
-      />
+      <Sheet
+        isVisible={openSheet === 'archive'}
+        title={t('account.archive.title')}
+        onClose={closeSheet}
+        footer={<ArchiveButton label={t('account.archive.submit')} />}>
+        <Text>{t('account.archive.message')}</Text>
+      </Sheet>
+      {openSheet === 'signOut' && <SignOutDialog onClose={closeSheet} />}
     </Screen>
   );
 }

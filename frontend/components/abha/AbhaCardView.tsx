@@ -1,0 +1,105 @@
+import {formatAbhaNumber} from '@kushalam/domain/abha';
+import type {AbhaCard} from '@kushalam/domain/contract/abha';
+import {matchPatientName} from '@kushalam/domain/results/patientName';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import QRCode from 'react-native-qrcode-svg';
+import {useFormat} from '../../hooks/useFormat';
+import {colors, spacing} from '../../theme';
+import Badge from '../Badge';
+import Callout from '../Callout';
+import Card from '../Card';
+import Row from '../Row';
+import Text from '../Text';
+
+/** Fits inside the card on a 320 px screen. */
+const QR_SIZE = 232;
+
+interface AbhaCardViewProps {
+  card: AbhaCard;
+  memberName: string;
+}
+
+function CardField({
+  label,
+  value,
+}: {
+  label: string;
+  value: string;
+}): ReactElement {
+  return (
+    <View style={styles.field}>
+      <Text variant="small" color="sage">
+        {label}
+      </Text>
+      <Text variant="heading" color="white" selectable>
+        {value}
+      </Text>
+    </View>
+  );
+}
+
+export default function AbhaCardView({
+  card: {name, dob, gender, abhaNumber, abhaAddress, qrText},
+  memberName,
+}: AbhaCardViewProps): ReactElement {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const details = [
+    gender && t(`common.genders.${gender}`),
+    dob && format.date(dob),
+  ];
+
+  return (
+    <>
+      {matchPatientName(name, memberName) === 'mismatch' && (
+        <Callout
+          icon="info-outline"
+          message={t('abha.otherName', {name, memberName})}
+        />
+      )}
+      <Card tone="ink" style={styles.card}>
+        <Row justify="space-between" align="flex-start" wrap>
+          <View style={styles.field}>
+            <Text variant="title" color="white" headingLevel={2}>
+              {name}
+            </Text>
+            <Text variant="small" color="sage">
+              {details.filter(Boolean).join(' · ')}
+            </Text>
+          </View>
+          <Badge icon="verified" label={t('abha.linked')} />
+        </Row>
+        <Card isInner tone="white" style={styles.qrBox}>
+          <View accessible role="img" aria-label={t('abha.qrLabel')}>
+            <QRCode
+              value={qrText}
+              size={QR_SIZE}
+              quietZone={spacing.md}
+              color={colors.ink}
+            />
+          </View>
+        </Card>
+        {abhaNumber ? (
+          <CardField
+            label={t('abha.number')}
+            value={formatAbhaNumber(abhaNumber)}
+          />
+        ) : null}
+        {abhaAddress ? (
+          <CardField label={t('abha.address')} value={abhaAddress} />
+        ) : null}
+      </Card>
+      <Text variant="small" color="muted" align="center">
+        {t('abha.usage')}
+      </Text>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  field: {flexShrink: 1},
+  qrBox: {alignItems: 'center', paddingHorizontal: 0},
+});

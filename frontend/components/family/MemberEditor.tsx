@@ -1,0 +1,112 @@
+import {
+  familyRoutes,
+  memberChangesSchema,
+  type Member,
+  type MemberPermissions,
+} from '@kushalam/domain/contract/family';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useApiMutation} from '../../hooks/useApiMutation';
+import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {LANGUAGE_OPTIONS} from '../../locales';
+import OperatorContact from '../auth/OperatorContact';
+import BirthDateField from '../BirthDateField';
+import Button from '../Button';
+import Callout from '../Callout';
+import ChoiceField from '../ChoiceField';
+import DiscardGuard from '../DiscardGuard';
+import ErrorText from '../ErrorText';
+import GenderField from '../GenderField';
+import NameField from '../NameField';
+import Screen from '../Screen';
+import RelationField from './RelationField';
+
+interface MemberEditorProps {
+  member: Member;
+  permissions: MemberPermissions;
+}
+
+function getLockReason({
+  member,
+  permissions,
+}: MemberEditorProps): 'ownPhone' | 'details' | 'identity' | null {
+  if (member.relation === 'self') {
+    return 'ownPhone';
+  }
+  if (!permissions.canEditDetails) {
+    return 'details';
+  }
+  return permissions.canEditDob ? null : 'identity';
+}
+
+export default function MemberEditor({
+  member,
+  permissions,
+}: MemberEditorProps): ReactElement {
+  const {t} = useTranslation();
+  const navigation = useNavigation();
+  const {id, name, dob, gender, language} = member;
+  const relation = member.relation === 'self' ? undefined : member.relation;
+  const {canEditDetails, canEditDob} = permissions;
+  const lockReason = getLockReason({member, permissions});
+  const updateMember = useApiMutation(familyRoutes.updateMember);
+  const form = useSchemaForm(memberChangesSchema, {
+    defaultValues: {
+      relation,
+      ...(canEditDetails && {name, gender, language}),
+      ...(canEditDob && {dob}),
+    },
+    async onSubmit(body) {
+      await updateMember.mutateAsync({params: {id}, body});
+      if (navigation.isFocused()) {
+        navigation.goBack();
+      }
+    },
+  });
+  const {control} = form;
+
+  return (
+    <Screen
+      title={t('family.edit.title')}
+      subtitle={name}
+      footer={
+        <>
+          <ErrorText error={form.submitError} />
+          <Button
+            label={t('common.save')}
+            isLoading={form.isSubmitting}
+            onPress={form.submit}
+          />
+        </>
+      }>
+      {canEditDetails && <NameField control={control} name="name" />}
+      {canEditDob && <BirthDateField control={control} name="dob" />}
+      {canEditDetails && (
+        <GenderField
+          control={control}
+          name="gender"
+          label={t('common.fields.gender')}
+        />
+      )}
+      {canEditDetails && relation && (
+        <ChoiceField
+          control={control}
+          name="language"
+          label={t('family.add.language')}
+          options={LANGUAGE_OPTIONS}
+        />
+      )}
+      {relation && <RelationField control={control} name="relation" />}
+      {lockReason && (
+        <Callout
+          tone="cream"
+          icon="lock-outline"
+          message={t(`family.edit.locked.${lockReason}`, {name})}
+        />
+      )}
+      {lockReason && canEditDetails && <OperatorContact />}
+      <DiscardGuard when={form.hasUnsavedChanges} />
+    </Screen>
+  );
+}
