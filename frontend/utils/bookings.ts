@@ -34,6 +34,11 @@ export function isBeforeVisit({status}: Tracking): boolean {
   return status === 'created' || status === 'paid' || status === 'confirmed';
 }
 
+/** True while a consult's slot, and not the deadline for joining it, is the time to show. */
+export function isAwaitingSlot({type, nextStep}: Tracking): boolean {
+  return type === 'consult' && nextStep?.step === 'provider_joined';
+}
+
 /** Returns the window that starts at `startsAt`, if it is still offered. */
 export function findWindow(
   availability: Availability | undefined,

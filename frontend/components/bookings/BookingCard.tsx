@@ -5,7 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {spacing} from '../../theme';
-import {needsAttention} from '../../utils/bookings';
+import {isAwaitingSlot, needsAttention} from '../../utils/bookings';
 import Card from '../Card';
 import Row from '../Row';
 import Text from '../Text';
@@ -30,11 +30,9 @@ export default function BookingCard({
       );
     }
     // Until a provider accepts, the visit's time matters more than the acceptance deadline.
-    if (
-      booking.status === 'paid' &&
-      booking.startsAt &&
-      !needsAttention(booking)
-    ) {
+    const isAwaitingAcceptance =
+      booking.status === 'paid' && booking.startsAt && !needsAttention(booking);
+    if (isAwaitingAcceptance || isAwaitingSlot(booking)) {
       return format.window(booking);
     }
     const label = t('bookings.dueLabel', {

@@ -5,7 +5,11 @@ import {StyleSheet, View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing, tones, type Tone} from '../../theme';
-import {isCancelled, needsAttention} from '../../utils/bookings';
+import {
+  isAwaitingSlot,
+  isCancelled,
+  needsAttention,
+} from '../../utils/bookings';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -45,16 +49,20 @@ export default function StatusCard({
           <Row>
             <Icon name={nextStep.isOverdue ? 'alarm' : 'schedule'} />
             <View style={styles.text}>
-              <View accessible style={styles.due}>
-                <Text>
-                  {t('bookings.dueLabel', {
-                    title: format.localize(nextStep.title),
-                  })}
-                </Text>
-                <Text variant="bodyStrong">
-                  {format.dueTime(tracking, nextStep.dueAt)}
-                </Text>
-              </View>
+              {isAwaitingSlot(tracking) ? (
+                <Text variant="bodyStrong">{format.window(tracking)}</Text>
+              ) : (
+                <View accessible style={styles.due}>
+                  <Text>
+                    {t('bookings.dueLabel', {
+                      title: format.localize(nextStep.title),
+                    })}
+                  </Text>
+                  <Text variant="bodyStrong">
+                    {format.dueTime(tracking, nextStep.dueAt)}
+                  </Text>
+                </View>
+              )}
               {nextStep.firstDueAt !== nextStep.dueAt && (
                 <Text variant="smallStrong" color="amber">
                   {t('bookings.firstPromised', {

@@ -8,8 +8,10 @@ import Row from '../Row';
 import Text from '../Text';
 
 interface VisitFactsProps {
-  visit: Pick<Tracking, 'startsAt' | 'endsAt'> &
-    Pick<VisitDetails, 'address' | 'landmark' | 'notes'>;
+  visit: Partial<
+    Pick<Tracking, 'startsAt' | 'endsAt'> &
+      Pick<VisitDetails, 'address' | 'landmark' | 'notes'>
+  >;
 }
 
 /** A visit's time, address and notes, as rows for a card. */

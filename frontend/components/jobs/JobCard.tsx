@@ -6,7 +6,12 @@ import {StyleSheet} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import type {JobActions} from '../../hooks/jobs/useJobActions';
 import {spacing, TOUCH_TARGET} from '../../theme';
-import {isBeforeVisit, joinDetails, needsAttention} from '../../utils/bookings';
+import {
+  isAwaitingSlot,
+  isBeforeVisit,
+  joinDetails,
+  needsAttention,
+} from '../../utils/bookings';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
@@ -51,9 +56,11 @@ export default function JobCard({
         )}
         {showsDueTime && nextStep?.owner === 'provider' && (
           <Text variant="small" color={isOverdue ? 'amber' : 'ink'}>
-            {t('bookings.timeline.due', {
-              time: format.dueTime(job, nextStep.dueAt),
-            })}
+            {isAwaitingSlot(job)
+              ? format.window(job)
+              : t('bookings.timeline.due', {
+                  time: format.dueTime(job, nextStep.dueAt),
+                })}
           </Text>
         )}
       </Touchable>

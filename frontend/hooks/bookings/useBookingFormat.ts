@@ -5,7 +5,7 @@ import {useFormat, type Format} from '../useFormat';
 
 interface BookingFormat extends Format {
   /** "Tomorrow, 7:00 am – 9:00 am". Empty for a booking without a window. */
-  window: (window: Pick<Tracking, 'startsAt' | 'endsAt'>) => string;
+  window: (window: Partial<Pick<Tracking, 'startsAt' | 'endsAt'>>) => string;
   /** "today by 6:00 pm", for the middle of a sentence. */
   deadline: (dueAt: string) => string;
   /** The whole window if the step is due at the window's end, or else the deadline. */

@@ -4,6 +4,7 @@ import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import {useApiQuery} from '../useApiQuery';
 import {useConsentedMembers, useSelectedMember} from '../useMembers';
+import {useBookings} from './useBookings';
 
 export interface VisitDraft {
   member: Member | undefined;
@@ -15,7 +16,10 @@ export interface VisitDraft {
   selectAddress: (addressId: string | null) => void;
 }
 
-/** The patient and address of a visit. They default to Home's member and the newest address. */
+/**
+ * The patient and address of a visit. They default to Home's member and to the
+ * address last used for that patient, or else the newest one.
+ */
 export function useVisitDraft(initial: {
   memberId?: string;
   addressId?: string;
@@ -28,16 +32,19 @@ export function useVisitDraft(initial: {
   );
   const addresses = useApiQuery(addressRoutes.listAddresses, {});
   const savedAddresses = addresses.data?.items ?? [];
+  const usedAddressIds = [...useBookings({memberId}).items]
+    .sort((first, second) => second.createdAt.localeCompare(first.createdAt))
+    .map(booking => booking.addressId);
+  const [preferredAddress] = [addressId, ...usedAddressIds].flatMap(id =>
+    savedAddresses.filter(address => address.id === id),
+  );
 
   return {
     member: members.find(member => member.id === memberId),
     selectMember,
     addresses,
     address:
-      addressId === null
-        ? undefined
-        : (savedAddresses.find(({id}) => id === addressId) ??
-          savedAddresses[0]),
+      addressId === null ? undefined : (preferredAddress ?? savedAddresses[0]),
     selectAddress,
   };
 }

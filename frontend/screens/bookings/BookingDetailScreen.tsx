@@ -1,7 +1,10 @@
-import type {ReactElement} from 'react';
+import {useEffect, useRef, type ReactElement} from 'react';
+import type {ScrollView} from 'react-native';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import ScrollBody from '../../components/ScrollBody';
 import BookingTracker from '../../components/bookings/BookingTracker';
+import BookingChatButton from '../../components/chat/BookingChatButton';
 import {useBooking} from '../../hooks/bookings/useBookings';
 import {useTrackingHeader} from '../../hooks/bookings/useTrackingHeader';
 import type {ScreenProps} from '../../navigation/routes';
@@ -11,17 +14,35 @@ export default function BookingDetailScreen({
 }: ScreenProps<'BookingDetail'>): ReactElement {
   const query = useBooking(route.params.bookingId);
   const header = useTrackingHeader(query.data);
+  const scrollView = useRef<ScrollView>(null);
+  const {status, startsAt, isPayerView} = query.data ?? {};
+
+  // Cancel and Reschedule are at the bottom, and their outcome is the headline at the top.
+  useEffect(() => {
+    scrollView.current?.scrollTo({y: 0, animated: false});
+  }, [status, startsAt]);
+
   return (
-    <Screen {...header} query={query}>
-      <QueryView query={query}>
-        {booking => (
-          <BookingTracker
-            key={booking.id}
-            booking={booking}
-            onPaymentSettled={query.refetch}
-          />
-        )}
-      </QueryView>
+    <Screen
+      {...header}
+      query={query}
+      isScrollable={false}
+      actions={
+        isPayerView === false && (
+          <BookingChatButton bookingId={route.params.bookingId} />
+        )
+      }>
+      <ScrollBody ref={scrollView} onRefresh={query.refetch}>
+        <QueryView query={query}>
+          {booking => (
+            <BookingTracker
+              key={booking.id}
+              booking={booking}
+              onPaymentSettled={query.refetch}
+            />
+          )}
+        </QueryView>
+      </ScrollBody>
     </Screen>
   );
 }

@@ -1,0 +1,59 @@
+import type {Booking} from '@kushalam/domain/contract/bookings';
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import {useFormat} from '../../hooks/useFormat';
+import {useIsOffline} from '../../hooks/useIsOffline';
+import {useNow} from '../../hooks/useNow';
+import Button from '../Button';
+import Text from '../Text';
+import QueueCountdown from './QueueCountdown';
+
+/** What the family waits for or can do now: the slot's hold, the queue or the call. */
+export default function ConsultStatus({
+  booking,
+}: {
+  booking: Booking;
+}): ReactElement | null {
+  const {t} = useTranslation();
+  const format = useFormat();
+  const navigation = useNavigation();
+  const isOffline = useIsOffline();
+  const now = useNow();
+  const {consult, status, startsAt} = booking;
+
+  if (booking.actions.includes('join_call')) {
+    return (
+      <Button
+        icon="videocam"
+        label={t('jobs.actions.join_call')}
+        onPress={() => navigation.navigate('CallRoom', {bookingId: booking.id})}
+      />
+    );
+  }
+  if (consult?.queue) {
+    // A stored position and remaining time would be wrong.
+    return isOffline ? null : <QueueCountdown {...consult.queue} />;
+  }
+  if (status === 'confirmed' && consult?.callOpensAt) {
+    return (
+      <Text align="center">
+        {t('consults.callOpens', {time: format.time(consult.callOpensAt)})}
+      </Text>
+    );
+  }
+  if (status === 'created' && startsAt) {
+    const slot = format.dateTime(startsAt);
+    return (
+      <Text>
+        {consult?.heldUntil && now < new Date(consult.heldUntil)
+          ? t('consults.hold.active', {
+              slot,
+              time: format.time(consult.heldUntil),
+            })
+          : t('consults.hold.ended', {slot})}
+      </Text>
+    );
+  }
+  return null;
+}

@@ -1,0 +1,106 @@
+import {FREQUENCY_NAMES} from '@kushalam/domain/care/consultTexts';
+import {FREQUENCIES} from '@kushalam/domain/contract/prescriptions';
+import {useState, type ReactElement} from 'react';
+import {useWatch} from 'react-hook-form';
+import {useTranslation} from 'react-i18next';
+import {StyleSheet, View} from 'react-native';
+import type {NoteForm} from '../../hooks/consults/useNoteForm';
+import {useLanguage} from '../../hooks/useLanguage';
+import {spacing} from '../../theme';
+import Card from '../Card';
+import ChoiceField from '../ChoiceField';
+import ConfirmDialog from '../ConfirmDialog';
+import IconButton from '../IconButton';
+import Row from '../Row';
+import Text from '../Text';
+import TextField from '../TextField';
+
+interface MedicineFieldsProps extends Pick<NoteForm, 'control'> {
+  index: number;
+  onRemove: () => void;
+}
+
+export default function MedicineFields({
+  control,
+  index,
+  onRemove,
+}: MedicineFieldsProps): ReactElement {
+  const {t} = useTranslation();
+  const language = useLanguage();
+  const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const path = `medicines.${index}` as const;
+  const genericName = useWatch({control, name: `${path}.genericName`});
+  const title = t('consults.medicine.title', {number: index + 1});
+
+  return (
+    <Card role="group" aria-label={title} tone="white" style={styles.card}>
+      <Row justify="space-between" style={styles.header}>
+        <Text variant="bodyStrong" color="forest">
+          {title}
+        </Text>
+        <IconButton
+          variant="plain"
+          icon="delete-outline"
+          label={t('consults.remove', {name: title})}
+          onPress={genericName ? () => setIsRemovalOpen(true) : onRemove}
+        />
+      </Row>
+      <TextField
+        control={control}
+        name={`${path}.genericName`}
+        label={t('consults.medicine.genericName')}
+        autoCapitalize="words"
+        autoCorrect={false}
+      />
+      <Row align="flex-start">
+        {(['strength', 'dose'] as const).map(name => (
+          <View key={name} style={styles.half}>
+            <TextField
+              control={control}
+              name={`${path}.${name}`}
+              label={t(`consults.medicine.${name}`)}
+              hint={t(`consults.medicine.${name}Hint`)}
+              autoCapitalize="none"
+              autoCorrect={false}
+            />
+          </View>
+        ))}
+      </Row>
+      <ChoiceField
+        control={control}
+        name={`${path}.frequency`}
+        label={t('consults.medicine.frequency')}
+        options={FREQUENCIES.map(value => ({
+          value,
+          label: FREQUENCY_NAMES[value][language],
+        }))}
+      />
+      <TextField
+        control={control}
+        name={`${path}.durationDays`}
+        label={t('consults.medicine.durationDays')}
+        inputMode="numeric"
+      />
+      <TextField
+        control={control}
+        name={`${path}.instructions`}
+        label={t('consults.medicine.instructions')}
+        hint={t('consults.medicine.instructionsHint')}
+      />
+      <ConfirmDialog
+        isDestructive
+        isVisible={isRemovalOpen}
+        title={t('consults.medicine.removeTitle', {name: genericName})}
+        confirmLabel={t('common.delete')}
+        onConfirm={onRemove}
+        onCancel={() => setIsRemovalOpen(false)}
+      />
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  card: {gap: spacing.md},
+  header: {marginVertical: -spacing.sm, marginRight: -spacing.sm},
+  half: {flex: 1},
+});
