@@ -4,9 +4,16 @@ import {createCheckoutFeature} from './bookings/checkout/routes';
 import type {BookingHooks} from './bookings/journey/hooks';
 import {createJourneyFeature} from './bookings/journey/routes';
 import {createVisitFeature} from './bookings/visits/routes';
+import {createCallFeature} from './care/calls/routes';
+import {CONSULT_HOOKS, CONSULT_NOW_HOOKS} from './care/consults/hooks';
+import {createConsultFeature} from './care/consults/routes';
+import {HOME_CARE_HOOKS} from './care/home-care/hooks';
+import {createHomeCareFeature} from './care/home-care/routes';
 import {LAB_HOOKS} from './care/labs/hooks';
 import {createReportFeature} from './care/labs/reports/routes';
 import {createLabFeature} from './care/labs/routes';
+import {MEDICINE_HOOKS} from './care/pharmacy/hooks';
+import {createPharmacyFeature} from './care/pharmacy/routes';
 import {createEmergencyFeature} from './health/emergency/routes';
 import {createFileFeature} from './health/files/routes';
 import {createMedicationFeature} from './health/medications/routes';
@@ -27,7 +34,13 @@ import type {Feature} from './platform/feature';
 import type {SocketServerOptions} from './platform/live/startSocketServer';
 import {createPlatformFeature} from './platform/routes';
 
-export const BOOKING_HOOKS: BookingHooks = {lab: LAB_HOOKS};
+export const BOOKING_HOOKS: BookingHooks = {
+  consult: CONSULT_HOOKS,
+  consult_now: CONSULT_NOW_HOOKS,
+  lab: LAB_HOOKS,
+  home_care: HOME_CARE_HOOKS,
+  medicine: MEDICINE_HOOKS,
+};
 
 export interface Services extends SocketServerOptions {
   features: Feature[];
@@ -56,6 +69,10 @@ export function createServices(context: Context): Services {
     createChatFeature(context),
     createLabFeature(bookingContext),
     createReportFeature(readerContext),
+    createConsultFeature(bookingContext),
+    createCallFeature(bookingContext),
+    createHomeCareFeature(bookingContext),
+    createPharmacyFeature(bookingContext),
     createAccountFeature(bookingContext),
   ];
   const routes = features.flatMap(feature =>

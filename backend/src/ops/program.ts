@@ -6,6 +6,7 @@ import {createLogger} from '../platform/logger';
 import {migrateDatabase} from '../platform/migrateDatabase';
 import {ProblemError} from '../platform/problemError';
 import {BOOKING_HOOKS} from '../services';
+import {addAccountCommands} from './accountCommands';
 import {addBookingCommands} from './bookingCommands';
 import {addProviderCommands} from './providerCommands';
 import {addReportCommands} from './reportCommands';
@@ -49,6 +50,7 @@ export async function runOpsProgram(
     .showHelpAfterError();
   addProviderCommands(program, runTransaction, BOOKING_HOOKS);
   addBookingCommands(program, runTransaction, BOOKING_HOOKS);
+  addAccountCommands(program, runTransaction);
   addReportCommands(program);
 
   try {
