@@ -33,6 +33,7 @@ CREATE TABLE bookings (
   amount_paise integer NOT NULL,
   is_paid boolean NOT NULL,
   retained_paise integer NOT NULL,
+  holds_credit boolean NOT NULL,
   provider_id uuid REFERENCES providers,
   record_id uuid REFERENCES records,
   created_at timestamptz NOT NULL,
@@ -64,7 +65,7 @@ CREATE TABLE bookings (
   CONSTRAINT unfinished_booking_has_next_step CHECK (
     finished_at IS NOT NULL OR (wait_owner IS NOT NULL AND due_at IS NOT NULL)
   ),
-  CONSTRAINT ready_report_has_record CHECK (status <> 'report_ready' OR record_id IS NOT NULL)
+  CONSTRAINT completed_booking_has_record CHECK (status NOT IN ('report_ready', 'completed') OR record_id IS NOT NULL)
 );
 CREATE INDEX ON bookings (patient_id, list_group, list_order, id);
 CREATE INDEX ON bookings (provider_id, finished_at DESC) WHERE provider_id IS NOT NULL;

@@ -34,9 +34,9 @@ ALTER TABLE bookings ADD package_credit_id uuid REFERENCES package_credits;
 ALTER TABLE payments
   ALTER booking_id DROP NOT NULL,
   ADD package_credit_id uuid UNIQUE REFERENCES package_credits,
-  ADD CONSTRAINT pays_for_booking_or_package CHECK (num_nonnulls(booking_id, package_credit_id) = 1);
+  ADD CONSTRAINT pays_for_booking_or_package CHECK (num_nonnulls(booking_id, package_credit_id) <= 1);
 CREATE UNIQUE INDEX one_pending_purchase_per_payer ON payments (payer_id)
-  WHERE state = 'pending' AND booking_id IS NULL;
+  WHERE state = 'pending' AND package_credit_id IS NOT NULL;
 
 -- The starter catalogue, in display order.
 INSERT INTO packages (id, type, item_id, credits, price_paise, valid_days, name) VALUES

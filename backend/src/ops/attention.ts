@@ -48,13 +48,13 @@ async function listOverdueBookings(
 
 async function listFailingRefunds(transaction: Transaction): Promise<object[]> {
   const refunds = await transaction.query<{amount: number; since: string}>(
-    `SELECT bookings.reference AS booking, refunds.amount_paise AS amount,
+    `SELECT coalesce(bookings.reference, payments.receipt_number) AS booking, refunds.amount_paise AS amount,
             payments.gateway_ref AS payment, outbox.attempt_count AS attempts,
             refunds.created_at AS since
      FROM outbox
      JOIN refunds ON refunds.id = (outbox.payload ->> 'refundId')::uuid
      JOIN payments ON payments.id = refunds.payment_id
-     JOIN bookings ON bookings.id = payments.booking_id
+     LEFT JOIN bookings ON bookings.id = payments.booking_id
      WHERE outbox.kind = $1 AND (outbox.attempt_count >= $2 OR refunds.due_at <= $3)
      ORDER BY refunds.created_at`,
     [REFUND_MESSAGE_KIND, FAILING_REFUND_ATTEMPT_COUNT, transaction.now],

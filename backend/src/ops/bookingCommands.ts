@@ -25,6 +25,7 @@ import {
   listAttentionItems,
   printAttentionItems,
 } from './attention';
+import {parseRupeeArgument} from './parseRupeeArgument';
 import {requireProvider} from './providerCommands';
 import type {RunTransaction} from './runTransaction';
 
@@ -35,18 +36,6 @@ const REASON_OPTION = [
 const reasonOptionSchema = z.object({reason: createRequiredTextSchema(200)});
 
 type BookingHistory = StoredBooking & {events: BookingEvent[]};
-
-/** Returns paise for rupees as typed: 250, ₹1,299 or 374.50. */
-function parseRupees(input: string): number {
-  const amount = normalizeDigits(input).replace(/[₹\s]/g, '');
-  const amountPaise = Math.round(Number(amount.replaceAll(',', '')) * 100);
-  if (!/^(\d+|[\d,]+,\d{3})(\.\d{1,2})?$/.test(amount) || amountPaise === 0) {
-    throw new InvalidArgumentError(
-      'Expected rupees above zero, such as 250 or 1,299.50.',
-    );
-  }
-  return amountPaise;
-}
 
 async function findBookingId(
   transaction: Transaction,
@@ -172,7 +161,7 @@ export function addBookingCommands(
     .option(
       '--amount <rupees>',
       'refund only this, and let the booking go on',
-      parseRupees,
+      parseRupeeArgument,
     )
     .action((reference: string, options: {amount?: number}) => {
       const {reason} = parseFields(reasonOptionSchema, options);

@@ -1,20 +1,30 @@
 import {phoneSchema} from '@kushalam/domain/contract/fields';
+import {
+  consultantKindSchema,
+  SPECIALTIES,
+} from '@kushalam/domain/contract/providers';
+import {formatRupees} from '@kushalam/domain/money';
 import {PROVIDER_ROLES} from '@kushalam/domain/roles';
 import {normalizeDigits} from '@kushalam/domain/text';
 import {InvalidArgumentError, Option, type Command} from 'commander';
 import {z} from 'zod';
 import type {BookingHooks} from '../bookings/journey/hooks';
-import {releaseProviderJobs} from '../bookings/visits/releaseProviderJobs';
+import {releaseProviderJobs} from '../bookings/journey/releaseProviderJobs';
 import {addProvider, newProviderSchema} from '../people/providers/addProvider';
 import {
   findProviderByPhone,
   listProviders,
   type ProviderSummary,
 } from '../people/providers/listProviders';
+import {
+  setConsultTerms,
+  type ConsultTerms,
+} from '../people/providers/setConsultTerms';
 import {setServiceAreas} from '../people/providers/setServiceAreas';
 import {setVerification} from '../people/providers/setVerification';
 import type {Transaction} from '../platform/database';
 import {parseFields} from '../platform/http/parseInput';
+import {parseRupeeArgument} from './parseRupeeArgument';
 import type {RunTransaction} from './runTransaction';
 
 const phoneArgumentSchema = z.object({phone: phoneSchema});
@@ -56,6 +66,25 @@ function formatPinPrefix(prefix: string): string {
   return prefix.length === 6 ? prefix : `${prefix}*`;
 }
 
+function assertTermsFit(
+  provider: ProviderSummary,
+  {specialty}: ConsultTerms,
+): void {
+  if (!provider.specialty) {
+    throw new InvalidArgumentError(
+      'Only a doctor or nutritionist has a fee and a specialty.',
+    );
+  }
+  if (
+    specialty &&
+    (specialty === 'nutrition') !== (provider.kind === 'nutritionist')
+  ) {
+    throw new InvalidArgumentError(
+      `A ${provider.kind} cannot have the specialty "${specialty}".`,
+    );
+  }
+}
+
 export function addProviderCommands(
   program: Command,
   runTransaction: RunTransaction,
@@ -64,7 +93,7 @@ export function addProviderCommands(
   const group = program
     .command('provider')
     .description(
-      'add, verify, reject and list providers, and set their PIN codes',
+      'add, verify, reject and list providers, and set their PIN codes and fees',
     );
 
   async function updateProvider(
@@ -102,6 +131,15 @@ export function addProviderCommands(
     )
     .action(async (options: unknown) => {
       const newProvider = parseFields(newProviderSchema, options);
+      const {kind, qualifications, registrationNo} = newProvider;
+      if (
+        consultantKindSchema.safeParse(kind).success &&
+        !(qualifications && registrationNo)
+      ) {
+        throw new InvalidArgumentError(
+          `A ${kind} needs --qualifications and --registration-no.`,
+        );
+      }
       const provider = await runTransaction(async transaction => {
         await addProvider(transaction, newProvider);
         return requireProvider(transaction, newProvider.phone);
@@ -145,6 +183,40 @@ export function addProviderCommands(
     });
 
   group
+    .command('set-consult <phone>')
+    .description(
+      "set a doctor's or nutritionist's fee, which lists them for families",
+    )
+    .requiredOption(
+      '--fee <rupees>',
+      'the price of one consult',
+      parseRupeeArgument,
+    )
+    .addOption(new Option('--specialty <specialty>').choices(SPECIALTIES))
+    .action((phone: string, {fee, specialty}: ConsultTerms & {fee: number}) =>
+      updateProvider(phone, async (transaction, providerId) => {
+        const terms = {feePaise: fee, specialty};
+        assertTermsFit(await requireProvider(transaction, phone), terms);
+        await setConsultTerms(transaction, providerId, terms);
+      }),
+    );
+
+  group
+    .command('set-consult-now-fee')
+    .description(
+      'set the price of Consult Now, which is the same for every doctor',
+    )
+    .argument('<rupees>', 'such as 399', parseRupeeArgument)
+    .action(async (feePaise: number) => {
+      await runTransaction(transaction =>
+        transaction.query('UPDATE consult_now_fee SET fee_paise = $1', [
+          feePaise,
+        ]),
+      );
+      console.log(`Consult Now costs ${formatRupees(feePaise)}.`);
+    });
+
+  group
     .command('list')
     .description('list every provider')
     .action(async () => printProviders(await runTransaction(listProviders)));
@@ -156,9 +228,12 @@ function printProviders(providers: ProviderSummary[]): void {
     return;
   }
   console.table(
-    providers.map(({id, pinPrefixes, ...provider}) => ({
+    providers.map(({id, pinPrefixes, specialty, feePaise, ...provider}) => ({
       ...provider,
       pinCodes: pinPrefixes.map(formatPinPrefix).join(' ') || 'none',
+      consult: specialty
+        ? `${specialty} ${feePaise ? formatRupees(feePaise) : 'no fee'}`
+        : '',
     })),
   );
 }

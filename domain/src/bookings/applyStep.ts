@@ -88,13 +88,14 @@ function closeBooking<State extends JourneyState>(
   state: State,
   now: Date,
 ): State {
-  const {refundPaise} = quoteRefund(state, now);
-  const isRefunded = refundPaise > 0;
+  const {refundPaise, credit} = quoteRefund(journey, state, now);
+  const isRefunded = refundPaise > 0 || credit === 'restored';
   const isPartlyDelivered =
     isRefunded && state.items.some(item => item.isDelivered);
   const closedState = {
     ...state,
     retainedPaise: state.retainedPaise - refundPaise,
+    holdsCredit: credit === 'lost',
     items: state.items.map(item =>
       isRefunded && !item.isDelivered ? {...item, isRefunded} : item,
     ),
@@ -103,7 +104,7 @@ function closeBooking<State extends JourneyState>(
   return enterStage(journey, closedState, stage, false, now);
 }
 
-/** Returns the state after a step that `checkStep` allows. A fall in `retainedPaise` is a refund. */
+/** Returns the state after a step that `checkStep` allows. A fall in `retainedPaise` or `holdsCredit` is a refund. */
 export function applyStep<State extends JourneyState>(
   journey: Journey,
   state: State,
@@ -139,7 +140,7 @@ export function startJourney(
   now: Date,
 ): JourneyState {
   const state: JourneyState = {
-    stage: 'awaiting_payment',
+    stage: journey.firstStage ?? 'awaiting_payment',
     status: 'created',
     lastStep: 'booked',
     items: order.items.map(({id, name, pricePaise, turnaroundHours}) => ({
@@ -153,6 +154,7 @@ export function startJourney(
     amountPaise: order.items.reduce((sum, item) => sum + item.pricePaise, 0),
     isPaid: false,
     retainedPaise: 0,
+    holdsCredit: false,
     providerId: null,
     recordId: null,
     createdAt: now,

@@ -1,5 +1,11 @@
 import {addMinutes, DAY_MINUTES} from '../time';
-import {CLOSE, STAY, type StepDefinition, type Wait} from './journey';
+import {
+  CLOSE,
+  STAY,
+  type StepDefinition,
+  type Target,
+  type Wait,
+} from './journey';
 import {needsRemedy, type JourneyState, type StepDetail} from './journeyState';
 
 // The payment, cancellation and refund steps that every booking type shares.
@@ -15,7 +21,10 @@ export const CHECKOUT_STEPS = {
     by: ['family'],
     isMoney: true,
     notifies: ['family'],
-    update: state => ({isPaid: true, retainedPaise: state.amountPaise}),
+    update: (state, {method}) =>
+      method === 'credit'
+        ? {isPaid: true, holdsCredit: true}
+        : {isPaid: true, retainedPaise: state.amountPaise},
   },
   paid_late: {by: ['system'], isMoney: true, isProblem: true},
   lapsed: {by: ['system'], isMoney: true, notifies: ['family']},
@@ -43,6 +52,8 @@ export const CHECKOUT_STEPS = {
       retainedPaise: state.retainedPaise - amountPaise,
     }),
   },
+  credit_granted: {by: ['operations'], update: () => ({holdsCredit: false})},
+  credit_restored: {by: ['system'], isMoney: true},
   refund_started: {by: ['system'], isMoney: true},
   refund_delayed: {by: ['system'], isMoney: true, isProblem: true},
   refund_completed: {by: ['system'], isMoney: true},
@@ -76,6 +87,8 @@ export const GATEWAY_WAIT: Wait<CheckoutStep> = {
 export const MONEY_TRANSITIONS = {
   paid_late: STAY,
   refund_granted: STAY,
+  credit_granted: STAY,
+  credit_restored: STAY,
   refund_started: STAY,
   refund_delayed: STAY,
   refund_completed: STAY,
@@ -89,8 +102,45 @@ export const UNFINISHED_TRANSITIONS = {
   cancelled_by_operations: CLOSE,
 } as const;
 
+function finishRefund(
+  _state: JourneyState,
+  detail: StepDetail,
+): Target<'refunded'> {
+  return detail.hasPendingRefunds ? STAY : 'refunded';
+}
+
 export const CANCELLED_TRANSITIONS = {
   ...MONEY_TRANSITIONS,
-  refund_completed: (_state: JourneyState, detail: StepDetail) =>
-    detail.hasPendingRefunds ? STAY : 'refunded',
+  refund_completed: finishRefund,
+  credit_restored: finishRefund,
+} as const;
+
+export const COMPLETED_STAGE = {
+  status: 'completed',
+  transitions: MONEY_TRANSITIONS,
+} as const;
+
+export const CHECKOUT_STAGES = {
+  awaiting_payment: {
+    status: 'created',
+    wait: PAYMENT_WAIT,
+    nextMilestone: 'paid',
+    transitions: {
+      ...UNFINISHED_TRANSITIONS,
+      payment_started: 'payment_pending',
+      lapsed: CLOSE,
+    },
+  },
+  payment_pending: {
+    status: 'created',
+    wait: GATEWAY_WAIT,
+    nextMilestone: 'paid',
+    transitions: {
+      ...UNFINISHED_TRANSITIONS,
+      paid: 'awaiting_provider',
+      payment_failed: 'awaiting_payment',
+    },
+  },
+  cancelled: {status: 'cancelled', transitions: CANCELLED_TRANSITIONS},
+  refunded: {status: 'refunded', transitions: MONEY_TRANSITIONS},
 } as const;

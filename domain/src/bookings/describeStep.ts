@@ -7,10 +7,14 @@ import {
 import {formatRupees} from '../money';
 import {toIndiaDate, type Instant} from '../time';
 import {DETAIL_TEXTS, PAYMENT_METHOD_NAMES} from './data/checkoutTexts';
-import {getEntry, type Journey} from './journey';
+import {getEntry, type JourneyTexts} from './journey';
 import type {JourneyItem, StepDetail} from './journeyState';
 
 // These texts are stored and cached, so they name the day instead of saying "today".
+
+interface TextSource {
+  texts: Pick<JourneyTexts, 'steps' | 'reasons'>;
+}
 
 function formatDay(instant: Instant, language: Language): string {
   return formatWeekdayDate(toIndiaDate(instant), language);
@@ -33,7 +37,9 @@ function formatDetail(
 }
 
 /** "Diabetes panel", or "HbA1c + 2 more". */
-export function getBookingTitle(items: JourneyItem[]): LocalizedText {
+export function getBookingTitle(
+  items: Pick<JourneyItem, 'name'>[],
+): LocalizedText {
   const otherCount = items.length > 1 ? String(items.length - 1) : undefined;
   return createLocalizedText(language =>
     [items[0]?.name[language], formatDetail('moreItems', otherCount, language)]
@@ -43,7 +49,7 @@ export function getBookingTitle(items: JourneyItem[]): LocalizedText {
 }
 
 export function getStepTitle(
-  journey: Journey,
+  journey: TextSource,
   step: string,
   {amountPaise, method = 'upi'}: StepDetail,
 ): LocalizedText {
@@ -60,7 +66,7 @@ export function getStepTitle(
 }
 
 export function getStepDetailText(
-  journey: Journey,
+  journey: TextSource,
   items: JourneyItem[],
   detail: StepDetail,
 ): LocalizedText | null {

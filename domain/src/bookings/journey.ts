@@ -23,7 +23,7 @@ export interface Wait<Step extends string = string> {
   getDueAt: (state: JourneyState, now: Date) => Date;
   /** Taken when the first promise passes. `timeoutStep` then follows after a grace period. */
   overdueStep?: Step;
-  /** Closes the booking. Absent only where the payment poll ends the wait. */
+  /** Ends the wait when it is due. Absent only where the payment poll ends the wait. */
   timeoutStep?: Step;
 }
 
@@ -75,6 +75,8 @@ export interface StepText {
   title: LocalizedText;
   /** On the timeline only until the next step is taken. */
   isTransient?: true;
+  /** Never on the timeline. */
+  isHidden?: true;
   upcomingTitle?: LocalizedText;
 }
 
@@ -98,6 +100,10 @@ export interface Journey<
 > {
   /** The steps of a booking in which nothing goes wrong. */
   milestones: readonly Step[];
+  /** Has no booked time, and is refunded in full until the service starts. */
+  isOnDemand?: true;
+  /** Defaults to `awaiting_payment`. */
+  firstStage?: Stage;
   steps: Record<Step, StepDefinition>;
   stages: Record<Stage, StageDefinition<Stage, Step>>;
   texts: JourneyTexts<Stage, Step>;

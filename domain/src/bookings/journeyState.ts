@@ -25,6 +25,8 @@ export interface JourneyState {
   isPaid: boolean;
   /** The amount paid, less the refunds started. */
   retainedPaise: number;
+  /** True from payment by a package credit until that credit is restored. */
+  holdsCredit: boolean;
   providerId: string | null;
   recordId: string | null;
   createdAt: Date;
@@ -48,7 +50,7 @@ export interface JourneyState {
 /** What a step records. Stored as JSON with its event. */
 export interface StepDetail {
   amountPaise?: number;
-  method?: PaymentMethod;
+  method?: PaymentMethod | 'credit';
   refundRef?: string;
   hasPendingRefunds?: boolean;
   /** Free text from a provider or operations. */
@@ -61,6 +63,8 @@ export interface StepDetail {
   sampleNumber?: string;
   identityChecked?: boolean;
   dueAt?: string;
+  /** Of an accepted quote. */
+  expiresAt?: string;
   window?: {startsAt: string; endsAt: string};
   recordId?: string;
   deliveredItemIds?: string[];
@@ -69,6 +73,10 @@ export interface StepDetail {
 /** True while the family may choose a remedy: a promise has passed or a step has gone wrong. */
 export function needsRemedy(state: JourneyState): boolean {
   return state.isPaid && (state.isOverdue || state.waitOwner === 'family');
+}
+
+export function isCancelled({status}: JourneyState): boolean {
+  return status === 'cancelled' || status === 'refunded';
 }
 
 /** A payer without consent sees every status between payment and cancellation as `paid`. */

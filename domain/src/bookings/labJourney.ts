@@ -1,11 +1,10 @@
 import {
   CANCELLED_TRANSITIONS,
-  GATEWAY_WAIT,
   MONEY_TRANSITIONS,
   UNFINISHED_TRANSITIONS,
 } from './checkoutSteps';
 import {LAB_TEXTS} from './data/labTexts';
-import {CLOSE, STAY, type Journey} from './journey';
+import {STAY, type Journey} from './journey';
 import {
   COLLECTION_WAIT,
   LAB_STEPS,
@@ -14,14 +13,12 @@ import {
   type LabStep,
 } from './labSteps';
 import {
-  ACCEPTANCE_WAIT,
   MISSED_VISIT_TRANSITIONS,
   missVisit,
   NEW_WINDOW_WAIT,
   PENDING_VISIT_TRANSITIONS,
   RELEASE_TRANSITIONS,
-  UNASSIGNED_WAIT,
-  VISIT_PAYMENT_WAIT,
+  VISIT_STAGES,
 } from './visitSteps';
 
 type LabStage = keyof typeof LAB_TEXTS.stages;
@@ -84,52 +81,7 @@ export const LAB_JOURNEY: Journey<LabStage, LabStep> = {
   steps: LAB_STEPS,
   texts: LAB_TEXTS,
   stages: {
-    awaiting_payment: {
-      status: 'created',
-      wait: VISIT_PAYMENT_WAIT,
-      nextMilestone: 'paid',
-      transitions: {
-        ...UNFINISHED_TRANSITIONS,
-        payment_started: 'payment_pending',
-        payment_overdue: STAY,
-        rescheduled: STAY,
-        lapsed: CLOSE,
-      },
-    },
-    payment_pending: {
-      status: 'created',
-      wait: GATEWAY_WAIT,
-      nextMilestone: 'paid',
-      transitions: {
-        ...UNFINISHED_TRANSITIONS,
-        paid: 'awaiting_provider',
-        payment_failed: 'awaiting_payment',
-      },
-    },
-    awaiting_provider: {
-      status: 'paid',
-      wait: ACCEPTANCE_WAIT,
-      nextMilestone: 'confirmed',
-      transitions: {
-        ...UNFINISHED_TRANSITIONS,
-        confirmed: 'confirmed',
-        declined: STAY,
-        declined_by_all: 'unassigned',
-        rescheduled: STAY,
-        unaccepted: CLOSE,
-      },
-    },
-    unassigned: {
-      status: 'paid',
-      wait: UNASSIGNED_WAIT,
-      nextMilestone: 'confirmed',
-      transitions: {
-        ...UNFINISHED_TRANSITIONS,
-        confirmed: 'confirmed',
-        new_window_booked: 'awaiting_provider',
-        unaccepted: CLOSE,
-      },
-    },
+    ...VISIT_STAGES,
     confirmed: {
       status: 'confirmed',
       wait: COLLECTION_WAIT,

@@ -3,11 +3,15 @@ import {addMinutes, HOUR_MINUTES, toIndiaDate} from '../time';
 import type {StepDefinition, Wait} from './journey';
 import type {JourneyItem, JourneyState} from './journeyState';
 import {
+  OVERDUE_STEP,
+  SERVICE_START_STEP,
+  WINDOW_CHANGE_STEP,
+} from './providerSteps';
+import {
+  ARRIVAL_WAIT,
   MISSED_VISIT_STEP,
   NEW_WINDOW_WAIT,
-  OVERDUE_STEP,
   VISIT_STEPS,
-  WINDOW_CHANGE_STEP,
 } from './visitSteps';
 
 function markDelivered(
@@ -44,15 +48,7 @@ export const LAB_STEPS = {
       return isVisitDay && now < endsAt ? null : 'outside_window';
     },
   },
-  collected: {
-    by: ['provider'],
-    action: 'collect_sample',
-    notifies: ['family'],
-    update: (_state, _detail, now) => ({
-      serviceStartedAt: now,
-      isProviderAtFault: false,
-    }),
-  },
+  collected: {...SERVICE_START_STEP, action: 'collect_sample'},
   reached_lab: {
     by: ['provider'],
     action: 'receive_sample',
@@ -105,11 +101,8 @@ export const LAB_STEPS = {
 export type LabStep = keyof typeof LAB_STEPS;
 
 export const COLLECTION_WAIT: Wait<LabStep> = {
+  ...ARRIVAL_WAIT,
   step: 'collected',
-  owner: 'provider',
-  getDueAt: state => state.endsAt,
-  overdueStep: 'visit_overdue',
-  timeoutStep: 'expired',
 };
 
 /** Counted from the collection, so a withdrawn report keeps its first promise. */

@@ -1,10 +1,13 @@
+import type {RefundQuote} from '../contract/bookings';
 import {addMinutes, HOUR_MINUTES} from '../time';
+import type {Journey} from './journey';
 import type {JourneyState} from './journeyState';
 
 const FREE_CHANGE_MINUTES = 4 * HOUR_MINUTES;
 
 export type RefundBasis =
   | 'unpaid'
+  | 'unstarted'
   | 'early'
   | 'late'
   | 'started'
@@ -17,7 +20,11 @@ export function canChangeFreely(state: JourneyState, now: Date): boolean {
   return addMinutes(now, FREE_CHANGE_MINUTES) <= state.startsAt;
 }
 
-function getRefundBasis(state: JourneyState, now: Date): RefundBasis {
+function getRefundBasis(
+  journey: Journey,
+  state: JourneyState,
+  now: Date,
+): RefundBasis {
   if (!state.isPaid) {
     return 'unpaid';
   }
@@ -32,6 +39,9 @@ function getRefundBasis(state: JourneyState, now: Date): RefundBasis {
   if (state.missedVisitCount > 0) {
     return 'missed_visit';
   }
+  if (journey.isOnDemand) {
+    return 'unstarted';
+  }
   if (now >= state.startsAt) {
     return 'started';
   }
@@ -40,6 +50,7 @@ function getRefundBasis(state: JourneyState, now: Date): RefundBasis {
 
 const REFUND_FRACTIONS: Record<RefundBasis, number> = {
   unpaid: 0,
+  unstarted: 1,
   early: 1,
   late: 0.5,
   started: 0,
@@ -50,14 +61,20 @@ const REFUND_FRACTIONS: Record<RefundBasis, number> = {
 
 /** Returns the refund for closing the booking at `now`. */
 export function quoteRefund(
+  journey: Journey,
   state: JourneyState,
   now: Date,
-): {basis: RefundBasis; refundPaise: number} {
-  const basis = getRefundBasis(state, now);
+): {basis: RefundBasis} & Pick<RefundQuote, 'refundPaise' | 'credit'> {
+  const basis = getRefundBasis(journey, state, now);
   const undeliveredPaise = state.items
     .filter(item => !item.isDelivered && !item.isRefunded)
     .reduce((sum, item) => sum + item.pricePaise, 0);
   // Half of an odd amount rounds in the payer's favour.
   const refundPaise = Math.ceil(undeliveredPaise * REFUND_FRACTIONS[basis]);
-  return {basis, refundPaise: Math.min(refundPaise, state.retainedPaise)};
+  const credit = refundPaise === state.amountPaise ? 'restored' : 'lost';
+  return {
+    basis,
+    refundPaise: Math.min(refundPaise, state.retainedPaise),
+    credit: state.holdsCredit ? credit : null,
+  };
 }

@@ -90,9 +90,11 @@ export function listPastEntries(
   state: JourneyState,
   events: BookingEvent[],
 ): TimelineEntry[] {
-  const shownEvents = events.filter(
-    event => event === events.at(-1) || !isTransient(journey, event.step),
-  );
+  const shownEvents = events
+    .filter(event => !getEntry(journey.texts.steps, event.step).isHidden)
+    .filter(
+      event => event === events.at(-1) || !isTransient(journey, event.step),
+    );
   return shownEvents.map(({step, detail, party, actorName, ...event}) => {
     const userName = actorName ? createLocalizedText(() => actorName) : null;
     return {

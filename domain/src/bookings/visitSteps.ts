@@ -1,6 +1,10 @@
 import {addMinutes, DAY_MINUTES} from '../time';
-import {OVERDUE_GRACE_MINUTES} from './applyStep';
-import {CHECKOUT_STEPS, PAYMENT_WAIT} from './checkoutSteps';
+import {
+  CHECKOUT_STAGES,
+  CHECKOUT_STEPS,
+  PAYMENT_WAIT,
+  UNFINISHED_TRANSITIONS,
+} from './checkoutSteps';
 import {
   CLOSE,
   getEntry,
@@ -11,7 +15,14 @@ import {
   type Wait,
 } from './journey';
 import {needsRemedy, type JourneyState, type StepDetail} from './journeyState';
-import {canChangeFreely} from './refundRule';
+import {
+  DELAY_STEP,
+  OVERDUE_STEP,
+  PROVIDER_FAULT_STEP,
+  PROVIDER_STEPS,
+  RESCHEDULE_STEP,
+  WINDOW_CHANGE_STEP,
+} from './providerSteps';
 import {getAcceptanceDeadline} from './windows';
 
 // The steps that every visit to the patient's address shares.
@@ -19,33 +30,6 @@ import {getAcceptanceDeadline} from './windows';
 /** The least time that providers get to accept a job that is offered again. */
 const REOFFER_MINUTES = 30;
 const FAMILY_CHOICE_MINUTES = 3 * DAY_MINUTES;
-
-function moveWindow(
-  _state: JourneyState,
-  {window}: StepDetail,
-): Partial<JourneyState> {
-  return window
-    ? {startsAt: new Date(window.startsAt), endsAt: new Date(window.endsAt)}
-    : {};
-}
-
-export const WINDOW_CHANGE_STEP = {
-  by: ['family'],
-  restartsWait: true,
-  notifies: ['family', 'provider'],
-  update: moveWindow,
-} satisfies StepDefinition;
-
-export const OVERDUE_STEP = {
-  by: ['system'],
-  isProblem: true,
-  notifies: ['family', 'provider'],
-  update: (_state, _detail, now) => ({
-    isOverdue: true,
-    isProviderAtFault: true,
-    deadlineAt: addMinutes(now, OVERDUE_GRACE_MINUTES),
-  }),
-} satisfies StepDefinition;
 
 export const MISSED_VISIT_STEP = {
   by: ['provider'],
@@ -57,15 +41,8 @@ export const MISSED_VISIT_STEP = {
   }),
 } satisfies StepDefinition;
 
-const RELEASE_STEP = {
-  isProblem: true,
-  restartsWait: true,
-  notifies: ['family'],
-  update: () => ({isProviderAtFault: true}),
-} satisfies Partial<StepDefinition>;
-
 export const VISIT_STEPS = {
-  ...CHECKOUT_STEPS,
+  ...PROVIDER_STEPS,
   payment_started: {
     ...CHECKOUT_STEPS.payment_started,
     guard: (state, now) =>
@@ -80,33 +57,16 @@ export const VISIT_STEPS = {
       deadlineAt: PAYMENT_WAIT.getDueAt(state, now),
     }),
   },
-  confirmed: {
-    by: ['provider', 'operations'],
-    notifies: ['family', 'provider'],
-    update: (_state, {providerId = null}) => ({
-      providerId,
-      isProviderAtFault: false,
-    }),
-  },
   declined: {by: ['provider']},
-  declined_by_all: {...RELEASE_STEP, by: ['provider']},
-  unaccepted: {...RELEASE_STEP, by: ['system']},
-  dropped: {...RELEASE_STEP, by: ['provider'], action: 'drop'},
-  provider_unverified: {...RELEASE_STEP, by: ['operations']},
+  declined_by_all: {...PROVIDER_FAULT_STEP, by: ['provider']},
   reassigned: {
-    ...RELEASE_STEP,
+    ...PROVIDER_FAULT_STEP,
     by: ['operations'],
     notifies: ['family', 'provider'],
     guard: state => (state.serviceStartedAt ? 'step_not_allowed' : null),
   },
   on_the_way: {by: ['provider'], action: 'start_trip', notifies: ['family']},
-  delayed: {
-    by: ['provider'],
-    action: 'delay',
-    isProblem: true,
-    notifies: ['family'],
-    update: (_state, {dueAt}) => (dueAt ? {dueAt: new Date(dueAt)} : {}),
-  },
+  delayed: DELAY_STEP,
   visit_overdue: OVERDUE_STEP,
   nobody_home: {
     ...MISSED_VISIT_STEP,
@@ -114,18 +74,7 @@ export const VISIT_STEPS = {
     guard: ({startsAt, endsAt}, now) =>
       startsAt <= now && now < endsAt ? null : 'outside_window',
   },
-  rescheduled: {
-    ...WINDOW_CHANGE_STEP,
-    action: 'reschedule',
-    guard: (state, now) => {
-      if (needsRemedy(state)) {
-        return 'step_not_allowed';
-      }
-      const isFree =
-        !state.isPaid || state.isProviderAtFault || canChangeFreely(state, now);
-      return isFree ? null : 'reschedule_too_late';
-    },
-  },
+  rescheduled: RESCHEDULE_STEP,
   new_window_booked: {
     ...WINDOW_CHANGE_STEP,
     action: 'new_window',
@@ -142,7 +91,7 @@ export const VISIT_STEPS = {
 type VisitStep = keyof typeof VISIT_STEPS;
 
 /** Payment closes when acceptance does. Until the booking lapses, it can still move to a new window. */
-export const VISIT_PAYMENT_WAIT: Wait<VisitStep> = {
+const VISIT_PAYMENT_WAIT: Wait<VisitStep> = {
   ...PAYMENT_WAIT,
   getDueAt: (state, now) => {
     const lapsesAt = PAYMENT_WAIT.getDueAt(state, now);
@@ -152,7 +101,7 @@ export const VISIT_PAYMENT_WAIT: Wait<VisitStep> = {
   overdueStep: 'payment_overdue',
 };
 
-export const ACCEPTANCE_WAIT: Wait<VisitStep> = {
+const ACCEPTANCE_WAIT: Wait<VisitStep> = {
   step: 'confirmed',
   owner: 'provider',
   getDueAt: (state, now) => {
@@ -166,11 +115,56 @@ export const ACCEPTANCE_WAIT: Wait<VisitStep> = {
 };
 
 /** Nobody is left to accept. The refund follows unless the family chooses a new window. */
-export const UNASSIGNED_WAIT: Wait<VisitStep> = {
+const UNASSIGNED_WAIT: Wait<VisitStep> = {
   step: 'refund_chosen',
   owner: 'family',
   getDueAt: ACCEPTANCE_WAIT.getDueAt,
   timeoutStep: 'unaccepted',
+};
+
+/** The stages in which a visit has no provider. */
+export const VISIT_STAGES = {
+  ...CHECKOUT_STAGES,
+  awaiting_payment: {
+    ...CHECKOUT_STAGES.awaiting_payment,
+    wait: VISIT_PAYMENT_WAIT,
+    transitions: {
+      ...CHECKOUT_STAGES.awaiting_payment.transitions,
+      payment_overdue: STAY,
+      rescheduled: STAY,
+    },
+  },
+  awaiting_provider: {
+    status: 'paid',
+    wait: ACCEPTANCE_WAIT,
+    nextMilestone: 'confirmed',
+    transitions: {
+      ...UNFINISHED_TRANSITIONS,
+      confirmed: 'confirmed',
+      declined: STAY,
+      declined_by_all: 'unassigned',
+      rescheduled: STAY,
+      unaccepted: CLOSE,
+    },
+  },
+  unassigned: {
+    status: 'paid',
+    wait: UNASSIGNED_WAIT,
+    nextMilestone: 'confirmed',
+    transitions: {
+      ...UNFINISHED_TRANSITIONS,
+      confirmed: 'confirmed',
+      new_window_booked: 'awaiting_provider',
+      unaccepted: CLOSE,
+    },
+  },
+} as const;
+
+export const ARRIVAL_WAIT: Omit<Wait<VisitStep>, 'step'> = {
+  owner: 'provider',
+  getDueAt: state => state.endsAt,
+  overdueStep: 'visit_overdue',
+  timeoutStep: 'expired',
 };
 
 export const NEW_WINDOW_WAIT: Wait<VisitStep> = {

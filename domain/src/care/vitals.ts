@@ -47,30 +47,33 @@ export interface VitalReading {
   alarm: 'low' | 'high' | null;
 }
 
-const VITAL_SIGNS: {fields: VitalField[]; name: LocalizedText; unit: string}[] =
-  [
-    {
-      fields: ['bpSys', 'bpDia'],
-      name: {en: 'Blood pressure', hi: 'बीपी', te: 'బీపీ'},
-      unit: 'mmHg',
-    },
-    {fields: ['pulse'], name: {en: 'Pulse', hi: 'नब्ज़', te: 'నాడి'}, unit: '/min'},
-    {
-      fields: ['spo2'],
-      name: {en: 'Oxygen', hi: 'ऑक्सीजन', te: 'ఆక్సిజన్'},
-      unit: '%',
-    },
-    {
-      fields: ['tempC'],
-      name: {en: 'Temperature', hi: 'तापमान', te: 'ఉష్ణోగ్రత'},
-      unit: '°C',
-    },
-    {
-      fields: ['sugarMgdl'],
-      name: {en: 'Blood sugar', hi: 'शुगर', te: 'షుగర్'},
-      unit: 'mg/dL',
-    },
-  ];
+export const VITAL_SIGNS: {
+  fields: VitalField[];
+  name: LocalizedText;
+  unit: string;
+}[] = [
+  {
+    fields: ['bpSys', 'bpDia'],
+    name: {en: 'Blood pressure', hi: 'बीपी', te: 'బీపీ'},
+    unit: 'mmHg',
+  },
+  {fields: ['pulse'], name: {en: 'Pulse', hi: 'नब्ज़', te: 'నాడి'}, unit: '/min'},
+  {
+    fields: ['spo2'],
+    name: {en: 'Oxygen', hi: 'ऑक्सीजन', te: 'ఆక్సిజన్'},
+    unit: '%',
+  },
+  {
+    fields: ['tempC'],
+    name: {en: 'Temperature', hi: 'तापमान', te: 'ఉష్ణోగ్రత'},
+    unit: '°C',
+  },
+  {
+    fields: ['sugarMgdl'],
+    name: {en: 'Blood sugar', hi: 'शुगर', te: 'షుగర్'},
+    unit: 'mg/dL',
+  },
+];
 
 function getAlarm(
   field: VitalField,

@@ -143,6 +143,8 @@ export const bookingSummarySchema = trackingSchema.extend({
   /** The reader's own member for the patient. Null if that link is gone. */
   memberId: idSchema.nullable(),
   providerId: idSchema.nullable(),
+  /** The saved address that was booked, if the reader booked it. It may since have been deleted. */
+  addressId: idSchema.nullable(),
   /** India time, such as 07:00-09:00. Screens format `startsAt` and `endsAt` instead. */
   window: z.string().nullable(),
   amountPaise: paiseSchema,
@@ -195,9 +197,8 @@ export const bookingSchema = bookingSummarySchema.extend({
   timeline: z.array(timelineEntrySchema),
   /** `BOOKING_ACTIONS` values, the main action first. */
   actions: z.array(z.string()),
+  /** Null for a consult, whose provider is reached only in the app. */
   provider: z.object({name: z.string(), phone: z.string()}).nullable(),
-  /** The saved address that was booked, if the reader booked it. It may since have been deleted. */
-  addressId: idSchema.nullable(),
   /** The payment that paid for the booking, or else the newest attempt. */
   payment: paymentSchema.nullable(),
   /** Present if a package credit paid for the booking. */

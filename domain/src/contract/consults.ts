@@ -50,6 +50,8 @@ export const slotUnavailableSchema = z.object({
 export const consultDetailsSchema = z.object({
   /** Null until a doctor accepts a Consult Now. */
   consultant: consultantSchema.nullable(),
+  /** Present while an unpaid consult holds its slot. */
+  heldUntil: timestampSchema.nullable(),
   /** When the `join_call` action appears. Null until the booking is confirmed. */
   callOpensAt: timestampSchema.nullable(),
   /** The strongest mode that both sides used. Null until both have joined. */

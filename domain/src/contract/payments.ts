@@ -32,7 +32,11 @@ export const paymentRoutes = {
     access: ['patient'],
     idempotent: true,
     params: idParamsSchema,
-    body: z.object({method: paymentMethodSchema}),
+    body: z.object({
+      method: paymentMethodSchema,
+      /** The price that was shown. A mismatch is the `price_changed` problem. */
+      expectedPricePaise: paiseSchema.optional(),
+    }),
     response: paymentSchema,
   }),
   getPayment: defineRoute({

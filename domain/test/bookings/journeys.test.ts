@@ -9,10 +9,17 @@ describe.each(Object.entries(JOURNEYS))('the %s journey', (_type, journey) => {
     wait ? [{name, wait, transitions}] : [],
   );
 
+  function isClosedByTimeouts(stage: string): boolean {
+    const {wait, transitions} = journey.stages[stage];
+    const target = transitions[wait?.timeoutStep ?? ''];
+    return typeof target === 'string'
+      ? isClosedByTimeouts(target)
+      : target === CLOSE;
+  }
+
   test('no family waits for ever', () => {
     const openEnded = waitingStages.filter(
-      ({wait, transitions}) =>
-        wait !== GATEWAY_WAIT && transitions[wait.timeoutStep ?? ''] !== CLOSE,
+      ({name, wait}) => wait !== GATEWAY_WAIT && !isClosedByTimeouts(name),
     );
     expect(openEnded.map(stage => stage.name)).toEqual([]);
   });

@@ -18,7 +18,10 @@ import {lockFamilyBooking} from '../journey/lockBooking';
 import type {StoredBooking} from '../journey/storedBooking';
 import {assertStepAllowed, takeStep} from '../journey/takeStep';
 
-function getCancelStep(booking: StoredBooking, actorId: string): StepInput {
+export function getCancelStep(
+  booking: StoredBooking,
+  actorId: string,
+): StepInput {
   const step = needsRefund(booking) ? 'refund_chosen' : 'cancelled';
   return {step, party: 'family', actorId};
 }
@@ -49,7 +52,10 @@ export async function cancelBooking(
       const input = getCancelStep(booking, user.id);
       assertStepAllowed(booking, input, transaction.now);
       const quote = toRefundQuote(booking, isPayerView, transaction.now);
-      if (quote.refundPaise !== body.expectedRefundPaise) {
+      if (
+        quote.refundPaise !== body.expectedRefundPaise ||
+        quote.credit !== body.expectedCredit
+      ) {
         throw new ProblemError('refund_changed', {details: quote});
       }
       await takeStep(transaction, booking, input);

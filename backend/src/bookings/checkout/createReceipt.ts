@@ -15,12 +15,16 @@ interface ReceiptData {
   method: PaymentMethod;
   gatewayRef: string;
   amountPaise: number;
-  payerName: string;
   language: Language;
+  /** For a package, the buyer's own patient. */
+  patientId: string;
   patientName: string;
-  bookingId: string;
+  bookingId: string | null;
+  /** Empty for a package. */
   reference: string;
-  items: JourneyItem[];
+  /** A consultant's number and name, or else empty. */
+  registration: string;
+  items: Pick<JourneyItem, 'name' | 'pricePaise'>[];
 }
 
 function renderReceipt(receipt: ReceiptData): Promise<Buffer> {
@@ -38,14 +42,14 @@ function renderReceipt(receipt: ReceiptData): Promise<Buffer> {
         fields: [
           {label: getText('number'), value: receipt.number},
           {label: getText('date'), value: date},
-          {label: getText('payer'), value: receipt.payerName},
           {label: getText('patient'), value: receipt.patientName},
           {label: getText('booking'), value: receipt.reference},
+          {label: getText('registration'), value: receipt.registration},
           {
             label: getText('payment'),
             value: `${method} · ${receipt.gatewayRef}`,
           },
-        ],
+        ].filter(field => field.value),
       },
       {
         type: 'table',
@@ -75,12 +79,19 @@ export async function createReceipt(
   const receipt = await database.queryOne<ReceiptData>(
     `SELECT payments.receipt_number AS number, payments.settled_at AS "paidAt", payments.method,
             payments.gateway_ref AS "gatewayRef", payments.amount_paise AS "amountPaise",
-            payer.name AS "payerName", payer.language, patients.name AS "patientName",
-            bookings.id AS "bookingId", bookings.reference, bookings.items
+            payer.language, patients.id AS "patientId", patients.name AS "patientName",
+            bookings.id AS "bookingId", coalesce(bookings.reference, '') AS reference,
+            coalesce((SELECT registration_no || ' · ' || users.name
+                      FROM consultants JOIN providers ON user_id = provider_id JOIN users ON users.id = user_id
+                      WHERE consultants.provider_id = bookings.provider_id), '') AS registration,
+            coalesce(bookings.items, jsonb_build_array(
+              jsonb_build_object('name', purchase.name, 'pricePaise', payments.amount_paise))) AS items
      FROM payments
      JOIN users payer ON payer.id = payments.payer_id
-     JOIN bookings ON bookings.id = payments.booking_id
-     JOIN patients ON patients.id = bookings.patient_id
+     LEFT JOIN bookings ON bookings.id = payments.booking_id
+     LEFT JOIN package_credits purchase ON purchase.id = payments.package_credit_id
+     LEFT JOIN patients buyer ON buyer.user_id = purchase.user_id
+     JOIN patients ON patients.id = coalesce(bookings.patient_id, buyer.id)
      WHERE payments.id = $1 AND payments.receipt_number IS NOT NULL`,
     [paymentId],
   );

@@ -6,7 +6,6 @@ import {fileProviderRecord} from '../../health/records/fileProviderRecord';
 import type {OutboxHandler} from '../../platform/work/outbox';
 import {publishBookingChange} from '../journey/announceStep';
 import {lockBookingRow} from '../journey/lockBooking';
-import {readPayment} from '../payments/payments';
 import {createReceipt} from './createReceipt';
 import {RECEIPT_TEXTS} from './receiptTexts';
 
@@ -22,13 +21,20 @@ export const receiptOutboxHandler: OutboxHandler<{paymentId: string}> = {
     );
     const bookingTitle = getBookingTitle(receipt.items);
     await context.database.runTransaction(async transaction => {
-      const booking = await lockBookingRow(transaction, receipt.bookingId);
-      if ((await readPayment(transaction, paymentId)).receiptRecordId) {
+      const {patientId, bookingId} = receipt;
+      const booking = bookingId
+        ? await lockBookingRow(transaction, bookingId)
+        : undefined;
+      const unfiledPayment = await transaction.queryOptional(
+        'SELECT id FROM payments WHERE id = $1 AND receipt_record_id IS NULL FOR NO KEY UPDATE',
+        [paymentId],
+      );
+      if (!unfiledPayment) {
         return;
       }
       const recordId = await fileProviderRecord(transaction, {
-        patientId: booking.patientId,
-        bookingId: booking.id,
+        patientId,
+        bookingId: booking?.id,
         type: 'bill',
         title: createLocalizedText(
           language =>
@@ -41,7 +47,9 @@ export const receiptOutboxHandler: OutboxHandler<{paymentId: string}> = {
         'UPDATE payments SET receipt_record_id = $2 WHERE id = $1',
         [paymentId, recordId],
       );
-      await publishBookingChange(transaction, booking);
+      if (booking) {
+        await publishBookingChange(transaction, booking);
+      }
     });
   },
 };

@@ -17,7 +17,7 @@ export async function getPayment(
     await context.database.queryOptional<StoredPayment>(
       `SELECT ${PAYMENT_COLUMNS}
        FROM payments
-       JOIN bookings ON bookings.id = payments.booking_id
+       LEFT JOIN bookings ON bookings.id = payments.booking_id
        LEFT JOIN patient_access access ON access.user_id = $1 AND access.patient_id = bookings.patient_id
        WHERE payments.id = $2 AND (payments.payer_id = $1 OR access.member_id IS NOT NULL)`,
       [user.id, params.id],

@@ -5,7 +5,8 @@ import {takeStep} from '../journey/takeStep';
 
 /**
  * A refund by operations. With `amountPaise`, the booking keeps its stage. Without it, an unfinished
- * booking closes with a refund of what was not delivered, and a finished one gets all that is left.
+ * booking closes with a refund of what was not delivered, and a finished one gets all that is left,
+ * or its package credit.
  */
 export async function grantRefund(
   transaction: BookingTransaction,
@@ -17,6 +18,14 @@ export async function grantRefund(
   if (!booking.finishedAt && options.amountPaise === undefined) {
     await takeStep(transaction, booking, {
       step: 'cancelled_by_operations',
+      party: 'operations',
+      detail: {reason},
+    });
+    return;
+  }
+  if (booking.holdsCredit && options.amountPaise === undefined) {
+    await takeStep(transaction, booking, {
+      step: 'credit_granted',
       party: 'operations',
       detail: {reason},
     });

@@ -1,9 +1,4 @@
-import {getEntry} from '@kushalam/domain/bookings/journey';
-import type {
-  Payment,
-  PaymentMethod,
-  paymentRoutes,
-} from '@kushalam/domain/contract/payments';
+import type {Payment, paymentRoutes} from '@kushalam/domain/contract/payments';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
 import {
@@ -12,38 +7,48 @@ import {
   type BookingTransaction,
 } from '../journey/hooks';
 import {lockConsentedBooking} from '../journey/lockBooking';
+import type {StoredBooking} from '../journey/storedBooking';
 import {takeStep} from '../journey/takeStep';
 import {insertPayment, toPaymentView} from '../payments/payments';
 import {schedulePaymentPoll} from './pollPayment';
 import {syncPayment} from './syncPayment';
 
-async function startPayment(
+/** Checks that the booking can be paid for, and takes the `payment_started` step. */
+export async function startCheckout(
   transaction: BookingTransaction,
-  {
-    bookingId,
-    payerId,
-    method,
-  }: {bookingId: string; payerId: string; method: PaymentMethod},
-): Promise<string> {
-  const booking = await lockConsentedBooking(transaction, bookingId, payerId);
+  booking: StoredBooking,
+  payerId: string,
+): Promise<StoredBooking> {
   if (booking.isPaid) {
     throw new ProblemError('already_paid');
   }
   if (booking.stage === 'payment_pending') {
     throw new ProblemError('payment_in_progress');
   }
-  await takeStep(transaction, booking, {
+  const hooks = transaction.bookingHooks[booking.type];
+  await hooks?.preparePayment?.(transaction, booking);
+  return takeStep(transaction, booking, {
     step: 'payment_started',
     party: 'family',
     actorId: payerId,
   });
-  await getEntry(transaction.bookingHooks, booking.type).assertPayable(
-    transaction,
-    booking,
-  );
-  const {amountPaise} = booking;
+}
+
+type PayRequest = RouteRequest<typeof paymentRoutes.payBooking>;
+
+async function startPayment(
+  transaction: BookingTransaction,
+  {user: {id: payerId}, params: {id: bookingId}, body}: PayRequest,
+): Promise<string> {
+  const booking = await lockConsentedBooking(transaction, bookingId, payerId);
+  const {amountPaise} = await startCheckout(transaction, booking, payerId);
+  const {method, expectedPricePaise = amountPaise} = body;
+  if (expectedPricePaise !== amountPaise) {
+    throw new ProblemError('price_changed');
+  }
   const payment = await insertPayment(transaction, {
     bookingId,
+    packageCreditId: null,
     payerId,
     method,
     amountPaise,
@@ -59,23 +64,13 @@ async function startPayment(
 /** The attempt and its poll commit before the gateway is called, so a crash loses no money. */
 export async function payBooking(
   context: BookingContext,
-  {
-    user,
-    params,
-    body,
-    idempotencyKey,
-  }: RouteRequest<typeof paymentRoutes.payBooking>,
+  request: PayRequest,
 ): Promise<Payment> {
   const paymentId = await runBookingTransaction(
     context,
-    transaction =>
-      startPayment(transaction, {
-        bookingId: params.id,
-        payerId: user.id,
-        method: body.method,
-      }),
-    idempotencyKey,
+    transaction => startPayment(transaction, request),
+    request.idempotencyKey,
   );
   const {payment} = await syncPayment(context, paymentId);
-  return toPaymentView(payment, user.id);
+  return toPaymentView(payment, request.user.id);
 }

@@ -1,12 +1,10 @@
 import type {LocalizedText} from '@kushalam/domain/language';
+import {DOCUMENT_TEXTS} from '../journey/documentTexts';
 
 export const RECEIPT_TEXTS = {
+  ...DOCUMENT_TEXTS,
   title: {en: 'Receipt', hi: 'रसीद', te: 'రసీదు'},
   number: {en: 'Receipt number', hi: 'रसीद नंबर', te: 'రసీదు నంబర్'},
-  date: {en: 'Date', hi: 'तारीख', te: 'తేదీ'},
-  payer: {en: 'Received from', hi: 'भुगतान करने वाले', te: 'చెల్లించినవారు'},
-  patient: {en: 'Patient', hi: 'मरीज़', te: 'రోగి'},
-  booking: {en: 'Booking', hi: 'बुकिंग', te: 'బుకింగ్'},
   payment: {en: 'Payment', hi: 'भुगतान', te: 'చెల్లింపు'},
   item: {en: 'Item', hi: 'विवरण', te: 'వివరాలు'},
   amount: {en: 'Amount', hi: 'रकम', te: 'ధర'},

@@ -1,13 +1,17 @@
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {packageRoutes} from '@kushalam/domain/contract/packages';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
 import type {Feature} from '../../platform/feature';
 import {createEndpoint} from '../../platform/http/endpoint';
 import type {BookingContext} from '../journey/hooks';
+import {listPackages} from '../packages/listPackages';
+import {buyPackage} from './buyPackage';
 import {cancelBooking, getRefundQuote} from './cancelBooking';
 import {receiptOutboxHandler} from './fileReceipt';
 import {getBookingReceipt} from './getBookingReceipt';
 import {getPayment} from './getPayment';
 import {payBooking} from './payBooking';
+import {payWithCredit} from './payWithCredit';
 import {createPaymentPollHandler} from './pollPayment';
 import {announceDelayedRefunds, createRefundHandler} from './sendRefund';
 
@@ -16,6 +20,9 @@ export function createCheckoutFeature(context: BookingContext): Feature {
   return {
     endpoints: [
       createEndpoint(context, paymentRoutes.payBooking, payBooking),
+      createEndpoint(context, bookingRoutes.payWithCredit, payWithCredit),
+      createEndpoint(context, packageRoutes.listPackages, listPackages),
+      createEndpoint(context, packageRoutes.buyPackage, buyPackage),
       createEndpoint(context, paymentRoutes.getPayment, getPayment),
       createEndpoint(context, bookingRoutes.getRefundQuote, getRefundQuote),
       createEndpoint(context, bookingRoutes.cancelBooking, cancelBooking),

@@ -13,6 +13,7 @@ import {
   REFUND_MESSAGE_KIND,
   type RefundMessage,
 } from '../payments/refunds';
+import {lockPayable} from './payable';
 
 export function createRefundHandler(
   context: BookingContext,
@@ -23,10 +24,8 @@ export function createRefundHandler(
       {database, paymentGateway},
       {refundId, paymentId, amountPaise},
     ) {
-      const {gatewayRef, bookingId, payerId} = await readPayment(
-        database,
-        paymentId,
-      );
+      const payment = await readPayment(database, paymentId);
+      const {gatewayRef} = payment;
       if (!gatewayRef) {
         throw new Error(`Payment ${paymentId} has no gatewayRef to refund`);
       }
@@ -36,21 +35,10 @@ export function createRefundHandler(
         amountPaise,
       });
       await runBookingTransaction(context, async transaction => {
-        const lockedBooking = await lockBooking(transaction, bookingId);
-        if (!(await completeRefund(transaction, refundId, refundRef))) {
-          return;
+        const payable = await lockPayable(transaction, payment);
+        if (await completeRefund(transaction, refundId, refundRef)) {
+          await payable.recordRefund({amountPaise, refundRef});
         }
-        const booking = await updateRefundDeadline(transaction, lockedBooking);
-        await takeStep(transaction, booking, {
-          step: 'refund_completed',
-          party: 'system',
-          detail: {
-            amountPaise,
-            refundRef,
-            hasPendingRefunds: booking.refundDueAt !== null,
-          },
-          notifiedPayerId: payerId,
-        });
       });
     },
   };

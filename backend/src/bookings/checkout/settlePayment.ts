@@ -1,9 +1,6 @@
 import type {Charge} from '../../adapters';
 import {enqueueMessages} from '../../platform/work/outbox';
 import type {BookingTransaction} from '../journey/hooks';
-import {lockBooking} from '../journey/lockBooking';
-import type {StoredBooking} from '../journey/storedBooking';
-import {startRefund, takeStep} from '../journey/takeStep';
 import {
   markPaymentTimedOut,
   readPayment,
@@ -11,68 +8,20 @@ import {
   type StoredPayment,
 } from '../payments/payments';
 import {receiptOutboxHandler} from './fileReceipt';
+import {lockPayable} from './payable';
 
 export function isTimedOut(payment: StoredPayment, now: Date): boolean {
   return payment.state === 'pending' && new Date(payment.expiresAt) <= now;
 }
 
-/** False once the attempt has been marked failed or the booking has been cancelled. */
-function isAwaited(booking: StoredBooking, payment: StoredPayment): boolean {
-  return payment.state === 'pending' && booking.stage === 'payment_pending';
-}
-
-async function receiveMoney(
-  transaction: BookingTransaction,
-  booking: StoredBooking,
-  payment: StoredPayment,
-): Promise<void> {
-  const detail = {amountPaise: payment.amountPaise, method: payment.method};
-  await enqueueMessages(transaction, receiptOutboxHandler, [
-    {paymentId: payment.id},
-  ]);
-  if (isAwaited(booking, payment)) {
-    await takeStep(transaction, booking, {
-      step: 'paid',
-      party: 'family',
-      actorId: payment.payerId,
-      detail,
-    });
-    return;
-  }
-  const updated = await takeStep(transaction, booking, {
-    step: 'paid_late',
-    party: 'system',
-    detail,
-  });
-  await startRefund(transaction, updated, payment);
-}
-
-async function failAttempt(
-  transaction: BookingTransaction,
-  booking: StoredBooking,
-  payment: StoredPayment,
-  reasonCode: 'payment_refused' | 'payment_timeout',
-): Promise<void> {
-  if (!isAwaited(booking, payment)) {
-    return;
-  }
-  // The payer sees an immediate refusal in the response, and needs a notice only for a later one.
-  const isImmediate = reasonCode === 'payment_refused' && !payment.gatewayRef;
-  await takeStep(transaction, booking, {
-    step: 'payment_failed',
-    party: 'system',
-    detail: {amountPaise: payment.amountPaise, reasonCode},
-    notifiedPayerId: isImmediate ? undefined : payment.payerId,
-  });
-}
-
 /** Applies the gateway's answer, or its absence (`charge` is null). The first final answer wins. */
 export async function settlePayment(
   transaction: BookingTransaction,
-  {id, bookingId}: Pick<StoredPayment, 'id' | 'bookingId'>,
+  unlockedPayment: StoredPayment,
   charge: Charge | null,
 ): Promise<void> {
-  const booking = await lockBooking(transaction, bookingId);
+  const {id, amountPaise} = unlockedPayment;
+  const payable = await lockPayable(transaction, unlockedPayment);
   const payment = await readPayment(transaction, id);
   if (payment.settledAt) {
     return;
@@ -80,12 +29,21 @@ export async function settlePayment(
   if (charge) {
     await recordCharge(transaction, id, charge);
   }
+  const isAwaited = payment.state === 'pending' && payable.isAwaitingPayment;
   if (charge?.state === 'success') {
-    await receiveMoney(transaction, booking, payment);
-  } else if (charge?.state === 'failed') {
-    await failAttempt(transaction, booking, payment, 'payment_refused');
-  } else if (isTimedOut(payment, transaction.now)) {
+    await enqueueMessages(transaction, receiptOutboxHandler, [{paymentId: id}]);
+    await (isAwaited ? payable.acceptPayment() : payable.refundLatePayment());
+    return;
+  }
+  const isRefused = charge?.state === 'failed';
+  const hasTimedOut = !isRefused && isTimedOut(payment, transaction.now);
+  if (hasTimedOut) {
     await markPaymentTimedOut(transaction, id);
-    await failAttempt(transaction, booking, payment, 'payment_timeout');
+  }
+  if (isAwaited && (isRefused || hasTimedOut)) {
+    const reasonCode = isRefused ? 'payment_refused' : 'payment_timeout';
+    // The payer sees an immediate refusal in the response, and needs a notice only for a later one.
+    const notifiesPayer = hasTimedOut || payment.gatewayRef !== null;
+    await payable.recordFailure({amountPaise, reasonCode}, notifiesPayer);
   }
 }

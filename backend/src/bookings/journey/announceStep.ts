@@ -95,7 +95,9 @@ export async function announceStep(
     await notifyAccount(transaction, providerId, {
       notice: createBookingNotice(kind, title, [
         booking.reference,
-        createLocalizedText(language => formatWindow(booking, language)),
+        journey.isOnDemand
+          ? journey.texts.typeName
+          : createLocalizedText(language => formatWindow(booking, language)),
       ]),
       target: booking.providerId
         ? {type: 'job', id: booking.id}

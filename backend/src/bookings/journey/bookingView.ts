@@ -1,5 +1,8 @@
 import {listAllowedActions} from '@kushalam/domain/bookings/applyStep';
-import {REFUND_EXPLANATIONS} from '@kushalam/domain/bookings/data/checkoutTexts';
+import {
+  CREDIT_EXPLANATIONS,
+  REFUND_EXPLANATIONS,
+} from '@kushalam/domain/bookings/data/checkoutTexts';
 import {getEntry} from '@kushalam/domain/bookings/journey';
 import {getJourney} from '@kushalam/domain/bookings/journeys';
 import {isScheduled} from '@kushalam/domain/bookings/journeyState';
@@ -37,7 +40,6 @@ type FullBooking = StoredBooking & BookingRelations;
 const HIDDEN_FROM_PAYER = {
   items: [],
   address: null,
-  addressId: null,
   landmark: null,
   preparation: [],
   notes: null,
@@ -49,20 +51,29 @@ export function toRefundQuote(
   isPayerView: boolean,
   now: Date,
 ): RefundQuote {
-  const {basis, refundPaise} = quoteRefund(booking, now);
+  const {basis, refundPaise, credit} = quoteRefund(
+    getJourney(booking.type),
+    booking,
+    now,
+  );
   return {
-    paidPaise: booking.isPaid ? booking.amountPaise : 0,
+    paidPaise: booking.isPaid && booking.paymentId ? booking.amountPaise : 0,
     refundPaise,
-    explanation: REFUND_EXPLANATIONS[isPayerView ? 'payer' : basis],
+    credit,
+    explanation: credit
+      ? CREDIT_EXPLANATIONS[credit]
+      : REFUND_EXPLANATIONS[isPayerView ? 'payer' : basis],
   };
 }
 
 function listActions(booking: FullBooking, now: Date): BookingAction[] {
+  const journey = getJourney(booking.type);
+  const {refundPaise, credit} = quoteRefund(journey, booking, now);
   // Once the service has begun, cancelling without a refund could only harm the family.
   const hidesCancel =
-    booking.serviceStartedAt && quoteRefund(booking, now).refundPaise === 0;
+    booking.serviceStartedAt && refundPaise === 0 && credit !== 'restored';
   const actions = listAllowedActions(
-    getJourney(booking.type),
+    journey,
     booking,
     BOOKING_ACTIONS,
     'family',
@@ -73,7 +84,7 @@ function listActions(booking: FullBooking, now: Date): BookingAction[] {
       ? ['cancel']
       : [];
   }
-  if (isScheduled(booking)) {
+  if (isScheduled(booking) && !journey.isOnDemand) {
     actions.push('add_to_calendar');
   }
   if (
@@ -127,7 +138,7 @@ export function toBookingView(
   userId: string,
   now: Date,
 ): Booking {
-  const {isPayerView, address, payment} = booking;
+  const {isPayerView, payment} = booking;
   const actions = listActions(booking, now);
   const canCancel = actions.includes('cancel') || actions.includes('refund');
   const details = isPayerView
@@ -135,7 +146,6 @@ export function toBookingView(
     : {
         ...toVisitDetails(booking),
         provider: booking.provider,
-        addressId: address && booking.bookedBy === userId ? address.id : null,
       };
   return {
     ...toBookingSummary(booking, now),
@@ -143,6 +153,7 @@ export function toBookingView(
     timeline: toTimeline(booking, now),
     actions,
     payment: payment && toPaymentView(payment, userId),
+    packageCreditId: booking.packageCreditId ?? undefined,
     receipt: toReceipt(booking),
     refundQuote: canCancel ? toRefundQuote(booking, isPayerView, now) : null,
   };

@@ -28,7 +28,7 @@ export async function readFamilyBooking(
           SELECT ${PAYMENT_COLUMNS} FROM payments WHERE payments.id = bookings.payment_id
         ) payment) AS payment,
        (SELECT json_build_object('name', name, 'phone', phone)
-        FROM users WHERE users.id = bookings.provider_id) AS provider
+        FROM users WHERE users.id = bookings.provider_id AND role NOT IN ('doctor', 'nutritionist')) AS provider
      FROM bookings
      JOIN patients ON patients.id = bookings.patient_id
      LEFT JOIN members ON members.owner_id = $1 AND members.patient_id = bookings.patient_id
@@ -56,5 +56,15 @@ export async function getBooking(
   request: BookingRequest,
 ): Promise<Booking> {
   const booking = await readFamilyBooking(context, request);
-  return toBookingView(booking, request.user.id, context.clock.now());
+  const now = context.clock.now();
+  const view = toBookingView(booking, request.user.id, now);
+  if (booking.isPayerView) {
+    return view;
+  }
+  const details = await context.bookingHooks[booking.type]?.readDetails?.(
+    context.database,
+    booking,
+    {party: 'family', now},
+  );
+  return {...view, ...details};
 }

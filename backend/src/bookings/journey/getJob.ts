@@ -11,12 +11,19 @@ export async function getJob(
   context: BookingContext,
   {user, params}: BookingRequest,
 ): Promise<Job> {
-  const [job] = await queryBookings<JobPatient & {events: BookingEvent[]}>(
+  const [row] = await queryBookings<JobPatient & {events: BookingEvent[]}>(
     context,
     `SELECT ${JOB_COLUMNS}, ${EVENTS_COLUMN}
      FROM bookings JOIN patients ON patients.id = bookings.patient_id
      WHERE bookings.provider_id = $1 AND bookings.id = $2`,
     [user.id, params.id],
   );
-  return toJobView(requireFound(job), context.clock.now());
+  const job = requireFound(row);
+  const now = context.clock.now();
+  const details = await context.bookingHooks[job.type]?.readDetails?.(
+    context.database,
+    job,
+    {party: 'provider', now},
+  );
+  return {...toJobView(job, now), ...details};
 }

@@ -1,6 +1,11 @@
-import type {BookingType, NewBooking} from '@kushalam/domain/contract/bookings';
+import type {
+  BookingType,
+  NewBooking,
+  TypeDetails,
+} from '@kushalam/domain/contract/bookings';
+import type {Availability, VisitWindow} from '@kushalam/domain/contract/labs';
 import type {Context} from '../../platform/context';
-import type {Transaction} from '../../platform/database';
+import type {Queryable, Transaction} from '../../platform/database';
 import {
   runIdempotentTransaction,
   type IdempotencyKey,
@@ -13,19 +18,55 @@ export interface StepChange {
   booking: StoredBooking;
 }
 
-/** What one booking type adds to the journey. Each hook runs in the step's transaction. */
+export interface DetailsReader {
+  party: 'family' | 'provider';
+  now: Date;
+}
+
+export interface Rescheduling {
+  getAvailability(
+    database: Queryable,
+    booking: StoredBooking,
+    now: Date,
+  ): Promise<Availability>;
+  /** Throws a problem if the window cannot be booked. */
+  reserveWindow(
+    transaction: Transaction,
+    booking: StoredBooking,
+    request: {startsAt: string; changeProvider: boolean},
+  ): Promise<VisitWindow>;
+}
+
+/** What one booking type adds to the journey. */
 export interface BookingTypeHooks {
   createBooking(
     transaction: Transaction,
     userId: string,
     body: NewBooking,
   ): Promise<{id: string}>;
-  /** Throws a problem if nobody could fulfil the booking. */
-  assertPayable(
+  /** Runs before each payment attempt. Throws a problem if the booking could not be fulfilled. */
+  preparePayment?(
     transaction: Transaction,
     booking: StoredBooking,
   ): Promise<void>;
   afterStep(transaction: Transaction, change: StepChange): Promise<void>;
+  /** For a provider who agreed before payment. Returns their id, or undefined for a full refund. */
+  claimProvider?(
+    transaction: Transaction,
+    booking: StoredBooking,
+  ): Promise<string | undefined>;
+  /** Stops offering the booking to the provider. Returns whether others can be offered it. */
+  releaseProvider?(
+    transaction: Transaction,
+    bookingId: string,
+    providerId: string,
+  ): Promise<boolean>;
+  readDetails?(
+    database: Queryable,
+    booking: StoredBooking,
+    reader: DetailsReader,
+  ): Promise<TypeDetails>;
+  rescheduling?: Rescheduling;
 }
 
 export type BookingHooks = Partial<Record<BookingType, BookingTypeHooks>>;

@@ -39,7 +39,7 @@ export async function insertBooking(
        INSERT INTO bookings (${STATE_COLUMNS},
          reference, type, patient_id, booked_by, address, preparation, notes, callback_phone)
        VALUES (${STATE_PARAMETERS},
-         $23, $24, $25, $26, $27, $28, $29, (SELECT phone FROM users WHERE id = $26))
+         $24, $25, $26, $27, $28, $29, $30, (SELECT phone FROM users WHERE id = $27))
        ON CONFLICT (reference) DO NOTHING RETURNING *
      )
      INSERT INTO booking_events (booking_id, sequence, step, status, party, actor_id, detail, occurred_at)

@@ -65,17 +65,25 @@ export async function lockConsentedBooking(
   return booking;
 }
 
-/** Holds the provider's verification until the transaction ends. */
+/** Returns whether the provider is verified, and keeps them so until the transaction ends. */
+export async function lockVerification(
+  transaction: Transaction,
+  providerId: string,
+): Promise<boolean> {
+  const provider = await transaction.queryOptional(
+    "SELECT user_id FROM providers WHERE user_id = $1 AND verification = 'verified' FOR SHARE",
+    [providerId],
+  );
+  return provider !== undefined;
+}
+
 export async function lockVerifiedProvider(
   transaction: Transaction,
   providerId: string,
 ): Promise<void> {
-  requireFound(
-    await transaction.queryOptional(
-      "SELECT user_id FROM providers WHERE user_id = $1 AND verification = 'verified' FOR SHARE",
-      [providerId],
-    ),
-  );
+  if (!(await lockVerification(transaction, providerId))) {
+    throw new ProblemError('not_found');
+  }
 }
 
 /** Throws `not_found` unless the booking is assigned to this verified provider. */

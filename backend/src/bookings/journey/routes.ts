@@ -4,11 +4,13 @@ import type {Feature} from '../../platform/feature';
 import {createEndpoint} from '../../platform/http/endpoint';
 import {createBooking} from './createBooking';
 import {delayJob} from './delayJob';
+import {dropJob} from './dropJob';
 import {getBooking} from './getBooking';
 import {getJob} from './getJob';
 import type {BookingContext} from './hooks';
 import {listBookings} from './listBookings';
 import {lockBooking} from './lockBooking';
+import {getBookingAvailability, rescheduleBooking} from './rescheduleBooking';
 
 export function createJourneyFeature(context: BookingContext): Feature {
   const {bookingHooks} = context;
@@ -17,6 +19,17 @@ export function createJourneyFeature(context: BookingContext): Feature {
       createEndpoint(context, bookingRoutes.createBooking, createBooking),
       createEndpoint(context, bookingRoutes.listBookings, listBookings),
       createEndpoint(context, bookingRoutes.getBooking, getBooking),
+      createEndpoint(
+        context,
+        bookingRoutes.getBookingAvailability,
+        getBookingAvailability,
+      ),
+      createEndpoint(
+        context,
+        bookingRoutes.rescheduleBooking,
+        rescheduleBooking,
+      ),
+      createEndpoint(context, jobRoutes.dropJob, dropJob),
       createEndpoint(context, jobRoutes.getJob, getJob),
       createEndpoint(context, jobRoutes.delayJob, delayJob),
     ],

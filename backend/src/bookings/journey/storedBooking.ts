@@ -17,6 +17,7 @@ export interface StoredBooking extends JourneyState {
   sampleNumber: string | null;
   paymentId: string | null;
   payerId: string | null;
+  packageCreditId: string | null;
   refundDueAt: Date | null;
 }
 
@@ -27,6 +28,7 @@ export const BOOKING_COLUMNS = `
   bookings.callback_phone AS "callbackPhone", bookings.address, bookings.preparation,
   bookings.notes, bookings.sample_number AS "sampleNumber", bookings.payment_id AS "paymentId",
   bookings.payer_id AS "payerId", bookings.refund_due_at AS "refundDueAt",
+  bookings.package_credit_id AS "packageCreditId", bookings.holds_credit AS "holdsCredit",
   bookings.stage, bookings.status, bookings.last_step AS "lastStep", bookings.items,
   bookings.amount_paise AS "amountPaise", bookings.is_paid AS "isPaid",
   bookings.retained_paise AS "retainedPaise", bookings.provider_id AS "providerId",
@@ -81,10 +83,10 @@ export function parseBookingRow<Row extends BookingRow>(
 export const STATE_COLUMNS = `
   stage, status, last_step, items, amount_paise, is_paid, retained_paise, provider_id, record_id,
   created_at, starts_at, ends_at, service_started_at, finished_at, wait_owner, due_at,
-  first_due_at, deadline_at, is_overdue, is_provider_at_fault, is_fasting, missed_visit_count`;
+  first_due_at, deadline_at, is_overdue, is_provider_at_fault, is_fasting, missed_visit_count, holds_credit`;
 
 export const STATE_PARAMETERS = `
-  $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22`;
+  $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23`;
 
 /** Returns the values of `STATE_PARAMETERS`, in the order of `STATE_COLUMNS`. */
 export function listStateValues(state: JourneyState): unknown[] {
@@ -111,5 +113,6 @@ export function listStateValues(state: JourneyState): unknown[] {
     state.isProviderAtFault,
     state.isFasting,
     state.missedVisitCount,
+    state.holdsCredit,
   ];
 }

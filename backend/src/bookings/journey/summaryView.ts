@@ -1,6 +1,9 @@
 import {PAYER_STAGE_TEXT} from '@kushalam/domain/bookings/data/checkoutTexts';
 import {getJourney} from '@kushalam/domain/bookings/journeys';
-import {toPayerStatus} from '@kushalam/domain/bookings/journeyState';
+import {
+  isCancelled,
+  toPayerStatus,
+} from '@kushalam/domain/bookings/journeyState';
 import {
   getRefundStep,
   getStageText,
@@ -18,6 +21,7 @@ import {toTracking} from './trackingView';
 export interface Viewer {
   memberId: string | null;
   memberName: string | null;
+  addressId: string | null;
   isPayerView: boolean;
   /** An index into BOOKING_GROUPS. Never `needs_you` in the payer's view. */
   listGroup: 0 | 1 | 2;
@@ -26,12 +30,13 @@ export interface Viewer {
 /** Needs the user's `members` row and its `patient_access access` row, both left-joined. */
 export const VIEWER_COLUMNS = `
   members.id AS "memberId", members.name AS "memberName",
+  CASE WHEN bookings.booked_by = members.owner_id THEN bookings.address ->> 'id' END AS "addressId",
   access.member_id IS NULL AS "isPayerView",
   CASE WHEN access.member_id IS NULL THEN greatest(bookings.list_group, 1)
        ELSE bookings.list_group END AS "listGroup"`;
 
 function getProgress(booking: StoredBooking): BookingSummary['progress'] {
-  if (booking.status === 'cancelled' || booking.status === 'refunded') {
+  if (isCancelled(booking)) {
     return null;
   }
   const journey = getJourney(booking.type);
@@ -69,6 +74,7 @@ function toPayerSummary(
     startsAt: null,
     endsAt: null,
     window: null,
+    addressId: null,
     providerId: null,
     recordId: null,
     progress: null,
@@ -90,9 +96,12 @@ export function toBookingSummary(
       tracking.nextStep ?? getRefundStep(journey, booking.refundDueAt, now),
     memberId: booking.memberId,
     providerId: booking.providerId,
-    window: [booking.startsAt, booking.endsAt]
-      .map(instant => toIndiaWallClock(instant).format('HH:mm'))
-      .join('-'),
+    addressId: booking.addressId,
+    window: journey.isOnDemand
+      ? null
+      : [booking.startsAt, booking.endsAt]
+          .map(instant => toIndiaWallClock(instant).format('HH:mm'))
+          .join('-'),
     amountPaise: booking.amountPaise,
     createdAt: booking.createdAt.toISOString(),
     group: BOOKING_GROUPS[booking.listGroup],

@@ -17,23 +17,32 @@ interface JobStep {
     transaction: Transaction,
     booking: StoredBooking,
   ) => Promise<void> | void;
+  /** Files the record that the step delivers, and returns its id. */
+  fileRecord?: (
+    transaction: Transaction,
+    booking: StoredBooking,
+  ) => Promise<string>;
 }
 
 /** Handles a provider's request to take a step on their job, and returns the updated job. */
 export async function takeJobStep(
   context: BookingContext,
   request: BookingRequest & {idempotencyKey: IdempotencyKey | undefined},
-  {step, detail, prepare}: JobStep,
+  {step, detail, prepare, fileRecord}: JobStep,
 ): Promise<Job> {
   const {user, params, idempotencyKey} = request;
-  const input = {step, detail, party: 'provider', actorId: user.id} as const;
+  const input = {step, party: 'provider', actorId: user.id} as const;
   await runBookingTransaction(
     context,
     async transaction => {
       const booking = await lockJob(transaction, params.id, user.id);
       assertStepAllowed(booking, input, transaction.now);
       await prepare?.(transaction, booking);
-      await takeStep(transaction, booking, input);
+      const recordId = await fileRecord?.(transaction, booking);
+      await takeStep(transaction, booking, {
+        ...input,
+        detail: {...detail, recordId},
+      });
     },
     idempotencyKey,
   );

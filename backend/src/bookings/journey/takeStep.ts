@@ -7,6 +7,7 @@ import {getEntry} from '@kushalam/domain/bookings/journey';
 import {getJourney} from '@kushalam/domain/bookings/journeys';
 import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
+import {restoreCredit} from '../packages/credits';
 import {insertRefund} from '../payments/refunds';
 import {announceStep, type StepInput} from './announceStep';
 import type {BookingTransaction} from './hooks';
@@ -42,11 +43,11 @@ async function saveStep(
 ): Promise<void> {
   await transaction.query(
     `WITH booking AS (
-       UPDATE bookings SET (${STATE_COLUMNS}) = (${STATE_PARAMETERS}) WHERE id = $23 RETURNING id, status
+       UPDATE bookings SET (${STATE_COLUMNS}) = (${STATE_PARAMETERS}) WHERE id = $24 RETURNING id, status
      )
      INSERT INTO booking_events (booking_id, sequence, status, step, party, actor_id, detail, occurred_at)
-     SELECT id, (SELECT max(sequence) + 1 FROM booking_events WHERE booking_id = $23),
-            status, $24, $25, $26, $27, $28
+     SELECT id, (SELECT max(sequence) + 1 FROM booking_events WHERE booking_id = $24),
+            status, $25, $26, $27, $28, $29
      FROM booking`,
     [
       ...listStateValues(booking),
@@ -84,7 +85,16 @@ export async function takeStep(
   await getEntry(bookingHooks, booking.type).afterStep(transaction, change);
   await announceStep(transaction, change, input);
 
-  const {paymentId, payerId} = booking;
+  const {paymentId, payerId, packageCreditId} = booking;
+  if (previous.holdsCredit && !booking.holdsCredit && packageCreditId) {
+    const {userId} = await restoreCredit(transaction, packageCreditId);
+    return takeStep(transaction, booking, {
+      step: 'credit_restored',
+      party: 'system',
+      detail: {hasPendingRefunds: booking.refundDueAt !== null},
+      notifiedPayerId: userId,
+    });
+  }
   const amountPaise = previous.retainedPaise - booking.retainedPaise;
   if (amountPaise > 0 && paymentId && payerId) {
     return startRefund(transaction, booking, {

@@ -22,8 +22,8 @@ export function toTracking(booking: StoredBooking): Tracking {
     title: getBookingTitle(booking.items),
     statusLabel: getStageText(journey, booking).label,
     patientName: booking.patientName,
-    startsAt: booking.startsAt.toISOString(),
-    endsAt: booking.endsAt.toISOString(),
+    startsAt: journey.isOnDemand ? null : booking.startsAt.toISOString(),
+    endsAt: journey.isOnDemand ? null : booking.endsAt.toISOString(),
     nextStep: getNextStep(journey, booking),
     recordId: booking.recordId,
   };

@@ -7,6 +7,8 @@ import {issueReceiptNumber} from './issueReceiptNumber';
 
 export interface StoredPayment extends Payment {
   payerId: string;
+  /** The purchase that the payment is for, if it is for no booking. */
+  packageCreditId: string | null;
   createdAt: string;
   settledAt: string | null;
   receiptNumber: string | null;
@@ -15,6 +17,7 @@ export interface StoredPayment extends Payment {
 
 export const PAYMENT_COLUMNS = `
   payments.id, payments.booking_id AS "bookingId", payments.payer_id AS "payerId",
+  payments.package_credit_id AS "packageCreditId",
   payments.method, payments.amount_paise AS "amountPaise", payments.state,
   payments.gateway_ref AS "gatewayRef", payments.checkout_url AS "checkoutUrl",
   payments.refunded_paise AS "refundedPaise", payments.created_at AS "createdAt",
@@ -46,19 +49,38 @@ export function readPayment(
   );
 }
 
+export function findPendingPurchase(
+  database: Queryable,
+  payerId: string,
+): Promise<StoredPayment | undefined> {
+  return database.queryOptional(
+    `SELECT ${PAYMENT_COLUMNS} FROM payments
+     WHERE payer_id = $1 AND state = 'pending' AND package_credit_id IS NOT NULL`,
+    [payerId],
+  );
+}
+
 export function insertPayment(
   transaction: Transaction,
   payment: Pick<
     StoredPayment,
-    'bookingId' | 'payerId' | 'method' | 'amountPaise'
+    'bookingId' | 'packageCreditId' | 'payerId' | 'method' | 'amountPaise'
   >,
 ): Promise<StoredPayment> {
-  const {bookingId, payerId, method, amountPaise} = payment;
+  const {bookingId, packageCreditId, payerId, method, amountPaise} = payment;
   const expiresAt = addMinutes(transaction.now, PAYMENT_TIMEOUT_MINUTES);
   return transaction.queryOne(
-    `INSERT INTO payments (booking_id, payer_id, method, amount_paise, state, created_at, expires_at)
-     VALUES ($1, $2, $3, $4, 'pending', $5, $6) RETURNING ${PAYMENT_COLUMNS}`,
-    [bookingId, payerId, method, amountPaise, transaction.now, expiresAt],
+    `INSERT INTO payments (booking_id, package_credit_id, payer_id, method, amount_paise, state, created_at, expires_at)
+     VALUES ($1, $2, $3, $4, $5, 'pending', $6, $7) RETURNING ${PAYMENT_COLUMNS}`,
+    [
+      bookingId,
+      packageCreditId,
+      payerId,
+      method,
+      amountPaise,
+      transaction.now,
+      expiresAt,
+    ],
   );
 }
 

@@ -5,26 +5,13 @@ import {createEndpoint} from '../../platform/http/endpoint';
 import type {BookingContext} from '../journey/hooks';
 import {takeJobStep} from '../journey/takeJobStep';
 import {acceptOffer, declineOffer} from './answerOffer';
-import {getBookingAvailability} from './availability';
-import {dropJob} from './dropJob';
 import {getBookingCalendar} from './getBookingCalendar';
 import {getWorklist} from './getWorklist';
-import {rescheduleBooking} from './rescheduleBooking';
 import {sendReminder} from './sendReminder';
 
 export function createVisitFeature(context: BookingContext): Feature {
   return {
     endpoints: [
-      createEndpoint(
-        context,
-        bookingRoutes.getBookingAvailability,
-        getBookingAvailability,
-      ),
-      createEndpoint(
-        context,
-        bookingRoutes.rescheduleBooking,
-        rescheduleBooking,
-      ),
       createEndpoint(
         context,
         bookingRoutes.getBookingCalendar,
@@ -33,7 +20,6 @@ export function createVisitFeature(context: BookingContext): Feature {
       createEndpoint(context, jobRoutes.getWorklist, getWorklist),
       createEndpoint(context, jobRoutes.acceptOffer, acceptOffer),
       createEndpoint(context, jobRoutes.declineOffer, declineOffer),
-      createEndpoint(context, jobRoutes.dropJob, dropJob),
       createEndpoint(context, jobRoutes.startTrip, (_context, request) =>
         takeJobStep(context, request, {
           step: 'on_the_way',

@@ -1,6 +1,5 @@
 import type {BookingTypeHooks, StepChange} from '../../bookings/journey/hooks';
-import {updateVisit} from '../../bookings/visits/updateVisit';
-import {assertVisitCovered} from '../../bookings/visits/visitProviders';
+import {VISIT_HOOKS} from '../../bookings/visits/hooks';
 import {closePartialReport} from '../../health/records/closePartialReport';
 import type {Transaction} from '../../platform/database';
 import {createLabBooking} from './createLabBooking';
@@ -9,11 +8,12 @@ async function afterStep(
   transaction: Transaction,
   change: StepChange,
 ): Promise<void> {
-  await updateVisit(transaction, change);
-  const {previous, booking} = change;
+  await VISIT_HOOKS.afterStep(transaction, change);
+  const {step, previous, booking} = change;
   const hasJustFinished = booking.finishedAt && !previous.finishedAt;
+  const isLatePartialReport = booking.finishedAt && step === 'partial_report';
   if (
-    hasJustFinished &&
+    (hasJustFinished || isLatePartialReport) &&
     booking.recordId &&
     booking.items.some(item => !item.isDelivered)
   ) {
@@ -22,7 +22,7 @@ async function afterStep(
 }
 
 export const LAB_HOOKS: BookingTypeHooks = {
+  ...VISIT_HOOKS,
   createBooking: createLabBooking,
-  assertPayable: assertVisitCovered,
   afterStep,
 };

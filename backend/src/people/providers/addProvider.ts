@@ -3,11 +3,17 @@ import {
   personNameSchema,
   phoneSchema,
 } from '@kushalam/domain/contract/fields';
+import type {Specialty} from '@kushalam/domain/contract/providers';
 import {languageSchema} from '@kushalam/domain/language';
-import {PROVIDER_ROLES} from '@kushalam/domain/roles';
+import {PROVIDER_ROLES, type ProviderRole} from '@kushalam/domain/roles';
 import {z} from 'zod';
 import type {Transaction} from '../../platform/database';
 import {createFieldProblem} from '../../platform/problemError';
+
+const DEFAULT_SPECIALTIES: Partial<Record<ProviderRole, Specialty>> = {
+  doctor: 'general_medicine',
+  nutritionist: 'nutrition',
+};
 
 export const newProviderSchema = z.object({
   phone: phoneSchema,
@@ -54,5 +60,12 @@ export async function addProvider(
       provider.languages,
     ],
   );
+  const specialty = DEFAULT_SPECIALTIES[provider.kind];
+  if (specialty) {
+    await transaction.query(
+      'INSERT INTO consultants (provider_id, specialty) VALUES ($1, $2)',
+      [user.id, specialty],
+    );
+  }
   return user.id;
 }

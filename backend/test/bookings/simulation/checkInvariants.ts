@@ -2,8 +2,10 @@ import {getBooking} from '@kushalam/dev-server/actions/bookings';
 import {getRecord} from '@kushalam/dev-server/actions/reports';
 import type {DevServer} from '@kushalam/dev-server/DevServer';
 import type {Booking} from '@kushalam/domain/contract/bookings';
+import {packageRoutes} from '@kushalam/domain/contract/packages';
 import {expect} from 'vitest';
 import type {Scenario} from '../scenario';
+import {SIMULATED_TYPES} from './bookingTypes';
 import {replayTimeline} from './replayTimeline';
 
 export function isFinished({status}: Booking) {
@@ -16,6 +18,18 @@ function sumPaise(entries: {amountPaise: number}[]) {
   return entries.reduce((sum, entry) => sum + entry.amountPaise, 0);
 }
 
+/** Every credit bought is either left or held by one booking. */
+export async function checkCredits(server: DevServer, {daughter}: Scenario) {
+  const {credits} = await daughter.call(packageRoutes.listPackages);
+  for (const credit of credits) {
+    const bookings = await server.database.query(
+      'SELECT FROM bookings WHERE package_credit_id = $1 AND holds_credit',
+      [credit.id],
+    );
+    expect(credit.remaining + bookings.length).toBe(credit.credits);
+  }
+}
+
 /** Checks one booking while no work is due. Returns its present view and its steps. */
 export async function checkInvariants(
   server: DevServer,
@@ -24,7 +38,7 @@ export async function checkInvariants(
 ) {
   const booking = await getBooking(daughter, createdBooking.id);
   const stored = await server.database.queryOne(
-    `SELECT retained_paise AS "keptPaise",
+    `SELECT retained_paise AS "keptPaise", holds_credit AS "holdsCredit",
        ARRAY(SELECT id FROM payments WHERE booking_id = $1) AS "paymentIds",
        ARRAY(SELECT json_build_object('id', refunds.id, 'amountPaise', refunds.amount_paise)
              FROM refunds JOIN payments ON payments.id = refunds.payment_id
@@ -58,6 +72,7 @@ export async function checkInvariants(
   const unsentRefunds = stored.pendingRefunds.filter(
     ({id}) => !server.gateway.refunds.has(id),
   );
+  expect(stored.holdsCredit, message).toBe(expected.holdsCredit);
   expect(stored.keptPaise, message).toBe(expected.keptPaise);
   expect(sumPaise(refunds) + sumPaise(unsentRefunds), message).toBe(
     expected.owedPaise,
@@ -84,11 +99,23 @@ export async function checkInvariants(
     expected.keptPaise + expected.owedPaise,
   );
 
-  if (booking.status === 'report_ready') {
+  if (booking.status === 'report_ready' || booking.status === 'completed') {
     expect(await getRecord(daughter, booking.recordId!)).toMatchObject({
-      type: 'lab_report',
+      type: SIMULATED_TYPES[booking.type].recordType,
       bookingId: booking.id,
     });
+  }
+  if (booking.type === 'consult') {
+    const bookedSlots = await server.database.query(
+      'SELECT starts_at AS "startsAt" FROM slot_reservations WHERE booking_id = $1 AND held_until IS NULL',
+      [booking.id],
+    );
+    const hasSlot = ['confirmed', 'in_progress', 'completed'].includes(
+      booking.status,
+    );
+    expect(bookedSlots, message).toEqual(
+      hasSlot ? [{startsAt: booking.startsAt}] : [],
+    );
   }
   return {booking, steps, unheardPaise};
 }

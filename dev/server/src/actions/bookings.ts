@@ -1,4 +1,4 @@
-import {addressRoutes} from '@kushalam/domain/contract/addresses';
+import {addressRoutes, type Address} from '@kushalam/domain/contract/addresses';
 import {bookingRoutes, type Booking} from '@kushalam/domain/contract/bookings';
 import {jobRoutes, type Job} from '@kushalam/domain/contract/jobs';
 import {
@@ -24,7 +24,7 @@ export function getFirstWindowStart({days}: Availability): string {
   const startsAt = days[0]?.windows[0]?.startsAt;
   if (!startsAt) {
     throw new Error(
-      'No window is bookable: create a verified lab that serves the PIN code first',
+      'No window is bookable: create a verified provider that serves the PIN code first',
     );
   }
   return startsAt;
@@ -34,16 +34,24 @@ export function getBooking(person: ApiClient, id: string): Promise<Booking> {
   return person.call(bookingRoutes.getBooking, {params: {id}});
 }
 
+/** Returns the address `addressId`, or else the newest. */
+export async function findOrSaveAddress(
+  person: Person,
+  addressId?: string,
+): Promise<Address> {
+  const {items} = await person.call(addressRoutes.listAddresses);
+  return (
+    items.find(({id}) => !addressId || id === addressId) ?? saveAddress(person)
+  );
+}
+
 /** Creates an unpaid lab booking. */
 export async function bookLabTests(
   person: Person,
   order: LabOrder,
 ): Promise<Booking> {
   const {testIds = ['diabetes_panel'], addressId} = order;
-  const {items: addresses} = await person.call(addressRoutes.listAddresses);
-  const address =
-    addresses.find(({id}) => !addressId || id === addressId) ??
-    (await saveAddress(person));
+  const address = await findOrSaveAddress(person, addressId);
   const query = {pinCode: address.pinCode, testIds: testIds.join(',')};
   const startsAt =
     order.startsAt ??
@@ -78,7 +86,10 @@ export async function cancelBooking(
   const quote = await person.call(bookingRoutes.getRefundQuote, {params: {id}});
   return person.call(bookingRoutes.cancelBooking, {
     params: {id},
-    body: {expectedRefundPaise: quote.refundPaise},
+    body: {
+      expectedRefundPaise: quote.refundPaise,
+      expectedCredit: quote.credit,
+    },
   });
 }
 

@@ -26,4 +26,34 @@ export const DEMO_PEOPLE = {
     phone: '+919000000012',
     description: 'A second verified lab',
   },
+  doctor: {
+    name: 'Dr. Meera Iyer',
+    phone: '+919000000021',
+    description: 'A general physician',
+  },
+  nutritionist: {
+    name: 'Kavitha Rao',
+    phone: '+919000000022',
+    description: 'A nutritionist',
+  },
+  unverifiedDoctor: {
+    name: 'Dr. Vikram Sethi',
+    phone: '+919000000023',
+    description: 'A doctor who is not verified',
+  },
+  careAssistant: {
+    name: 'Sujatha',
+    phone: '+919000000031',
+    description: 'A home care assistant',
+  },
+  pharmacy: {
+    name: 'Sri Sai Medicals',
+    phone: '+919000000041',
+    description: 'A pharmacy',
+  },
+  secondPharmacy: {
+    name: 'Amaravati Pharmacy',
+    phone: '+919000000042',
+    description: 'A second pharmacy',
+  },
 } satisfies Record<string, DemoPerson>;

@@ -15,7 +15,11 @@ export const OPERATIONS_NAME: LocalizedText = {
   te: 'కుశలం సహాయ బృందం',
 };
 
-export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, LocalizedText> = {
+export const PAYMENT_METHOD_NAMES: Record<
+  PaymentMethod | 'credit',
+  LocalizedText
+> = {
+  credit: {en: 'package credit', hi: 'पैकेज क्रेडिट', te: 'ప్యాకేజీ క్రెడిట్'},
   upi: {en: 'UPI', hi: 'UPI', te: 'UPI'},
   card: {en: 'card', hi: 'कार्ड', te: 'కార్డు'},
 };
@@ -77,6 +81,11 @@ export const REFUND_EXPLANATIONS: Record<RefundBasis | 'payer', LocalizedText> =
       hi: 'शुरू होने में 4 घंटे या ज़्यादा बाकी हैं, इसलिए पूरे पैसे वापस मिलेंगे।',
       te: 'మొదలవడానికి 4 గంటలు లేదా అంతకంటే ఎక్కువ ఉంది, కాబట్టి మొత్తం డబ్బు వెనక్కి వస్తుంది.',
     },
+    unstarted: {
+      en: 'The call or delivery has not started, so all your money comes back.',
+      hi: 'कॉल या डिलीवरी अभी शुरू नहीं हुई है, इसलिए पूरे पैसे वापस मिलेंगे।',
+      te: 'కాల్ లేదా డెలివరీ ఇంకా మొదలవలేదు, కాబట్టి మొత్తం డబ్బు వెనక్కి వస్తుంది.',
+    },
     late: {
       en: 'It is less than 4 hours before the start, so half your money comes back.',
       hi: 'शुरू होने में 4 घंटे से कम बाकी हैं, इसलिए आधे पैसे वापस मिलेंगे।',
@@ -108,6 +117,19 @@ export const REFUND_EXPLANATIONS: Record<RefundBasis | 'payer', LocalizedText> =
       te: 'ఇప్పుడు రద్దు చేస్తే మీకు ఇంత వెనక్కి వస్తుంది.',
     },
   };
+
+export const CREDIT_EXPLANATIONS = {
+  restored: {
+    en: 'Your package credit comes back.',
+    hi: 'आपका पैकेज क्रेडिट वापस मिल जाएगा।',
+    te: 'మీ ప్యాకేజీ క్రెడిట్ తిరిగి వస్తుంది.',
+  },
+  lost: {
+    en: 'It is too late for a free cancellation, so you lose the package credit.',
+    hi: 'मुफ़्त में रद्द करने का समय निकल गया है, इसलिए पैकेज क्रेडिट वापस नहीं मिलेगा।',
+    te: 'ఉచితంగా రద్దు చేసే సమయం దాటింది, కాబట్టి ప్యాకేజీ క్రెడిట్ తిరిగి రాదు.',
+  },
+} satisfies Record<string, LocalizedText>;
 
 export const CHECKOUT_TEXTS = {
   stages: {
@@ -220,6 +242,20 @@ export const CHECKOUT_TEXTS = {
         en: 'Refund of {amount} approved',
         hi: '{amount} का रिफ़ंड मंज़ूर हुआ',
         te: '{amount} రీఫండ్ మంజూరైంది',
+      },
+    },
+    credit_granted: {
+      title: {
+        en: 'Return of the package credit approved',
+        hi: 'पैकेज क्रेडिट लौटाना मंज़ूर हुआ',
+        te: 'ప్యాకేజీ క్రెడిట్ వాపసు మంజూరైంది',
+      },
+    },
+    credit_restored: {
+      title: {
+        en: 'Package credit restored',
+        hi: 'पैकेज क्रेडिट वापस मिला',
+        te: 'ప్యాకేజీ క్రెడిట్ తిరిగి వచ్చింది',
       },
     },
     refund_started: {

@@ -1,13 +1,15 @@
 import type {SampleRejectionReason} from '../../contract/jobs';
 import type {LocalizedText} from '../../language';
 import type {JourneyTexts} from '../journey';
-import {CHECKOUT_TEXTS, NOTHING_TO_DO} from './checkoutTexts';
-
-const CHOICE_DUE: LocalizedText = {
-  en: 'Your choice is due',
-  hi: 'चुनने का आखिरी समय',
-  te: 'ఎంచుకోవడానికి గడువు',
-};
+import {NOTHING_TO_DO} from './checkoutTexts';
+import {
+  CHOICE_DUE,
+  CONFIRMATION_DUE,
+  ON_THE_WAY,
+  VISIT_MISSED,
+  VISIT_OVERDUE,
+  VISIT_TEXTS,
+} from './visitTexts';
 
 const SAMPLE_REJECTION_TEXTS: Record<SampleRejectionReason, LocalizedText> = {
   wrong_identity: {
@@ -40,7 +42,7 @@ const SAMPLE_REJECTION_TEXTS: Record<SampleRejectionReason, LocalizedText> = {
 export const LAB_TEXTS = {
   typeName: {en: 'Lab test', hi: 'लैब जाँच', te: 'ల్యాబ్ పరీక్ష'},
   stages: {
-    ...CHECKOUT_TEXTS.stages,
+    ...VISIT_TEXTS.stages,
     awaiting_provider: {
       label: {en: 'Finding a lab', hi: 'लैब खोज रहे हैं', te: 'ల్యాబ్ వెతుకుతున్నాం'},
       headline: {
@@ -57,16 +59,8 @@ export const LAB_TEXTS = {
         te: 'ఈ సమయంలో రావడానికి ఏ ల్యాబ్‌కూ కుదరదు',
       },
     },
-    confirmed: {
-      label: {en: 'Confirmed', hi: 'पक्की हुई', te: 'ఖరారైంది'},
-      headline: {
-        en: 'The visit is confirmed',
-        hi: 'विज़िट पक्की हो गई है',
-        te: 'విజిట్ ఖరారైంది',
-      },
-    },
     on_the_way: {
-      label: {en: 'On the way', hi: 'रास्ते में', te: 'దారిలో ఉన్నారు'},
+      label: ON_THE_WAY,
       headline: {
         en: 'The collector is on the way',
         hi: 'सैंपल लेने वाले रास्ते में हैं',
@@ -74,7 +68,7 @@ export const LAB_TEXTS = {
       },
     },
     visit_missed: {
-      label: {en: 'Visit missed', hi: 'विज़िट छूटी', te: 'విజిట్ జరగలేదు'},
+      label: VISIT_MISSED,
       headline: {
         en: 'The sample could not be collected',
         hi: 'सैंपल नहीं लिया जा सका',
@@ -143,7 +137,7 @@ export const LAB_TEXTS = {
     },
   },
   steps: {
-    ...CHECKOUT_TEXTS.steps,
+    ...VISIT_TEXTS.steps,
     confirmed: {
       title: {
         en: 'Confirmed by the lab',
@@ -207,52 +201,11 @@ export const LAB_TEXTS = {
         te: 'ల్యాబ్ కొత్త సమయం ఇచ్చింది',
       },
     },
-    visit_overdue: {
-      title: {
-        en: 'Nobody came in the booked time',
-        hi: 'तय समय में कोई नहीं आया',
-        te: 'బుక్ చేసిన సమయంలో ఎవరూ రాలేదు',
-      },
-    },
-    nobody_home: {
-      title: {
-        en: 'Nobody was home',
-        hi: 'घर पर कोई नहीं मिला',
-        te: 'ఇంట్లో ఎవరూ లేరు',
-      },
-    },
     not_fasting: {
       title: {
         en: 'The patient had not fasted',
         hi: 'मरीज़ खाली पेट नहीं थे',
         te: 'రోగి పరగడుపున లేరు',
-      },
-    },
-    rescheduled: {
-      title: {
-        en: 'Visit rescheduled',
-        hi: 'विज़िट का समय बदला',
-        te: 'విజిట్ సమయం మార్చారు',
-      },
-    },
-    new_window_booked: {
-      title: {
-        en: 'New visit booked',
-        hi: 'नई विज़िट बुक हुई',
-        te: 'కొత్త విజిట్ బుక్ అయింది',
-      },
-      upcomingTitle: {
-        en: 'Choose a new time',
-        hi: 'नया समय चुनें',
-        te: 'కొత్త సమయం ఎంచుకోండి',
-      },
-    },
-    refund_chosen: {
-      ...CHECKOUT_TEXTS.steps.refund_chosen,
-      upcomingTitle: {
-        en: 'Choose a new time or a refund',
-        hi: 'नया समय या रिफ़ंड चुनें',
-        te: 'కొత్త సమయం లేదా రీఫండ్ ఎంచుకోండి',
       },
     },
     provider_changed: {
@@ -320,21 +273,13 @@ export const LAB_TEXTS = {
     },
   },
   waits: {
-    ...CHECKOUT_TEXTS.waits,
+    ...VISIT_TEXTS.waits,
     confirmed: {
-      title: {en: 'Confirmation due', hi: 'पुष्टि का समय', te: 'ఖరారు గడువు'},
+      title: CONFIRMATION_DUE,
       hint: {
         en: 'If no lab accepts by then, all your money comes back',
         hi: 'तब तक लैब न मिली तो पूरे पैसे वापस मिलेंगे',
         te: 'అప్పటికి ల్యాబ్ దొరకకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
-      },
-    },
-    refund_chosen: {
-      title: CHOICE_DUE,
-      hint: {
-        en: 'Choose a new time, or all your money comes back',
-        hi: 'नया समय चुनें, नहीं तो पूरे पैसे वापस मिलेंगे',
-        te: 'కొత్త సమయం ఎంచుకోండి, లేకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
       },
     },
     collected: {
@@ -345,7 +290,7 @@ export const LAB_TEXTS = {
         te: 'విజిట్ సమయంలో ఇంట్లో ఉండండి',
       },
       overdue: {
-        label: {en: 'Visit overdue', hi: 'विज़िट में देर', te: 'విజిట్ ఆలస్యం'},
+        label: VISIT_OVERDUE,
         headline: {
           en: 'The collector is late',
           hi: 'सैंपल लेने वाले समय पर नहीं आए',
@@ -356,14 +301,6 @@ export const LAB_TEXTS = {
           hi: 'इंतज़ार करें, नया समय या दूसरी लैब चुनें, या पैसे वापस लें',
           te: 'వేచి ఉండవచ్చు, కొత్త సమయం లేదా వేరే ల్యాబ్ ఎంచుకోవచ్చు, లేదా డబ్బు వెనక్కి తీసుకోవచ్చు',
         },
-      },
-    },
-    new_window_booked: {
-      title: CHOICE_DUE,
-      hint: {
-        en: 'One new visit is free. Without it the booking ends with no refund.',
-        hi: 'एक नई विज़िट मुफ़्त है। न चुनने पर बुकिंग बिना रिफ़ंड के बंद होगी।',
-        te: 'ఒక కొత్త విజిట్ ఉచితం. ఎంచుకోకపోతే రీఫండ్ లేకుండా బుకింగ్ ముగుస్తుంది.',
       },
     },
     report_ready: {
@@ -392,5 +329,5 @@ export const LAB_TEXTS = {
       },
     },
   },
-  reasons: {...CHECKOUT_TEXTS.reasons, ...SAMPLE_REJECTION_TEXTS},
+  reasons: {...VISIT_TEXTS.reasons, ...SAMPLE_REJECTION_TEXTS},
 } satisfies JourneyTexts;

@@ -53,9 +53,9 @@ export const BOOKING_PROBLEMS = {
   },
   reschedule_too_late: {
     status: 409,
-    en: 'The time can be changed only until 4 hours before the visit.',
-    hi: 'समय विज़िट से 4 घंटे पहले तक ही बदला जा सकता है।',
-    te: 'విజిట్‌కు 4 గంటల ముందు వరకే సమయం మార్చగలరు.',
+    en: 'The time can be changed only until 4 hours before the start.',
+    hi: 'समय शुरू होने से 4 घंटे पहले तक ही बदला जा सकता है।',
+    te: 'మొదలవడానికి 4 గంటల ముందు వరకే సమయం మార్చగలరు.',
   },
   payment_in_progress: {
     status: 409,

@@ -16,8 +16,8 @@ export const CARE_PROBLEMS = {
   on_demand_off: {
     status: 409,
     en: 'Turn on Consult Now before you accept a patient.',
-    hi: 'मरीज़ लेने से पहले तुरंत परामर्श चालू करें।',
-    te: 'రోగిని తీసుకునే ముందు తక్షణ కన్సల్టేషన్ ఆన్ చేయండి.',
+    hi: 'मरीज़ लेने से पहले “अभी परामर्श” चालू करें।',
+    te: 'రోగిని తీసుకునే ముందు “ఇప్పుడే డాక్టర్” ఆన్ చేయండి.',
   },
   doctor_busy: {
     status: 409,
@@ -55,6 +55,12 @@ export const CARE_PROBLEMS = {
     hi: 'दवाओं के नाम लिखें, या फ़ार्मेसी को पर्चा देखने दें।',
     te: 'మందుల పేర్లు రాయండి, లేదా ఫార్మసీలకు చీటీ చూపించండి.',
   },
+  order_closed: {
+    status: 404,
+    en: 'This order is no longer open for quotes.',
+    hi: 'इस ऑर्डर के लिए अब दाम नहीं भेज सकते।',
+    te: 'ఈ ఆర్డర్‌కు ఇక ధర పంపలేరు.',
+  },
   quote_incomplete: {
     status: 422,
     en: 'Answer exactly the medicines ordered: give each a price or mark it as not in stock.',
@@ -72,6 +78,12 @@ export const CARE_PROBLEMS = {
     en: 'A medicine in this quote needs a prescription. Attach one, then pay.',
     hi: 'इनमें से एक दवा के लिए पर्चा ज़रूरी है। पर्चा जोड़ें, फिर भुगतान करें।',
     te: 'వీటిలో ఒక మందుకు డాక్టర్ చీటీ కావాలి. చీటీ జత చేసి చెల్లించండి.',
+  },
+  price_changed: {
+    status: 409,
+    en: 'The price has changed, so you were not charged. Check the new price.',
+    hi: 'दाम बदल गया है, इसलिए पैसे नहीं कटे। नया दाम देख लें।',
+    te: 'ధర మారింది, అందుకే డబ్బు తీసుకోలేదు. కొత్త ధర చూడండి.',
   },
   package_changed: {
     status: 409,

@@ -1,7 +1,6 @@
-import type {BookingTransaction} from '../journey/hooks';
-import {lockBooking} from '../journey/lockBooking';
-import {takeStep} from '../journey/takeStep';
-import {recordDecline} from './visitProviders';
+import {releaseJob} from './dropJob';
+import type {BookingTransaction} from './hooks';
+import {lockBooking} from './lockBooking';
 
 /**
  * Offers a provider's unstarted jobs to others and refunds the rest.
@@ -19,15 +18,9 @@ export async function releaseProviderJobs(
     const booking = await lockBooking(transaction, id);
     // A deadline may just have closed it.
     if (!booking.finishedAt) {
-      const hasOtherProviders = await recordDecline(
-        transaction,
-        id,
-        providerId,
-      );
-      await takeStep(transaction, booking, {
+      await releaseJob(transaction, booking, providerId, {
         step: 'provider_unverified',
         party: 'operations',
-        detail: {hasOtherProviders},
       });
     }
   }

@@ -1,0 +1,102 @@
+import {CONSULT_NOW_TEXTS} from '@kushalam/domain/bookings/data/consultTexts';
+import {getConsultName} from '@kushalam/domain/care/consultTexts';
+import {parseSlotId} from '@kushalam/domain/care/slots';
+import type {
+  NewConsult,
+  NewConsultNow,
+} from '@kushalam/domain/contract/consults';
+import {idSchema} from '@kushalam/domain/contract/fields';
+import {addMinutes, isAdult} from '@kushalam/domain/time';
+import {setAttachments} from '../../bookings/journey/attachments';
+import {
+  insertBooking,
+  type BookingOrder,
+} from '../../bookings/journey/insertBooking';
+import {requirePatientAccess} from '../../people/access/requirePatientAccess';
+import type {Transaction} from '../../platform/database';
+import {lockListedProvider} from './calendar';
+import {ADULT_PRESENT} from './messages';
+import {createSlotProblem, findOpenSlot, reserveSlot} from './reserveSlot';
+
+interface ConsultOrder extends Pick<BookingOrder, 'startsAt' | 'endsAt'> {
+  item: Omit<BookingOrder['items'][number], 'turnaroundHours'>;
+  slotProviderId: string | null;
+}
+
+async function insertConsult(
+  transaction: Transaction,
+  userId: string,
+  body: NewConsult | NewConsultNow,
+  {item, slotProviderId, ...window}: ConsultOrder,
+): Promise<{id: string}> {
+  const patient = await requirePatientAccess(
+    transaction,
+    userId,
+    body.memberId,
+  );
+  const booking = await insertBooking(transaction, {
+    ...window,
+    type: body.type,
+    patientId: patient.id,
+    bookedBy: userId,
+    items: [{...item, turnaroundHours: 0}],
+    address: null,
+    isFasting: false,
+    preparation: isAdult(patient.dob, window.startsAt) ? [] : [ADULT_PRESENT],
+    notes: body.symptoms,
+  });
+  await transaction.query(
+    'INSERT INTO consults (id, slot_provider_id) VALUES ($1, $2)',
+    [booking.id, slotProviderId],
+  );
+  await setAttachments(transaction, booking.id, body.recordIds);
+  return booking;
+}
+
+export async function createConsult(
+  transaction: Transaction,
+  userId: string,
+  body: NewConsult,
+): Promise<{id: string}> {
+  const {providerId, startMs} = parseSlotId(body.slotId);
+  const provider = idSchema.safeParse(providerId).success
+    ? await lockListedProvider(transaction, {providerId})
+    : undefined;
+  const slot = findOpenSlot(
+    provider,
+    transaction.now,
+    ({id}) => id === body.slotId,
+  );
+  if (!provider || !slot) {
+    throw createSlotProblem(provider, startMs, transaction.now);
+  }
+  const {specialty, feePaise} = provider;
+  const booking = await insertConsult(transaction, userId, body, {
+    item: {
+      id: specialty,
+      name: getConsultName(specialty),
+      pricePaise: feePaise,
+    },
+    slotProviderId: providerId,
+    startsAt: new Date(slot.start),
+    endsAt: addMinutes(slot.start, slot.durationMin),
+  });
+  await reserveSlot(transaction, booking.id, slot, 'held');
+  return booking;
+}
+
+export async function createConsultNow(
+  transaction: Transaction,
+  userId: string,
+  body: NewConsultNow,
+): Promise<{id: string}> {
+  const {pricePaise} = await transaction.queryOne<{pricePaise: number}>(
+    'SELECT fee_paise AS "pricePaise" FROM consult_now_fee',
+  );
+  return insertConsult(transaction, userId, body, {
+    item: {id: body.type, name: CONSULT_NOW_TEXTS.typeName, pricePaise},
+    slotProviderId: null,
+    startsAt: transaction.now,
+    endsAt: transaction.now,
+  });
+}

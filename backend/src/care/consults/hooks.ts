@@ -1,0 +1,33 @@
+import {isCancelled} from '@kushalam/domain/bookings/journeyState';
+import type {BookingTypeHooks} from '../../bookings/journey/hooks';
+import {scheduleCallAnnouncement} from './announceCall';
+import {bookSlot, holdSlot, SLOT_RESCHEDULING} from './bookedSlot';
+import {createConsult, createConsultNow} from './createConsult';
+import {updateQueue} from './queue';
+import {readConsultDetails} from './readConsultDetails';
+
+export const CONSULT_HOOKS: BookingTypeHooks = {
+  createBooking: createConsult,
+  preparePayment: holdSlot,
+  claimProvider: bookSlot,
+  readDetails: readConsultDetails,
+  rescheduling: SLOT_RESCHEDULING,
+  async afterStep(transaction, change) {
+    await scheduleCallAnnouncement(transaction, change);
+    if (isCancelled(change.booking) && !isCancelled(change.previous)) {
+      await transaction.query(
+        'DELETE FROM slot_reservations WHERE booking_id = $1',
+        [change.booking.id],
+      );
+    }
+  },
+};
+
+export const CONSULT_NOW_HOOKS: BookingTypeHooks = {
+  createBooking: createConsultNow,
+  readDetails: readConsultDetails,
+  async afterStep(transaction, change) {
+    await scheduleCallAnnouncement(transaction, change);
+    await updateQueue(transaction, change);
+  },
+};

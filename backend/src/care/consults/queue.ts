@@ -1,0 +1,134 @@
+import {CONSULT_NOW_TEXTS} from '@kushalam/domain/bookings/data/consultTexts';
+import type {
+  ConsultNow,
+  consultRoutes,
+  Queue,
+} from '@kushalam/domain/contract/consults';
+import {getAge} from '@kushalam/domain/time';
+import type {StepChange} from '../../bookings/journey/hooks';
+import {createBookingNotice} from '../../bookings/journey/messages';
+import {isOffered} from '../../bookings/visits/updateVisit';
+import {notifyAccount} from '../../people/notices/sendNotice';
+import type {Context} from '../../platform/context';
+import type {Transaction} from '../../platform/database';
+import type {RouteRequest} from '../../platform/http/endpoint';
+import {publishEvent} from '../../platform/live/publishEvent';
+import {PATIENT_WAITING_TITLE} from './messages';
+
+const MAX_LISTED_PATIENT_COUNT = 50;
+
+export const FROM_ONLINE_DOCTORS = `
+  FROM consultants JOIN providers ON providers.user_id = consultants.provider_id
+  WHERE on_demand AND verification = 'verified'`;
+
+export function getConsultNow({database}: Context): Promise<ConsultNow> {
+  return database.queryOne(
+    `SELECT fee_paise AS "feePaise", (SELECT count(*) ${FROM_ONLINE_DOCTORS}) AS "onlineDoctorCount",
+            (SELECT count(*) FROM consults WHERE queue_number IS NOT NULL) AS "waitingCount"
+     FROM consult_now_fee`,
+  );
+}
+
+async function listWaitingPatients({
+  database,
+  clock,
+}: Context): Promise<Queue['items']> {
+  const now = clock.now();
+  const rows = await database.query<
+    Omit<Queue['items'][number], 'patientAge'> & {dob: string}
+  >(
+    `SELECT bookings.id, notes AS symptoms, dob, gender AS "patientGender", language, due_at AS "acceptBy"
+     FROM consults JOIN bookings USING (id) JOIN patients ON patients.id = bookings.patient_id
+     WHERE queue_number IS NOT NULL AND due_at > $1
+     ORDER BY queue_number LIMIT ${MAX_LISTED_PATIENT_COUNT}`,
+    [now],
+  );
+  return rows.map(({dob, ...row}) => ({...row, patientAge: getAge(dob, now)}));
+}
+
+export const SELECT_DOCTOR_STATE = `
+  SELECT on_demand AS "onDemand",
+         (SELECT id FROM bookings
+          WHERE provider_id = $1 AND type = 'consult_now' AND finished_at IS NULL) AS "currentJobId"
+  FROM consultants WHERE provider_id = $1`;
+
+export async function getQueue(
+  context: Context,
+  {user}: {user: {id: string}},
+): Promise<Queue> {
+  const doctor = await context.database.queryOne<Omit<Queue, 'items'>>(
+    SELECT_DOCTOR_STATE,
+    [user.id],
+  );
+  return {
+    ...doctor,
+    items: doctor.onDemand ? await listWaitingPatients(context) : [],
+  };
+}
+
+export async function setOnDemand(
+  context: Context,
+  request: RouteRequest<typeof consultRoutes.setOnDemand>,
+): Promise<Queue> {
+  await context.database.query(
+    'UPDATE consultants SET on_demand = $2 WHERE provider_id = $1',
+    [request.user.id, request.body.onDemand],
+  );
+  return getQueue(context, request);
+}
+
+async function publishPositions(transaction: Transaction): Promise<void> {
+  const entries = await transaction.query<{id: string; patientId: string}>(
+    `SELECT id, patient_id AS "patientId" FROM consults JOIN bookings USING (id)
+     WHERE queue_number IS NOT NULL ORDER BY queue_number LIMIT ${MAX_LISTED_PATIENT_COUNT}`,
+  );
+  for (const [index, {id, patientId}] of entries.entries()) {
+    await publishEvent(
+      transaction,
+      'queue.position',
+      {bookingId: id, position: index + 1},
+      {patientId},
+    );
+  }
+}
+
+/** Puts a Consult Now into the queue or takes it out, and tells the doctors and those who wait. */
+export async function updateQueue(
+  transaction: Transaction,
+  {previous, booking}: StepChange,
+): Promise<void> {
+  const isWaiting = isOffered(booking);
+  if (isWaiting === isOffered(previous)) {
+    return;
+  }
+  await transaction.query(
+    "UPDATE consults SET queue_number = CASE WHEN $2 THEN nextval('consult_queue_numbers') END WHERE id = $1",
+    [booking.id, isWaiting],
+  );
+  await publishPositions(transaction);
+  const {userIds} = await transaction.queryOne<{userIds: string[]}>(
+    `SELECT ARRAY(SELECT provider_id ${FROM_ONLINE_DOCTORS}) AS "userIds"`,
+  );
+  await publishEvent(
+    transaction,
+    'offer.changed',
+    {bookingId: booking.id},
+    {userIds},
+  );
+  if (!isWaiting) {
+    return;
+  }
+  // The joins of an earlier doctor's call say nothing about the next one's mode.
+  await transaction.query('DELETE FROM call_joins WHERE booking_id = $1', [
+    booking.id,
+  ]);
+  const notice = createBookingNotice('patient_waiting', PATIENT_WAITING_TITLE, [
+    CONSULT_NOW_TEXTS.typeName,
+  ]);
+  for (const userId of userIds) {
+    await notifyAccount(transaction, userId, {
+      notice,
+      target: {type: 'worklist'},
+    });
+  }
+}

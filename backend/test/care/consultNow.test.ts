@@ -1,0 +1,197 @@
+import {cancelBooking, payBooking} from '@kushalam/dev-server/actions/bookings';
+import {
+  acceptConsultNow,
+  bookConsultNow,
+  completeConsult,
+  createDoctor,
+  createQueuedConsult,
+  recordJoins,
+  setOnDemand,
+} from '@kushalam/dev-server/actions/consults';
+import {signUp} from '@kushalam/dev-server/actions/people';
+import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {consultRoutes} from '@kushalam/domain/contract/consults';
+import {expect, onTestFinished, test, vi} from 'vitest';
+import {runOpsCommand} from '../bookings/runOpsCommand';
+import {createScenario, getOutcome, listNotices} from '../bookings/scenario';
+import {connectSocket} from '../support/connectSocket';
+import {setUpServer} from '../support/setUpServer';
+
+const FEE_PAISE = 39900;
+
+const server = await setUpServer();
+
+async function createOnlineDoctor() {
+  const doctor = await createDoctor(server);
+  await setOnDemand(doctor);
+  onTestFinished(async () => {
+    await runOpsCommand(server, 'provider', 'reject', doctor.phone);
+  });
+  return doctor;
+}
+
+/** The father is waiting in the queue since 10:00. */
+async function createQueueScenario() {
+  const scenario = await createScenario(server);
+  const {id} = await createQueuedConsult(scenario.daughter, {
+    memberId: scenario.fatherMemberId,
+    symptoms: 'Fever',
+  });
+  return {...scenario, id};
+}
+
+test('a family can queue with no doctor online, and is told so', async () => {
+  const {id, readBooking, advanceTo} = await createQueueScenario();
+  await advanceTo(0, '10:04');
+  expect(await readBooking(id)).toMatchObject({
+    status: 'paid',
+    consult: {
+      queue: {position: 1, onlineDoctorCount: 0, remainingSeconds: 360},
+    },
+  });
+});
+
+test('a family that no doctor accepts is refunded 10 minutes after paying, and told of 112', async () => {
+  const {daughter, readBooking, advanceTo, listRefunds} =
+    await createScenario(server);
+  const {id} = await bookConsultNow(daughter, {memberId: daughter.memberId});
+  await advanceTo(0, '10:05');
+  await payBooking(daughter, id);
+  await advanceTo(0, '10:14');
+  expect((await readBooking(id)).status).toBe('paid');
+  await advanceTo(0, '10:15');
+  expect((await readBooking(id)).status).toBe('refunded');
+  expect(await listRefunds(id)).toEqual([FEE_PAISE]);
+  expect(await listNotices(daughter, 'booking_unaccepted')).toMatchObject([
+    {title: {en: expect.stringContaining('112')}},
+  ]);
+});
+
+test('a doctor sees the symptoms and not the name before accepting', async () => {
+  const {id, getTime} = await createQueueScenario();
+  const doctor = await createOnlineDoctor();
+  expect((await doctor.call(consultRoutes.getQueue)).items).toEqual([
+    {
+      id,
+      symptoms: 'Fever',
+      patientAge: 72,
+      patientGender: 'male',
+      language: 'en',
+      acceptBy: getTime(0, '10:10'),
+    },
+  ]);
+});
+
+test('a doctor with the toggle off neither sees nor accepts patients', async () => {
+  const {id} = await createQueueScenario();
+  const doctor = await createDoctor(server);
+  expect((await doctor.call(consultRoutes.getQueue)).items).toEqual([]);
+  expect(await getOutcome(acceptConsultNow(doctor, id))).toBe('on_demand_off');
+});
+
+test('a patient moves up live when the one ahead is accepted', async () => {
+  const {id} = await createQueueScenario();
+  const person = await signUp(server);
+  const booking = await createQueuedConsult(person, {
+    memberId: person.memberId,
+  });
+  expect(booking.consult?.queue?.position).toBe(2);
+  const {events} = await connectSocket(server, person);
+  await acceptConsultNow(await createOnlineDoctor(), id);
+  await vi.waitFor(
+    () =>
+      expect(events).toContainEqual({
+        name: 'queue.position',
+        payload: {bookingId: booking.id, position: 1},
+      }),
+    10_000,
+  );
+});
+
+test('of two doctors who accept one patient at once, one has the consult', async () => {
+  const {id} = await createQueueScenario();
+  const doctors = [await createOnlineDoctor(), await createOnlineDoctor()];
+  const outcomes = await Promise.all(
+    doctors.map(doctor => getOutcome(acceptConsultNow(doctor, id))),
+  );
+  expect(outcomes.sort()).toEqual(['offer_closed', 'ok']);
+});
+
+test('a doctor who accepts two patients at once gets one', async () => {
+  const {id, daughter} = await createQueueScenario();
+  const other = await createQueuedConsult(daughter, {
+    memberId: daughter.memberId,
+  });
+  const doctor = await createOnlineDoctor();
+  const outcomes = await Promise.all(
+    [id, other.id].map(bookingId =>
+      getOutcome(acceptConsultNow(doctor, bookingId)),
+    ),
+  );
+  expect(outcomes.sort()).toEqual(['doctor_busy', 'ok']);
+});
+
+test('a doctor is free again after writing the note', async () => {
+  const {id, father} = await createQueueScenario();
+  const doctor = await createOnlineDoctor();
+  await acceptConsultNow(doctor, id);
+  expect((await doctor.call(consultRoutes.getQueue)).currentJobId).toBe(id);
+  await recordJoins(server, id, [doctor, father], 'chat');
+  await completeConsult(doctor, id, {medicines: []});
+  expect((await doctor.call(consultRoutes.getQueue)).currentJobId).toBeNull();
+});
+
+test('a family can cancel for the whole fee until the call starts', async () => {
+  const {id, daughter, advanceTo} = await createQueueScenario();
+  const doctor = await createOnlineDoctor();
+  const getRefundPaise = async () =>
+    (await daughter.call(bookingRoutes.getRefundQuote, {params: {id}}))
+      .refundPaise;
+  await acceptConsultNow(doctor, id);
+  await advanceTo(0, '10:03');
+  expect(await getRefundPaise()).toBe(FEE_PAISE);
+  await recordJoins(server, id, [doctor, daughter]);
+  expect(await getRefundPaise()).toBe(0);
+});
+
+test('a family that cancels leaves the queue', async () => {
+  const {id, daughter} = await createQueueScenario();
+  await cancelBooking(daughter, id);
+  expect((await daughter.call(consultRoutes.getConsultNow)).waitingCount).toBe(
+    0,
+  );
+});
+
+test('a patient who never joins the accepting doctor gets no refund', async () => {
+  const {id, advanceTo, readBooking} = await createQueueScenario();
+  const doctor = await createOnlineDoctor();
+  await acceptConsultNow(doctor, id);
+  await recordJoins(server, id, [doctor]);
+  await advanceTo(0, '10:10');
+  expect(await readBooking(id)).toMatchObject({
+    status: 'cancelled',
+    nextStep: null,
+  });
+});
+
+test('a patient whose doctor loses verification is back in the queue', async () => {
+  const {id, readBooking} = await createQueueScenario();
+  const doctor = await createOnlineDoctor();
+  await acceptConsultNow(doctor, id);
+  await runOpsCommand(server, 'provider', 'reject', doctor.phone);
+  expect(await readBooking(id)).toMatchObject({
+    providerId: null,
+    consult: {queue: {position: 1}},
+  });
+});
+
+test('operations change the fee of Consult Now', async () => {
+  const person = await signUp(server);
+  onTestFinished(async () => {
+    await runOpsCommand(server, 'provider', 'set-consult-now-fee', '399');
+  });
+  await runOpsCommand(server, 'provider', 'set-consult-now-fee', '450');
+  expect(
+    (await bookConsultNow(person, {memberId: person.memberId})).amountPaise,
+  ).toBe(45000);
+});
