@@ -1,13 +1,16 @@
+import {VITAL_SIGNS} from '@kushalam/domain/care/vitals';
 import type {Result} from '@kushalam/domain/contract/results';
 import type {Language} from '@kushalam/domain/language';
 import {getAnalyte} from '@kushalam/domain/results/analytes';
 
-/** The analyte's name in `language`, or the name as printed for an unmatched row. */
+/** The analyte's or vital sign's name in `language`, or the name as printed for an unmatched row. */
 export function getResultName(
   {analyteCode, test}: Pick<Result, 'analyteCode' | 'test'>,
   language: Language,
 ): string {
-  return getAnalyte(analyteCode)?.name[language] ?? test;
+  const knownTest =
+    getAnalyte(analyteCode) ?? VITAL_SIGNS.find(({name}) => name.en === test);
+  return knownTest?.name[language] ?? test;
 }
 
 export function formatMeasurement({

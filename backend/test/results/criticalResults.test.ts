@@ -103,7 +103,8 @@ describe('marking', () => {
       const [sms] = await listSms(server, person, 'critical_result');
       expect(sms.variables).toEqual({
         patientName: 'Ramarao',
-        labPhone: lab.phone,
+        providerName: lab.name,
+        providerPhone: lab.phone,
       });
       expect(sms.text).toContain('call 112');
     }

@@ -13,6 +13,8 @@ import {defineRoute} from './route';
 export const CRITICAL_REPEAT_MINUTES = 15;
 export const CRITICAL_ATTENTION_MINUTES = 30;
 
+const ALERTING_ROLES = ['lab', 'care_assistant'] as const;
+
 /** The critical values that a lab marked together, and that the family acknowledges together. */
 const baseSchema = z.object({
   id: idSchema,
@@ -28,6 +30,8 @@ export const criticalResultSchema = baseSchema.extend({
   memberId: idSchema,
   /** Null until a report is published. */
   recordId: idSchema.nullable(),
+  /** A care assistant raises one for an alarming vital sign. */
+  providerKind: z.enum(ALERTING_ROLES),
   providerName: z.string(),
   providerPhone: z.string(),
 });
@@ -91,8 +95,8 @@ export const criticalResultRoutes = {
     method: 'GET',
     path: '/provider/critical-results',
     summary:
-      "List the lab's critical results that nobody has confirmed, or all of one booking",
-    access: ['lab'],
+      "List the provider's critical results that nobody has confirmed, or all of one booking",
+    access: ALERTING_ROLES,
     query: z.object({bookingId: idSchema.optional()}),
     response: z.object({items: z.array(labCriticalResultSchema)}),
   }),
@@ -100,7 +104,7 @@ export const criticalResultRoutes = {
     method: 'POST',
     path: '/critical-results/:id/calls',
     summary: 'Record who phoned whom about a critical result',
-    access: ['lab'],
+    access: ALERTING_ROLES,
     idempotent: true,
     params: idParamsSchema,
     body: criticalCallSchema,
@@ -111,7 +115,7 @@ export const criticalResultRoutes = {
     method: 'POST',
     path: '/critical-results/:id/withdrawal',
     summary: 'Withdraw a critical result that was marked in error',
-    access: ['lab'],
+    access: ALERTING_ROLES,
     params: idParamsSchema,
     body: z.object({reason: reasonSchema}),
     response: 'empty',

@@ -31,6 +31,7 @@ export default function CriticalResultCard({
   const {
     id,
     patientName: name,
+    providerKind,
     providerName,
     providerPhone,
     acknowledgedAt,
@@ -51,10 +52,14 @@ export default function CriticalResultCard({
         </View>
       </Row>
       <CriticalValues values={criticalResult.values} />
-      <Text>{t('results.critical.advice', {name, labName: providerName})}</Text>
+      <Text>{t('results.critical.advice', {name, providerName})}</Text>
       <PhoneButton
         phone={providerPhone}
-        label={t('results.critical.callLab')}
+        label={
+          providerKind === 'lab'
+            ? t('results.critical.callLab')
+            : t('results.critical.callProvider', {providerName})
+        }
       />
       <EmergencyCallButtons />
       {acknowledgedAt ? (

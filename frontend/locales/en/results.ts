@@ -60,8 +60,9 @@ export const results = {
     title: 'Critical result',
     heading: 'Critical result for {{name}}',
     advice:
-      "{{labName}} says this needs a doctor's attention now. Call the lab or a doctor. If {{name}} is unwell, call for emergency help.",
+      "{{providerName}} says this needs a doctor's attention now. Call them or a doctor. If {{name}} is unwell, call for emergency help.",
     callLab: 'Call the lab',
+    callProvider: 'Call {{providerName}}',
     acknowledge: 'I have seen this',
     acknowledged: 'Seen by {{name}} · {{time}}',
     openReport: 'Open the report',

@@ -87,9 +87,9 @@ export const HEALTH_PROBLEMS = {
   },
   critical_result_withdrawn: {
     status: 404,
-    en: 'The lab withdrew this alert. Call the lab if you have questions.',
-    hi: 'लैब ने यह चेतावनी वापस ले ली है। कोई सवाल हो तो लैब को फ़ोन करें।',
-    te: 'ల్యాబ్ ఈ హెచ్చరికను వెనక్కి తీసుకుంది. సందేహాలుంటే ల్యాబ్‌కు ఫోన్ చేయండి.',
+    en: 'The sender withdrew this alert. Their number is on the booking if you have questions.',
+    hi: 'भेजने वाले ने यह चेतावनी वापस ले ली है। कोई सवाल हो तो उनका नंबर बुकिंग में है।',
+    te: 'పంపినవారు ఈ హెచ్చరికను వెనక్కి తీసుకున్నారు. సందేహాలుంటే వారి నంబర్ బుకింగ్‌లో ఉంది.',
   },
   critical_result_in_report: {
     status: 409,

@@ -7,7 +7,6 @@ import {correctReport} from './correctReport';
 import {getReportDraft} from './getReportDraft';
 import {markCriticalResult} from './markCriticalResult';
 import {publishReport} from './publishReport';
-import {withdrawCriticalResult} from './withdrawCriticalResult';
 import {withdrawReport} from './withdrawReport';
 
 export function createReportFeature(context: ReaderContext): Feature {
@@ -21,11 +20,6 @@ export function createReportFeature(context: ReaderContext): Feature {
         context,
         criticalResultRoutes.markCriticalResult,
         markCriticalResult,
-      ),
-      createEndpoint(
-        context,
-        criticalResultRoutes.withdrawCriticalResult,
-        withdrawCriticalResult,
       ),
     ],
   };

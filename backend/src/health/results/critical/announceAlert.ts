@@ -6,7 +6,7 @@ import {
 } from '../../../people/notices/templates';
 import type {Transaction} from '../../../platform/database';
 import {publishEvent} from '../../../platform/live/publishEvent';
-import {criticalCallNotice} from './messages';
+import {criticalCallNotice, type AlertVariables} from './messages';
 
 export interface AlertParties {
   id: string;
@@ -14,22 +14,24 @@ export interface AlertParties {
   patientId: string;
   patientName: string;
   providerId: string;
-  labPhone: string;
+  providerName: string;
+  providerPhone: string;
   isProviderVerified: boolean;
   isOpen: boolean;
 }
 
-/** Tells the open apps of the family and the lab that the alert changed. */
+/** Tells the open apps of the family and the provider that the alert changed. */
 export async function announceAlert(
   transaction: Transaction,
   alertId: string,
 ): Promise<AlertParties> {
   const alert = await transaction.queryOne<AlertParties>(
     `SELECT alert.id, booking_id AS "bookingId", patient_id AS "patientId", patients.name AS "patientName",
-            provider_id AS "providerId", lab.phone AS "labPhone", is_open AS "isOpen",
+            provider_id AS "providerId", provider.name AS "providerName",
+            provider.phone AS "providerPhone", is_open AS "isOpen",
             (SELECT verification = 'verified' FROM providers WHERE user_id = provider_id) AS "isProviderVerified"
      FROM critical_results alert
-     JOIN patients ON patients.id = patient_id JOIN users lab ON lab.id = provider_id
+     JOIN patients ON patients.id = patient_id JOIN users provider ON provider.id = provider_id
      WHERE alert.id = $1`,
     [alertId],
   );
@@ -45,10 +47,14 @@ export async function announceAlert(
 /** Returns the number of people told. */
 export function notifyFamilyOfAlert(
   transaction: Transaction,
-  {id, patientId, patientName, labPhone}: AlertParties,
-  template: NoticeTemplate<'patientName' | 'labPhone'>,
+  {id, patientId, patientName, providerName, providerPhone}: AlertParties,
+  template: NoticeTemplate<AlertVariables>,
 ): Promise<number> {
-  const notice = createMessage(template, {patientName, labPhone});
+  const notice = createMessage(template, {
+    patientName,
+    providerName,
+    providerPhone,
+  });
   return notifyFamily(transaction, patientId, {
     notice,
     sms: toSmsMessage(notice),
@@ -68,9 +74,16 @@ export async function escalateToOperations(
 }
 
 /** A provider that is no longer verified has no access, so operations take the call instead. */
-export async function askLabToCall(
+export async function askProviderToCall(
   transaction: Transaction,
-  {id, bookingId, providerId, patientName, isProviderVerified}: AlertParties,
+  {
+    id,
+    bookingId,
+    providerId,
+    patientId,
+    patientName,
+    isProviderVerified,
+  }: AlertParties,
 ): Promise<void> {
   if (!isProviderVerified) {
     await escalateToOperations(transaction, id);
@@ -81,5 +94,6 @@ export async function askLabToCall(
     notice,
     sms: toSmsMessage(notice),
     target: {type: 'job', id: bookingId},
+    mentionedPatientId: patientId,
   });
 }

@@ -7,7 +7,7 @@ import {addMinutes} from '@kushalam/domain/time';
 import type {Queryable, Transaction} from '../../../platform/database';
 import {
   announceAlert,
-  askLabToCall,
+  askProviderToCall,
   escalateToOperations,
   notifyFamilyOfAlert,
   type AlertParties,
@@ -86,7 +86,7 @@ export async function raiseAlert(
   );
   if (recipientCount === 0) {
     await escalateToOperations(transaction, id);
-    await askLabToCall(transaction, alert);
+    await askProviderToCall(transaction, alert);
   }
   return id;
 }

@@ -14,13 +14,13 @@ const COLUMNS = `
   (SELECT name FROM users WHERE id = acknowledged_by) AS "acknowledgedByName",
   (SELECT id FROM records WHERE booking_id = alert.booking_id AND type = 'lab_report'
                             AND withdrawn_at IS NULL) AS "recordId",
-  lab.name AS "providerName", lab.phone AS "providerPhone"`;
+  provider.role AS "providerKind", provider.name AS "providerName", provider.phone AS "providerPhone"`;
 
 const VISIBLE_ALERTS = `
   critical_results alert
   JOIN patient_access access ON access.patient_id = alert.patient_id AND access.user_id = $1
   JOIN patients ON patients.id = alert.patient_id
-  JOIN users lab ON lab.id = alert.provider_id`;
+  JOIN users provider ON provider.id = alert.provider_id`;
 
 export async function listCriticalResults(
   {database}: Context,

@@ -2,25 +2,25 @@ import type {NoticeTemplate} from '../../../people/notices/templates';
 
 // These texts also go out as SMS and to lock screens, so they name no test or value.
 
-type Variables = 'patientName' | 'labPhone';
+export type AlertVariables = 'patientName' | 'providerName' | 'providerPhone';
 
-export const criticalResultNotice: NoticeTemplate<Variables> = {
+export const criticalResultNotice: NoticeTemplate<AlertVariables> = {
   name: 'critical_result',
-  en: ({patientName, labPhone}) => ({
+  en: ({patientName, providerName, providerPhone}) => ({
     title: `Urgent: a result for ${patientName} needs a doctor now`,
-    body: `Call the lab on ${labPhone} and open the Kushalam app. If they are unwell, call 112.`,
+    body: `Call ${providerName} on ${providerPhone} and open the Kushalam app. If they are unwell, call 112.`,
   }),
-  hi: ({patientName, labPhone}) => ({
+  hi: ({patientName, providerName, providerPhone}) => ({
     title: `ज़रूरी: ${patientName} का एक नतीजा अभी डॉक्टर को दिखाएँ`,
-    body: `लैब को ${labPhone} पर फ़ोन करें और कुशलम ऐप खोलें। तबीयत ख़राब हो तो 112 पर फ़ोन करें।`,
+    body: `${providerName} को ${providerPhone} पर फ़ोन करें और कुशलम ऐप खोलें। तबीयत ख़राब हो तो 112 पर फ़ोन करें।`,
   }),
-  te: ({patientName, labPhone}) => ({
+  te: ({patientName, providerName, providerPhone}) => ({
     title: `అత్యవసరం: ${patientName} ఫలితం ఒకటి వెంటనే డాక్టర్‌కు చూపించాలి`,
-    body: `${labPhone} నంబర్‌లో ల్యాబ్‌కు ఫోన్ చేసి, కుశలం యాప్ తెరవండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి.`,
+    body: `${providerPhone} నంబర్‌లో ${providerName}కు ఫోన్ చేసి, కుశలం యాప్ తెరవండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి.`,
   }),
 };
 
-export const criticalRepeatNotice: NoticeTemplate<Variables> = {
+export const criticalRepeatNotice: NoticeTemplate<AlertVariables> = {
   name: 'critical_result_repeat',
   en: variables => ({
     title: `Urgent reminder: a result for ${variables.patientName} needs a doctor now`,
@@ -36,19 +36,19 @@ export const criticalRepeatNotice: NoticeTemplate<Variables> = {
   }),
 };
 
-export const criticalWithdrawnNotice: NoticeTemplate<Variables> = {
+export const criticalWithdrawnNotice: NoticeTemplate<AlertVariables> = {
   name: 'critical_result_withdrawn',
-  en: ({patientName, labPhone}) => ({
-    title: `The lab withdrew an urgent alert for ${patientName}`,
-    body: `It was sent in error. For questions, call the lab on ${labPhone}.`,
+  en: ({patientName, providerName, providerPhone}) => ({
+    title: `${providerName} withdrew an urgent alert for ${patientName}`,
+    body: `It was sent in error. For questions, call ${providerName} on ${providerPhone}.`,
   }),
-  hi: ({patientName, labPhone}) => ({
-    title: `लैब ने ${patientName} के बारे में एक चेतावनी वापस ले ली`,
-    body: `वह ग़लती से भेजी गई थी। सवाल हो तो लैब को ${labPhone} पर फ़ोन करें।`,
+  hi: ({patientName, providerName, providerPhone}) => ({
+    title: `${providerName} ने ${patientName} के बारे में एक चेतावनी वापस ले ली`,
+    body: `वह ग़लती से भेजी गई थी। सवाल हो तो ${providerName} को ${providerPhone} पर फ़ोन करें।`,
   }),
-  te: ({patientName, labPhone}) => ({
-    title: `${patientName} గురించి పంపిన ఒక హెచ్చరికను ల్యాబ్ వెనక్కి తీసుకుంది`,
-    body: `అది పొరపాటున వచ్చింది. సందేహాలుంటే ${labPhone} నంబర్‌లో ల్యాబ్‌కు ఫోన్ చేయండి.`,
+  te: ({patientName, providerName, providerPhone}) => ({
+    title: `${patientName} గురించి పంపిన ఒక హెచ్చరికను ${providerName} వెనక్కి తీసుకున్నారు`,
+    body: `అది పొరపాటున వచ్చింది. సందేహాలుంటే ${providerPhone} నంబర్‌లో ${providerName}కు ఫోన్ చేయండి.`,
   }),
 };
 

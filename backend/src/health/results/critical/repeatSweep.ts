@@ -1,7 +1,7 @@
 import type {Sweep} from '../../../platform/work/sweep';
 import {
   announceAlert,
-  askLabToCall,
+  askProviderToCall,
   notifyFamilyOfAlert,
 } from './announceAlert';
 import {criticalRepeatNotice} from './messages';
@@ -19,7 +19,7 @@ export const criticalRepeatSweep: Sweep = {
     const alert = await announceAlert(transaction, alertId);
     await notifyFamilyOfAlert(transaction, alert, criticalRepeatNotice);
     if (alert.isOpen) {
-      await askLabToCall(transaction, alert);
+      await askProviderToCall(transaction, alert);
     }
   },
 };

@@ -10,6 +10,7 @@ import {
 import {listLabCriticalResults} from './labCriticalResults';
 import {recordCriticalCall} from './recordCriticalCall';
 import {criticalRepeatSweep} from './repeatSweep';
+import {withdrawCriticalResult} from './withdrawCriticalResult';
 
 export function createCriticalResultFeature(context: Context): Feature {
   const routes = criticalResultRoutes;
@@ -28,6 +29,11 @@ export function createCriticalResultFeature(context: Context): Feature {
         listLabCriticalResults,
       ),
       createEndpoint(context, routes.recordCriticalCall, recordCriticalCall),
+      createEndpoint(
+        context,
+        routes.withdrawCriticalResult,
+        withdrawCriticalResult,
+      ),
     ],
     sweeps: [criticalRepeatSweep],
   };

@@ -1,16 +1,12 @@
 import type {criticalResultRoutes} from '@kushalam/domain/contract/criticalResults';
-import {notifyFamilyOfAlert} from '../../../health/results/critical/announceAlert';
-import {
-  findAlert,
-  listAlerts,
-  withdrawAlert,
-} from '../../../health/results/critical/bookingAlerts';
-import {criticalWithdrawnNotice} from '../../../health/results/critical/messages';
+import type {Result} from '@kushalam/domain/contract/results';
 import type {Context} from '../../../platform/context';
 import type {RouteRequest} from '../../../platform/http/endpoint';
 import {ProblemError, requireFound} from '../../../platform/problemError';
-import {lockLabJob} from '../labJobs';
-import {findStandingReport} from './standingReport';
+import {RESULT_COLUMNS} from '../resultColumns';
+import {notifyFamilyOfAlert} from './announceAlert';
+import {findAlert, listAlerts, withdrawAlert} from './bookingAlerts';
+import {criticalWithdrawnNotice} from './messages';
 
 /** A repeat changes nothing. */
 export function withdrawCriticalResult(
@@ -24,22 +20,23 @@ export function withdrawCriticalResult(
   return database.runTransaction(async transaction => {
     const {id, bookingId} = requireFound(
       await transaction.queryOptional<{id: string; bookingId: string}>(
-        'SELECT id, booking_id AS "bookingId" FROM critical_results WHERE id = $1',
-        [params.id],
+        `SELECT alert.id, bookings.id AS "bookingId"
+         FROM critical_results alert JOIN bookings ON bookings.id = alert.booking_id
+         WHERE alert.id = $1 AND alert.provider_id = $2 FOR NO KEY UPDATE OF bookings`,
+        [params.id, user.id],
       ),
     );
-    const job = await lockLabJob(transaction, bookingId, user.id);
     const alerts = await listAlerts(transaction, bookingId);
     const alert = alerts.find(candidate => candidate.id === id);
     if (!alert) {
       return;
     }
-    const standing = await findStandingReport(transaction, job);
-    if (
-      standing?.results.some(
-        result => result.isCritical && findAlert([alert], result),
-      )
-    ) {
+    const publishedResults = await transaction.query<Result>(
+      `SELECT ${RESULT_COLUMNS} FROM bookings JOIN results USING (record_id)
+       WHERE bookings.id = $1 AND results.is_critical`,
+      [bookingId],
+    );
+    if (publishedResults.some(result => findAlert([alert], result))) {
       throw new ProblemError('critical_result_in_report');
     }
     const parties = await withdrawAlert(transaction, id, body.reason);
