@@ -5,10 +5,10 @@ import type {PrintedRow} from './row';
 import {getUnitFactor, isKnownUnit, normalizeUnit} from './units';
 import {parseValue} from './value';
 
-const URINE_WORD = /\burin(?:e|ary|alysis)\b|\bcue\b/i;
+const URINE_WORD = /\burin(?:e|ary|alysis)\b|\bcue\b|\bmicroalbumin/i;
 const BLOOD_WORD = /\b(?:serum|plasma)\b/i;
-const OTHER_SPECIMEN =
-  /\b(?:csf|fluid|stool|fa?ec(?:al|es)|semen|seminal|sputum|saliva|arterial|gas(?:es)?|abg|24 ?-?h(?:ou)?rs?)\b/i;
+const UNLISTED_SPECIMEN =
+  /\b(?:csf|fluid|stool|fa?ec(?:al|es)|semen|seminal|sputum|marrow|saliva|arterial|gas(?:es)?|abg|24 ?-?h(?:ou)?rs?)\b/i;
 
 /** Words that name the specimen or the method, and so do not tell analytes apart. */
 const IGNORED_WORDS = new Set(
@@ -17,7 +17,7 @@ const IGNORED_WORDS = new Set(
    ifcc enzymatic hexokinase jaffe photometry`.split(/\s+/),
 );
 
-/** Analytes that are also measured in urine, with a level that no blood range reaches. */
+/** A level that no blood range reaches. Above it, the specimen is urine or the unit is wrong. */
 const BLOOD_RANGE_CEILINGS = new Map([
   ['2160-0', 5], // Creatinine
   ['3091-6', 100], // Urea
@@ -29,6 +29,15 @@ const BLOOD_RANGE_CEILINGS = new Map([
   ['17861-6', 13], // Calcium
   ['2777-1', 12], // Phosphorus
   ['19123-9', 4], // Magnesium
+  ['26464-8', 100], // White cells
+  ['26499-4', 100], // Neutrophils
+  ['26449-9', 10], // Eosinophils
+  ['26515-7', 1000], // Platelets
+]);
+
+/** A level that every range of the analyte reaches. */
+const BLOOD_RANGE_FLOORS = new Map([
+  ['17861-6', 7], // "Calcium" with a lower range is ionised calcium.
 ]);
 
 /** Units that convert arithmetically but show that the name stands for another test. */
@@ -94,6 +103,15 @@ function isUrineRow(row: PrintedRow): boolean {
   );
 }
 
+function hasUnlistedSpecimen({test, section = ''}: PrintedRow): boolean {
+  return UNLISTED_SPECIMEN.test(`${test} ${section}`);
+}
+
+/** True if the row's name or section says that it is not a test of venous blood. */
+export function hasOtherSpecimen(row: PrintedRow): boolean {
+  return isUrineRow(row) || hasUnlistedSpecimen(row);
+}
+
 function canBeUrineResult(row: PrintedRow, analyte: Analyte): boolean {
   if (isUrineRow(row)) {
     // The worded analytes are dipstick results, not concentrations.
@@ -125,7 +143,9 @@ function canBeBloodResult(row: PrintedRow, analyte: Analyte): boolean {
   }
   const range = parseRange(row.range, row.unit, null);
   if (range.kind === 'number') {
-    return range.interval.high * factor <= ceiling;
+    const upperBound = range.interval.high * factor;
+    const floor = BLOOD_RANGE_FLOORS.get(analyte.code) ?? 0;
+    return upperBound >= floor && upperBound <= ceiling;
   }
   // Without a range, only a value that blood cannot reach shows another specimen.
   const value = parseValue(row.value);
@@ -134,7 +154,7 @@ function canBeBloodResult(row: PrintedRow, analyte: Analyte): boolean {
 
 /** Returns the analyte that a printed row reports, or null if it is unknown or in doubt. */
 export function matchAnalyte(row: PrintedRow): Analyte | null {
-  if (OTHER_SPECIMEN.test(`${row.test} ${row.section ?? ''}`)) {
+  if (hasUnlistedSpecimen(row)) {
     return null;
   }
   const candidates = findCandidates(row.test).filter(analyte =>

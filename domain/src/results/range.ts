@@ -98,6 +98,28 @@ function removeFillerWords(label: string): string {
   return label.replace(/\b(?:normal|reference|range|level)\b/g, '').trim();
 }
 
+/** Ends "Sufficiency >30" where "Toxicity >100" starts. Returns null if another tier starts or ends inside `reference`. */
+function excludeOtherTiers(
+  reference: LabelledInterval,
+  tiers: LabelledInterval[],
+): Interval | null {
+  const toxic = tiers.find(({label}) => /toxic/.test(label))?.interval;
+  const interval =
+    toxic &&
+    reference.interval.high === Infinity &&
+    toxic.low > reference.interval.low
+      ? {
+          ...reference.interval,
+          high: toxic.low,
+          includesHigh: !toxic.includesLow,
+        }
+      : reference.interval;
+  const hasOverlap = tiers
+    .flatMap(tier => [tier.interval.low, tier.interval.high])
+    .some(bound => bound > interval.low && bound < interval.high);
+  return hasOverlap ? null : interval;
+}
+
 /** Returns the one interval that applies to `gender`, or null if the labels leave any doubt. */
 function selectInterval(
   candidates: LabelledInterval[],
@@ -116,7 +138,11 @@ function selectInterval(
         GENDER_LABELS[gender].test(label)
       : isByTier && REFERENCE_TIER.test(label),
   );
-  return matches.length === 1 ? (matches[0]?.interval ?? null) : null;
+  const [match] = matches;
+  if (!match || matches.length > 1) {
+    return null;
+  }
+  return isByGender ? match.interval : excludeOtherTiers(match, candidates);
 }
 
 /** Returns the part of a printed range that applies to a patient of `gender`, for a value in `unit`. */

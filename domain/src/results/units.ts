@@ -1,17 +1,20 @@
+/** The standard unit of white cell and platelet counts. */
+export const CELL_COUNT_UNIT = 'thousand/µL';
+
 /** Rewrites that bring the spellings of one unit to one key, applied in order. */
 const UNIT_REWRITES: [RegExp, string][] = [
   [/[\s.^*_()[\]{}]/g, ''],
   [/^[x×]/, ''],
   [/μ|micro|mc(?=[gl])/g, 'u'],
   [/per(?!cent)/, '/'],
-  [/lit(?:re|er)/, 'l'],
+  [/lit(?:re|er)|(?:lit|ltr?)$/, 'l'],
   [/^([mnpu]?)(?:gms?|grams?)(?=[/%])/, '$1g'],
   [/^([mu]?g)(?:%|\/100ml)$/, '$1/dl'],
   [/\/?(?:cumm|cmm|mm3)$/, '/ul'],
   [/cells?\//, '/'],
   [/^(?:thou(?:sands?)?|th|k|10e?3|1000)\/ul$|^10e?9\/l$/, 'thousand/ul'],
   [/^(?:mill?(?:ions?)?|m|10e?6)\/ul$|^10e?12\/l$/, 'million/ul'],
-  [/^la(?:kh|c)s?\//, 'lakh/'],
+  [/^(?:la(?:kh|c)s?|10e?5)\//, 'lakh/'],
   [/^mm(?:\/|at|in)(?:1(?:st)?)?(?:h|hrs?|hour)$/, 'mm/h'],
   [/^ml\/min\/173(?:m2|sqm)$/, 'ml/min/1.73m2'],
   [/^sec(?:ond)?s?$/, 's'],

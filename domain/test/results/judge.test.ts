@@ -122,6 +122,9 @@ describe('tiers are judged against the one that the lab calls desirable', () => 
     ['18', 'Deficiency <20, Insufficiency 20-29, Sufficiency 30-100', 'low'],
     ['6.0', 'Normal: <5.7 Prediabetes: 5.7-6.4 Diabetes: >=6.5', 'high'],
     ['110', 'Optimal <100 Near optimal 100-129 High 160-189', 'high'],
+    ['150', 'Deficiency <20 Sufficiency >30 Toxicity >100', 'high'],
+    ['100', 'Deficiency <20 Sufficiency >30 Toxicity >100', 'in_range'],
+    ['5.9', 'Normal <6.0 Prediabetes 5.7-6.4', 'not_judged'],
     ['45', 'Low: <40 High: >60', 'not_judged'],
     ['7', 'Diabetic: >6.5', 'not_judged'],
   ])('%s against %s is %s', (value, range, expected) => {

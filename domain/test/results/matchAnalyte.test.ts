@@ -86,12 +86,24 @@ describe('a doubtful row stays unmatched', () => {
   });
 });
 
+test.each([
+  ['Calcium', 'mmol/L', {value: '1.2', range: '1.12 - 1.32'}],
+  ['White cell count', 'thousand/µL', {value: '7500', range: '4000 - 11000'}],
+  ['Platelet count', 'thousand/µL', {value: '2,50,000'}],
+])(
+  '%s in %s stays out of the trend with figures such as %o',
+  (name, unit, fields) => {
+    expect(getMatchedName(name, unit, fields)).toBeNull();
+  },
+);
+
 describe('urine is never confused with blood', () => {
   test.each([
     ['Creatinine, Urine', 'mg/dL', {}, null],
     ['Creatinine', 'mg/dL', {section: 'SPOT URINE'}, null],
     ['Creatinine', 'mg/dL', {value: '110', range: '20 - 320'}, null],
     ['Creatinine', 'mg/dL', {value: '110'}, null],
+    ['Creatinine', 'mg/dL', {value: '20', section: 'Microalbumin'}, null],
     ['Sodium', 'mmol/24h', {}, null],
     ['Albumin', 'mg/L', {}, null],
     ['Albumin', '', {value: 'Trace'}, 'Urine protein'],

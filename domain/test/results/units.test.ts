@@ -25,13 +25,14 @@ test.each([
   ['µIU/mL', TSH, 1],
   ['mcg/dL', TOTAL_T4, 1],
   ['nmol/L', VITAMIN_D, 0.4],
+  ['mEq/Lt', CALCIUM, 2.004],
+  ['10^5/µL', PLATELETS, 100],
 ])('%s of %s converts by %d', (unit, code, expected) => {
   expect(getUnitFactor(unit, getAnalyte(code))).toBe(expected);
 });
 
 test.each([
   ['mmol/mol', HBA1C],
-  ['mEq/L', CALCIUM],
   ['', FASTING_GLUCOSE],
   ['constructor', PLATELETS],
 ])('"%s" of %s has no known factor', (unit, code) => {

@@ -1,3 +1,4 @@
+import {CELL_COUNT_UNIT} from '../units';
 import type {Analyte} from './analyte';
 
 export const BLOOD_COUNT_ANALYTES: Analyte[] = [
@@ -71,7 +72,7 @@ export const BLOOD_COUNT_ANALYTES: Analyte[] = [
       hi: 'खून में शरीर की रक्षा करने वाली सफ़ेद कोशिकाओं की संख्या।',
       te: 'రక్తంలో శరీరాన్ని కాపాడే తెల్ల కణాల సంఖ్య.',
     },
-    unit: 'thousand/µL',
+    unit: CELL_COUNT_UNIT,
     ucum: '10*3/uL',
     spellings: [
       'TLC',
@@ -95,7 +96,7 @@ export const BLOOD_COUNT_ANALYTES: Analyte[] = [
       hi: 'खून का थक्का जमाने में मदद करने वाली छोटी कोशिकाओं की संख्या।',
       te: 'రక్తం గడ్డకట్టడానికి సాయపడే చిన్న కణాల సంఖ్య.',
     },
-    unit: 'thousand/µL',
+    unit: CELL_COUNT_UNIT,
     ucum: '10*3/uL',
     spellings: [
       'Platelets',
@@ -275,7 +276,7 @@ export const BLOOD_COUNT_ANALYTES: Analyte[] = [
       hi: 'बैक्टीरिया से सबसे पहले लड़ने वाली सफ़ेद कोशिकाओं की संख्या।',
       te: 'బ్యాక్టీరియాతో మొదట పోరాడే తెల్ల కణాల సంఖ్య.',
     },
-    unit: 'thousand/µL',
+    unit: CELL_COUNT_UNIT,
     ucum: '10*3/uL',
     spellings: [
       'ANC',
@@ -299,7 +300,7 @@ export const BLOOD_COUNT_ANALYTES: Analyte[] = [
       hi: 'एलर्जी और परजीवियों पर काम करने वाली सफ़ेद कोशिकाओं की संख्या।',
       te: 'అలర్జీలకు, పరాన్నజీవులకు స్పందించే తెల్ల కణాల సంఖ్య.',
     },
-    unit: 'thousand/µL',
+    unit: CELL_COUNT_UNIT,
     ucum: '10*3/uL',
     spellings: [
       'AEC',

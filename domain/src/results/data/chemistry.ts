@@ -568,7 +568,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
-    factors: {'mmol/L': 4.008},
+    factors: {'mmol/L': 4.008, 'mEq/L': 2.004},
     spellings: ['Total Calcium'],
   },
   {
