@@ -11,15 +11,15 @@ import {getRecordIdFromFileKey} from '../utils/fileKeys';
 import {evictQuery} from './cacheEviction';
 import type {ApiClient} from './client';
 
-/** The paths of the queries that hold a record's values or file. */
+/** The paths of the queries that hold a record's values. */
 const CONTENT_QUERY_PATHS: unknown[] = [
   recordRoutes.getRecord.path,
   resultRoutes.listLatestResults.path,
   resultRoutes.getTrend.path,
-  fileRoutes.downloadFile.path,
 ];
 const RECORD_QUERY_PATHS = [
   ...CONTENT_QUERY_PATHS,
+  fileRoutes.downloadFile.path,
   recordRoutes.listRecords.path,
   recordRoutes.getNewestReport.path,
 ];
@@ -34,12 +34,18 @@ function getRecordId(value: unknown): string | null {
   return typeof id === 'string' ? id : null;
 }
 
-function listRecordIds(value: unknown): string[] {
+/** Lists the records that `value` holds or quotes, at any depth. */
+function listRecordCopies(
+  value: unknown,
+): {id: string; reportVersion: unknown}[] {
+  if (!isObject(value)) {
+    return [];
+  }
   const id = getRecordId(value);
-  const nestedIds = isObject(value)
-    ? Object.values(value).flatMap(listRecordIds)
-    : [];
-  return id ? [id, ...nestedIds] : nestedIds;
+  const nestedCopies = Object.values(value).flatMap(listRecordCopies);
+  return id
+    ? [{id, reportVersion: value.reportVersion}, ...nestedCopies]
+    : nestedCopies;
 }
 
 /** Drops array items, and sets fields to null, at any depth. */
@@ -68,9 +74,12 @@ function omitMatches(
 async function findObsoleteRecords(
   client: ApiClient,
   cachedIds: string[],
-): Promise<{removedIds: Set<unknown>; outdatedIds: Set<unknown>}> {
+): Promise<{
+  removedIds: Set<unknown>;
+  correctionVersions: Record<string, number>;
+}> {
   const removedIds = new Set(cachedIds);
-  const outdatedIds = new Set<string>();
+  const correctionVersions: Record<string, number> = {};
   for (
     let start = 0;
     start < cachedIds.length;
@@ -82,14 +91,14 @@ async function findObsoleteRecords(
       },
     });
     response.recordIds.forEach(id => removedIds.delete(id));
-    response.outdatedRecordIds.forEach(id => outdatedIds.add(id));
+    Object.assign(correctionVersions, response.correctionVersions);
   }
-  return {removedIds, outdatedIds};
+  return {removedIds, correctionVersions};
 }
 
 /**
  * Removes every cached trace of withdrawn and deleted records, and the copies of reports that
- * were corrected after the user last opened them.
+ * were corrected after they were cached.
  */
 export async function evictObsoleteRecords(
   client: ApiClient,
@@ -100,41 +109,45 @@ export async function evictObsoleteRecords(
     predicate: ({queryKey}) => RECORD_QUERY_PATHS.includes(queryKey[0]),
   });
   const fileKeys = await files.listKeys('');
-  const {removedIds, outdatedIds} = await findObsoleteRecords(client, [
+  const {removedIds, correctionVersions} = await findObsoleteRecords(client, [
     ...new Set([
-      ...queries.flatMap(query => listRecordIds(query.state.data)),
+      ...queries
+        .flatMap(query => listRecordCopies(query.state.data))
+        .map(({id}) => id),
       ...fileKeys.flatMap(key => getRecordIdFromFileKey(key) ?? []),
     ]),
   ]);
 
+  const evictedIds = new Set(removedIds);
   for (const query of queries) {
     const {data} = query.state;
-    const recordIds = listRecordIds(data);
+    const copies = listRecordCopies(data);
     // An active query is refetched instead.
     const isOutdated =
       !query.isActive() &&
       CONTENT_QUERY_PATHS.includes(query.queryKey[0]) &&
-      recordIds.some(id => outdatedIds.has(id));
+      copies.some(
+        ({id, reportVersion}) =>
+          Number(reportVersion) < (correctionVersions[id] ?? 0),
+      );
     if (removedIds.has(getRecordId(data))) {
       evictQuery(
         query,
         new ApiError({status: 404, code: 'not_found', title: ''}),
       );
     } else if (isOutdated) {
+      evictedIds.add(getRecordId(data));
       query.setState({data: undefined, dataUpdatedAt: 0, status: 'pending'});
-    } else if (recordIds.some(id => removedIds.has(id))) {
+    } else if (copies.some(({id}) => removedIds.has(id))) {
       query.setState({
         data: omitMatches(data, value => removedIds.has(getRecordId(value))),
       });
     }
   }
 
-  const openIds = queries
-    .filter(query => query.isActive())
-    .map(query => getRecordId(query.state.data));
   const obsoleteKeys = fileKeys.filter(key => {
     const id = getRecordIdFromFileKey(key);
-    return removedIds.has(id) || (outdatedIds.has(id) && !openIds.includes(id));
+    return id !== null && evictedIds.has(id);
   });
   await Promise.all(obsoleteKeys.map(key => files.removeFiles(key)));
 }

@@ -1,19 +1,11 @@
-import {readFile} from 'node:fs/promises';
-import {resolve} from 'node:path';
+import {MAX_FILE_SIZE_BYTES} from '@kushalam/domain/contract/files';
 import {matchAnalyte} from '@kushalam/domain/results/matchAnalyte';
 import type {Command} from 'commander';
 import {createReportReader} from '../health/results/reader/reportReader';
+import {readInputFile} from './readInputFile';
 
-async function printReading(
-  file: string,
-  _options: unknown,
-  command: Command,
-): Promise<void> {
-  // npm runs scripts in the project's root, and passes the caller's directory as INIT_CWD.
-  const path = resolve(process.env.INIT_CWD ?? '.', file);
-  const pdf = await readFile(path).catch((error: Error) =>
-    command.error(`Cannot read ${path}: ${error.message}`),
-  );
+async function printReading(file: string): Promise<void> {
+  const pdf = await readInputFile(file, MAX_FILE_SIZE_BYTES);
   const reader = createReportReader();
   const reading = await reader.read(pdf);
   reader.close();

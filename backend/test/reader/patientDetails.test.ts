@@ -52,6 +52,22 @@ test("a file that holds two patients' reports gives no rows", async () => {
   });
 });
 
+test.each([
+  ['Ram Kumar', 'Ramesh Kumar'],
+  ['Ramarao', 'Lakshmi Ramarao'],
+  ['Mr. S. Sharma', 'Mrs. Sunita Sharma'],
+  ['K. Ram', 'K. Ramya'],
+])(
+  "the pages of relatives named %s and %s are not read as one person's",
+  async (first, second) => {
+    const reading = await readPrintout(
+      `Patient Name : ${first}\n${TABLE}`,
+      `Patient Name : ${second}\n${TABLE}`,
+    );
+    expect(reading.unreadReason).toBe('multiple_patients');
+  },
+);
+
 test('a name shortened on a later page is the same patient', async () => {
   const reading = await readPrintout(
     `Patient Name : Mrs. Asha Venkataraman\n${TABLE}`,

@@ -88,10 +88,12 @@ describe('when a lab corrects a report that the daughter has read and pinned', a
     ]);
   });
 
-  test('her phone learns that its copy is outdated', async () => {
+  test('her phone learns that its copy is outdated, even after she reads the correction on another', async () => {
+    await getRecord(daughter, recordId);
+
     expect(
-      (await checkVisibility(daughter, recordId)).outdatedRecordIds,
-    ).toEqual([recordId]);
+      (await checkVisibility(daughter, recordId)).correctionVersions,
+    ).toEqual({[recordId]: 2});
   });
 
   test('she gets a notice and an SMS', async () => {

@@ -80,6 +80,14 @@ test("a lab that skips the draft is still stopped by somebody else's name", asyn
   expect(await getDownloadStatus(father, fileUrl)).toBe(404);
 });
 
+test("a lab is stopped by a report for the patient's wife under his name", async () => {
+  const {lab, bookingId} = await createCollectedVisit(server);
+
+  await expect(
+    publishReport(lab, bookingId, {patientName: 'Mrs. Ramarao'}),
+  ).rejects.toMatchObject({code: 'report_name_mismatch'});
+});
+
 test("a lab's confirmation of a different name is recorded", async () => {
   const {lab, bookingId} = await createCollectedVisit(server);
 
@@ -160,7 +168,11 @@ test('a lab that withdrew a file from the wrong patient can publish it for the r
 
 test('a lab cannot skip the name check while the reader is busy', () => {
   expect(() =>
-    checkPrintedName(createEmptyReading('busy'), 'Ramarao', true),
+    checkPrintedName(
+      createEmptyReading('busy'),
+      {name: 'Ramarao', gender: 'male'},
+      true,
+    ),
   ).toThrow('service_unavailable');
 });
 
@@ -170,7 +182,7 @@ test('a lab is stopped by a file that names the patient among others', () => {
     patientName: 'Ramarao / లక్ష్మి',
   };
 
-  expect(() => checkPrintedName(reading, 'Ramarao', false)).toThrow(
-    'report_name_mismatch',
-  );
+  expect(() =>
+    checkPrintedName(reading, {name: 'Ramarao', gender: 'male'}, false),
+  ).toThrow('report_name_mismatch');
 });

@@ -72,6 +72,7 @@ describe('a father whose reports arrived out of order from two labs and his fami
       (await getRecord(father, newest.recordId)).results[0].previous,
     ).toEqual({
       recordId: late.recordId,
+      reportVersion: 1,
       collectedOn: '2027-01-11',
       value: '7.9',
       unit: '%',

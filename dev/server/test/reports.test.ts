@@ -64,5 +64,7 @@ test.each([
   ['wrong-name', 'mismatch'],
 ])('the name on a %s report is a %s', async (kind, expected) => {
   const {patientName} = await readReport(kind);
-  expect(matchPatientName(patientName, father.name)).toBe(expected);
+  expect(
+    matchPatientName(patientName, {name: father.name, gender: 'male'}),
+  ).toBe(expected);
 });

@@ -1,6 +1,6 @@
 import {z} from 'zod';
 import {localizedTextSchema, type Language} from '../language';
-import {nameMatchSchema} from '../results/patientName';
+import {NAME_MATCHES} from '../results/patientName';
 import {readingSchema} from '../results/reading';
 import {MAX_ROW_COUNT, printedRowSchema} from '../results/row';
 import {
@@ -45,6 +45,8 @@ export const recordSchema = z.object({
   providerName: z.string().nullable(),
   /** Null unless a lab published the record. */
   reportStatus: reportStatusSchema.nullable(),
+  /** 0 unless a lab published the record. */
+  reportVersion: z.int(),
   isCorrected: z.boolean(),
   /** True until this user opens the current version of a lab's report. */
   isUnread: z.boolean(),
@@ -106,7 +108,6 @@ export type RecordResult = z.infer<typeof recordResultSchema>;
 
 export const recordDetailSchema = recordSchema.extend({
   file: storedFileSchema.nullable(),
-  providerPhone: z.string().nullable(),
   /** The uploader of a record that the family added. */
   addedByName: z.string().nullable(),
   /** True if this user may edit and delete the record. */
@@ -128,7 +129,7 @@ export type RecordDetail = z.infer<typeof recordDetailSchema>;
 export const recordDraftSchema = z.object({
   file: storedFileSchema,
   reading: readingSchema,
-  nameCheck: nameMatchSchema,
+  nameCheck: z.enum(NAME_MATCHES),
 });
 export type RecordDraft = z.infer<typeof recordDraftSchema>;
 
@@ -174,8 +175,8 @@ export const recordRoutes = {
     }),
     response: z.object({
       recordIds: z.array(idSchema),
-      /** Those of `recordIds` that were corrected and not read since. */
-      outdatedRecordIds: z.array(idSchema),
+      /** The version of each corrected record's newest correction. Copies of earlier versions are outdated. */
+      correctionVersions: z.record(idSchema, z.int()),
     }),
   }),
   getNewestReport: defineRoute({

@@ -14,6 +14,7 @@ export type Result = z.infer<typeof resultSchema>;
 
 export const previousResultSchema = z.object({
   recordId: idSchema,
+  reportVersion: z.int(),
   collectedOn: plainDateSchema,
   value: z.string(),
   unit: z.string(),
@@ -22,6 +23,7 @@ export type PreviousResult = z.infer<typeof previousResultSchema>;
 
 export const datedResultSchema = resultSchema.extend({
   recordId: idSchema,
+  reportVersion: z.int(),
   collectedOn: plainDateSchema,
   /** Null for a result added by the family. */
   providerName: z.string().nullable(),

@@ -1,13 +1,23 @@
-import {z} from 'zod';
+import type {Gender} from '../contract/fields';
+import {toPhoneticKey} from '../emergency/matcher/toPhoneticKey';
 
 export const NAME_MATCHES = ['match', 'mismatch', 'unknown'] as const;
-export const nameMatchSchema = z.enum(NAME_MATCHES);
-export type NameMatch = z.infer<typeof nameMatchSchema>;
+export type NameMatch = (typeof NAME_MATCHES)[number];
 
-const TITLES = new Set(
-  `mr mrs ms miss mx dr prof smt shrimati srimathi master mast chi
-   श्रीमती सुश्री डॉ శ్రీమతి డా garu గారు ji जी`.split(/\s+/),
-);
+export interface NamedPatient {
+  name: string;
+  gender: Gender | null;
+}
+
+const TITLES_BY_GENDER = {
+  male: 'mr master mast'.split(' '),
+  female: 'mrs ms miss smt shrimati srimathi श्रीमती सुश्री శ్రీమతి'.split(' '),
+};
+const TITLES = new Set([
+  ...TITLES_BY_GENDER.male,
+  ...TITLES_BY_GENDER.female,
+  ...'mx dr prof chi डॉ డా garu గారు ji जी'.split(' '),
+]);
 
 /** Titles that are also the first word of names such as Sri Devi. */
 const AMBIGUOUS_TITLES = new Set(
@@ -27,14 +37,18 @@ const NEWBORN_PREFIX = /\b(?:b ?\/ ?o|baby of)\b/;
 // Bounds the search over word orders.
 const MAX_WORD_COUNT = 8;
 
-function splitName(name: string): string[] {
+function listWords(name: string): string[] {
   const words = name
     .normalize('NFKD')
     .replace(/[\u0300-\u036F]|\u200C|\u200D|['’]/g, '')
     .toLowerCase()
     .replace(RELATIVE_SUFFIX, '')
     .match(/[\p{L}\p{M}]+/gu);
-  return (words ?? [])
+  return words ?? [];
+}
+
+function splitName(name: string): string[] {
+  return listWords(name)
     .filter(word => !TITLES.has(word))
     .flatMap(word =>
       /^[b-df-hj-np-tv-xz]{2,3}$/.test(word) ? [...word] : word,
@@ -125,26 +139,55 @@ function getScriptKey(words: string[]): string {
   return SCRIPTS.map(script => script.test(text)).join();
 }
 
-/** Says whether the name printed on a report is the patient's. Names in different scripts are `unknown`. */
+function getTitleGender(name: string): Gender | undefined {
+  const words = listWords(name);
+  return (['male', 'female'] as const).find(gender =>
+    TITLES_BY_GENDER[gender].some(title => words.includes(title)),
+  );
+}
+
+/** A married couple often share a surname and an initial, and a wife may be listed as "Mrs Ramesh Kumar". */
+function hasOtherGenderTitle(
+  printedName: string,
+  patient: NamedPatient,
+): boolean {
+  const genders = [
+    getTitleGender(printedName),
+    getTitleGender(patient.name) ?? patient.gender,
+  ];
+  return genders.includes('male') && genders.includes('female');
+}
+
+/** Gives रामाराव, రామారావు and Ramarao one spelling. */
+function romanizeWord(word: string): string {
+  return toPhoneticKey(word).replace(/avu?$/, 'ao');
+}
+
+/** Says whether the name printed on a report is the patient's. Names in different scripts are compared by sound. */
 export function matchPatientName(
   printedName: string | null,
-  patientName: string,
+  patient: NamedPatient,
 ): NameMatch {
-  const printed = splitName(printedName ?? '');
-  const patient = splitName(patientName);
-  if (printed.length === 0 || getScriptKey(printed) !== getScriptKey(patient)) {
+  const printedWords = splitName(printedName ?? '');
+  const patientWords = splitName(patient.name);
+  if (printedName === null || printedWords.length === 0) {
     return 'unknown';
   }
   const isNewborn = (name: string): boolean =>
     NEWBORN_PREFIX.test(name.toLowerCase());
   if (
-    isNewborn(printedName ?? '') !== isNewborn(patientName) ||
-    Math.max(printed.length, patient.length) > MAX_WORD_COUNT
+    isNewborn(printedName) !== isNewborn(patient.name) ||
+    hasOtherGenderTitle(printedName, patient) ||
+    Math.max(printedWords.length, patientWords.length) > MAX_WORD_COUNT
   ) {
     return 'mismatch';
   }
-  const isMatch = listTitleVariants(printed).some(words =>
-    isSamePerson(words, patient),
+  const isSameScript =
+    getScriptKey(printedWords) === getScriptKey(patientWords);
+  const isMatch = listTitleVariants(printedWords).some(words =>
+    isSameScript
+      ? isSamePerson(words, patientWords)
+      : isSamePerson(words.map(romanizeWord), patientWords.map(romanizeWord)),
   );
   return isMatch ? 'match' : 'mismatch';
 }

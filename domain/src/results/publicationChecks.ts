@@ -11,6 +11,10 @@ export interface PublicationChecks<Row> {
   isPartial: boolean;
   hasNameMismatch: boolean;
   hasDuplicateFile: boolean;
+  /** The file names another collection date, so it may be an earlier report of this patient. */
+  hasDateMismatch: boolean;
+  /** A correction with a new file, after which the family keeps the earlier one. */
+  replacesFile: boolean;
   isFileAlone: boolean;
   /** The booked or listed tests that a final report gives no value for. */
   omittedTestNames: string[];
@@ -25,8 +29,9 @@ export function checkPublication<Row extends ReportRow>(
   {
     upload,
     published,
+    collectedOn,
     rows: owedRows,
-  }: Pick<ReportDraft, 'upload' | 'published' | 'rows'>,
+  }: Pick<ReportDraft, 'upload' | 'published' | 'collectedOn' | 'rows'>,
   typedRows: readonly Row[],
   kind: PublicationKind,
 ): PublicationChecks<Row> {
@@ -50,10 +55,14 @@ export function checkPublication<Row extends ReportRow>(
   );
   const isFileAlone =
     filledRows.length === 0 && (isCorrection || publishedRows.length === 0);
+  const needsReason = isCorrection || changes.length > 0;
   return {
     isPartial: kind === 'partial',
     hasNameMismatch: upload?.nameCheck === 'mismatch',
     hasDuplicateFile: upload?.isPublishedForAnotherPatient ?? false,
+    hasDateMismatch:
+      (upload?.reading.collectedOn ?? collectedOn) !== collectedOn,
+    replacesFile: needsReason && upload !== null,
     isFileAlone,
     omittedTestNames:
       kind === 'final' && !isFileAlone ? emptyRows.map(({test}) => test) : [],
@@ -61,7 +70,7 @@ export function checkPublication<Row extends ReportRow>(
       row => !row.isCritical && isBeyondCriticalLimit(row),
     ),
     changes,
-    needsReason: isCorrection || changes.length > 0,
+    needsReason,
   };
 }
 

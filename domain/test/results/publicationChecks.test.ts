@@ -4,8 +4,13 @@ import {
   needsReview,
 } from '../../src/results/publicationChecks';
 
-const upload = {nameCheck: 'match', isPublishedForAnotherPatient: false};
-const draft = {upload, published: null, rows: []};
+const collectedOn = '2027-01-11';
+const upload = {
+  nameCheck: 'match',
+  isPublishedForAnotherPatient: false,
+  reading: {collectedOn},
+};
+const draft = {upload, collectedOn, published: null, rows: []};
 const potassium = {
   test: 'Potassium',
   value: '4.4',
@@ -32,6 +37,11 @@ test.each([
   [
     "another patient's file",
     {...upload, isPublishedForAnotherPatient: true},
+    [potassium],
+  ],
+  [
+    "last quarter's date",
+    {...upload, reading: {collectedOn: '2026-10-11'}},
     [potassium],
   ],
   ['an unmarked critical value', upload, [{...potassium, value: '6.8'}]],

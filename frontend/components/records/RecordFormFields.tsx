@@ -1,7 +1,8 @@
 import type {Member} from '@kushalam/domain/contract/family';
-import {RECORD_TYPES} from '@kushalam/domain/contract/records';
-import {matchPatientName} from '@kushalam/domain/results/patientName';
-import type {Reading} from '@kushalam/domain/results/reading';
+import {
+  RECORD_TYPES,
+  type RecordDraft,
+} from '@kushalam/domain/contract/records';
 import {getAge, toIndiaDate} from '@kushalam/domain/time';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -18,27 +19,27 @@ import TextField from '../TextField';
 interface RecordFormFieldsProps {
   form: RecordForm;
   member: Member | undefined;
-  /** The reading of a file that was just uploaded. */
-  reading?: Reading;
+  /** The reading and name check of a file that was just uploaded. */
+  draft?: RecordDraft;
 }
 
 export default function RecordFormFields({
   form,
   member,
-  reading,
+  draft,
 }: RecordFormFieldsProps): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
   const {control} = form.fields;
   const isLabReport = useWatch({control, name: 'type'}) === 'lab_report';
-  const printedName = reading?.patientName;
+  const printedName = draft?.reading.patientName;
 
   return (
     <>
       {isLabReport && member && printedName ? (
         <PatientCheck
           patient={{...member, age: getAge(member.dob, now)}}
-          nameCheck={matchPatientName(printedName, member.name)}
+          nameCheck={draft.nameCheck}
           printedName={printedName}
         />
       ) : null}
@@ -68,7 +69,7 @@ export default function RecordFormFields({
         <RowChecklist
           editor={form.editor}
           gender={member?.gender ?? null}
-          unreadReason={reading?.unreadReason}
+          unreadReason={draft?.reading.unreadReason}
         />
       )}
       <ConfirmDialog

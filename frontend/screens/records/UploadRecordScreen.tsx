@@ -59,9 +59,7 @@ export default function UploadRecordScreen({
         file={draft?.file}
         reading={draft?.reading}
       />
-      {draft && (
-        <RecordFormFields form={form} member={member} reading={draft.reading} />
-      )}
+      {draft && <RecordFormFields form={form} member={member} draft={draft} />}
       <DiscardGuard
         when={(draft !== null || fileUpload.isBusy) && !form.isSubmitted}
       />

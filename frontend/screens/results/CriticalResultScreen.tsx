@@ -20,7 +20,8 @@ export default function CriticalResultScreen({
   const query = useApiQuery(
     criticalResultRoutes.getCriticalResult,
     {params: {id: route.params.criticalResultId}},
-    {events: ['critical.changed', 'record.changed']},
+    // A stored copy would still show the value offline after the lab withdraws the alert.
+    {events: ['critical.changed', 'record.changed'], persist: false},
   );
   const recordId = query.data?.recordId;
 

@@ -57,11 +57,7 @@ export async function createRecord(
         transaction.now,
       );
       if (report) {
-        checkPrintedName(
-          report.reading,
-          patient.name,
-          body.confirmNameMismatch,
-        );
+        checkPrintedName(report.reading, patient, body.confirmNameMismatch);
       }
       if (content.results.length > 0) {
         await assertResultsAreNew(transaction, patient.id, sha256);

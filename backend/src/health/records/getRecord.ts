@@ -13,7 +13,6 @@ import {RECORD_COLUMNS, REPORT_VERSIONS_JSON} from './recordColumns';
 const DETAIL_STATEMENT = `
   SELECT ${RECORD_COLUMNS},
     (SELECT ${STORED_FILE_JSON} FROM files WHERE id = records.file_id) AS file,
-    (SELECT phone FROM users WHERE id = records.provider_id) AS "providerPhone",
     (SELECT name FROM users WHERE id = records.added_by) AS "addedByName",
     records.added_by IS NOT DISTINCT FROM records.user_id AS "canEdit",
     (SELECT coalesce(json_agg(result), '[]') FROM (

@@ -18,5 +18,5 @@ export async function getRecordDraft(
   const {file, reading} = await readUpload(context, user.id, query.fileUrl, {
     retryTimeout: true,
   });
-  return {file, reading, nameCheck: matchPrintedName(reading, patient.name)};
+  return {file, reading, nameCheck: matchPrintedName(reading, patient)};
 }

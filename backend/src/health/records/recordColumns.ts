@@ -11,6 +11,7 @@ export const RECORD_COLUMNS = `
   '${FILE_URL_PREFIX}' || records.file_id AS "fileUrl", records.booking_id AS "bookingId",
   records.pinned, records.source, records.provider_name AS "providerName",
   records.report_status AS "reportStatus", records.is_corrected AS "isCorrected",
+  records.report_version AS "reportVersion",
   records.result_count AS "resultCount", records.outside_range_count AS "outsideRangeCount",
   records.in_range_count AS "inRangeCount",
   records.report_version > 0 AND records.report_version > coalesce((

@@ -3,6 +3,7 @@ import type {
   HealthRecord,
   recordRoutes,
 } from '@kushalam/domain/contract/records';
+import type {NamedPatient} from '@kushalam/domain/results/patientName';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {requireFound} from '../../platform/problemError';
@@ -20,11 +21,10 @@ async function checkNewLabReport(
   context: ReaderContext,
   {user, params, body}: UpdateRequest,
 ): Promise<void> {
-  const record = await context.database.queryOptional<{
-    fileId: string;
-    patientName: string;
-  }>(
-    `SELECT file_id AS "fileId", patients.name AS "patientName"
+  const record = await context.database.queryOptional<
+    NamedPatient & {fileId: string}
+  >(
+    `SELECT file_id AS "fileId", patients.name, patients.gender
      FROM visible_records records JOIN patients ON patients.id = patient_id
      WHERE records.user_id = $1 AND records.id = $2 AND added_by = $1 AND type <> 'lab_report'`,
     [user.id, params.id],
@@ -35,7 +35,7 @@ async function checkNewLabReport(
       user.id,
       FILE_URL_PREFIX + record.fileId,
     );
-    checkPrintedName(reading, record.patientName, body.confirmNameMismatch);
+    checkPrintedName(reading, record, body.confirmNameMismatch);
   }
 }
 

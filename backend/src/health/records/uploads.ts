@@ -1,6 +1,7 @@
 import {getFileId, type StoredFile} from '@kushalam/domain/contract/files';
 import {
   matchPatientName,
+  type NamedPatient,
   type NameMatch,
 } from '@kushalam/domain/results/patientName';
 import {
@@ -87,24 +88,24 @@ export async function readUpload(
 /** A file that names several people is a mismatch, even if the patient is one of them. */
 export function matchPrintedName(
   reading: Reading,
-  patientName: string,
+  patient: NamedPatient,
 ): NameMatch {
   return reading.unreadReason === 'multiple_patients'
     ? 'mismatch'
-    : matchPatientName(reading.patientName, patientName);
+    : matchPatientName(reading.patientName, patient);
 }
 
 /** Throws `report_name_mismatch` for another person's name, unless `isConfirmed`. */
 export function checkPrintedName(
   reading: Reading,
-  patientName: string,
+  patient: NamedPatient,
   isConfirmed: boolean,
 ): NameMatch {
   // An overloaded reader must not let a report skip the check.
   if (reading.unreadReason === 'busy') {
     throw new ProblemError('service_unavailable');
   }
-  const nameMatch = matchPrintedName(reading, patientName);
+  const nameMatch = matchPrintedName(reading, patient);
   if (nameMatch === 'mismatch' && !isConfirmed) {
     throw new ProblemError('report_name_mismatch', {
       details: {printedName: reading.patientName},

@@ -8,11 +8,13 @@ export const RESULT_COLUMNS = `
 /** The columns of `results` that make a `DatedResult`. */
 export const DATED_RESULT_COLUMNS = `${RESULT_COLUMNS},
   results.record_id AS "recordId", results.collected_on AS "collectedOn",
+  (SELECT report_version FROM records WHERE id = results.record_id) AS "reportVersion",
   results.provider_name AS "providerName"`;
 
 /** The same analyte's result in the patient's preceding report, by collection date. */
 export const PREVIOUS_RESULT_COLUMN = `(
   SELECT json_build_object('recordId', earlier.record_id, 'collectedOn', earlier.collected_on,
+                           'reportVersion', (SELECT report_version FROM records WHERE id = earlier.record_id),
                            'value', earlier.value, 'unit', earlier.unit)
   FROM distinct_results earlier
   WHERE earlier.patient_id = results.patient_id AND earlier.analyte_code = results.analyte_code

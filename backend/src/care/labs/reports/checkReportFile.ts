@@ -30,7 +30,7 @@ export async function checkReportFile(
 ): Promise<CheckedFile> {
   const nameCheck = checkPrintedName(
     reading,
-    patient.name,
+    patient,
     confirmations.confirmNameMismatch,
   );
   await lockFileContent(transaction, sha256);

@@ -6,6 +6,7 @@ import type {
 } from '@kushalam/domain/contract/reports';
 import {getAnalyte} from '@kushalam/domain/results/analytes';
 import {toReportRow, type PrintedRow} from '@kushalam/domain/results/row';
+import {CELL_COUNT_UNIT} from '@kushalam/domain/results/units';
 import {getAge, toIndiaDate} from '@kushalam/domain/time';
 import {isPublishedForAnotherPatient} from '../../../health/records/duplicateFiles';
 import {REPORT_VERSIONS_JSON} from '../../../health/records/recordColumns';
@@ -42,7 +43,8 @@ function createEmptyRows(
     .map(analyte => ({
       test: analyte.name.en,
       value: '',
-      unit: analyte.unit,
+      // Labs print cell counts per µL, in thousands or in lakhs, so no unit is assumed.
+      unit: analyte.unit === CELL_COUNT_UNIT ? '' : analyte.unit,
       range: '',
     }));
 }
@@ -58,7 +60,7 @@ async function describeUpload(
   return {
     file,
     reading,
-    nameCheck: matchPrintedName(reading, patient.name),
+    nameCheck: matchPrintedName(reading, patient),
     isPublishedForAnotherPatient: await isPublishedForAnotherPatient(
       context.database,
       sha256,

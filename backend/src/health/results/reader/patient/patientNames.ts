@@ -1,6 +1,7 @@
+import {matchPatientName} from '@kushalam/domain/results/patientName';
 import type {Line} from '../layout/lines';
 import {isHeaderLabel} from '../syntax/headings';
-import {createAlternation, getWords} from '../syntax/patterns';
+import {createAlternation} from '../syntax/patterns';
 import {findLabelledValue, findStackedCell} from './labelledValues';
 
 const PATIENT_LABEL =
@@ -65,13 +66,22 @@ function findUnlabelledName(lines: Line[]): string | null {
   return candidates.map(cell => parseName(cell.text)).find(Boolean) ?? null;
 }
 
-/** Allows for a title, and for a name that a narrower page header truncates. */
+/** Restores the last word of a name that a narrower page header cuts short. A first name is never extended. */
+function restoreTruncatedName(name: string, fullName: string): string {
+  const [start = '', whole = ''] = [name, fullName].map(text =>
+    text.replace(TITLE, '').trim().toLowerCase(),
+  );
+  return /\p{L}{3} /u.test(start) && whole.startsWith(start)
+    ? name + whole.slice(start.length)
+    : name;
+}
+
 function isSamePerson(first: string, second: string): boolean {
-  const includesName = (name: string, part: string): boolean =>
-    getWords(part.replace(TITLE, '')).every(word =>
-      getWords(name).some(other => other.startsWith(word)),
-    );
-  return includesName(first, second) || includesName(second, first);
+  const patient = {name: restoreTruncatedName(second, first), gender: null};
+  return (
+    first === second ||
+    matchPatientName(restoreTruncatedName(first, second), patient) === 'match'
+  );
 }
 
 /** Returns the name of each distinct patient in the report, as first printed. */
