@@ -4,8 +4,8 @@ import {
   needsReview,
   type PublicationKind,
 } from '@kushalam/domain/results/publicationChecks';
-import {useNavigation} from '@react-navigation/native';
-import {useState, type ReactElement} from 'react';
+import {StackActions, useNavigation} from '@react-navigation/native';
+import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/DeviceContext';
 import type {ReportPurpose} from '../../hooks/publishing/useReportDraft';
@@ -21,6 +21,7 @@ import FileField from '../records/FileField';
 import Screen from '../Screen';
 import type {ScreenHeaderProps} from '../ScreenHeader';
 import Sheet from '../Sheet';
+import FileQuestions from './FileQuestions';
 import PatientCheck from './PatientCheck';
 import ReviewQuestions from './ReviewQuestions';
 import RowChecklist from './RowChecklist';
@@ -59,6 +60,15 @@ export default function ReportForm({
   const file =
     upload?.file ??
     (purpose === 'correct' ? draft.published?.versions[0]?.file : undefined);
+
+  // Navigates after the render in which the discard guard is off and the sheet is closed.
+  const [isWithdrawing, setIsWithdrawing] = useState(false);
+  const {bookingId} = draft;
+  useEffect(() => {
+    if (isWithdrawing) {
+      navigation.dispatch(StackActions.replace('WithdrawReport', {bookingId}));
+    }
+  }, [isWithdrawing, navigation, bookingId]);
 
   function closeReview(): void {
     setReviewedKind(null);
@@ -114,9 +124,9 @@ export default function ReportForm({
           canMarkCritical
         />
       )}
-      <DiscardGuard when={editor.hasUnsavedChanges} />
+      <DiscardGuard when={editor.hasUnsavedChanges && !isWithdrawing} />
       <Sheet
-        isVisible={reviewedKind !== null}
+        isVisible={reviewedKind !== null && !isWithdrawing}
         title={t('publishing.review.title')}
         onClose={closeReview}
         footer={
@@ -132,6 +142,12 @@ export default function ReportForm({
             />
           </>
         }>
+        <FileQuestions
+          draft={{...draft, upload}}
+          checks={checks}
+          review={review}
+          onWithdrawInstead={() => setIsWithdrawing(true)}
+        />
         <ReviewQuestions
           draft={{...draft, upload}}
           checks={checks}

@@ -16,13 +16,13 @@ import FieldFrame from '../FieldFrame';
 import ChangeList from '../results/ChangeList';
 import TextInput from '../TextInput';
 
-interface ReviewQuestionsProps {
+export interface ReviewQuestionsProps {
   draft: ReportDraft;
   checks: PublicationChecks<EditableRow>;
   review: ReportReview;
 }
 
-/** Everything that the lab must confirm or explain before this report is published. */
+/** What the lab must confirm or explain about the values before this report is published. */
 export default function ReviewQuestions({
   draft,
   checks,
@@ -30,7 +30,6 @@ export default function ReviewQuestions({
 }: ReviewQuestionsProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const {name} = draft.patient;
 
   function setTestPending(testId: string, isPending: boolean): void {
     const otherIds = values.pendingTestIds.filter(id => id !== testId);
@@ -41,30 +40,6 @@ export default function ReviewQuestions({
 
   return (
     <>
-      {checks.hasNameMismatch && (
-        <Callout
-          icon="gpp-maybe"
-          title={t('publishing.patient.mismatch', {
-            name: draft.upload?.reading.patientName,
-          })}>
-          <Checkbox
-            label={t('publishing.review.confirmName', {name})}
-            description={t('publishing.review.recorded')}
-            isChecked={values.isNameConfirmed}
-            onChange={isNameConfirmed => updateValues({isNameConfirmed})}
-          />
-        </Callout>
-      )}
-      {checks.hasDuplicateFile && (
-        <Callout icon="file-copy" title={t('publishing.patient.duplicate')}>
-          <Checkbox
-            label={t('publishing.review.confirmFile', {name})}
-            description={t('publishing.review.recorded')}
-            isChecked={values.isFileConfirmed}
-            onChange={isFileConfirmed => updateValues({isFileConfirmed})}
-          />
-        </Callout>
-      )}
       {checks.unmarkedCriticalRows.map(row => {
         const question = t('publishing.review.isCritical', {
           name: row.test,

@@ -7,6 +7,7 @@ import type {EditableRow} from './useRowEditor';
 export interface ReviewDraft {
   isNameConfirmed: boolean;
   isFileConfirmed: boolean;
+  isReplacedFileConfirmed: boolean;
   pendingTestIds: string[];
   /** By row key. A row without an entry is undecided. */
   criticalDecisions: Record<string, boolean>;
@@ -23,6 +24,7 @@ export interface ReportReview {
 const UNCONFIRMED = {
   isNameConfirmed: false,
   isFileConfirmed: false,
+  isReplacedFileConfirmed: false,
   criticalDecisions: {},
 };
 
@@ -43,12 +45,14 @@ export function useReportReview(
   const isComplete =
     (!checks.hasNameMismatch || values.isNameConfirmed) &&
     (!checks.hasDuplicateFile || values.isFileConfirmed) &&
+    (!checks.replacesFile || values.isReplacedFileConfirmed) &&
     (!checks.isPartial || values.pendingTestIds.length > 0) &&
     (!checks.needsReason || reason !== undefined) &&
     promptedKeys.every(key => key in values.criticalDecisions);
   const answers = {
     confirmNameMismatch: values.isNameConfirmed,
     confirmDuplicateFile: values.isFileConfirmed,
+    confirmReplacedFile: values.isReplacedFileConfirmed,
     pendingTestIds: checks.isPartial ? values.pendingTestIds : [],
     criticalRowKeys: promptedKeys.filter(key => values.criticalDecisions[key]),
     reason: checks.needsReason ? reason : undefined,

@@ -60,6 +60,16 @@ export const publishing = {
     action: 'Confirm and publish',
     confirmName: "I checked: this report is {{name}}'s",
     confirmFile: 'I checked: this file belongs to {{name}}',
+    duplicateAdvice:
+      "If it is {{name}}'s, also withdraw it from the other patient's job.",
+    otherDate: 'The report has another date: {{date}}',
+    otherDateAdvice:
+      'This sample was collected on {{date}}. Check that this is not an older report.',
+    replacedFile: 'The family keeps the earlier file',
+    replacedFileAdvice:
+      "If it is another patient's, withdraw the report, then publish the right one.",
+    confirmReplacedFile: "I checked: the earlier file is {{name}}'s too",
+    withdrawInstead: 'Withdraw instead',
     recorded: 'Your confirmation is recorded.',
     pendingTests: 'Which tests are still to follow?',
     isCritical: 'Is {{name}} {{value}} critical?',

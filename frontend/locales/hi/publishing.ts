@@ -62,6 +62,16 @@ export const publishing: typeof english = {
     action: 'पक्का करें और भेजें',
     confirmName: 'मैंने जाँच लिया: यह रिपोर्ट {{name}} की है',
     confirmFile: 'मैंने जाँच लिया: यह फ़ाइल {{name}} की है',
+    duplicateAdvice:
+      'अगर यह {{name}} की है, तो दूसरे मरीज़ की बुकिंग से इसे वापस भी लें।',
+    otherDate: 'रिपोर्ट पर दूसरी तारीख़ है: {{date}}',
+    otherDateAdvice:
+      'यह सैंपल {{date}} को लिया गया था। देख लें कि यह कोई पुरानी रिपोर्ट तो नहीं।',
+    replacedFile: 'पुरानी फ़ाइल परिवार के पास रहेगी',
+    replacedFileAdvice:
+      'अगर वह किसी और मरीज़ की है, तो रिपोर्ट वापस लें, फिर सही रिपोर्ट भेजें।',
+    confirmReplacedFile: 'मैंने जाँच लिया: पुरानी फ़ाइल भी {{name}} की है',
+    withdrawInstead: 'इसके बजाय वापस लें',
     recorded: 'आपकी पुष्टि दर्ज की जाएगी।',
     pendingTests: 'कौन सी जाँचें अभी बाकी हैं?',
     isCritical: 'क्या {{name}} {{value}} गंभीर है?',
