@@ -30,6 +30,7 @@ export default function OriginalReportButton({
 
   return (
     <Button
+      variant="secondary"
       icon={file.mimeType === 'application/pdf' ? 'picture-as-pdf' : 'image'}
       label={t('records.detail.original')}
       onPress={() =>

@@ -8,8 +8,11 @@ import ChangeList from './ChangeList';
 /** Says what a partial report still lacks, and what each correction changed. */
 export default function ReportNotices({
   report,
+  isPartial,
 }: {
   report: Report;
+  /** False once the missing tests are refunded, although the newest version stays partial. */
+  isPartial: boolean;
 }): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
@@ -28,7 +31,7 @@ export default function ReportNotices({
 
   return (
     <>
-      {report.versions[0]?.status === 'partial' && (
+      {isPartial && (
         <Callout
           tone="sage"
           icon="hourglass-top"

@@ -1,5 +1,4 @@
 import type {DatedResult} from '@kushalam/domain/contract/results';
-import {isOutsideRange} from '@kushalam/domain/results/judge';
 import {buildTrendSeries} from '@kushalam/domain/results/trend';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
@@ -10,6 +9,7 @@ import {formatMeasurement, formatNumber} from '../../utils/resultText';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
 import Text from '../Text';
+import FlagText from './FlagText';
 import Measurement from './Measurement';
 
 /** Every result of a trend as it was printed. Each opens its report. */
@@ -48,12 +48,7 @@ export default function TrendTable({
           trailing={
             <View style={styles.value}>
               <Measurement result={result} variant="bodyStrong" align="right" />
-              <Text
-                variant="small"
-                align="right"
-                color={isOutsideRange(result.flag) ? 'amber' : 'muted'}>
-                {t(`results.flags.${result.flag}`)}
-              </Text>
+              <FlagText result={result} variant="small" align="right" />
               {conversions.has(result) && (
                 <Text variant="small" align="right" color="muted">
                   {t('results.trend.converted', {

@@ -2,10 +2,12 @@ import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {formatDate} from '@kushalam/domain/dateFormat';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {ScrollView, StyleSheet, View} from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
+import DiscussWithDoctorButton from '../../components/consults/DiscussWithDoctorButton';
 import EmptyState from '../../components/EmptyState';
+import PrescribedMedicines from '../../components/medications/PrescribedMedicines';
 import QueryView from '../../components/QueryView';
 import FileView from '../../components/records/FileView';
 import OriginalReportButton from '../../components/records/OriginalReportButton';
@@ -65,13 +67,14 @@ export default function RecordDetailScreen({
   const {file, report} = record;
   const title = getRecordTitle(record, language);
   const date = formatDate(record.date, language);
+  const discussButton = record.type === 'lab_report' && (
+    <DiscussWithDoctorButton record={record} />
+  );
+  const isPartial = record.reportStatus === 'partial';
   const hasResults = record.results.length > 0;
   // A lab's report may carry notices, which need the room that the file would take.
   const isFileShown =
-    file !== null &&
-    !hasResults &&
-    !record.isCorrected &&
-    record.reportStatus !== 'partial';
+    file !== null && !hasResults && !record.isCorrected && !isPartial;
 
   return (
     <Screen
@@ -86,25 +89,35 @@ export default function RecordDetailScreen({
       isScrollable={!isFileShown}
       footer={
         file && (
-          <Row gap={spacing.sm}>
-            <View style={styles.mainAction}>
-              {isFileShown ? (
-                <Button
-                  variant="secondary"
-                  icon="info-outline"
-                  label={t('records.detail.details')}
-                  onPress={() => setIsAboutVisible(true)}
-                />
-              ) : (
-                <OriginalReportButton record={record} file={file} />
-              )}
-            </View>
-            <ShareButton record={record} file={file} />
-          </Row>
+          <>
+            <Row gap={spacing.sm}>
+              <View style={styles.mainAction}>
+                {isFileShown ? (
+                  <Button
+                    variant="secondary"
+                    icon="info-outline"
+                    label={t('records.detail.details')}
+                    onPress={() => setIsAboutVisible(true)}
+                  />
+                ) : (
+                  <OriginalReportButton record={record} file={file} />
+                )}
+              </View>
+              <ShareButton record={record} file={file} />
+            </Row>
+            {isFileShown && discussButton}
+          </>
         )
       }>
       {isFileShown ? (
         <>
+          {record.type === 'prescription' && (
+            <ScrollView
+              style={styles.medicines}
+              contentContainerStyle={styles.medicinesContent}>
+              <PrescribedMedicines record={record} />
+            </ScrollView>
+          )}
           <FileView
             key={file.id}
             title={title}
@@ -123,7 +136,7 @@ export default function RecordDetailScreen({
       ) : (
         <>
           <CriticalResultCards recordId={record.id} />
-          {report && <ReportNotices report={report} />}
+          {report && <ReportNotices report={report} isPartial={isPartial} />}
           {record.source === 'user' && (
             <Badge
               tone="mist"
@@ -132,6 +145,7 @@ export default function RecordDetailScreen({
             />
           )}
           {hasResults && <ResultList record={record} />}
+          {discussButton}
           <SectionTitle title={t('records.detail.about')} />
           <RecordAbout record={record} />
         </>
@@ -141,5 +155,7 @@ export default function RecordDetailScreen({
 }
 
 const styles = StyleSheet.create({
+  medicines: {flexGrow: 0, maxHeight: '50%'},
+  medicinesContent: {paddingHorizontal: spacing.lg},
   mainAction: {flex: 1},
 });
