@@ -16,6 +16,8 @@ const ROUTE_PARAMS = {
   bookingId: UNKNOWN_ID,
   recordId: UNKNOWN_ID,
   criticalResultId: UNKNOWN_ID,
+  providerId: UNKNOWN_ID,
+  slot: {providerId: UNKNOWN_ID},
   fileUrl: `/files/${UNKNOWN_ID}`,
   testIds: [],
   analyteCode: 'hba1c',

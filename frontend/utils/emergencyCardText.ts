@@ -1,4 +1,5 @@
 import type {EmergencyCard} from '@kushalam/domain/contract/emergency';
+import type {Medication} from '@kushalam/domain/contract/medications';
 import {INDIA_NUMBERS} from '@kushalam/domain/emergency/emergencyNumbers';
 import {
   fromIndiaTime,
@@ -65,7 +66,7 @@ function omitIfEmpty(entry: CardEntry): CardEntry[] {
 /** Lists what to say, in the language of `t`. Empty health entries stay, so that none is read as "no". */
 export function listCardEntries(
   t: TFunction,
-  card: EmergencyCard,
+  card: EmergencyCard & {medications: Pick<Medication, 'name' | 'dose'>[]},
   now: Date,
   location?: LocationResult,
 ): CardEntry[] {
@@ -100,6 +101,12 @@ export function listCardEntries(
         ...card.allergies.map(code => t(`emergency.allergies.${code}`)),
         card.otherAllergies,
       ]),
+    },
+    {
+      label: t('medications.list.current'),
+      value: joinList(
+        card.medications.map(({name, dose}) => `${name} (${dose})`),
+      ),
     },
     {
       label: t('emergency.card.bloodGroup'),

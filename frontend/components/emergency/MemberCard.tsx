@@ -6,6 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
 import {useCallerCountry} from '../../hooks/emergency/useCallerCountry';
 import {usePhoneLocation} from '../../hooks/emergency/usePhoneLocation';
+import {useCurrentMedications} from '../../hooks/medications/useMedications';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useNow} from '../../hooks/useNow';
 import {colors, spacing} from '../../theme';
@@ -37,11 +38,17 @@ export default function MemberCard({
   const {sharing} = useDevice();
   const {country} = useCallerCountry();
   const now = useNow();
+  const medications = useCurrentMedications(card.memberId);
   const location = usePhoneLocation();
   const [cardLanguage, setCardLanguage] = useState(useLanguage());
 
   const translateCard = i18n.getFixedT(cardLanguage);
-  const entries = listCardEntries(translateCard, card, now, location.data);
+  const entries = listCardEntries(
+    translateCard,
+    {...card, medications},
+    now,
+    location.data,
+  );
   const message = formatCardMessage(translateCard, entries);
   // A caller abroad is warned even if nobody has marked the member as living elsewhere.
   const isElsewhere =

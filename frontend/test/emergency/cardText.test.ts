@@ -17,6 +17,7 @@ const EMPTY_CARD = {
   otherConditions: '',
   allergies: [],
   otherAllergies: '',
+  medications: [],
 };
 
 function formatMessage(changes) {
@@ -39,5 +40,15 @@ test('a crew can tell unanswered allergies from none known', () => {
   expect(formatMessage({})).toContain('Allergies: Not filled in');
   expect(formatMessage({allergies: ['none_known']})).toContain(
     'Allergies: None known',
+  );
+});
+
+test('a crew reads the current medicines with their doses', () => {
+  const medications = [
+    {name: 'Metformin', dose: '500 mg'},
+    {name: 'Warfarin', dose: '2 mg'},
+  ];
+  expect(formatMessage({medications})).toContain(
+    'Current medicines: Metformin (500 mg), Warfarin (2 mg)',
   );
 });
