@@ -1,4 +1,5 @@
 import type {ExpoConfig} from 'expo/config';
+import {withEntitlementsPlist} from 'expo/config-plugins';
 import englishPermissions from './assets/permissions/en.json';
 
 const APP_ID = 'app.kushalam';
@@ -79,7 +80,26 @@ const config: ExpoConfig = {
       'android.permission.READ_EXTERNAL_STORAGE',
       'android.permission.SYSTEM_ALERT_WINDOW',
       'android.permission.WRITE_EXTERNAL_STORAGE',
+      // From the dependencies of expo-notifications: push, install tracking and launcher badges.
       'com.google.android.c2dm.permission.RECEIVE',
+      'com.google.android.finsky.permission.BIND_GET_INSTALL_REFERRER_SERVICE',
+      'android.permission.READ_APP_BADGE',
+      'com.anddoes.launcher.permission.UPDATE_COUNT',
+      'com.htc.launcher.permission.READ_SETTINGS',
+      'com.htc.launcher.permission.UPDATE_SHORTCUT',
+      'com.huawei.android.launcher.permission.CHANGE_BADGE',
+      'com.huawei.android.launcher.permission.READ_SETTINGS',
+      'com.huawei.android.launcher.permission.WRITE_SETTINGS',
+      'com.majeur.launcher.permission.UPDATE_BADGE',
+      'com.oppo.launcher.permission.READ_SETTINGS',
+      'com.oppo.launcher.permission.WRITE_SETTINGS',
+      'com.sec.android.provider.badge.permission.READ',
+      'com.sec.android.provider.badge.permission.WRITE',
+      'com.sonyericsson.home.permission.BROADCAST_BADGE',
+      'com.sonymobile.home.permission.PROVIDER_INSERT_BADGE',
+      'com.vivo.notification.permission.BADGE_ICON',
+      'me.everything.badger.permission.BADGE_COUNT_READ',
+      'me.everything.badger.permission.BADGE_COUNT_WRITE',
     ],
   },
   plugins: [
@@ -109,4 +129,8 @@ const config: ExpoConfig = {
   ],
 };
 
-export default config;
+// expo-notifications adds the push entitlement, which local reminders do not need.
+export default withEntitlementsPlist(config, entitlements => {
+  delete entitlements.modResults['aps-environment'];
+  return entitlements;
+});

@@ -53,6 +53,7 @@ test('an Android user is asked only for the permissions that the app uses', () =
 test('an iPhone user is asked only for the permissions that the app uses', () => {
   expect(usageKeys).toEqual([
     'NSCameraUsageDescription',
+    'NSLocalNetworkUsageDescription',
     'NSLocationWhenInUseUsageDescription',
     'NSMicrophoneUsageDescription',
     'NSPhotoLibraryUsageDescription',

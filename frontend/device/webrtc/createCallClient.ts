@@ -92,7 +92,7 @@ export function createCallClient(
   }
 
   async function checkQuality(): Promise<void> {
-    if ((await joined?.mesh.detectPoorQuality()) && !hasPoorNetwork) {
+    if (!hasPoorNetwork && (await joined?.mesh.detectPoorQuality())) {
       hasPoorNetwork = true;
       await localMedia.setCameraOn(false);
     }

@@ -1,7 +1,7 @@
 const MAX_LOSS_FRACTION = 0.12;
 const MAX_ROUND_TRIP_SECONDS = 1;
-/** Consecutive poor samples, so that one burst of loss does not end the video. */
-const POOR_SAMPLE_LIMIT = 3;
+/** Consecutive poor samples. The peer reports about every 5 seconds, so one burst can span several. */
+const POOR_SAMPLE_LIMIT = 5;
 
 /** The fields of the standard statistics that the monitor reads. */
 interface Statistic {
@@ -66,7 +66,11 @@ export function createQualityMonitor(): (report: StatisticsReport) => boolean {
     poorSampleCount =
       previous && isPoorSample(sample, previous) ? poorSampleCount + 1 : 0;
     previous = sample;
-    // Counting starts again after each verdict, so that a return to video gets a full trial.
-    return poorSampleCount > 0 && poorSampleCount % POOR_SAMPLE_LIMIT === 0;
+    if (poorSampleCount < POOR_SAMPLE_LIMIT) {
+      return false;
+    }
+    // Sampling stops during the fallback, and a return to video gets a full trial.
+    previous = undefined;
+    return true;
   };
 }
