@@ -3,16 +3,19 @@ import {DANGER_RULES} from './matcher/dangerRules';
 import {LONG_AGO, ONGOING, PAST_EVENT} from './matcher/data/qualifiers';
 import {parseText} from './matcher/parseText';
 import {
-  anyOf,
+  matchAny,
   findMatches,
-  near,
-  unlessNear,
+  matchNear,
+  excludeNear,
   type Pattern,
 } from './matcher/patterns';
 
 function excludePastSymptoms(rule: Pattern): Pattern {
-  const unclaimedDate = unlessNear(PAST_EVENT, LONG_AGO, 2);
-  return anyOf(unlessNear(unclaimedDate, rule, 4), near(rule, ONGOING, 1));
+  const unclaimedDate = excludeNear(PAST_EVENT, LONG_AGO, 2);
+  return matchAny(
+    excludeNear(unclaimedDate, rule, 4),
+    matchNear(rule, ONGOING, 1),
+  );
 }
 
 /**

@@ -30,7 +30,7 @@ export function checkPublication<Row extends ReportRow>(
     upload,
     published,
     collectedOn,
-    rows: owedRows,
+    rows: unreportedRows,
   }: Pick<ReportDraft, 'upload' | 'published' | 'collectedOn' | 'rows'>,
   typedRows: readonly Row[],
   kind: PublicationKind,
@@ -41,7 +41,7 @@ export function checkPublication<Row extends ReportRow>(
   }));
   const filledRows = rows.filter(({value}) => value !== '');
   const expectedRows = new Map<string, PrintedRow>([
-    ...indexRows(owedRows),
+    ...indexRows(unreportedRows),
     ...indexRows(rows),
   ]);
   const emptyRows = [...expectedRows.values()].filter(

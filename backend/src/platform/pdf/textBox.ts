@@ -30,12 +30,12 @@ const graphemeSegmenter = new Intl.Segmenter('en', {granularity: 'grapheme'});
 function packLines(
   pieces: string[],
   separator: string,
-  fits: (line: string) => boolean,
+  fitsWidth: (line: string) => boolean,
 ): string[] {
   const lines: string[] = [];
   for (const piece of pieces) {
     const lastLine = lines.at(-1);
-    if (lastLine !== undefined && fits(lastLine + separator + piece)) {
+    if (lastLine !== undefined && fitsWidth(lastLine + separator + piece)) {
       lines[lines.length - 1] = lastLine + separator + piece;
     } else {
       lines.push(piece);
@@ -51,21 +51,21 @@ export function createTextBox(
   width: number,
   style: TextStyle,
 ): TextBox {
-  const fits = (line: string): boolean =>
+  const fitsWidth = (line: string): boolean =>
     measureText(document, line, style) <= width;
   const splitWord = (word: string): string[] =>
     packLines(
       Array.from(graphemeSegmenter.segment(word), ({segment}) => segment),
       '',
-      fits,
+      fitsWidth,
     );
   const lines = replaceMissingGlyphs(text)
     .split('\n')
     .flatMap(paragraph => {
       const words = paragraph
         .split(/\s+/)
-        .flatMap(word => (fits(word) ? word : splitWord(word)));
-      return packLines(words, ' ', fits);
+        .flatMap(word => (fitsWidth(word) ? word : splitWord(word)));
+      return packLines(words, ' ', fitsWidth);
     });
   return {lines, width, height: lines.length * style.size * LINE_HEIGHT, style};
 }

@@ -51,7 +51,7 @@ export async function createBookingReportPdf(
     reportRoutes.getReportDraft,
     {params: {id: bookingId}},
   );
-  const owedCodes = rows.flatMap(row => matchAnalyte(row)?.code ?? []);
+  const unreportedCodes = rows.flatMap(row => matchAnalyte(row)?.code ?? []);
   return createLabReportPdf({
     labName: lab.name,
     patientName: content.patientName ?? patient.name,
@@ -59,7 +59,8 @@ export async function createBookingReportPdf(
     gender: patient.gender ?? 'other',
     sampleNumber,
     collectedAt: fromIndiaTime(collectedOn, '07:15'),
-    rows: content.rows ?? createReportRows(owedCodes, content.valuesByLoinc),
+    rows:
+      content.rows ?? createReportRows(unreportedCodes, content.valuesByLoinc),
   });
 }
 

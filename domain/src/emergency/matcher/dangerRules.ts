@@ -18,179 +18,216 @@ import {
 } from './data/qualifiers';
 import {CARRY_ON, LIVE, SELF_HARM, WISH} from './data/selfHarm';
 import {
-  anyOf,
-  given,
-  inBodyPart,
-  lacking,
-  near,
-  unless,
-  unlessNear,
+  matchAny,
+  requireContext,
+  matchInBodyPart,
+  matchNegated,
+  matchNear,
+  excludeContext,
+  excludeNear,
   type Pattern,
 } from './patterns';
 
 /** Matches a named condition as an event ("having a stroke"), not as history ("stroke risk"). */
-function asEvent(condition: Pattern): Pattern {
-  return anyOf(
-    unlessNear(
-      anyOf(LONG_AGO, LONG_STANDING),
-      unlessNear(MEDICAL_HISTORY, condition, 1),
+function matchEvent(condition: Pattern): Pattern {
+  return matchAny(
+    excludeNear(
+      matchAny(LONG_AGO, LONG_STANDING),
+      excludeNear(MEDICAL_HISTORY, condition, 1),
       4,
     ),
-    near(condition, ONGOING, 1),
+    matchNear(condition, ONGOING, 1),
   );
 }
 
 /** Matches `pattern` unless `explanation` accounts for it. Nothing accounts for a sudden onset. */
-function unexplained(explanation: Pattern, pattern: Pattern): Pattern {
-  return anyOf(unlessNear(explanation, pattern, 4), given(SUDDEN, pattern));
+function excludeExplained(explanation: Pattern, pattern: Pattern): Pattern {
+  return matchAny(
+    excludeNear(explanation, pattern, 4),
+    requireContext(SUDDEN, pattern),
+  );
 }
 
-const leftArmPain = near(body.LEFT_ARM, anyOf(chest.PAIN, chest.PRESSURE));
-const weakness = anyOf(brain.WEAK, lacking(brain.MOVE));
-const bloodLoss = anyOf(injury.BLEEDING, near(injury.BLOOD, injury.FLOWING, 3));
-const bloodOrBleeding = anyOf(injury.BLOOD, injury.BLEEDING);
-const baby = anyOf(birth.BABY, given(birth.TELUGU_VERB, birth.TELUGU_BABY));
-const seizure = anyOf(
-  asEvent(brain.SEIZURE),
-  near(anyOf(body.FACE, body.MOUTH), brain.FOAM),
-  unlessNear(
+const leftArmPain = matchNear(
+  body.LEFT_ARM,
+  matchAny(chest.PAIN, chest.PRESSURE),
+);
+const weakness = matchAny(brain.WEAK, matchNegated(brain.MOVE));
+const bloodLoss = matchAny(
+  injury.BLEEDING,
+  matchNear(injury.BLOOD, injury.FLOWING, 3),
+);
+const bloodOrBleeding = matchAny(injury.BLOOD, injury.BLEEDING);
+const baby = matchAny(
+  birth.BABY,
+  requireContext(birth.TELUGU_VERB, birth.TELUGU_BABY),
+);
+const seizure = matchAny(
+  matchEvent(brain.SEIZURE),
+  matchNear(matchAny(body.FACE, body.MOUTH), brain.FOAM),
+  excludeNear(
     brain.JOINT_TROUBLE,
-    near(anyOf(body.BODY, body.LIMB), brain.JERKING),
+    matchNear(matchAny(body.BODY, body.LIMB), brain.JERKING),
   ),
-  near(body.EYES, brain.ROLLED_UP, 2),
+  matchNear(body.EYES, brain.ROLLED_UP, 2),
 );
 
 export const DANGER_RULES: Record<DangerSign, Pattern> = {
-  chest_pain: anyOf(
-    asEvent(chest.HEART_ATTACK),
-    inBodyPart(body.CHEST, anyOf(chest.PAIN, chest.PRESSURE)),
-    given(
-      anyOf(chest.SWEAT, body.LEFT_ARM, body.JAW),
-      near(body.CHEST, anyOf(chest.BURNING, DIFFICULTY)),
+  chest_pain: matchAny(
+    matchEvent(chest.HEART_ATTACK),
+    matchInBodyPart(body.CHEST, matchAny(chest.PAIN, chest.PRESSURE)),
+    requireContext(
+      matchAny(chest.SWEAT, body.LEFT_ARM, body.JAW),
+      matchNear(body.CHEST, matchAny(chest.BURNING, DIFFICULTY)),
     ),
-    given(anyOf(chest.SWEAT, body.CHEST, body.JAW), leftArmPain),
-    near(anyOf(chest.HEART, chest.PULSE), STOP, 1),
-    lacking(chest.PULSE),
+    requireContext(matchAny(chest.SWEAT, body.CHEST, body.JAW), leftArmPain),
+    matchNear(matchAny(chest.HEART, chest.PULSE), STOP, 1),
+    matchNegated(chest.PULSE),
   ),
 
-  stroke: anyOf(
-    asEvent(brain.STROKE),
-    lacking(brain.SENSATION),
-    inBodyPart(body.FACE, brain.DROOPING),
-    unexplained(
-      anyOf(brain.EVERYDAY_REASON, LONG_STANDING),
-      anyOf(
+  stroke: matchAny(
+    matchEvent(brain.STROKE),
+    matchNegated(brain.SENSATION),
+    matchInBodyPart(body.FACE, brain.DROOPING),
+    excludeExplained(
+      matchAny(brain.EVERYDAY_REASON, LONG_STANDING),
+      matchAny(
         brain.SPEECH_LOSS,
-        lacking(brain.SPEECH),
-        near(brain.SPEECH, anyOf(brain.SLURRED, lacking(brain.CLEAR)), 3),
-        unless(body.THROAT, near(brain.SPEECH, DIFFICULTY, 2)),
+        matchNegated(brain.SPEECH),
+        matchNear(
+          brain.SPEECH,
+          matchAny(brain.SLURRED, matchNegated(brain.CLEAR)),
+          3,
+        ),
+        excludeContext(body.THROAT, matchNear(brain.SPEECH, DIFFICULTY, 2)),
       ),
     ),
-    unexplained(
-      anyOf(brain.JOINT_TROUBLE, LONG_STANDING, MILD),
-      anyOf(
-        near(body.ONE_SIDE, weakness),
-        near(body.LIMB, anyOf(lacking(brain.MOVE), brain.GONE_LIMP), 3),
+    excludeExplained(
+      matchAny(brain.JOINT_TROUBLE, LONG_STANDING, MILD),
+      matchAny(
+        matchNear(body.ONE_SIDE, weakness),
+        matchNear(
+          body.LIMB,
+          matchAny(matchNegated(brain.MOVE), brain.GONE_LIMP),
+          3,
+        ),
       ),
     ),
-    near(
+    matchNear(
       SUDDEN,
-      anyOf(
-        near(anyOf(body.LIMB, body.FACE), weakness),
+      matchAny(
+        matchNear(matchAny(body.LIMB, body.FACE), weakness),
         brain.VISION_LOSS,
-        lacking(brain.SEE),
+        matchNegated(brain.SEE),
       ),
     ),
-    near(brain.HEADACHE, anyOf(brain.WORST_EVER, near(SUDDEN, SEVERE))),
+    matchNear(
+      brain.HEADACHE,
+      matchAny(brain.WORST_EVER, matchNear(SUDDEN, SEVERE)),
+    ),
   ),
 
-  breathing: anyOf(
+  breathing: matchAny(
     chest.SUFFOCATING,
-    unlessNear(chest.THROUGH_NOSE, lacking(chest.BREATH), 2),
-    unexplained(
+    excludeNear(chest.THROUGH_NOSE, matchNegated(chest.BREATH), 2),
+    excludeExplained(
       chest.EXERTION,
-      anyOf(
+      matchAny(
         chest.BREATHLESS,
-        near(chest.BREATH, DIFFICULTY, 4),
-        near(chest.BREATH, anyOf(chest.LABOURED, STOP), 2),
+        matchNear(chest.BREATH, DIFFICULTY, 4),
+        matchNear(chest.BREATH, matchAny(chest.LABOURED, STOP), 2),
       ),
     ),
-    inBodyPart(body.THROAT, chest.STUCK),
-    unlessNear(anyOf(body.LIMB, injury.BRUISE), chest.TURNED_BLUE),
-    near(anyOf(body.LIPS_OR_TONGUE, body.FACE, body.BODY), chest.BLUE, 3),
-    near(chest.OXYGEN, chest.LOW_READING, 3),
-    near(chest.INHALER, lacking(chest.HELPING)),
+    matchInBodyPart(body.THROAT, chest.STUCK),
+    excludeNear(matchAny(body.LIMB, injury.BRUISE), chest.TURNED_BLUE),
+    matchNear(
+      matchAny(body.LIPS_OR_TONGUE, body.FACE, body.BODY),
+      chest.BLUE,
+      3,
+    ),
+    matchNear(chest.OXYGEN, chest.LOW_READING, 3),
+    matchNear(chest.INHALER, matchNegated(chest.HELPING)),
   ),
 
-  unconscious: anyOf(
-    unlessNear(brain.FEAR_OF_NEEDLES, brain.UNCONSCIOUS),
-    lacking(brain.CONSCIOUSNESS),
-    near(brain.CONSCIOUSNESS, brain.LOST, 2),
-    unexplained(
-      anyOf(
+  unconscious: matchAny(
+    excludeNear(brain.FEAR_OF_NEEDLES, brain.UNCONSCIOUS),
+    matchNegated(brain.CONSCIOUSNESS),
+    matchNear(brain.CONSCIOUSNESS, brain.LOST, 2),
+    excludeExplained(
+      matchAny(
         brain.EVERYDAY_REASON,
         brain.JOINT_TROUBLE,
         body.LIMB,
         LONG_STANDING,
       ),
-      anyOf(
-        lacking(brain.WAKE),
-        lacking(brain.RESPOND),
-        lacking(brain.RECOGNISE),
+      matchAny(
+        matchNegated(brain.WAKE),
+        matchNegated(brain.RESPOND),
+        matchNegated(brain.RECOGNISE),
       ),
     ),
-    near(anyOf(brain.DIZZY, SUDDEN), FALL, 3),
-    near(body.EYES, lacking(brain.OPEN), 3),
-    near(SUDDEN, brain.CONFUSED),
+    matchNear(matchAny(brain.DIZZY, SUDDEN), FALL, 3),
+    matchNear(body.EYES, matchNegated(brain.OPEN), 3),
+    matchNear(SUDDEN, brain.CONFUSED),
     brain.DELIRIOUS,
   ),
 
   seizure,
 
-  bleeding: anyOf(
+  bleeding: matchAny(
     injury.HAEMORRHAGE,
-    unlessNear(
-      anyOf(MILD, injury.MINOR_BLEEDING_SITE),
-      near(bloodOrBleeding, injury.STREAMING, 2),
+    excludeNear(
+      matchAny(MILD, injury.MINOR_BLEEDING_SITE),
+      matchNear(bloodOrBleeding, injury.STREAMING, 2),
     ),
-    near(bloodOrBleeding, injury.GUSHING),
-    given(bloodOrBleeding, lacking(STOP)),
-    near(injury.BLOOD, injury.VOMIT_OR_COUGH, 3),
-    near(body.HEAD, bloodOrBleeding, 3),
-    unexplained(
-      anyOf(injury.MINOR_BLEEDING_SITE, injury.PERIOD),
-      near(bloodLoss, SEVERE, 3),
+    matchNear(bloodOrBleeding, injury.GUSHING),
+    requireContext(bloodOrBleeding, matchNegated(STOP)),
+    matchNear(injury.BLOOD, injury.VOMIT_OR_COUGH, 3),
+    matchNear(body.HEAD, bloodOrBleeding, 3),
+    excludeExplained(
+      matchAny(injury.MINOR_BLEEDING_SITE, injury.PERIOD),
+      matchNear(bloodLoss, SEVERE, 3),
     ),
   ),
 
-  allergic_reaction: anyOf(
-    asEvent(injury.ANAPHYLAXIS),
-    unexplained(MILD, inBodyPart(body.LIPS_OR_TONGUE, injury.SWOLLEN)),
-    unless(
-      injury.THROAT_INFECTION,
-      unlessNear(MILD, inBodyPart(body.THROAT, injury.SWOLLEN)),
-    ),
-    given(
-      anyOf(SUDDEN, injury.ALLERGY_TRIGGER),
-      inBodyPart(anyOf(body.FACE, body.THROAT), injury.SWOLLEN),
-    ),
-    given(injury.ALLERGY_TRIGGER, inBodyPart(body.THROAT, chest.PRESSURE)),
-  ),
-
-  injury: anyOf(
-    asEvent(injury.SERIOUS_INJURY),
-    near(injury.VEHICLE, anyOf(injury.COLLISION, FALL), 3),
-    near(FALL, injury.HEIGHT, 4),
-    given(FALL, lacking(injury.STAND)),
-    unlessNear(
+  allergic_reaction: matchAny(
+    matchEvent(injury.ANAPHYLAXIS),
+    excludeExplained(
       MILD,
-      anyOf(
-        near(body.HEAD, injury.WOUND, 3),
-        near(injury.WOUND, SEVERE, 1),
-        near(anyOf(body.BONE, body.LIMB, injury.FINGER), injury.BROKEN, 3),
-        near(
+      matchInBodyPart(body.LIPS_OR_TONGUE, injury.SWOLLEN),
+    ),
+    excludeContext(
+      injury.THROAT_INFECTION,
+      excludeNear(MILD, matchInBodyPart(body.THROAT, injury.SWOLLEN)),
+    ),
+    requireContext(
+      matchAny(SUDDEN, injury.ALLERGY_TRIGGER),
+      matchInBodyPart(matchAny(body.FACE, body.THROAT), injury.SWOLLEN),
+    ),
+    requireContext(
+      injury.ALLERGY_TRIGGER,
+      matchInBodyPart(body.THROAT, chest.PRESSURE),
+    ),
+  ),
+
+  injury: matchAny(
+    matchEvent(injury.SERIOUS_INJURY),
+    matchNear(injury.VEHICLE, matchAny(injury.COLLISION, FALL), 3),
+    matchNear(FALL, injury.HEIGHT, 4),
+    requireContext(FALL, matchNegated(injury.STAND)),
+    excludeNear(
+      MILD,
+      matchAny(
+        matchNear(body.HEAD, injury.WOUND, 3),
+        matchNear(injury.WOUND, SEVERE, 1),
+        matchNear(
+          matchAny(body.BONE, body.LIMB, injury.FINGER),
+          injury.BROKEN,
+          3,
+        ),
+        matchNear(
           injury.BURN,
-          anyOf(
+          matchAny(
             SEVERE,
             body.BODY,
             body.FACE,
@@ -199,56 +236,73 @@ export const DANGER_RULES: Record<DangerSign, Pattern> = {
             baby,
           ),
         ),
-        near(injury.SCALDING_LIQUID, injury.SPILLED, 4),
+        matchNear(injury.SCALDING_LIQUID, injury.SPILLED, 4),
       ),
       2,
     ),
   ),
 
-  poisoning: anyOf(
+  poisoning: matchAny(
     injury.POISONED,
-    given(
+    requireContext(
       birth.CHILD,
-      given(injury.BY_MISTAKE, near(injury.MEDICINE, injury.SWALLOWED)),
+      requireContext(
+        injury.BY_MISTAKE,
+        matchNear(injury.MEDICINE, injury.SWALLOWED),
+      ),
     ),
-    near(injury.POISON, anyOf(injury.SWALLOW, injury.SWALLOWED)),
-    unlessNear(
+    matchNear(injury.POISON, matchAny(injury.SWALLOW, injury.SWALLOWED)),
+    excludeNear(
       injury.ROUTINE,
-      near(near(injury.MEDICINE, injury.TOO_MANY, 3), injury.SWALLOWED),
-    ),
-  ),
-
-  snakebite: anyOf(
-    injury.FANG_MARK,
-    unless(lacking(injury.BITE), given(injury.SNAKE, injury.BITE)),
-  ),
-
-  pregnancy: anyOf(
-    birth.IN_LABOUR,
-    given(
-      birth.PREGNANT,
-      anyOf(
-        unlessNear(injury.MINOR_BLEEDING_SITE, bloodLoss),
-        birth.SPOTTING,
-        given(brain.HEADACHE, birth.BLURRED_VISION),
-        seizure,
-        near(inBodyPart(birth.ABDOMEN, chest.PAIN), SEVERE),
-        lacking(brain.MOVE),
-        near(brain.MOVE, STOP, 1),
+      matchNear(
+        matchNear(injury.MEDICINE, injury.TOO_MANY, 3),
+        injury.SWALLOWED,
       ),
     ),
   ),
 
-  infant: given(
-    baby,
-    anyOf(
-      birth.FLOPPY,
-      chest.BLUE,
-      lacking(birth.FEED),
-      near(birth.MILK, anyOf(lacking(birth.DRINK), birth.GAVE_UP), 3),
-      lacking(brain.MOVE),
+  snakebite: matchAny(
+    injury.FANG_MARK,
+    excludeContext(
+      matchNegated(injury.BITE),
+      requireContext(injury.SNAKE, injury.BITE),
     ),
   ),
 
-  self_harm: anyOf(SELF_HARM, lacking(CARRY_ON), near(LIVE, lacking(WISH), 3)),
+  pregnancy: matchAny(
+    birth.IN_LABOUR,
+    requireContext(
+      birth.PREGNANT,
+      matchAny(
+        excludeNear(injury.MINOR_BLEEDING_SITE, bloodLoss),
+        birth.SPOTTING,
+        requireContext(brain.HEADACHE, birth.BLURRED_VISION),
+        seizure,
+        matchNear(matchInBodyPart(birth.ABDOMEN, chest.PAIN), SEVERE),
+        matchNegated(brain.MOVE),
+        matchNear(brain.MOVE, STOP, 1),
+      ),
+    ),
+  ),
+
+  infant: requireContext(
+    baby,
+    matchAny(
+      birth.FLOPPY,
+      chest.BLUE,
+      matchNegated(birth.FEED),
+      matchNear(
+        birth.MILK,
+        matchAny(matchNegated(birth.DRINK), birth.GAVE_UP),
+        3,
+      ),
+      matchNegated(brain.MOVE),
+    ),
+  ),
+
+  self_harm: matchAny(
+    SELF_HARM,
+    matchNegated(CARRY_ON),
+    matchNear(LIVE, matchNegated(WISH), 3),
+  ),
 };

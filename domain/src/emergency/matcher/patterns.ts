@@ -51,7 +51,7 @@ export function findMatches(pattern: Pattern, text: ParsedText): Span[] {
     : text.findSpans(pattern).filter(span => !isNegated(text, span));
 }
 
-export function anyOf(...patterns: Pattern[]): Pattern {
+export function matchAny(...patterns: Pattern[]): Pattern {
   return text => patterns.flatMap(pattern => findMatches(pattern, text));
 }
 
@@ -68,7 +68,7 @@ function isDeniedComplaint(text: ParsedText, span: Span): boolean {
 }
 
 /** Matches where the negation is the danger: "not breathing", but not "no breathing problem". */
-export function lacking(concept: Concept): Pattern {
+export function matchNegated(concept: Concept): Pattern {
   return text =>
     text
       .findSpans(concept)
@@ -76,7 +76,7 @@ export function lacking(concept: Concept): Pattern {
 }
 
 /** Matches two patterns in one clause, in either order, at most `maxGap` tokens apart. */
-export function near(
+export function matchNear(
   first: Pattern,
   second: Pattern,
   maxGap?: number,
@@ -93,10 +93,10 @@ export function near(
 }
 
 /**
- * Like `near`, but a symptom belongs to the closest body part and to those listed with it:
+ * Like `matchNear`, but a symptom belongs to the closest body part and to those listed with it:
  * "chest and back pain" is in the chest, and "mole on the chest and also some knee pain" is not.
  */
-export function inBodyPart(part: Pattern, symptom: Pattern): Pattern {
+export function matchInBodyPart(part: Pattern, symptom: Pattern): Pattern {
   return text => {
     const symptomSpans = findMatches(symptom, text);
     return findMatches(part, text).flatMap(partSpan =>
@@ -130,12 +130,12 @@ function filterByContext(
 }
 
 /** Matches `pattern` if `context` occurs anywhere in the text. */
-export function given(context: Pattern, pattern: Pattern): Pattern {
+export function requireContext(context: Pattern, pattern: Pattern): Pattern {
   return filterByContext(pattern, context, (_span, spans) => spans.length > 0);
 }
 
 /** Matches `pattern` if `context` occurs nowhere in the text. */
-export function unless(context: Pattern, pattern: Pattern): Pattern {
+export function excludeContext(context: Pattern, pattern: Pattern): Pattern {
   return filterByContext(
     pattern,
     context,
@@ -144,7 +144,7 @@ export function unless(context: Pattern, pattern: Pattern): Pattern {
 }
 
 /** Matches `pattern` where `context` is not within `maxGap` tokens in the same clause. */
-export function unlessNear(
+export function excludeNear(
   context: Pattern,
   pattern: Pattern,
   maxGap?: number,

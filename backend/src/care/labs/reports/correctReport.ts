@@ -23,7 +23,7 @@ import {
   listPendingRowNames,
 } from './reportResults';
 import {saveReportVersion} from './saveReportVersion';
-import {findStandingReport, hashRequest} from './standingReport';
+import {findCurrentReport, hashRequest} from './currentReport';
 import {updateAlerts} from './updateAlerts';
 
 type CorrectRequest = RouteRequest<typeof reportRoutes.correctReport>;
@@ -35,36 +35,37 @@ async function publishCorrection(
 ): Promise<Publication> {
   const {baseVersion, reason, rows} = body;
   const job = await lockLabJob(transaction, params.id, user.id);
-  const standing = await findStandingReport(transaction, job);
+  const currentReport = await findCurrentReport(transaction, job);
   const requestHash = hashRequest([baseVersion, upload?.sha256, rows, reason]);
-  const earlierPublication = standing?.publicationsByRequestHash[requestHash];
+  const earlierPublication =
+    currentReport?.publicationsByRequestHash[requestHash];
   if (earlierPublication) {
     return earlierPublication;
   }
-  if (standing?.version !== baseVersion) {
+  if (currentReport?.version !== baseVersion) {
     throw new ProblemError('report_outdated');
   }
 
-  const {recordId, results: oldResults} = standing;
+  const {recordId, results: oldResults} = currentReport;
   const file =
-    upload && upload.sha256 !== standing.file.sha256
+    upload && upload.sha256 !== currentReport.file.sha256
       ? await checkReportFile(transaction, job, upload, body)
-      : standing.file;
-  assertReplacedFileConfirmed(standing.file, file, body);
+      : currentReport.file;
+  assertReplacedFileConfirmed(currentReport.file, file, body);
   const results = createReportResults(job, rows, oldResults);
   if (
-    file === standing.file &&
+    file === currentReport.file &&
     isDeepStrictEqual(results.map(toReportRow), oldResults.map(toReportRow))
   ) {
     throw new ProblemError('report_unchanged');
   }
 
-  const publication = await saveReportVersion(transaction, job, standing, {
-    status: standing.status,
+  const publication = await saveReportVersion(transaction, job, currentReport, {
+    status: currentReport.status,
     file,
     results,
-    tests: standing.tests,
-    pendingRowNames: listPendingRowNames(standing.pendingRowNames, rows),
+    tests: currentReport.tests,
+    pendingRowNames: listPendingRowNames(currentReport.pendingRowNames, rows),
     correction: {reason, changes: diffResults(oldResults, results)},
     requestHash,
   });

@@ -24,20 +24,20 @@ import type {Queryable} from '../../../platform/database';
 import type {RouteRequest} from '../../../platform/http/endpoint';
 import {getLabJob, type LabJob} from '../labJobs';
 import {mergeRows} from './reportResults';
-import {findStandingReport, type StandingReport} from './standingReport';
+import {findCurrentReport, type CurrentReport} from './currentReport';
 
 /** Ranges stay empty: a result is judged only against the range that its own lab gives. */
 function createEmptyRows(
   {tests}: LabJob,
-  standing: StandingReport | null,
+  currentReport: CurrentReport | null,
 ): PrintedRow[] {
   const publishedCodes = new Set(
-    standing?.results.map(result => result.analyteCode),
+    currentReport?.results.map(result => result.analyteCode),
   );
-  const owedCodes = new Set(
+  const unreportedCodes = new Set(
     tests.filter(test => !test.isReported).flatMap(test => test.loincCodes),
   );
-  return [...owedCodes]
+  return [...unreportedCodes]
     .filter(code => !publishedCodes.has(code))
     .flatMap(code => getAnalyte(code) ?? [])
     .map(analyte => ({
@@ -71,7 +71,7 @@ async function describeUpload(
 
 async function describePublished(
   database: Queryable,
-  {recordId, version, status, results}: StandingReport,
+  {recordId, version, status, results}: CurrentReport,
 ): Promise<ReportDraft['published']> {
   const {versions} = await database.queryOne<{versions: ReportVersion[]}>(
     `SELECT ${REPORT_VERSIONS_JSON} AS versions FROM records WHERE id = $1`,
@@ -90,8 +90,9 @@ export async function getReportDraft(
   const upload = query.fileUrl
     ? await describeUpload(context, job, query.fileUrl)
     : null;
-  const standing = await findStandingReport(database, job);
-  const published = standing && (await describePublished(database, standing));
+  const currentReport = await findCurrentReport(database, job);
+  const published =
+    currentReport && (await describePublished(database, currentReport));
   const alerts = await listAlerts(database, booking.id);
 
   function markIfAlerted(row: PrintedRow): ReportRow {
@@ -106,7 +107,7 @@ export async function getReportDraft(
     if (query.purpose === 'correct') {
       return mergeRows(published?.rows ?? [], readRows.filter(hasValue));
     }
-    return readRows.length > 0 ? readRows : createEmptyRows(job, standing);
+    return readRows.length > 0 ? readRows : createEmptyRows(job, currentReport);
   }
 
   return {

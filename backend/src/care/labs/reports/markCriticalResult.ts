@@ -16,7 +16,7 @@ import type {Transaction} from '../../../platform/database';
 import type {RouteRequest} from '../../../platform/http/endpoint';
 import {runIdempotentTransaction} from '../../../platform/idempotency';
 import {lockLabJob, type LabJob} from '../labJobs';
-import {findStandingReport} from './standingReport';
+import {findCurrentReport} from './currentReport';
 import {raiseJobAlert} from './updateAlerts';
 
 async function markPublishedResult(
@@ -24,16 +24,20 @@ async function markPublishedResult(
   job: LabJob,
   result: Result,
 ): Promise<void> {
-  const standing = await findStandingReport(transaction, job);
-  const position = standing?.results.findIndex(published =>
+  const currentReport = await findCurrentReport(transaction, job);
+  const position = currentReport?.results.findIndex(published =>
     isSameMeasurement(published, result),
   );
-  if (standing && position !== -1) {
+  if (currentReport && position !== -1) {
     await transaction.query(
       'UPDATE results SET is_critical = true WHERE record_id = $1 AND position = $2',
-      [standing.recordId, position],
+      [currentReport.recordId, position],
     );
-    await publishRecordChange(transaction, standing.recordId, job.patient.id);
+    await publishRecordChange(
+      transaction,
+      currentReport.recordId,
+      job.patient.id,
+    );
   }
 }
 

@@ -27,7 +27,7 @@ import {
   mergeRows,
 } from './reportResults';
 import {saveReportVersion, type NewVersion} from './saveReportVersion';
-import {findStandingReport, hashRequest} from './standingReport';
+import {findCurrentReport, hashRequest} from './currentReport';
 import {updateAlerts} from './updateAlerts';
 
 type PublishRequest = RouteRequest<typeof reportRoutes.publishReport>;
@@ -36,13 +36,13 @@ function markReportedTests(
   {tests}: LabJob,
   pendingTestIds: string[],
 ): ReportTest[] {
-  const owedTestIds = tests
+  const unreportedTestIds = tests
     .filter(test => !test.isReported)
     .map(test => test.id);
-  if (owedTestIds.length === 0) {
+  if (unreportedTestIds.length === 0) {
     throw new ProblemError('report_already_final');
   }
-  if (!pendingTestIds.every(testId => owedTestIds.includes(testId))) {
+  if (!pendingTestIds.every(testId => unreportedTestIds.includes(testId))) {
     throw createFieldProblem('pendingTestIds', 'test_not_pending');
   }
   return tests.map(({id, name}) => ({
@@ -118,9 +118,10 @@ async function publishVersion(
 ): Promise<Publication> {
   const {rows, pendingTestIds, reason} = body;
   const job = await lockLabJob(transaction, params.id, user.id);
-  const standing = await findStandingReport(transaction, job);
+  const currentReport = await findCurrentReport(transaction, job);
   const requestHash = hashRequest([upload.sha256, rows, pendingTestIds]);
-  const earlierPublication = standing?.publicationsByRequestHash[requestHash];
+  const earlierPublication =
+    currentReport?.publicationsByRequestHash[requestHash];
   if (earlierPublication) {
     return earlierPublication;
   }
@@ -129,28 +130,33 @@ async function publishVersion(
   await assertNotWithdrawn(transaction, job, upload.file.id);
   const file = await checkReportFile(transaction, job, upload, body);
   const alerts = await listAlerts(transaction, job.booking.id);
-  const oldResults = standing?.results ?? [];
+  const oldResults = currentReport?.results ?? [];
   const addedResults = createReportResults(job, rows, oldResults).map(result =>
     findAlert(alerts, result) ? {...result, isCritical: true} : result,
   );
-  const results = standing ? mergeRows(oldResults, addedResults) : addedResults;
+  const results = currentReport
+    ? mergeRows(oldResults, addedResults)
+    : addedResults;
   const newVersion: NewVersion = {
     status: pendingTestIds.length > 0 ? 'partial' : 'final',
     file,
     results,
     tests,
-    pendingRowNames: listPendingRowNames(standing?.pendingRowNames ?? [], rows),
-    correction: standing && findCorrection(oldResults, results, reason),
+    pendingRowNames: listPendingRowNames(
+      currentReport?.pendingRowNames ?? [],
+      rows,
+    ),
+    correction: currentReport && findCorrection(oldResults, results, reason),
     requestHash,
   };
-  if (standing && newVersion.correction) {
-    assertReplacedFileConfirmed(standing.file, file, body);
+  if (currentReport && newVersion.correction) {
+    assertReplacedFileConfirmed(currentReport.file, file, body);
   }
 
   const publication = await saveReportVersion(
     transaction,
     job,
-    standing,
+    currentReport,
     newVersion,
   );
   const {recordId} = publication;

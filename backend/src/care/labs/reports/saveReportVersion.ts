@@ -14,7 +14,7 @@ import type {StoredResult} from '../../../health/results/storeResults';
 import type {Transaction} from '../../../platform/database';
 import type {LabJob} from '../labJobs';
 import type {CheckedFile} from './checkReportFile';
-import type {StandingReport} from './standingReport';
+import type {CurrentReport} from './currentReport';
 
 export interface NewVersion {
   status: ReportStatus;
@@ -30,22 +30,22 @@ export interface NewVersion {
 async function saveRecord(
   transaction: Transaction,
   job: LabJob,
-  standing: StandingReport | null,
+  currentReport: CurrentReport | null,
   {file, results}: NewVersion,
 ): Promise<string> {
   const content: RecordContent = {
     type: 'lab_report',
     title: job.title.en,
     localizedTitle: job.title,
-    date: standing?.date ?? toIndiaDate(job.collectedAt),
+    date: currentReport?.date ?? toIndiaDate(job.collectedAt),
     providerName: job.lab.name,
     fileId: file.fileId,
     issuedAt: transaction.now,
     results,
   };
-  if (standing) {
-    await replaceRecordContent(transaction, standing.recordId, content);
-    return standing.recordId;
+  if (currentReport) {
+    await replaceRecordContent(transaction, currentReport.recordId, content);
+    return currentReport.recordId;
   }
   return insertRecord(
     transaction,
@@ -63,7 +63,7 @@ async function saveRecord(
 export async function saveReportVersion(
   transaction: Transaction,
   job: LabJob,
-  standing: StandingReport | null,
+  currentReport: CurrentReport | null,
   newVersion: NewVersion,
 ): Promise<Publication> {
   const {
@@ -75,8 +75,13 @@ export async function saveReportVersion(
     correction,
     requestHash,
   } = newVersion;
-  const recordId = await saveRecord(transaction, job, standing, newVersion);
-  const version = (standing?.version ?? 0) + 1;
+  const recordId = await saveRecord(
+    transaction,
+    job,
+    currentReport,
+    newVersion,
+  );
+  const version = (currentReport?.version ?? 0) + 1;
   await transaction.query(
     `UPDATE records SET report_version = $2, report_status = $3, report_tests = $4,
        pending_row_names = $5, is_corrected = is_corrected OR $6

@@ -50,10 +50,10 @@ export async function updateAlerts(
   for (const alert of alerts) {
     await retractFromAlert(transaction, alert, retractedResults, reason);
   }
-  const untoldResults = criticalResults.filter(
+  const unalertedResults = criticalResults.filter(
     result => !findAlert(alerts, result),
   );
-  if (untoldResults.length > 0) {
-    await raiseJobAlert(transaction, job, recordId, untoldResults);
+  if (unalertedResults.length > 0) {
+    await raiseJobAlert(transaction, job, recordId, unalertedResults);
   }
 }

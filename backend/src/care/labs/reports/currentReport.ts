@@ -11,7 +11,7 @@ import type {LabJob} from '../labJobs';
 import type {CheckedFile} from './checkReportFile';
 
 /** The newest version of the report that the family has. */
-export interface StandingReport extends Publication {
+export interface CurrentReport extends Publication {
   date: PlainDate;
   file: CheckedFile;
   results: StoredResult[];
@@ -24,14 +24,14 @@ export function hashRequest(parts: unknown[]): string {
   return createHash('sha256').update(JSON.stringify(parts)).digest('hex');
 }
 
-export async function findStandingReport(
+export async function findCurrentReport(
   database: Queryable,
   {booking}: LabJob,
-): Promise<StandingReport | null> {
+): Promise<CurrentReport | null> {
   if (!booking.recordId) {
     return null;
   }
-  return database.queryOne<StandingReport>(
+  return database.queryOne<CurrentReport>(
     `SELECT records.id AS "recordId", newest.version, records.report_status AS status, records.date,
        records.report_tests AS tests, records.pending_row_names AS "pendingRowNames",
        json_build_object('fileId', files.id, 'sha256', files.sha256, 'printedName', newest.printed_name,
