@@ -19,6 +19,8 @@ export function openNoticeTarget(target: NoticeTarget): void {
       return navigationRef.navigate('Tabs', {screen: 'Family'}, {pop: true});
     case 'worklist':
       return navigationRef.navigate('ProviderHome', undefined, {pop: true});
+    case 'packages':
+      return navigationRef.navigate('Packages');
     case 'consents':
       return navigationRef.navigate('Consents');
   }

@@ -52,6 +52,7 @@ export default function BookingTracker({
   const {actions, payment, recordId, type, isPayerView} = booking;
   const {
     StatusSection,
+    isPaymentBlocked,
     BookingSection,
     ProviderCard = ProviderContactCard,
     DetailsCard = VisitDetailsCard,
@@ -91,7 +92,7 @@ export default function BookingTracker({
         tracking={booking}
         headline={format.localize(booking.headline)}>
         {StatusSection && !isPayerView && <StatusSection booking={booking} />}
-        {actions.includes('pay') && (
+        {actions.includes('pay') && !isPaymentBlocked?.(booking) && (
           <>
             <DangerCard signs={findDangerSigns(booking.notes ?? '')} />
             <PaymentDue key={payment?.id} booking={booking} />

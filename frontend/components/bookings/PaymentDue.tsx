@@ -42,7 +42,10 @@ export default function PaymentDue({
         error={error}
         onPay={() => {
           clearError();
-          payment.mutate({params, body: {method}});
+          payment.mutate({
+            params,
+            body: {method, expectedPricePaise: booking.amountPaise},
+          });
         }}
         onUseCredit={() => {
           clearError();

@@ -25,6 +25,8 @@ export interface BookingParts {
   hasSlots?: boolean;
   /** Inside the status card: the family's actions that only this type has. */
   StatusSection?: ComponentType<{booking: Booking}>;
+  /** Hides the payment form while `StatusSection` asks for something first. */
+  isPaymentBlocked?: (booking: Booking) => boolean;
   /** Below the payment form, after a refused payment. */
   PaymentRemedy?: ComponentType<PaymentRemedyProps>;
   /** Between the status card and the timeline. */

@@ -1,1 +1,57 @@
-export const homeCare = {};
+export const homeCare = {
+  subtitle: 'Trained care assistants',
+  choose: 'What help is needed?',
+  duration_one: '{{count}} hour',
+  duration_other: '{{count}} hours',
+  hasCredit: 'In your package',
+  none: 'No home care is offered at present',
+  unavailable: 'This service is no longer offered',
+  chooseAnother: 'Choose another service',
+  vitals: {
+    hint: 'Enter only what you measured. Leave the rest blank.',
+    labels: {
+      bpSys: 'Upper BP',
+      bpDia: 'Lower BP',
+      pulse: 'Pulse',
+      spo2: 'Oxygen',
+      tempC: 'Temperature',
+      sugarMgdl: 'Blood sugar',
+    },
+    units: {
+      bpSys: 'Systolic, mmHg',
+      bpDia: 'Diastolic, mmHg',
+      pulse: 'Beats a minute',
+      spo2: 'SpO2, %',
+      tempC: '°C',
+      sugarMgdl: 'mg/dL',
+    },
+    conversion: 'Is that {{fahrenheit}} °F? It equals {{celsius}} °C.',
+    useCelsius: 'Use {{celsius}} °C',
+    save: 'Save readings',
+    noneYet: 'No vitals recorded yet',
+    addMore: 'Add new readings',
+  },
+  alarm: {
+    title: 'This may be an emergency',
+    high: 'Very high',
+    low: 'Very low',
+    doNotWait: 'If the patient is unwell, call now. Kushalam cannot send help.',
+    confirmTitle: 'Is this reading right?',
+    confirm: 'Yes, alert the family',
+    measureAgain: 'Measure again',
+  },
+  checkOut: {
+    note: 'Note for the family',
+    hint: 'What you did, and how the patient is. It cannot be changed later.',
+    submit: 'Save note and check out',
+    filed: 'The visit is in {{name}}’s Records',
+  },
+  record: {
+    vitals: 'Vitals',
+    note: 'Care assistant’s note',
+    noVitals: 'No vitals were measured on this visit.',
+    disclaimer:
+      'Only alarming readings are marked. A doctor can say what the others mean.',
+    openFile: 'Open PDF',
+  },
+};

@@ -1,3 +1,58 @@
 import type {homeCare as english} from '../en/homeCare';
 
-export const homeCare: typeof english = {};
+export const homeCare: typeof english = {
+  subtitle: 'శిక్షణ పొందిన సహాయకులు',
+  choose: 'ఏ సహాయం కావాలి?',
+  duration_one: '{{count}} గంట',
+  duration_other: '{{count}} గంటలు',
+  hasCredit: 'మీ ప్యాకేజీలో ఉంది',
+  none: 'ప్రస్తుతం ఇంటి వద్ద సేవలు లేవు',
+  unavailable: 'ఈ సేవ ఇప్పుడు అందుబాటులో లేదు',
+  chooseAnother: 'వేరే సేవ ఎంచుకోండి',
+  vitals: {
+    hint: 'మీరు కొలిచినవే రాయండి. మిగతావి ఖాళీగా వదిలేయండి.',
+    labels: {
+      bpSys: 'పై బీపీ',
+      bpDia: 'కింది బీపీ',
+      pulse: 'నాడి',
+      spo2: 'ఆక్సిజన్',
+      tempC: 'ఉష్ణోగ్రత',
+      sugarMgdl: 'షుగర్',
+    },
+    units: {
+      bpSys: 'సిస్టోలిక్, mmHg',
+      bpDia: 'డయాస్టోలిక్, mmHg',
+      pulse: 'నిమిషానికి',
+      spo2: 'SpO2, %',
+      tempC: '°C',
+      sugarMgdl: 'mg/dL',
+    },
+    conversion: 'ఇది {{fahrenheit}} °F నా? అంటే {{celsius}} °C.',
+    useCelsius: '{{celsius}} °C రాయండి',
+    save: 'రీడింగ్‌లు సేవ్ చేయండి',
+    noneYet: 'ఇంకా రీడింగ్‌లు రాయలేదు',
+    addMore: 'కొత్త రీడింగ్‌లు రాయండి',
+  },
+  alarm: {
+    title: 'ఇది అత్యవసర పరిస్థితి కావచ్చు',
+    high: 'చాలా ఎక్కువ',
+    low: 'చాలా తక్కువ',
+    doNotWait: 'రోగికి బాగోలేకపోతే ఇప్పుడే కాల్ చేయండి. కుశలం సహాయం పంపలేదు.',
+    confirmTitle: 'ఈ రీడింగ్ సరైనదేనా?',
+    confirm: 'అవును, కుటుంబానికి తెలపండి',
+    measureAgain: 'మళ్లీ కొలవండి',
+  },
+  checkOut: {
+    note: 'కుటుంబానికి నోట్',
+    hint: 'మీరు ఏం చేశారో, రోగి ఎలా ఉన్నారో రాయండి. తర్వాత మార్చలేరు.',
+    submit: 'సేవ్ చేసి విజిట్ ముగించండి',
+    filed: 'విజిట్ {{name}} రికార్డుల్లో చేరింది',
+  },
+  record: {
+    vitals: 'రీడింగ్‌లు',
+    note: 'సహాయకుల నోట్',
+    noVitals: 'ఈ విజిట్‌లో రీడింగ్‌లు తీసుకోలేదు.',
+    disclaimer: 'ఆందోళనకరమైన రీడింగ్‌లకే గుర్తు పెడతాం. మిగతా వాటి అర్థం డాక్టర్ చెప్పగలరు.',
+    openFile: 'PDF తెరవండి',
+  },
+};

@@ -15,12 +15,12 @@ export default function BookingDetailScreen({
   const query = useBooking(route.params.bookingId);
   const header = useTrackingHeader(query.data);
   const scrollView = useRef<ScrollView>(null);
-  const {status, startsAt, isPayerView} = query.data ?? {};
+  const {status, startsAt, amountPaise, isPayerView} = query.data ?? {};
 
-  // Cancel and Reschedule are at the bottom, and their outcome is the headline at the top.
+  // Cancel, Reschedule and an order's quotes are further down, and their outcome is the headline at the top.
   useEffect(() => {
     scrollView.current?.scrollTo({y: 0, animated: false});
-  }, [status, startsAt]);
+  }, [status, startsAt, amountPaise]);
 
   return (
     <Screen

@@ -1,0 +1,37 @@
+import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import {
+  getReorderDefaults,
+  lacksPrescription,
+} from '../../utils/medicineOrders';
+import type {BookingParts} from '../bookings/bookingParts';
+import {COMMON_JOB_ACTIONS} from '../jobs/commonJobActions';
+import ChosenQuote from './ChosenQuote';
+import LapsedOrder from './LapsedOrder';
+import OrderDetailsCard from './OrderDetailsCard';
+import QuoteList from './QuoteList';
+import QuoteRequestList from './QuoteRequestList';
+
+export const MEDICINE_PARTS: BookingParts = {
+  icon: 'medication',
+  startBooking: (navigation, memberId) =>
+    navigation.navigate('Medicines', {memberId}),
+  bookAgain: (navigation, booking) =>
+    navigation.navigate('Medicines', getReorderDefaults(booking)),
+  StatusSection: ({booking}) => (
+    <>
+      <ChosenQuote booking={booking} />
+      <LapsedOrder booking={booking} />
+    </>
+  ),
+  isPaymentBlocked: lacksPrescription,
+  BookingSection: QuoteList,
+  DetailsCard: OrderDetailsCard,
+  jobActions: {
+    ...COMMON_JOB_ACTIONS,
+    pack_order: {icon: 'inventory-2', route: jobRoutes.packOrder},
+    dispatch_order: {icon: 'local-shipping', route: jobRoutes.dispatchOrder},
+    deliver_order: {icon: 'task-alt', screen: 'DeliverOrder'},
+  },
+  HomeSection: QuoteRequestList,
+  countedSections: ['visitsToday', 'finished'],
+};

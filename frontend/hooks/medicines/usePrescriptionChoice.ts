@@ -1,0 +1,56 @@
+import {toOrderLine} from '@kushalam/domain/care/medicineOrders';
+import type {OrderLine} from '@kushalam/domain/contract/pharmacy';
+import {prescriptionRoutes} from '@kushalam/domain/contract/prescriptions';
+import type {UseQueryResult} from '@tanstack/react-query';
+import {useState} from 'react';
+import type {PrescriptionRecord} from '../../utils/medicineOrders';
+import {useApiQuery} from '../useApiQuery';
+
+export interface PrescriptionChoice {
+  record: PrescriptionRecord | undefined;
+  selectRecord: (record: PrescriptionRecord | undefined) => void;
+  query: UseQueryResult;
+  /** Empty for an uploaded prescription. */
+  options: {line: OrderLine; isIncluded: boolean}[];
+  setIncluded: (index: number, isIncluded: boolean) => void;
+  /** True if the family lets quoting pharmacies see an uploaded prescription. */
+  isShown: boolean;
+  setIsShown: (isShown: boolean) => void;
+}
+
+/** The prescription of a new order, and which of its medicines are ordered. */
+export function usePrescriptionChoice(
+  memberId: string | undefined,
+  initialRecord: PrescriptionRecord | undefined,
+): PrescriptionChoice {
+  const [record, setRecord] = useState(initialRecord);
+  const [excludedIndexes, setExcludedIndexes] = useState<number[]>([]);
+  const [isShown, setIsShown] = useState(false);
+  const query = useApiQuery(
+    prescriptionRoutes.getPrescription,
+    {params: {id: record?.id ?? ''}},
+    {enabled: record !== undefined, memberId, persist: false},
+  );
+
+  return {
+    record,
+    selectRecord(newRecord) {
+      setRecord(newRecord);
+      setExcludedIndexes([]);
+      setIsShown(false);
+    },
+    query,
+    options: (query.data?.medicines ?? []).map((medicine, index) => ({
+      line: toOrderLine(medicine),
+      isIncluded: !excludedIndexes.includes(index),
+    })),
+    setIncluded: (index, isIncluded) =>
+      setExcludedIndexes(indexes =>
+        isIncluded
+          ? indexes.filter(other => other !== index)
+          : [...indexes, index],
+      ),
+    isShown,
+    setIsShown,
+  };
+}

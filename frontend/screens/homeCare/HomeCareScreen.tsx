@@ -1,0 +1,38 @@
+import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
+import EmptyState from '../../components/EmptyState';
+import ListScreen from '../../components/ListScreen';
+import SectionTitle from '../../components/SectionTitle';
+import ServiceCard from '../../components/homeCare/ServiceCard';
+import {useHomeCareServices} from '../../hooks/homeCare/useHomeCareServices';
+import type {ScreenProps} from '../../navigation/routes';
+
+export default function HomeCareScreen({
+  route,
+  navigation,
+}: ScreenProps<'HomeCare'>): ReactElement {
+  const {t} = useTranslation();
+  const query = useHomeCareServices();
+  return (
+    <ListScreen
+      title={t('bookings.types.home_care')}
+      subtitle={t('homeCare.subtitle')}
+      query={query}
+      items={query.data?.items ?? []}
+      getKey={service => service.id}
+      header={<SectionTitle title={t('homeCare.choose')} />}
+      renderItem={service => (
+        <ServiceCard
+          service={service}
+          onPress={() =>
+            navigation.navigate('HomeCareCheckout', {
+              ...route.params,
+              serviceId: service.id,
+            })
+          }
+        />
+      )}
+      empty={<EmptyState picture="bookings" title={t('homeCare.none')} />}
+    />
+  );
+}
