@@ -1,4 +1,5 @@
 import type {MimeType} from '@kushalam/domain/contract/files';
+import type {RecordType} from '@kushalam/domain/contract/records';
 import CorrectReportScreen from '../screens/publishing/CorrectReportScreen';
 import MarkCriticalScreen from '../screens/publishing/MarkCriticalScreen';
 import PublishReportScreen from '../screens/publishing/PublishReportScreen';
@@ -19,7 +20,8 @@ declare module './routes' {
     RecordDetail: {recordId: string};
     /** `contentType` defaults to PDF. */
     FileViewer: FileReference & {title: string; contentType?: MimeType};
-    UploadRecord: {memberId: string};
+    /** With `type`, the caller needs such a record of this member, and saving returns to it. */
+    UploadRecord: {memberId: string; type?: RecordType};
     EditRecord: {recordId: string};
     LatestResults: {memberId: string};
     Trend: {memberId: string; analyteCode: string};

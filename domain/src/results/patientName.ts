@@ -1,5 +1,6 @@
 import type {Gender} from '../contract/fields';
 import {toPhoneticKey} from '../emergency/matcher/toPhoneticKey';
+import type {Reading} from './reading';
 
 export const NAME_MATCHES = ['match', 'mismatch', 'unknown'] as const;
 export type NameMatch = (typeof NAME_MATCHES)[number];
@@ -190,4 +191,14 @@ export function matchPatientName(
       : isSamePerson(words.map(romanizeWord), patientWords.map(romanizeWord)),
   );
   return isMatch ? 'match' : 'mismatch';
+}
+
+/** A file that names several people is a mismatch, even if the patient is one of them. */
+export function matchPrintedName(
+  reading: Reading,
+  patient: NamedPatient,
+): NameMatch {
+  return reading.unreadReason === 'multiple_patients'
+    ? 'mismatch'
+    : matchPatientName(reading.patientName, patient);
 }

@@ -10,7 +10,7 @@ import {useDownloadedFile} from '../../hooks/records/useDownloadedFile';
 import {useLanguage} from '../../hooks/useLanguage';
 import Button from '../Button';
 
-/** Opens the lab's own file, which it downloads at once so that an opened record is whole offline. */
+/** Opens the record's file, which it downloads at once so that an opened record is whole offline. */
 export default function OriginalReportButton({
   record,
   file,
@@ -32,7 +32,11 @@ export default function OriginalReportButton({
     <Button
       variant="secondary"
       icon={file.mimeType === 'application/pdf' ? 'picture-as-pdf' : 'image'}
-      label={t('records.detail.original')}
+      label={t(
+        record.type === 'vitals'
+          ? 'homeCare.record.openFile'
+          : 'records.detail.original',
+      )}
       onPress={() =>
         navigation.navigate('FileViewer', {
           ...reference,

@@ -1,8 +1,7 @@
 import type {Member} from '@kushalam/domain/contract/family';
-import {
-  RECORD_TYPES,
-  type RecordDraft,
-} from '@kushalam/domain/contract/records';
+import {RECORD_TYPES} from '@kushalam/domain/contract/records';
+import {matchPrintedName} from '@kushalam/domain/results/patientName';
+import type {Reading} from '@kushalam/domain/results/reading';
 import {getAge, toIndiaDate} from '@kushalam/domain/time';
 import type {ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
@@ -19,27 +18,27 @@ import TextField from '../TextField';
 interface RecordFormFieldsProps {
   form: RecordForm;
   member: Member | undefined;
-  /** The reading and name check of a file that was just uploaded. */
-  draft?: RecordDraft;
+  /** The reading of a file that was just uploaded. */
+  reading?: Reading;
 }
 
 export default function RecordFormFields({
   form,
   member,
-  draft,
+  reading,
 }: RecordFormFieldsProps): ReactElement {
   const {t} = useTranslation();
   const now = useNow();
   const {control} = form.fields;
   const isLabReport = useWatch({control, name: 'type'}) === 'lab_report';
-  const printedName = draft?.reading.patientName;
+  const printedName = reading?.patientName;
 
   return (
     <>
       {isLabReport && member && printedName ? (
         <PatientCheck
           patient={{...member, age: getAge(member.dob, now)}}
-          nameCheck={draft.nameCheck}
+          nameCheck={matchPrintedName(reading, member)}
           printedName={printedName}
         />
       ) : null}
@@ -69,7 +68,7 @@ export default function RecordFormFields({
         <RowChecklist
           editor={form.editor}
           gender={member?.gender ?? null}
-          unreadReason={draft?.reading.unreadReason}
+          unreadReason={reading?.unreadReason}
         />
       )}
       <ConfirmDialog

@@ -2,6 +2,7 @@ import {
   recordRoutes,
   type HealthRecord,
   type RecordDraft,
+  type RecordType,
 } from '@kushalam/domain/contract/records';
 import {matchAnalyte} from '@kushalam/domain/results/matchAnalyte';
 import type {Reading} from '@kushalam/domain/results/reading';
@@ -26,6 +27,7 @@ interface NewRecord {
 /** Uploads a file for `memberId`, fills the form from its reading, and creates the record. */
 export function useNewRecord(
   memberId: string,
+  presetType: RecordType | undefined,
   onCreated: (record: HealthRecord) => void,
 ): NewRecord {
   const {t} = useTranslation();
@@ -38,7 +40,7 @@ export function useNewRecord(
   });
 
   const form = useRecordForm(
-    {title: '', type: 'document', date: today, results: []},
+    {title: '', type: presetType ?? 'document', date: today, results: []},
     submission =>
       creation.mutateAsync({
         body: {...submission, memberId, fileUrl: draft?.file.fileUrl ?? ''},
@@ -58,7 +60,7 @@ export function useNewRecord(
 
   function fillForm({rows, collectedOn}: Reading): void {
     const isLabReport = rows.length > 0;
-    if (!dirtyFields.type) {
+    if (!presetType && !dirtyFields.type) {
       form.fields.setValue('type', isLabReport ? 'lab_report' : 'document');
     }
     if (!dirtyFields.title) {

@@ -5,14 +5,15 @@ import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
 import Badge from '../../components/Badge';
 import Button from '../../components/Button';
-import DiscussWithDoctorButton from '../../components/consults/DiscussWithDoctorButton';
 import EmptyState from '../../components/EmptyState';
+import VisitRecord from '../../components/homeCare/VisitRecord';
 import PrescribedMedicines from '../../components/medications/PrescribedMedicines';
 import QueryView from '../../components/QueryView';
 import FileView from '../../components/records/FileView';
 import OriginalReportButton from '../../components/records/OriginalReportButton';
 import PinButton from '../../components/records/PinButton';
 import RecordAbout from '../../components/records/RecordAbout';
+import RecordFollowUpButton from '../../components/records/RecordFollowUpButton';
 import ShareButton from '../../components/records/ShareButton';
 import CriticalResultCards from '../../components/results/CriticalResultCards';
 import ReportNotices from '../../components/results/ReportNotices';
@@ -29,7 +30,7 @@ import {spacing} from '../../theme';
 import {getProblem, hasErrorCode} from '../../utils/apiError';
 import {joinDetails} from '../../utils/resultText';
 
-/** Shows a record's results if it has any, and otherwise its file. */
+/** Shows a record's results or vital signs if it has any, and otherwise its file. */
 export default function RecordDetailScreen({
   route,
   navigation,
@@ -67,14 +68,16 @@ export default function RecordDetailScreen({
   const {file, report} = record;
   const title = getRecordTitle(record, language);
   const date = formatDate(record.date, language);
-  const discussButton = record.type === 'lab_report' && (
-    <DiscussWithDoctorButton record={record} />
-  );
+  const visitBookingId = record.type === 'vitals' ? record.bookingId : null;
   const isPartial = record.reportStatus === 'partial';
   const hasResults = record.results.length > 0;
   // A lab's report may carry notices, which need the room that the file would take.
   const isFileShown =
-    file !== null && !hasResults && !record.isCorrected && !isPartial;
+    file !== null &&
+    !hasResults &&
+    !record.isCorrected &&
+    !isPartial &&
+    !visitBookingId;
 
   return (
     <Screen
@@ -105,7 +108,7 @@ export default function RecordDetailScreen({
               </View>
               <ShareButton record={record} file={file} />
             </Row>
-            {isFileShown && discussButton}
+            {isFileShown && <RecordFollowUpButton record={record} />}
           </>
         )
       }>
@@ -145,7 +148,8 @@ export default function RecordDetailScreen({
             />
           )}
           {hasResults && <ResultList record={record} />}
-          {discussButton}
+          {visitBookingId ? <VisitRecord bookingId={visitBookingId} /> : null}
+          <RecordFollowUpButton record={record} />
           <SectionTitle title={t('records.detail.about')} />
           <RecordAbout record={record} />
         </>

@@ -22,9 +22,14 @@ export default function UploadRecordScreen({
   const members = useConsentedMembers();
   const [memberId, setMemberId] = useState(route.params.memberId);
   const member = useMember(memberId);
-  const {draft, fileUpload, form} = useNewRecord(memberId, record => {
+  const {type} = route.params;
+  const {draft, fileUpload, form} = useNewRecord(memberId, type, record => {
     haptics.playFeedback('success');
-    navigation.replace('RecordDetail', {recordId: record.id});
+    if (type) {
+      navigation.goBack();
+    } else {
+      navigation.replace('RecordDetail', {recordId: record.id});
+    }
   });
 
   return (
@@ -44,7 +49,7 @@ export default function UploadRecordScreen({
           </>
         )
       }>
-      {members.length > 1 && (
+      {!type && members.length > 1 && (
         <FieldFrame label={t('records.form.member')}>
           <ChoiceGroup
             label={t('records.form.member')}
@@ -59,7 +64,9 @@ export default function UploadRecordScreen({
         file={draft?.file}
         reading={draft?.reading}
       />
-      {draft && <RecordFormFields form={form} member={member} draft={draft} />}
+      {draft && (
+        <RecordFormFields form={form} member={member} reading={draft.reading} />
+      )}
       <DiscardGuard
         when={(draft !== null || fileUpload.isBusy) && !form.isSubmitted}
       />

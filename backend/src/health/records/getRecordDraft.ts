@@ -2,9 +2,10 @@ import type {
   RecordDraft,
   recordRoutes,
 } from '@kushalam/domain/contract/records';
+import {matchPrintedName} from '@kushalam/domain/results/patientName';
 import {requirePatientAccess} from '../../people/access/requirePatientAccess';
 import type {RouteRequest} from '../../platform/http/endpoint';
-import {matchPrintedName, readUpload, type ReaderContext} from './uploads';
+import {readUpload, type ReaderContext} from './uploads';
 
 export async function getRecordDraft(
   context: ReaderContext,

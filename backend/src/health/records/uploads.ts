@@ -1,6 +1,6 @@
 import {getFileId, type StoredFile} from '@kushalam/domain/contract/files';
 import {
-  matchPatientName,
+  matchPrintedName,
   type NamedPatient,
   type NameMatch,
 } from '@kushalam/domain/results/patientName';
@@ -83,16 +83,6 @@ export async function readUpload(
     return {...upload, reading};
   }
   return {...upload, reading: await readFile(context, upload.file)};
-}
-
-/** A file that names several people is a mismatch, even if the patient is one of them. */
-export function matchPrintedName(
-  reading: Reading,
-  patient: NamedPatient,
-): NameMatch {
-  return reading.unreadReason === 'multiple_patients'
-    ? 'mismatch'
-    : matchPatientName(reading.patientName, patient);
 }
 
 /** Throws `report_name_mismatch` for another person's name, unless `isConfirmed`. */

@@ -5,16 +5,13 @@ import type {
   reportRoutes,
 } from '@kushalam/domain/contract/reports';
 import {getAnalyte} from '@kushalam/domain/results/analytes';
+import {matchPrintedName} from '@kushalam/domain/results/patientName';
 import {toReportRow, type PrintedRow} from '@kushalam/domain/results/row';
 import {CELL_COUNT_UNIT} from '@kushalam/domain/results/units';
 import {getAge, toIndiaDate} from '@kushalam/domain/time';
 import {isPublishedForAnotherPatient} from '../../../health/records/duplicateFiles';
 import {REPORT_VERSIONS_JSON} from '../../../health/records/recordColumns';
-import {
-  matchPrintedName,
-  readUpload,
-  type ReaderContext,
-} from '../../../health/records/uploads';
+import {readUpload, type ReaderContext} from '../../../health/records/uploads';
 import {
   findAlert,
   listAlerts,
