@@ -107,8 +107,8 @@ export const UNOWNED_TABLES = [
   'home_care_services',
   'lab_tests',
   'packages',
-  'pgmigrations',
   'provider_service_areas',
   'providers',
   'receipt_counters',
+  'schema_migrations',
 ];

@@ -1,5 +1,6 @@
 import {formatAbhaNumber} from '@kushalam/domain/abha';
 import type {AbhaCard} from '@kushalam/domain/contract/abha';
+import type {Member} from '@kushalam/domain/contract/family';
 import {matchPatientName} from '@kushalam/domain/results/patientName';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -18,7 +19,7 @@ const QR_SIZE = 232;
 
 interface AbhaCardViewProps {
   card: AbhaCard;
-  memberName: string;
+  member: Member;
 }
 
 function CardField({
@@ -42,7 +43,7 @@ function CardField({
 
 export default function AbhaCardView({
   card: {name, dob, gender, abhaNumber, abhaAddress, qrText},
-  memberName,
+  member,
 }: AbhaCardViewProps): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
@@ -53,10 +54,10 @@ export default function AbhaCardView({
 
   return (
     <>
-      {matchPatientName(name, memberName) === 'mismatch' && (
+      {matchPatientName(name, member) === 'mismatch' && (
         <Callout
           icon="info-outline"
-          message={t('abha.otherName', {name, memberName})}
+          message={t('abha.otherName', {name, memberName: member.name})}
         />
       )}
       <Card tone="ink" style={styles.card}>

@@ -30,7 +30,7 @@ export default function ConsentActions({
   const cooldown = useCountdown();
   const [isPhoneSheetOpen, setIsPhoneSheetOpen] = useState(false);
   const {id, name, phone, consent} = member;
-  const canEditPhone = useMemberPermissions(id).data?.canEditPhone ?? !phone;
+  const canEditPhone = useMemberPermissions(id).data?.canEditPhone ?? true;
   const requestConsent = useApiMutation(familyRoutes.requestConsent, {
     onSuccess: () => showToast({title: t('family.member.askedAgain', {name})}),
   });
@@ -38,6 +38,15 @@ export default function ConsentActions({
   const phoneLabel = t(
     phone ? 'family.member.correctPhone' : 'family.member.addPhone',
   );
+
+  function editPhone(): void {
+    if (canEditPhone) {
+      setIsPhoneSheetOpen(true);
+    } else {
+      // That screen explains the lock and gives the operator's contact.
+      navigation.navigate('EditMember', {memberId: id});
+    }
+  }
 
   function askAgain(): void {
     requestConsent.mutate(
@@ -82,12 +91,8 @@ export default function ConsentActions({
             onPress={askAgain}
           />
         ) : null}
-        {canEditPhone && (
-          <Button
-            variant="secondary"
-            label={phoneLabel}
-            onPress={() => setIsPhoneSheetOpen(true)}
-          />
+        {(canEditPhone || consent === 'pending') && (
+          <Button variant="secondary" label={phoneLabel} onPress={editPhone} />
         )}
       </ButtonRow>
       {!isRateLimited && <ErrorText error={requestConsent.error} />}

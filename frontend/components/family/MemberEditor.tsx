@@ -34,7 +34,7 @@ function getLockReason({
   if (member.relation === 'self') {
     return 'ownPhone';
   }
-  if (!permissions.canEditDetails) {
+  if (member.linkedUserId) {
     return 'details';
   }
   return permissions.canEditDob ? null : 'identity';
@@ -49,12 +49,15 @@ export default function MemberEditor({
   const {id, name, dob, gender, language} = member;
   const relation = member.relation === 'self' ? undefined : member.relation;
   const {canEditDetails, canEditDob} = permissions;
+  // The account holder's own language follows the interface.
+  const canEditLanguage = canEditDetails && relation !== undefined;
   const lockReason = getLockReason({member, permissions});
   const updateMember = useApiMutation(familyRoutes.updateMember);
   const form = useSchemaForm(memberChangesSchema, {
     defaultValues: {
       relation,
-      ...(canEditDetails && {name, gender, language}),
+      ...(canEditDetails && {name, gender}),
+      ...(canEditLanguage && {language}),
       ...(canEditDob && {dob}),
     },
     async onSubmit(body) {
@@ -89,7 +92,7 @@ export default function MemberEditor({
           label={t('common.fields.gender')}
         />
       )}
-      {canEditDetails && relation && (
+      {canEditLanguage && (
         <ChoiceField
           control={control}
           name="language"
@@ -105,7 +108,7 @@ export default function MemberEditor({
           message={t(`family.edit.locked.${lockReason}`, {name})}
         />
       )}
-      {lockReason && canEditDetails && <OperatorContact />}
+      {lockReason && lockReason !== 'details' && <OperatorContact />}
       <DiscardGuard when={form.hasUnsavedChanges} />
     </Screen>
   );

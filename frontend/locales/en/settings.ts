@@ -14,7 +14,7 @@ export const settings = {
       'Choose what alerts your phone or comes by SMS. Everything still appears under the bell on Home.',
     categories: {
       bookings: 'Booking updates',
-      reminders: 'Visits and consults coming up',
+      reminders: 'Reminders before a visit',
       reports: 'New lab reports',
       refunds: 'Refunds',
       messages: 'Chat messages',

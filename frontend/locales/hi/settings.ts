@@ -16,7 +16,7 @@ export const settings: typeof english = {
       'चुनें कि किन बातों पर फ़ोन में अलर्ट या SMS आए। होम की घंटी में सब कुछ दिखता रहेगा।',
     categories: {
       bookings: 'बुकिंग की ख़बरें',
-      reminders: 'आने वाली विज़िट और परामर्श',
+      reminders: 'विज़िट से पहले याद दिलाना',
       reports: 'नई लैब रिपोर्ट',
       refunds: 'रिफ़ंड',
       messages: 'चैट के संदेश',

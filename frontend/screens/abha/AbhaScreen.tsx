@@ -38,7 +38,7 @@ export default function AbhaScreen({route}: ScreenProps<'Abha'>): ReactElement {
     }
     return card ? (
       <>
-        <AbhaCardView card={card} memberName={member.name} />
+        <AbhaCardView card={card} member={member} />
         <UnlinkButton memberId={memberId} />
       </>
     ) : (

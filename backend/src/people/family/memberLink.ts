@@ -1,8 +1,4 @@
-import type {
-  ConsentMethod,
-  ConsentState,
-  Relation,
-} from '@kushalam/domain/contract/family';
+import type {ConsentState, Relation} from '@kushalam/domain/contract/family';
 import type {Language} from '@kushalam/domain/language';
 import type {PlainDate} from '@kushalam/domain/time';
 import type {Transaction} from '../../platform/database';

@@ -2,8 +2,8 @@ import type {NoticeCategory} from '@kushalam/domain/contract/account';
 
 /** The first pattern that matches a template's name decides. */
 const CATEGORY_PATTERNS: [RegExp, NoticeCategory][] = [
-  [/^booking_refund/, 'refunds'],
-  [/^(visit|consult)_reminder$/, 'reminders'],
+  [/^(booking|package)_refund/, 'refunds'],
+  [/^visit_reminder$/, 'reminders'],
   [/^(report_ready|partial_report)$/, 'reports'],
   [/^booking_/, 'bookings'],
   [/^chat_/, 'messages'],
