@@ -231,3 +231,19 @@ test('a daughter who notes chest pain sees the emergency card before paying', as
   ).toBeInViewport();
   await expect(getButton(page, 'Pay ₹749 by UPI')).toBeEnabled();
 });
+
+test('a daughter is offered the address last used for each patient', async ({
+  server,
+  openPhone,
+}) => {
+  const {daughter, memberId} = await createFamilyAndLab(server);
+  await createPaidBooking(daughter, {memberId, testIds: ['cbc']});
+  await saveAddress(daughter, {line: 'Flat 12', locality: 'Arundelpet'});
+  const {page} = await openPhone({person: daughter});
+  await openCheckout(page);
+  await expect(page.getByRole('radio', {name: /Arundelpet/})).toBeChecked();
+
+  await page.getByRole('radio', {name: /^Ramarao/}).click();
+
+  await expect(page.getByRole('radio', {name: /Brodipet/})).toBeChecked();
+});

@@ -3,6 +3,7 @@ import {createProvider} from '@kushalam/dev-server/actions/people';
 import type {DevServer} from '@kushalam/dev-server/DevServer';
 import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import {expect, type Locator, type Page} from '@playwright/test';
+import type {Phone} from './Phone';
 
 /** Creates Asha with a saved address, her consenting father, and a lab. */
 export async function createFamilyAndLab(server: DevServer) {
@@ -30,6 +31,12 @@ export function getTimeline(page: Page) {
 
 export async function expectHeading(page: Page, name: string | RegExp) {
   await expect(page.getByRole('heading', {name, exact: true})).toBeVisible();
+}
+
+/** Runs axe once the screen has loaded. */
+export async function checkScreen(phone: Phone) {
+  await expect(phone.page.getByRole('progressbar')).toHaveCount(0);
+  await phone.expectAccessible();
 }
 
 /** Opens Ramarao's first booking card on Home or in Bookings. */

@@ -2,9 +2,12 @@ import type {VisitWindow} from '@kushalam/domain/contract/labs';
 import {toIndiaWallClock} from '@kushalam/domain/time';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {StyleSheet, useWindowDimensions, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {useFormat} from '../../hooks/useFormat';
-import ChoiceGroup from '../ChoiceGroup';
+import {spacing} from '../../theme';
 import FieldFrame from '../FieldFrame';
+import SlotButton, {MIN_SLOT_WIDTH} from './SlotButton';
 
 const DAY_PERIODS = [
   {name: 'morning', startHour: 0, endHour: 12},
@@ -21,27 +24,52 @@ interface SlotGridProps {
 
 export default function SlotGrid({
   windows,
-  ...choiceProps
+  value,
+  onChange,
 }: SlotGridProps): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const {useFontScale, haptics} = useDevice();
+  const gridWidth = useWindowDimensions().width - 2 * spacing.lg;
+  const columnWidth = MIN_SLOT_WIDTH * useFontScale() + spacing.sm;
+  const columnCount = Math.max(1, Math.floor(gridWidth / columnWidth));
+
+  function renderSlot({startsAt}: VisitWindow): ReactElement {
+    return (
+      <View
+        key={startsAt}
+        style={[
+          styles.cell,
+          {width: `${Math.floor(1000 / columnCount) / 10}%`},
+        ]}>
+        <SlotButton
+          role="radio"
+          aria-checked={startsAt === value}
+          tone={startsAt === value ? 'ink' : 'mist'}
+          label={format.time(startsAt)}
+          onPress={() => {
+            haptics.playFeedback('selection');
+            onChange(startsAt);
+          }}
+        />
+      </View>
+    );
+  }
+
   return (
     <>
       {DAY_PERIODS.map(({name, startHour, endHour}) => {
         const label = t(`bookings.window.${name}`);
-        const options = windows
-          .filter(({startsAt}) => {
-            const hour = toIndiaWallClock(startsAt).hour();
-            return startHour <= hour && hour < endHour;
-          })
-          .map(({startsAt}) => ({
-            value: startsAt,
-            label: format.time(startsAt),
-          }));
+        const periodWindows = windows.filter(({startsAt}) => {
+          const hour = toIndiaWallClock(startsAt).hour();
+          return startHour <= hour && hour < endHour;
+        });
         return (
-          options.length > 0 && (
+          periodWindows.length > 0 && (
             <FieldFrame key={name} label={label}>
-              <ChoiceGroup {...choiceProps} label={label} options={options} />
+              <View role="radiogroup" aria-label={label} style={styles.grid}>
+                {periodWindows.map(renderSlot)}
+              </View>
             </FieldFrame>
           )
         );
@@ -49,3 +77,8 @@ export default function SlotGrid({
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  grid: {flexDirection: 'row', flexWrap: 'wrap', margin: -spacing.xs},
+  cell: {padding: spacing.xs},
+});

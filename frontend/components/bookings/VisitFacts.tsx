@@ -17,7 +17,7 @@ interface VisitFactsProps {
 /** A visit's time, address and notes, as rows for a card. */
 export default function VisitFacts({visit}: VisitFactsProps): ReactElement {
   const format = useBookingFormat();
-  const facts: {icon: IconName; text: string | null}[] = [
+  const facts: {icon: IconName; text?: string | null}[] = [
     {icon: 'event', text: format.window(visit)},
     {icon: 'place', text: joinDetails([visit.address, visit.landmark])},
     {icon: 'notes', text: visit.notes},

@@ -25,13 +25,16 @@ export default function ConsultOutcome({
 }): ReactElement | null {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const {status, timeline, consult, memberId} = booking;
+  const {type, status, timeline, consult, memberId} = booking;
   const describedSigns = findDangerSigns(booking.notes ?? '');
 
   if (status === 'paid' || status === 'confirmed') {
     return <DangerCard signs={describedSigns} />;
   }
-  if (timeline.some(entry => entry.step === 'unaccepted')) {
+  if (
+    type === 'consult_now' &&
+    timeline.some(entry => entry.step === 'unaccepted')
+  ) {
     return (
       <>
         <DangerCard

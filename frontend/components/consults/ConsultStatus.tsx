@@ -27,7 +27,9 @@ export default function ConsultStatus({
       <Button
         icon="videocam"
         label={t('jobs.actions.join_call')}
-        onPress={() => navigation.navigate('CallRoom', {bookingId: booking.id})}
+        onPress={() =>
+          navigation.navigate('CallRoom', {bookingId: booking.id}, {pop: true})
+        }
       />
     );
   }
@@ -45,7 +47,7 @@ export default function ConsultStatus({
   if (status === 'created' && startsAt) {
     const slot = format.dateTime(startsAt);
     return (
-      <Text>
+      <Text align="center">
         {consult?.heldUntil && now < new Date(consult.heldUntil)
           ? t('consults.hold.active', {
               slot,
@@ -55,5 +57,6 @@ export default function ConsultStatus({
       </Text>
     );
   }
-  return null;
+  const timeout = booking.timeline.find(entry => entry.step === 'unaccepted');
+  return timeout ? <Text>{format.localize(timeout.title)}</Text> : null;
 }

@@ -8,7 +8,7 @@ import {useDevice} from '../../device/DeviceContext';
 import {useFormat} from '../../hooks/useFormat';
 import {useFormField} from '../../hooks/useFormField';
 import {useLanguage} from '../../hooks/useLanguage';
-import {spacing} from '../../theme';
+import {radii, spacing} from '../../theme';
 import Button from '../Button';
 import FieldFrame from '../FieldFrame';
 import IconButton from '../IconButton';
@@ -25,6 +25,7 @@ interface HoursRowProps {
   control: Control<Schedule, unknown, Schedule>;
   index: number;
   weekdayName: string;
+  onChange: () => void;
   onRemove: () => void;
 }
 
@@ -32,6 +33,7 @@ export default function HoursRow({
   control,
   index,
   weekdayName,
+  onChange,
   onRemove,
 }: HoursRowProps): ReactElement {
   const {t} = useTranslation();
@@ -98,6 +100,7 @@ export default function HoursRow({
             fields[openBoundary].onChange(
               openBoundary === 'end' && time === MIDNIGHT ? END_OF_DAY : time,
             );
+            onChange();
           }}
           onCancel={() => setOpenBoundary(null)}
         />
@@ -107,5 +110,11 @@ export default function HoursRow({
 }
 
 const styles = StyleSheet.create({
-  time: {flex: 1, paddingHorizontal: spacing.xs},
+  time: {
+    flex: 1,
+    paddingHorizontal: spacing.xs,
+    paddingVertical: 0,
+    borderRadius: radii.box,
+    alignSelf: 'stretch',
+  },
 });

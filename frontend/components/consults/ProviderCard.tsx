@@ -4,10 +4,11 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme';
 import type {ConsultDefaults} from '../../utils/consults';
-import Button from '../Button';
+import SlotButton, {MIN_SLOT_WIDTH} from '../bookings/SlotButton';
 import Card from '../Card';
 import Divider from '../Divider';
 import Icon from '../Icon';
@@ -28,6 +29,8 @@ export default function ProviderCard({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const {useFontScale} = useDevice();
+  const flexBasis = MIN_SLOT_WIDTH * useFontScale();
   const firstDate = provider.slots[0] && toIndiaDate(provider.slots[0].start);
   const slots = provider.slots.filter(
     slot => toIndiaDate(slot.start) === firstDate,
@@ -62,15 +65,15 @@ export default function ProviderCard({
       {slots.length > 0 && (
         <Row wrap gap={spacing.sm}>
           {slots.map(slot => (
-            <Button
+            <SlotButton
               key={slot.id}
-              variant="sage"
+              tone="sage"
               label={format.time(slot.start)}
               aria-label={`${format.dateTime(slot.start)}: ${provider.name}`}
               onPress={() =>
                 navigation.navigate('ConsultCheckout', {...defaults, slot})
               }
-              style={styles.slot}
+              style={{flexBasis}}
             />
           ))}
         </Row>
@@ -82,5 +85,4 @@ export default function ProviderCard({
 const styles = StyleSheet.create({
   profile: {gap: spacing.sm},
   day: {flex: 1},
-  slot: {flexGrow: 1, paddingHorizontal: 10},
 });

@@ -51,6 +51,13 @@ export default function WeeklyHoursField({
     );
   }
 
+  /** One time can cause, or resolve, an error at another. */
+  function revalidateHours(): void {
+    if (form.formState.isSubmitted) {
+      void form.trigger();
+    }
+  }
+
   return (
     <ListGroup>
       {WEEKDAYS_FROM_MONDAY.map(weekday => {
@@ -86,6 +93,7 @@ export default function WeeklyHoursField({
                 control={control}
                 index={fields.indexOf(period)}
                 weekdayName={weekdayName}
+                onChange={revalidateHours}
                 onRemove={() => remove(fields.indexOf(period))}
               />
             ))}

@@ -28,7 +28,7 @@ export const CONSULT_PARTS: BookingParts = {
   DetailsCard: ConsultDetailsCard,
   jobActions: {
     ...COMMON_JOB_ACTIONS,
-    join_call: {icon: 'videocam', screen: 'CallRoom'},
+    join_call: {icon: 'videocam', screen: 'CallRoom', isProminent: true},
     write_note: {icon: 'edit-note', screen: 'ConsultNote'},
   },
   HomeSection: ConsultantHome,

@@ -22,11 +22,11 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const {startStep, pendingJobId, openStep, closeStep} = useJobActions();
-  const [mainStep] = listJobSteps(job, [job.nextAction]);
-  const otherSteps = listJobSteps(
-    job,
-    job.actions.filter(action => action !== job.nextAction),
+  const steps = listJobSteps(job, job.actions);
+  const mainSteps = steps.filter(
+    step => step.action === job.nextAction || step.isProminent,
   );
+  const otherSteps = steps.filter(step => !mainSteps.includes(step));
   const {JobSection, DetailsCard = VisitDetailsCard} = PARTS_BY_TYPE[job.type];
   const {patientPhone, callbackPhone, sampleNumber} = job;
 
@@ -38,14 +38,20 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
           format.localize(job.statusLabel),
           !isBeforeVisit(job) && sampleNumber,
         ])}>
-        {mainStep && (
+        {mainSteps.map(step => (
           <Button
-            icon={mainStep.icon}
-            label={t(`jobs.actions.${mainStep.action}`)}
+            key={step.action}
+            variant={
+              step.action === job.nextAction || mainSteps.length === 1
+                ? 'primary'
+                : 'white'
+            }
+            icon={step.icon}
+            label={t(`jobs.actions.${step.action}`)}
             isLoading={pendingJobId === job.id}
-            onPress={() => startStep(mainStep)}
+            onPress={() => startStep(step)}
           />
-        )}
+        ))}
       </StatusCard>
       {JobSection && <JobSection job={job} />}
       <ContactCard

@@ -5,6 +5,7 @@ import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useJobActions} from '../../hooks/jobs/useJobActions';
 import {useWorklist} from '../../hooks/jobs/useJobs';
 import {useDebouncedValue} from '../../hooks/useDebouncedValue';
+import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {
   listWorklistRows,
   type WorklistRow,
@@ -39,6 +40,7 @@ export default function Worklist({
   const [section, setSection] = useState<WorklistSection | null>(null);
   const search = useDebouncedValue(searchText.trim());
   const query = useWorklist(search);
+  const refreshAll = useRefreshAll();
   const jobActions = useJobActions();
   const isSearching = search !== '';
   const allRows = query.data ? listWorklistRows(query.data) : [];
@@ -90,7 +92,7 @@ export default function Worklist({
   return (
     <ListScreen
       {...headerProps}
-      query={query}
+      query={{...query, refetch: refreshAll}}
       items={rows}
       getKey={row => row.item.id}
       getItemType={row => row.section}

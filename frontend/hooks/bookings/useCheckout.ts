@@ -36,18 +36,22 @@ export function useCheckout(): Checkout {
     booking: Booking,
     agreed: AgreedPayment,
   ): Promise<void> {
-    const title = t('bookings.payment.notConfirmed');
     const params = {id: booking.id};
-    if (agreed !== 'credit' && booking.amountPaise !== agreed.amountPaise) {
-      showToast({title, message: t('bookings.payment.priceChanged')});
-      return;
-    }
     try {
       await (agreed === 'credit'
         ? creditPayment.mutateAsync({params})
-        : payment.mutateAsync({params, body: {method: agreed.method}}));
+        : payment.mutateAsync({
+            params,
+            body: {
+              method: agreed.method,
+              expectedPricePaise: agreed.amountPaise,
+            },
+          }));
     } catch (error) {
-      showToast({title, message: getErrorMessage(error, language)});
+      showToast({
+        title: t('bookings.payment.notConfirmed'),
+        message: getErrorMessage(error, language),
+      });
     }
   }
 

@@ -25,9 +25,11 @@ interface FormHandler {
 }
 
 /** Opens `Form` in a sheet, opens `screen`, or calls `route` at once. */
-export type JobActionHandler = {icon: IconName} & (
-  FormHandler | {screen: JobScreenName} | {route: OneTapRoute}
-);
+export type JobActionHandler = {
+  icon: IconName;
+  /** Stays in the status card when another action is the next one. */
+  isProminent?: boolean;
+} & (FormHandler | {screen: JobScreenName} | {route: OneTapRoute});
 
 interface StepTarget {
   bookingId: string;
@@ -60,7 +62,12 @@ export function useJobActions(): JobActions {
   return {
     startStep(step) {
       if ('screen' in step) {
-        navigation.navigate(step.screen, {bookingId: step.bookingId});
+        // A job can be opened above its running call, which must not open twice.
+        navigation.navigate(
+          step.screen,
+          {bookingId: step.bookingId},
+          {pop: true},
+        );
       } else if ('route' in step) {
         request.mutate(step);
       } else {

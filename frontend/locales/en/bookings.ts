@@ -187,7 +187,6 @@ export const bookings = {
     },
     notOpened: 'The payment did not open',
     notConfirmed: 'The payment is not confirmed',
-    priceChanged: 'The price has changed. Check the new amount before you pay.',
     checking: 'Checking your payment of {{amount}}',
     failed: 'The payment did not go through. Try again, or pay another way.',
     offline: 'You’re offline. Connect to the internet to pay.',

@@ -85,8 +85,8 @@ export const consults = {
   availability: {
     title: 'Availability',
     subtitle: 'In India time',
-    openSlots_one: '{{count}} open slot in the next two weeks',
-    openSlots_other: '{{count}} open slots in the next two weeks',
+    openSlots_one: '{{count}} open slot in 14 days',
+    openSlots_other: '{{count}} open slots in 14 days',
     unlisted:
       'Families cannot see you yet. Ask your contact at Kushalam to set your fee.',
     duration: 'Length of a consult',

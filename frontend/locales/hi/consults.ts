@@ -9,7 +9,7 @@ export const consults: typeof english = {
     title: 'वीडियो परामर्श',
     subtitle: 'सत्यापित डॉक्टर और डाइटीशियन',
     withRecord: '{{title}} डॉक्टर के लिए साथ जोड़ी जाएगी।',
-    consultNow: 'तुरंत परामर्श लें',
+    consultNow: 'अभी परामर्श लें',
     noMatch: 'इन फ़िल्टर से कोई नहीं मिला',
     emptyTitle: 'अभी कोई डॉक्टर नहीं है',
     emptyMessage: 'सत्यापन होते ही डॉक्टर यहाँ दिखेंगे।',
@@ -56,7 +56,7 @@ export const consults: typeof english = {
       'आपका समय ({{slot}}) अब आपके नाम नहीं है। खाली हुआ तो भुगतान से बुक हो जाएगा।',
   },
   now: {
-    title: 'तुरंत परामर्श',
+    title: 'अभी परामर्श',
     online_one: '{{count}} डॉक्टर ऑनलाइन हैं',
     online_other: '{{count}} डॉक्टर ऑनलाइन हैं',
     nobodyOnline: 'अभी कोई डॉक्टर ऑनलाइन नहीं है',

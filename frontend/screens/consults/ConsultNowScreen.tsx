@@ -1,5 +1,5 @@
+import {CONSULT_NOW_TEXTS} from '@kushalam/domain/bookings/data/consultTexts';
 import {consultRoutes} from '@kushalam/domain/contract/consults';
-import {createLocalizedText} from '@kushalam/domain/language';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
@@ -35,7 +35,7 @@ export default function ConsultNowScreen({
       defaults={route.params}
       item={{
         id: 'consult_now',
-        name: createLocalizedText(() => title),
+        name: CONSULT_NOW_TEXTS.typeName,
         pricePaise: feePaise,
       }}
       checkout={checkout}>
