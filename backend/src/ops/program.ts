@@ -8,6 +8,7 @@ import {ProblemError} from '../platform/problemError';
 import {BOOKING_HOOKS} from '../services';
 import {addAccountCommands} from './accountCommands';
 import {addBookingCommands} from './bookingCommands';
+import {addCatalogueCommands} from './catalogueCommands';
 import {addProviderCommands} from './providerCommands';
 import {addReportCommands} from './reportCommands';
 import type {RunTransaction} from './runTransaction';
@@ -51,6 +52,7 @@ export async function runOpsProgram(
   addProviderCommands(program, runTransaction, BOOKING_HOOKS);
   addBookingCommands(program, runTransaction, BOOKING_HOOKS);
   addAccountCommands(program, runTransaction);
+  addCatalogueCommands(program, runTransaction);
   addReportCommands(program);
 
   try {

@@ -4,6 +4,7 @@ import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
 import {loadDevState, saveSeedState} from '../database/devState';
 import type {DevServer} from '../DevServer';
 import {seedBookings} from './seedBookings';
+import {seedCare} from './seedCare';
 import {seedEmergencyCards} from './seedEmergencyCards';
 import {seedMedications} from './seedMedications';
 import {seedPeople, type Demo} from './seedPeople';
@@ -35,6 +36,7 @@ export async function resetDemo(
   const demo = await seedPeople(server, now);
   await seedEmergencyCards(demo);
   await seedResults(server, demo);
+  await seedCare(server, demo);
   await markNoticesRead(server, demo);
   await seedBookings(server, demo);
 
