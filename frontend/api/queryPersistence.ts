@@ -2,6 +2,7 @@ import {DAY_MINUTES, MINUTE_MS} from '@kushalam/domain/time';
 import {experimental_createQueryPersister} from '@tanstack/query-persist-client-core';
 import type {Query, QueryClient} from '@tanstack/react-query';
 import type {KeyValueStore} from '../device/Device';
+import type {FetchTimes} from './fetchTimes';
 
 const KEY_PREFIX = 'query';
 const MAX_AGE_MS = 365 * DAY_MINUTES * MINUTE_MS;
@@ -30,11 +31,14 @@ export async function removeStoredQueries(store: KeyValueStore): Promise<void> {
 export async function persistQueries(
   queryClient: QueryClient,
   store: KeyValueStore,
+  {serialize, deserialize}: FetchTimes,
 ): Promise<void> {
   const persister = experimental_createQueryPersister({
     prefix: KEY_PREFIX,
     buster: CACHE_VERSION,
     maxAge: MAX_AGE_MS,
+    serialize,
+    deserialize,
     storage: {
       getItem: store.getItem,
       setItem: store.setItem,

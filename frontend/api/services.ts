@@ -8,6 +8,7 @@ import {createApiClient, type ApiClient} from './client';
 import {createConnectionStore, type ConnectionStore} from './connection';
 import {createDoseLogQueue, type DoseLogQueue} from './doseLogQueue';
 import {createEasyHomeStore, type EasyHomeStore} from './easyHomeStore';
+import {trackFetchTimes, type FetchTimes} from './fetchTimes';
 import {createQueryClient} from './queries';
 import {persistQueries, reportStorageError} from './queryPersistence';
 import {
@@ -28,6 +29,7 @@ export type LiveEventListener = <Name extends keyof LiveEvents>(
 export interface Services {
   client: ApiClient;
   queryClient: QueryClient;
+  fetchTimes: FetchTimes;
   socket: Socket;
   sendSocketRequest: SendSocketRequest;
   sessionStore: SessionStore;
@@ -44,11 +46,12 @@ export async function createServices(
   apiUrl: string,
 ): Promise<Services> {
   const queryClient = createQueryClient();
+  const fetchTimes = trackFetchTimes(queryClient, device.clock);
   const [sessionStore, easyHomeStore] = await Promise.all([
     createSessionStore(device),
     createEasyHomeStore(device.keyValueStore),
     restoreLanguage(device),
-    persistQueries(queryClient, device.keyValueStore),
+    persistQueries(queryClient, device.keyValueStore, fetchTimes),
   ]);
   // Created after the restore, which must not count as the server confirming consent.
   const cachePolicy = await createCachePolicy(queryClient, device);
@@ -81,6 +84,7 @@ export async function createServices(
   });
   return {
     queryClient,
+    fetchTimes,
     sessionStore,
     connectionStore,
     cachePolicy,

@@ -7,6 +7,7 @@ import {
 } from 'react-native';
 import {colors, spacing, tones, TOUCH_TARGET, type IconName} from '../theme';
 import Icon from './Icon';
+import LargeText from './LargeText';
 import Text from './Text';
 import Touchable from './Touchable';
 
@@ -47,6 +48,7 @@ export default function Button({
   style,
 }: ButtonProps): ReactElement {
   const {background, foreground} = VARIANTS[variant];
+  const Label = isLarge ? LargeText : Text;
   return (
     <Touchable
       aria-label={ariaLabel ?? label}
@@ -66,12 +68,12 @@ export default function Button({
       ) : (
         icon && <Icon name={icon} size={isLarge ? 32 : 22} color={foreground} />
       )}
-      <Text
+      <Label
         variant={isLarge ? 'headline' : 'bodyStrong'}
         color={foreground}
         align="center">
         {label}
-      </Text>
+      </Label>
     </Touchable>
   );
 }

@@ -3,6 +3,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useFormat} from '../hooks/useFormat';
 import {useIsOffline} from '../hooks/useIsOffline';
+import {useServices} from '../hooks/useServices';
 import {colors, spacing} from '../theme';
 import Icon from './Icon';
 import type {QueryStatus} from './QueryView';
@@ -18,6 +19,7 @@ export default function OfflineLine({
   const {t} = useTranslation();
   const format = useFormat();
   const isOffline = useIsOffline();
+  const {fetchTimes} = useServices();
   const hasData = query?.data !== undefined && query.dataUpdatedAt > 0;
   if (!isOffline && !(hasData && query.error)) {
     return null;
@@ -32,7 +34,9 @@ export default function OfflineLine({
         {hasData && (
           <Text variant="small" color="muted">
             {t('common.lastUpdated', {
-              time: format.dateTime(new Date(query.dataUpdatedAt)),
+              time: format.dateTime(
+                fetchTimes.getFetchTime(query.dataUpdatedAt),
+              ),
             })}
           </Text>
         )}

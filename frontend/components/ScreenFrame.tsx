@@ -4,6 +4,7 @@ import {StatusBar} from 'expo-status-bar';
 import {
   createContext,
   useContext,
+  useEffect,
   useState,
   type PropsWithChildren,
   type ReactElement,
@@ -11,7 +12,8 @@ import {
 } from 'react';
 import {KeyboardAvoidingView, StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {colors, spacing} from '../theme';
+import {colors, spacing, TAB_BAR_HEIGHT} from '../theme';
+import {footerHeightStore} from '../utils/toast';
 import EmergencyBanner from './emergency/EmergencyBanner';
 import OfflineLine from './OfflineLine';
 import type {QueryStatus} from './QueryView';
@@ -38,8 +40,17 @@ export default function ScreenFrame({
   const insets = useSafeAreaInsets();
   const isFocused = useIsFocused();
   const hasTabBar = useContext(BottomTabBarHeightContext) !== undefined;
+  const [footerHeight, setFooterHeight] = useState(0);
   const [headerHeight, setHeaderHeight] = useState(0);
   const bottomInset = hasTabBar ? 0 : insets.bottom;
+  const coveredHeight =
+    (footer ? footerHeight : 0) + (hasTabBar ? TAB_BAR_HEIGHT : 0);
+
+  useEffect(() => {
+    if (isFocused) {
+      footerHeightStore.setState(coveredHeight);
+    }
+  }, [isFocused, coveredHeight]);
 
   return (
     <BannerOffsetContext value={isHome ? 0 : headerHeight}>
@@ -67,7 +78,13 @@ export default function ScreenFrame({
         </View>
         <OfflineLine query={query} />
         <View style={styles.body}>{children}</View>
-        {footer ? <View style={styles.footer}>{footer}</View> : null}
+        {footer ? (
+          <View
+            onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}
+            style={styles.footer}>
+            {footer}
+          </View>
+        ) : null}
         <View style={{height: bottomInset}} />
       </KeyboardAvoidingView>
     </BannerOffsetContext>

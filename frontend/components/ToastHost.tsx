@@ -1,14 +1,18 @@
 import type {ReactElement} from 'react';
+import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import Toast, {type ToastConfig} from 'react-native-toast-message';
+import {useStore} from 'zustand';
 import {useAnnouncement} from '../hooks/useAnnouncement';
 import {colors, effects, radii, spacing, TOUCH_TARGET} from '../theme';
+import {footerHeightStore, hideToast} from '../utils/toast';
+import IconButton from './IconButton';
 import Text from './Text';
 import Touchable from './Touchable';
 
-// Clears the tab bar and a screen's footer. The top of the screen is the emergency banner's.
-const BOTTOM_OFFSET = 84;
+/** Clears controls that are not in a footer, such as the chat's composer. */
+const MIN_FOOTER_HEIGHT = 76;
 
 interface ToastCardProps {
   title: string;
@@ -17,19 +21,28 @@ interface ToastCardProps {
 }
 
 function ToastCard({title, message, onPress}: ToastCardProps): ReactElement {
+  const {t} = useTranslation();
   useAnnouncement(message ? `${title}. ${message}` : title);
   return (
-    <View role="status" style={styles.container}>
-      <Touchable onPress={onPress} style={styles.toast}>
-        <Text variant="bodyStrong" color="white">
-          {title}
-        </Text>
-        {message ? (
-          <Text variant="small" color="mint" numberOfLines={3}>
-            {message}
+    <View style={styles.toast}>
+      <View role="status" style={styles.status}>
+        <Touchable onPress={onPress} style={styles.text}>
+          <Text variant="bodyStrong" color="white">
+            {title}
           </Text>
-        ) : null}
-      </Touchable>
+          {message ? (
+            <Text variant="small" color="mint" numberOfLines={3}>
+              {message}
+            </Text>
+          ) : null}
+        </Touchable>
+      </View>
+      <IconButton
+        icon="close"
+        variant="onDark"
+        label={t('common.hide')}
+        onPress={hideToast}
+      />
     </View>
   );
 }
@@ -43,23 +56,40 @@ const TOAST_CONFIG: ToastConfig = {
 
 export default function ToastHost(): ReactElement {
   const insets = useSafeAreaInsets();
+  const footerHeight = Math.max(useStore(footerHeightStore), MIN_FOOTER_HEIGHT);
+  // The library fixes its offset when a toast is shown, and the screen may change after that.
   return (
-    <Toast
-      config={TOAST_CONFIG}
-      position="bottom"
-      bottomOffset={insets.bottom + BOTTOM_OFFSET}
-    />
+    <View style={[styles.host, {bottom: insets.bottom + footerHeight}]}>
+      <Toast
+        config={TOAST_CONFIG}
+        position="bottom"
+        bottomOffset={spacing.sm}
+      />
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  container: {alignSelf: 'stretch', paddingHorizontal: spacing.lg},
-  toast: {
-    ...effects.raised,
+  host: {
+    position: 'absolute',
+    top: 0,
+    left: 0,
+    right: 0,
+    pointerEvents: 'box-none',
+  },
+  status: {flex: 1},
+  text: {
     justifyContent: 'center',
     minHeight: TOUCH_TARGET,
-    paddingHorizontal: spacing.lg,
+    paddingLeft: spacing.lg,
     paddingVertical: spacing.md,
+  },
+  toast: {
+    ...effects.raised,
+    flexDirection: 'row',
+    alignItems: 'center',
+    alignSelf: 'stretch',
+    marginHorizontal: spacing.lg,
     borderRadius: radii.control,
     backgroundColor: colors.forest,
   },

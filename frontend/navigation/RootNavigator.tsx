@@ -7,6 +7,7 @@ import NoticeListener from '../components/notices/NoticeListener';
 import {useServerSync} from '../hooks/useServerSync';
 import {useUser} from '../hooks/useSession';
 import {colors} from '../theme';
+import {hideRedundantToast} from '../utils/toast';
 import {AREAS} from './areas';
 import FamilyTabs from './FamilyTabs';
 import {navigationRef} from './navigationRef';
@@ -55,6 +56,7 @@ export default function RootNavigator(): ReactElement {
       ref={navigationRef}
       theme={NAVIGATION_THEME}
       documentTitle={{enabled: false}}
+      onStateChange={hideRedundantToast}
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Group navigationKey={audience}>

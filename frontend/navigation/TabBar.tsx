@@ -9,6 +9,7 @@ import {useDevice} from '../device/DeviceContext';
 import {
   colors,
   spacing,
+  TAB_BAR_HEIGHT,
   textVariants,
   TOUCH_TARGET,
   type IconName,
@@ -75,7 +76,7 @@ const styles = StyleSheet.create({
     minWidth: TOUCH_TARGET,
     alignItems: 'center',
     justifyContent: 'center',
-    minHeight: 66,
+    minHeight: TAB_BAR_HEIGHT,
     paddingTop: spacing.sm,
     paddingBottom: 10,
   },

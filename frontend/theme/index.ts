@@ -46,6 +46,10 @@ export const spacing = {xs: 4, sm: 8, md: 12, lg: 16, xl: 24, xxl: 32} as const;
 export const radii = {card: 22, control: 14, box: 12, pill: 999} as const;
 
 export const TOUCH_TARGET = 48;
+export const TAB_BAR_HEIGHT = 66;
+
+/** The system text size at which body text is 24 points. */
+export const LARGE_FONT_SCALE = 1.5;
 
 export const textVariants = {
   display: {fontSize: 40, isBold: true},

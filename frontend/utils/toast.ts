@@ -1,12 +1,29 @@
 import Toast from 'react-native-toast-message';
+import {createStore} from 'zustand';
+
+/** The height of the focused screen's footer and tab bar, which a toast stays above. */
+export const footerHeightStore = createStore(() => 0);
 
 interface ToastOptions {
   title: string;
   message?: string;
   onPress?: () => void;
+  /** True while the screen says the same thing. Such a toast is skipped, or hidden after navigating. */
+  isRedundant?: () => boolean;
 }
 
-export function showToast({title, message, onPress}: ToastOptions): void {
+let isLatestToastRedundant: ToastOptions['isRedundant'];
+
+export function showToast({
+  title,
+  message,
+  onPress,
+  isRedundant,
+}: ToastOptions): void {
+  if (isRedundant?.()) {
+    return;
+  }
+  isLatestToastRedundant = isRedundant;
   Toast.show({
     type: 'info',
     text1: title,
@@ -17,6 +34,12 @@ export function showToast({title, message, onPress}: ToastOptions): void {
       onPress?.();
     },
   });
+}
+
+export function hideRedundantToast(): void {
+  if (isLatestToastRedundant?.()) {
+    Toast.hide();
+  }
 }
 
 export function hideToast(): void {

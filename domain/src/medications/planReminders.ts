@@ -43,6 +43,26 @@ interface DoseGroup {
   isDaily: boolean;
 }
 
+function listFutureTimes(
+  medication: Medication,
+  time: string,
+  now: Date,
+): number[] {
+  const storedTimes = medication.doseLogs.map(log =>
+    Date.parse(log.scheduledAt),
+  );
+  // One more day than is kept, because the first dose may have been logged early.
+  return listOccurrences(
+    {...medication, times: [time], scheduledAfter: now.toISOString()},
+    {after: now, dayCount: MAX_REMINDER_COUNT + 2},
+  ).filter(
+    // On a phone whose clock is slow, a dose that the server has stored may be still to come.
+    occurrence =>
+      occurrence > Date.parse(medication.scheduledAfter) ||
+      storedTimes.includes(occurrence),
+  );
+}
+
 function createGroup(
   target: ReminderTarget,
   medications: Medication[],
@@ -52,13 +72,9 @@ function createGroup(
   const unloggedTimes = new Set<number>();
   for (const medication of medications) {
     const loggedTimes = medication.doseLogs
-      .filter(log => log.state !== null)
+      .filter(log => log.loggedAt !== null)
       .map(log => Date.parse(log.scheduledAt));
-    // One more day than is kept, because the first dose may have been logged early.
-    for (const time of listOccurrences(
-      {...medication, times: [target.time]},
-      {after: now, dayCount: MAX_REMINDER_COUNT + 2},
-    )) {
+    for (const time of listFutureTimes(medication, target.time, now)) {
       scheduledTimes.add(time);
       if (!loggedTimes.includes(time)) {
         unloggedTimes.add(time);

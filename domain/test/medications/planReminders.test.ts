@@ -62,11 +62,11 @@ function listExpectedRings({medications, now}) {
 }
 
 /** Simulates a phone that is never opened again and repeats daily triggers in India time. */
-function listActualRings(plan, now) {
+function listActualRings(plan, now, dates = DATES) {
   return plan.flatMap(({target, trigger}) =>
     (trigger.type === 'date'
       ? [new Date(trigger.at)]
-      : DATES.map(date => fromIndiaTime(date, target.time))
+      : dates.map(date => fromIndiaTime(date, target.time))
     )
       .filter(instant => instant > now && instant < END_MS)
       .map(instant => `${target.memberId} ${instant.getTime()}`),
@@ -174,7 +174,10 @@ describe('for any family', () => {
       const rings = Array.from({length: dayCount}).flatMap((_value, day) => {
         const now = new Date(scenario.now.getTime() + day * DAY_MS);
         const plan = planOnPhone({...scenario, now});
-        return listUntil(listActualRings(plan, now), now.getTime() + DAY_MS);
+        return listUntil(
+          listActualRings(plan, now, DATES.slice(day, day + 2)),
+          now.getTime() + DAY_MS,
+        );
       });
       expect(rings.sort()).toEqual(
         listUntil(
@@ -256,10 +259,38 @@ test('a dose of a short course that was taken early does not ring', () => {
   const medication = createMedication({
     times: ['12:30'],
     endDate: TODAY,
-    doseLogs: [{scheduledAt, state: 'taken'}],
+    doseLogs: [{scheduledAt, state: 'taken', loggedAt: NOON.toISOString()}],
   });
 
   expect(planReminders([medication], NOON, 330)).toEqual([]);
+});
+
+test('a phone whose clock is two minutes slow keeps its daily trigger at dose time', () => {
+  const medication = createMedication({
+    times: ['12:01'],
+    scheduledAfter: fromIndiaTime(TODAY, '12:02').toISOString(),
+    doseLogs: [
+      {
+        scheduledAt: fromIndiaTime(TODAY, '12:01').toISOString(),
+        loggedAt: null,
+      },
+    ],
+  });
+
+  expect(planReminders([medication], NOON, 330)).toMatchObject([
+    {trigger: {type: 'daily'}},
+  ]);
+});
+
+test('a dose that was moved to a later hour after it passed does not ring again that day', () => {
+  const medication = createMedication({
+    times: ['13:00'],
+    scheduledAfter: fromIndiaTime(TODAY, '13:00').toISOString(),
+  });
+
+  expect(planReminders([medication], NOON, 330)[0].trigger.at).toBe(
+    fromIndiaTime(DATES[1], '13:00').toISOString(),
+  );
 });
 
 test('with more than 64 members and times, the 64 soonest doses ring', () => {

@@ -4,7 +4,7 @@ import {spacing, type IconName, type Tone} from '../../theme';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
-import Text from '../Text';
+import LargeText from '../LargeText';
 
 interface EasyCardProps extends PropsWithChildren {
   icon: IconName;
@@ -24,9 +24,7 @@ export default function EasyCard({
     <Card tone={tone} onPress={onPress}>
       <Row gap={spacing.sm}>
         <Icon name={icon} size={30} />
-        <Text variant="easyBody" style={styles.title}>
-          {title}
-        </Text>
+        <LargeText style={styles.title}>{title}</LargeText>
         {onPress && <Icon name="chevron-right" size={30} />}
       </Row>
       {children}

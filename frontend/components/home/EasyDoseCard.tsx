@@ -12,7 +12,7 @@ import {useNow} from '../../hooks/useNow';
 import Button from '../Button';
 import Card from '../Card';
 import QueryView from '../QueryView';
-import Text from '../Text';
+import LargeText from '../LargeText';
 import EasyCard from './EasyCard';
 
 /** Offers "Taken" only once the dose is due, so that it never reads as "take it now" hours early. */
@@ -37,7 +37,7 @@ export default function EasyDoseCard({member}: {member: Member}): ReactElement {
             onPress={() =>
               navigation.navigate('MedicationForm', {memberId: member.id})
             }>
-            <Text variant="headline">{t('home.easy.noDose')}</Text>
+            <LargeText variant="headline">{t('home.easy.noDose')}</LargeText>
           </EasyCard>
         )}
       </QueryView>
@@ -54,12 +54,14 @@ export default function EasyDoseCard({member}: {member: Member}): ReactElement {
           ? `medications.status.${first.state}`
           : 'home.easy.nextDose',
       )}>
-      <Text variant="easyTitle">{format.dateTime(first.scheduledAt)}</Text>
+      <LargeText variant="easyTitle">
+        {format.dateTime(first.scheduledAt)}
+      </LargeText>
       <Card isInner tone="mint" onPress={() => openDose(first)}>
         {doses.map(({medicationId, name, dose}) => (
           <View key={medicationId}>
-            <Text variant="headline">{name}</Text>
-            <Text variant="easyBody">{dose}</Text>
+            <LargeText variant="headline">{name}</LargeText>
+            <LargeText>{dose}</LargeText>
           </View>
         ))}
       </Card>

@@ -6,7 +6,7 @@ import {useTranslation} from 'react-i18next';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
-import Text from '../Text';
+import LargeText from '../LargeText';
 import EasyCard from './EasyCard';
 
 export default function EasyReportCard({
@@ -39,8 +39,10 @@ export default function EasyReportCard({
       onPress={() =>
         navigation.navigate('RecordDetail', {recordId: record.id})
       }>
-      <Text variant="easyTitle">{getRecordTitle(record, language)}</Text>
-      <Text variant="easyBody">{details.filter(Boolean).join(' · ')}</Text>
+      <LargeText variant="easyTitle">
+        {getRecordTitle(record, language)}
+      </LargeText>
+      <LargeText>{details.filter(Boolean).join(' · ')}</LargeText>
     </EasyCard>
   );
 }

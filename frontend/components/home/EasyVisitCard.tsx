@@ -5,7 +5,7 @@ import {useTranslation} from 'react-i18next';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useActiveBookings, useBookings} from '../../hooks/bookings/useBookings';
 import {selectNextVisit} from '../../utils/nextVisit';
-import Text from '../Text';
+import LargeText from '../LargeText';
 import EasyCard from './EasyCard';
 
 export default function EasyVisitCard({
@@ -32,13 +32,15 @@ export default function EasyVisitCard({
       }>
       {visit ? (
         <>
-          <Text variant="easyTitle">{format.window(visit)}</Text>
-          <Text variant="easyBody">
+          <LargeText variant="easyTitle">
+            {format.window(visit).replace(', ', '\n')}
+          </LargeText>
+          <LargeText>
             {`${format.localize(visit.title)} · ${format.localize(visit.statusLabel)}`}
-          </Text>
+          </LargeText>
         </>
       ) : (
-        <Text variant="headline">{t('home.easy.noVisit')}</Text>
+        <LargeText variant="headline">{t('home.easy.noVisit')}</LargeText>
       )}
     </EasyCard>
   );

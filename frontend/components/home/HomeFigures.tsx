@@ -35,9 +35,12 @@ export default function HomeFigures({member}: {member: Member}): ReactElement {
           <Text
             variant="title"
             align="center">{`${vitals.bpSys}/${vitals.bpDia}`}</Text>
+          <Text variant="smallStrong" color="muted" align="center">
+            mmHg
+          </Text>
         </Figure>
       )}
-      {adherence && <AdherenceFigure percent={adherence.percent} />}
+      {adherence && <AdherenceFigure {...adherence} />}
     </LatestFigures>
   );
 }

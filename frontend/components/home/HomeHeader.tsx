@@ -1,6 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {spacing} from '../../theme';
 import ChatButton from '../chat/ChatButton';
 import NoticeBell from '../notices/NoticeBell';
@@ -12,11 +13,14 @@ export default function HomeHeader({
   children,
 }: PropsWithChildren): ReactElement {
   const {t} = useTranslation();
+  const {useFontScale} = useDevice();
+  // The enlarged name must leave room for three buttons at 320 px.
+  const variant = useFontScale() > 1 ? 'title' : 'headline';
   return (
     <>
       <Row gap={0} style={styles.bar}>
         <Text
-          variant="headline"
+          variant={variant}
           color="forest"
           headingLevel={1}
           maxFontSizeMultiplier={1.3}

@@ -18,14 +18,14 @@ export default function ServiceTiles({member}: {member: Member}): ReactElement {
         <Tile
           icon="bolt"
           tone="ink"
-          label={t('home.services.consultNow')}
+          label={t('consults.now.title')}
           onPress={() => navigation.navigate('ConsultNow', params)}
         />
       </Row>
       <Row wrap gap={spacing.sm} align="stretch">
         <Tile
           icon="videocam"
-          label={t('home.services.consult')}
+          label={t('consults.tile')}
           onPress={() => navigation.navigate('Doctors', params)}
         />
         <Tile

@@ -1,13 +1,16 @@
 import type {Adherence} from '@kushalam/domain/contract/medications';
+import {countDoses} from '@kushalam/domain/medications/adherence';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Figure from '../Figure';
+import Text from '../Text';
 import AdherencePercent from './AdherencePercent';
 
 export default function AdherenceFigure({
   percent,
-}: Pick<Adherence, 'percent'>): ReactElement {
+  days,
+}: Adherence): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
   return (
@@ -18,6 +21,9 @@ export default function AdherenceFigure({
         navigation.navigate('Tabs', {screen: 'Medications'}, {pop: true})
       }>
       <AdherencePercent percent={percent} variant="title" />
+      <Text variant="smallStrong" color="muted" align="center">
+        {t('medications.today.count', countDoses(days))}
+      </Text>
     </Figure>
   );
 }

@@ -11,6 +11,7 @@ import {DOSE_STATUS_STYLES} from '../../utils/doseStatus';
 import Badge from '../Badge';
 import Card from '../Card';
 import IconLine from '../IconLine';
+import LargeText from '../LargeText';
 import Text from '../Text';
 import DoseActions from './DoseActions';
 
@@ -30,10 +31,10 @@ export default function DoseCard({dose}: {dose: Dose}): ReactElement {
         {...DOSE_STATUS_STYLES[status]}
         label={t(`medications.status.${status}`)}
       />
-      <Text variant={isLarge ? 'easyTitle' : 'title'} headingLevel={2}>
+      <LargeText variant={isLarge ? 'easyTitle' : 'title'} headingLevel={2}>
         {dose.name}
-      </Text>
-      <Text variant={isLarge ? 'easyBody' : 'body'}>{dose.dose}</Text>
+      </LargeText>
+      <LargeText variant={isLarge ? 'easyBody' : 'body'}>{dose.dose}</LargeText>
       {dose.loggedAt && (
         <Text color="muted">
           {dose.loggedByName

@@ -1,7 +1,6 @@
 import type {Medication} from '@kushalam/domain/contract/medications';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {useTranslation} from 'react-i18next';
 import {useScheduleText} from '../../hooks/medications/useScheduleText';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
@@ -16,7 +15,6 @@ export default function MedicationList({
   title,
   medications,
 }: MedicationListProps): ReactElement | null {
-  const {t} = useTranslation();
   const describeSchedule = useScheduleText();
   const navigation = useNavigation();
   if (medications.length === 0) {

@@ -63,7 +63,7 @@ export default function TodayDosesCard({
           <View style={styles.dose}>
             <Text variant="bodyStrong">{dose.name}</Text>
             <Text variant="small" color="muted">
-              {`${format.time(dose.scheduledAt)} · ${dose.dose}`}
+              {format.time(dose.scheduledAt)}
             </Text>
           </View>
         ) : (

@@ -15,14 +15,13 @@ export default function NoticeListener(): null {
   const openNotice = useOpenNotice();
 
   useNewNotice(notice => {
-    // The toast would cover the step that it announces.
-    if (!isTimelineOpen(notice.target)) {
-      showToast({
-        title: notice.title[language],
-        message: notice.body[language],
-        onPress: () => openNotice(notice),
-      });
-    }
+    showToast({
+      title: notice.title[language],
+      message: notice.body[language],
+      onPress: () => openNotice(notice),
+      // The toast would cover the step that it announces.
+      isRedundant: () => isTimelineOpen(notice.target),
+    });
   });
   useEffect(
     () => notifications.subscribeToTaps(openNoticeTarget),

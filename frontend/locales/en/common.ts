@@ -3,6 +3,7 @@ export const common = {
   back: 'Back',
   cancel: 'Cancel',
   close: 'Close',
+  hide: 'Hide',
   continue: 'Continue',
   done: 'Done',
   edit: 'Edit',

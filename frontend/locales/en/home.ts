@@ -7,8 +7,6 @@ export const home = {
       'Add parents or children to book their tests and keep their reports here.',
   },
   services: {
-    consultNow: 'Consult now',
-    consult: 'Consult',
     homeCare: 'Home care',
     medicines: 'Medicines',
     packages: 'Packages',

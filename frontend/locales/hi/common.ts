@@ -5,6 +5,7 @@ export const common: typeof english = {
   back: 'वापस',
   cancel: 'रहने दें',
   close: 'बंद करें',
+  hide: 'छिपाएँ',
   continue: 'आगे बढ़ें',
   done: 'हो गया',
   edit: 'बदलें',

@@ -8,8 +8,6 @@ export const home: typeof english = {
     message: 'माता-पिता या बच्चों को जोड़ें, उनकी जाँच बुक करें और रिपोर्ट यहीं रखें।',
   },
   services: {
-    consultNow: 'अभी परामर्श',
-    consult: 'परामर्श',
     homeCare: 'घर पर देखभाल',
     medicines: 'दवा मँगाएँ',
     packages: 'पैकेज',

@@ -5,6 +5,7 @@ export const common: typeof english = {
   back: 'వెనక్కి',
   cancel: 'వద్దు',
   close: 'మూసివేయండి',
+  hide: 'దాచండి',
   continue: 'కొనసాగించండి',
   done: 'సరే',
   edit: 'మార్చండి',

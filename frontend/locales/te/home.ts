@@ -8,8 +8,6 @@ export const home: typeof english = {
     message: 'తల్లిదండ్రులను, పిల్లలను చేర్చి వారి పరీక్షలు బుక్ చేయండి, రిపోర్టులు ఇక్కడే దాచుకోండి.',
   },
   services: {
-    consultNow: 'ఇప్పుడే డాక్టర్',
-    consult: 'డాక్టర్',
     homeCare: 'హోమ్ కేర్',
     medicines: 'ఫార్మసీ',
     packages: 'ప్యాకేజీలు',

@@ -118,12 +118,15 @@ test('a slow response does not bring back a father who has revoked consent', asy
   expectCachedOwners(services, device, WITHOUT_FATHER);
 });
 
-test('a record that answers 404 leaves the phone, with its list entry and file', async () => {
-  const {api, device, services} = await startWithCachedNotes();
-  api.handleRoute(getNote, () => createProblem('not_found'));
-  await fetchRoute(services, getNote, {params: {id: 'father-note'}});
-  expectCachedOwners(services, device, WITHOUT_FATHER);
-});
+test.each(['not_found', 'consent_required'])(
+  'a record that answers %s leaves the phone, with its list entry and file',
+  async code => {
+    const {api, device, services} = await startWithCachedNotes();
+    api.handleRoute(getNote, () => createProblem(code));
+    await fetchRoute(services, getNote, {params: {id: 'father-note'}});
+    expectCachedOwners(services, device, WITHOUT_FATHER);
+  },
+);
 
 test("another adult's data is kept until just before 7 days without contact", async () => {
   const {device} = await startWithCachedNotes();

@@ -29,11 +29,12 @@ test('a daughter sees her family after a restart without a network', async () =>
   await screen.findByText('Me · 38');
   screen.unmount();
   device.setOnline(false);
+  device.advanceClock(90);
 
   await renderApp(device);
   await pressControl('tab', 'Family');
   expect(screen.getByText('Ramarao')).toBeVisible();
-  expect(screen.getByText(/^Last updated/)).toBeVisible();
+  expect(screen.getByText('Last updated: Today, 10:00 am')).toBeVisible();
 });
 
 test('a lab that is not yet verified is told why it has no jobs', async () => {

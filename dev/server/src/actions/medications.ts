@@ -4,8 +4,18 @@ import {
   type Medication,
   type MedicationInput,
 } from '@kushalam/domain/contract/medications';
+import type {PrescribedMedicine} from '@kushalam/domain/contract/prescriptions';
 import {addDays, fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import type {DevServer} from '../DevServer';
+import {getBooking} from './bookings';
+import {
+  acceptConsultNow,
+  completeConsult,
+  createDoctor,
+  createQueuedConsult,
+  recordJoins,
+  setOnDemand,
+} from './consults';
 import type {Person} from './people';
 
 /** Adds open-ended Metformin at 08:00, unless `fields` says otherwise. */
@@ -24,6 +34,21 @@ export function addMedication(
       ...fields,
     },
   });
+}
+
+/** Has a new doctor prescribe `medicines` in a consult. Returns the record's id. */
+export async function createPrescription(
+  server: DevServer,
+  manager: Person,
+  {memberId, medicines}: {memberId: string; medicines: PrescribedMedicine[]},
+): Promise<string | null> {
+  const doctor = await createDoctor(server);
+  await setOnDemand(doctor);
+  const {id} = await createQueuedConsult(manager, {memberId});
+  await acceptConsultNow(doctor, id);
+  await recordJoins(server, id, [manager, doctor]);
+  await completeConsult(doctor, id, {medicines});
+  return (await getBooking(manager, id)).recordId;
 }
 
 export async function listTodaysDoses(
