@@ -2,8 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {QuoteForm} from '../../hooks/medicines/useQuoteForm';
 import {useFormField} from '../../hooks/useFormField';
-import ButtonRow from '../ButtonRow';
-import Checkbox from '../Checkbox';
+import {spacing} from '../../theme';
+import Chip from '../Chip';
+import Row from '../Row';
 import TextField from '../TextField';
 
 interface QuotePriceFieldsProps {
@@ -24,6 +25,7 @@ export default function QuotePriceFields({
     `items.${index}.needsPrescription`,
   );
   const isInStock = stockField.value !== true;
+  const needsPrescription = prescriptionField.value === true;
   return (
     <>
       {isInStock && (
@@ -34,23 +36,25 @@ export default function QuotePriceFields({
           inputMode="decimal"
         />
       )}
-      <ButtonRow>
-        <Checkbox
+      <Row wrap gap={spacing.sm}>
+        <Chip
+          icon={isInStock ? undefined : 'check'}
           label={t('medicines.quote.outOfStock')}
-          isChecked={!isInStock}
-          onChange={isChecked => {
-            stockField.onChange(isChecked);
+          isSelected={!isInStock}
+          onPress={() => {
+            stockField.onChange(isInStock);
             clearErrors(pricePath);
           }}
         />
         {isInStock && (
-          <Checkbox
+          <Chip
+            icon={needsPrescription ? 'check' : undefined}
             label={t('medicines.quote.prescriptionOnly')}
-            isChecked={prescriptionField.value === true}
-            onChange={prescriptionField.onChange}
+            isSelected={needsPrescription}
+            onPress={() => prescriptionField.onChange(!needsPrescription)}
           />
         )}
-      </ButtonRow>
+      </Row>
     </>
   );
 }

@@ -29,7 +29,11 @@ export default function QuoteRequestList(): ReactElement {
         {({items}) => (
           <>
             {items.length === 0 && (
-              <Callout tone="mist" message={t('medicines.request.none')} />
+              <Callout
+                tone="white"
+                icon="inbox"
+                message={t('medicines.request.none')}
+              />
             )}
             {items.slice(0, visibleCount).map(request => (
               <QuoteRequestCard
@@ -50,6 +54,7 @@ export default function QuoteRequestList(): ReactElement {
           </>
         )}
       </QueryView>
+      <SectionTitle title={t('medicines.request.paidOrders')} />
     </>
   );
 }

@@ -9,6 +9,7 @@ export function usePackages(): UseQueryResult<PackageList> {
   return useApiQuery(
     packageRoutes.listPackages,
     {},
-    {events: ['credits.changed']},
+    // A receipt is filed after its credits are granted.
+    {events: ['credits.changed', 'record.changed']},
   );
 }

@@ -53,6 +53,7 @@ export const medicines = {
   },
   request: {
     title: 'Quote requests',
+    paidOrders: 'Paid orders',
     none: 'New orders in your area appear here.',
     hasPrescription: 'Prescription to read',
     open: 'Give prices',

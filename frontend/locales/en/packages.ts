@@ -13,7 +13,7 @@ export const packages = {
     '{{total}} without the package, at today’s lowest fee of {{price}}',
   buy: 'Buy',
   terms:
-    'One credit pays for one booking, for you or any family member whose care you manage. Credits not used in time are lost.',
+    'One credit pays for one booking, for you or any family member whose care you manage. A package cannot be refunded, and credits not used in time are lost.',
   paid: 'Paid {{amount}}. Your credits are ready.',
   howToUse: 'A credit is offered at payment whenever it applies.',
   remaining: '{{remaining}} of {{credits}} left',

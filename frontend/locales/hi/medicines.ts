@@ -54,6 +54,7 @@ export const medicines: typeof english = {
   },
   request: {
     title: 'दाम के अनुरोध',
+    paidOrders: 'भुगतान हो चुके ऑर्डर',
     none: 'आपके इलाके के नए ऑर्डर यहाँ दिखेंगे।',
     hasPrescription: 'पर्चा पढ़ना है',
     open: 'दाम बताएँ',

@@ -54,6 +54,7 @@ export const medicines: typeof english = {
   },
   request: {
     title: 'ధర అడిగిన ఆర్డర్లు',
+    paidOrders: 'చెల్లించిన ఆర్డర్లు',
     none: 'మీ ప్రాంతంలోని కొత్త ఆర్డర్లు ఇక్కడ కనిపిస్తాయి.',
     hasPrescription: 'చీటీ చదవాలి',
     open: 'ధరలు చెప్పండి',

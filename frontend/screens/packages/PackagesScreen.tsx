@@ -1,6 +1,6 @@
 import type {Package, PackageCredit} from '@kushalam/domain/contract/packages';
 import type {Payment} from '@kushalam/domain/contract/payments';
-import {useRef, useState, type ReactElement} from 'react';
+import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {ScrollView} from 'react-native';
 import Button from '../../components/Button';
@@ -37,10 +37,14 @@ export default function PackagesScreen(): ReactElement {
     setPayment(pendingPayment);
   }
 
+  // The payment's status is at the top, and Buy may be far below it.
+  useEffect(() => {
+    scrollView.current?.scrollTo({y: 0, animated: false});
+  }, [payment]);
+
   function showPayment(startedPayment: Payment): void {
     setSelectedItem(null);
     setPayment(startedPayment);
-    scrollView.current?.scrollTo({y: 0, animated: false});
   }
 
   return (
