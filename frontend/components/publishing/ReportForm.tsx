@@ -112,6 +112,7 @@ export default function ReportForm({
         <Callout icon="file-copy" title={t('publishing.patient.duplicate')} />
       )}
       <FileField
+        hint={t('records.file.readingHint')}
         fileUpload={fileUpload}
         file={file}
         reading={upload?.reading}

@@ -10,6 +10,8 @@ interface FileFieldProps {
   fileUpload: FileUpload;
   file?: StoredFile;
   reading?: Reading;
+  /** Follows the limits on type and size. */
+  hint?: string;
 }
 
 /** Chooses and uploads a file, then shows it. The chosen file stays until another has arrived. */
@@ -17,13 +19,14 @@ export default function FileField({
   fileUpload,
   file,
   reading,
+  hint,
 }: FileFieldProps): ReactElement {
   const {state, cancelUpload} = fileUpload;
   const chooser =
     'fraction' in state ? (
       <UploadProgress state={state} onCancel={cancelUpload} />
     ) : (
-      <FileSources fileUpload={fileUpload} />
+      <FileSources fileUpload={fileUpload} hint={hint} />
     );
   return file ? (
     <ChosenFile key={file.id} file={file} reading={reading}>

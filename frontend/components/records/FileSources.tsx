@@ -14,8 +14,10 @@ import Tile from '../Tile';
 /** The ways to choose a file, with the outcome of the last attempt. */
 export default function FileSources({
   fileUpload: {state, pickFile},
+  hint,
 }: {
   fileUpload: FileUpload;
+  hint?: string;
 }): ReactElement {
   const {t} = useTranslation();
   const {launcher} = useDevice();
@@ -67,7 +69,7 @@ export default function FileSources({
         />
       </Row>
       <Text variant="small" color="muted" align="center">
-        {t('records.file.limits')}
+        {t('records.file.limits')} {hint}
       </Text>
     </>
   );

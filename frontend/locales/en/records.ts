@@ -79,8 +79,8 @@ export const records = {
     takePhoto: 'Take a photo',
     pickPhoto: 'From gallery',
     pickDocument: 'Choose a file',
-    limits:
-      "PDF, JPG or PNG, up to 20 MB. The values in a lab's PDF are read for you.",
+    limits: 'PDF, JPG or PNG, up to 20 MB.',
+    readingHint: "The values in a lab's PDF are read for you.",
     uploading: 'Uploading… {{percent}}%',
     reading: 'Reading the file…',
     denied:

@@ -80,7 +80,8 @@ export const records: typeof english = {
     takePhoto: 'फ़ोटो खींचें',
     pickPhoto: 'गैलरी से',
     pickDocument: 'फ़ाइल चुनें',
-    limits: 'PDF, JPG या PNG, 20 MB तक। लैब की PDF के नतीजे अपने आप पढ़ लिए जाते हैं।',
+    limits: 'PDF, JPG या PNG, 20 MB तक।',
+    readingHint: 'लैब की PDF के नतीजे अपने आप पढ़ लिए जाते हैं।',
     uploading: 'अपलोड हो रही है… {{percent}}%',
     reading: 'फ़ाइल पढ़ी जा रही है…',
     denied:

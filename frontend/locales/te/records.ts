@@ -80,7 +80,8 @@ export const records: typeof english = {
     takePhoto: 'ఫోటో తీయండి',
     pickPhoto: 'గ్యాలరీ నుంచి',
     pickDocument: 'ఫైల్ ఎంచుకోండి',
-    limits: 'PDF, JPG లేదా PNG, 20 MB వరకు. ల్యాబ్ PDFలోని ఫలితాలను యాప్ చదివి పెడుతుంది.',
+    limits: 'PDF, JPG లేదా PNG, 20 MB వరకు.',
+    readingHint: 'ల్యాబ్ PDFలోని ఫలితాలను యాప్ చదివి పెడుతుంది.',
     uploading: 'అప్‌లోడ్ అవుతోంది… {{percent}}%',
     reading: 'ఫైల్ చదువుతున్నాం…',
     denied:

@@ -60,6 +60,7 @@ export default function UploadRecordScreen({
         </FieldFrame>
       )}
       <FileField
+        hint={type ? undefined : t('records.file.readingHint')}
         fileUpload={fileUpload}
         file={draft?.file}
         reading={draft?.reading}
