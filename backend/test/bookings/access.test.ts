@@ -35,6 +35,8 @@ test('a stranger finds nothing at any route of a booking', async () => {
   const stranger = await signUp(server);
   const body = {
     method: 'upi',
+    stars: 5,
+    recordId: id,
     expectedRefundPaise: PANEL_PAISE,
     startsAt: scenario.getTime(2, '07:00'),
   };
@@ -45,7 +47,7 @@ test('a stranger finds nothing at any route of a booking', async () => {
   for (const route of routes) {
     const response = await stranger.send(route, {
       params: {id: route === paymentRoutes.getPayment ? payment?.id : id},
-      body: route.method === 'POST' ? body : undefined,
+      body: route.method === 'GET' ? undefined : body,
     });
     expect(response.status, route.path).toBe(404);
   }

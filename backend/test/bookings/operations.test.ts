@@ -181,7 +181,7 @@ describe('refund', () => {
     ]);
   });
 
-  test.each(['0', '-5', '1e3', '10,50', '1.005'])(
+  test.each(['0', '-5', '1e3', '1,0,50', '1.005'])(
     'the amount "%s" is refused',
     async amount => {
       const id = await scenario.createPaid();

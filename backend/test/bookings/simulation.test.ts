@@ -260,8 +260,9 @@ test.each(BOOKING_TYPES)(
 
       // With a working gateway and nobody acting, every booking finishes and all money settles.
       vi.restoreAllMocks();
-      await server.advanceClock(14 * DAY_MINUTES);
-      await server.advanceClock(3 * DAY_MINUTES);
+      for (const dayCount of [1, 14, 3]) {
+        await server.advanceClock(dayCount * DAY_MINUTES);
+      }
       for (const createdBooking of createdBookings) {
         const result = await checkInvariants(server, scenario, createdBooking);
         expect(result).toMatchObject({

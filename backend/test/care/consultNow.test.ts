@@ -16,6 +16,7 @@ import {runOpsCommand} from '../bookings/runOpsCommand';
 import {createScenario, getOutcome, listNotices} from '../bookings/scenario';
 import {connectSocket} from '../support/connectSocket';
 import {setUpServer} from '../support/setUpServer';
+import {readRecordText} from './scenario';
 
 const FEE_PAISE = 39900;
 
@@ -152,6 +153,17 @@ test('a family can cancel for the whole fee until the call starts', async () => 
   expect(await getRefundPaise()).toBe(FEE_PAISE);
   await recordJoins(server, id, [doctor, daughter]);
   expect(await getRefundPaise()).toBe(0);
+});
+
+test("a family's receipt has the accepting doctor's registration number", async () => {
+  const {id, daughter, advanceTo, readBooking} = await createQueueScenario();
+  await advanceTo(0, '10:09');
+  await acceptConsultNow(await createOnlineDoctor(), id);
+  await advanceTo(0, '10:10');
+  const {receipt} = await readBooking(id);
+  expect(await readRecordText(daughter, receipt!.recordId)).toContain(
+    'APMC/FMR/61204',
+  );
 });
 
 test('a family that cancels leaves the queue', async () => {

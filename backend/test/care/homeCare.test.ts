@@ -42,12 +42,13 @@ async function createStartedVisit() {
 test("an assistant's visit ends in a vitals record with the readings and the note", async () => {
   const {id, assistant, daughter} = await createStartedVisit();
   await recordVitals(assistant, id, {bpSys: 138, bpDia: 86, tempC: 36.8});
-  const {status, recordId} = await checkOut(
+  const {status, recordId, visitNote} = await checkOut(
     assistant,
     id,
     'Walked to the gate',
   );
   expect(status).toBe('completed');
+  expect(visitNote).toBe('Walked to the gate');
   expect((await getRecord(daughter, recordId!)).type).toBe('vitals');
   expect(await readRecordText(daughter, recordId)).toMatch(
     /138\/86 mmHg.*36.8 °C.*Walked to the gate/,

@@ -12,7 +12,7 @@ import {bookingRoutes} from '@kushalam/domain/contract/bookings';
 import {packageRoutes} from '@kushalam/domain/contract/packages';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
 import {toIndiaDate} from '@kushalam/domain/time';
-import {expect, test} from 'vitest';
+import {expect, onTestFinished, test} from 'vitest';
 import {runOpsCommand} from '../bookings/runOpsCommand';
 import {getOutcome, listNotices} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
@@ -60,6 +60,21 @@ test('a buyer gets the credits and a numbered receipt', async () => {
   expect(await readRecordText(daughter, credit.receiptRecordId)).toMatch(
     /KU\/.*Family doctor.*1,299/,
   );
+});
+
+test('a family is offered neither a retired test nor its package', async () => {
+  const {daughter, createUnpaid} = await createConsultScenario(server);
+  async function setActive(isActive) {
+    await server.database.query(
+      "UPDATE lab_tests SET is_active = $1 WHERE id = 'diabetes_panel'",
+      [isActive],
+    );
+  }
+  onTestFinished(() => setActive(true));
+  await setActive(false);
+  expect(await getOutcome(createUnpaid())).toBe('test_unavailable');
+  const {items} = await daughter.call(packageRoutes.listPackages);
+  expect(items.map(item => item.id)).not.toContain('diabetes_year');
 });
 
 test('a buyer whose payment fails gets no credits', async () => {

@@ -9,6 +9,8 @@ export interface JourneyItem {
   pricePaise: number;
   /** From the start of the service to its record. */
   turnaroundHours: number;
+  /** What a lab test measures. */
+  loincCodes?: string[];
   isDelivered: boolean;
   isRefunded: boolean;
 }
@@ -60,6 +62,7 @@ export interface StepDetail {
   providerId?: string;
   hasOtherProviders?: boolean;
   visitorName?: string;
+  visitNote?: string;
   sampleNumber?: string;
   identityChecked?: boolean;
   dueAt?: string;

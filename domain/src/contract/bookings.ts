@@ -187,6 +187,8 @@ export const typeDetailsSchema = z.object({
   consult: consultDetailsSchema.optional(),
   /** A home care visit's readings, oldest first. */
   vitals: z.array(vitalsSchema).optional(),
+  /** The care assistant's note at check-out. */
+  visitNote: z.string().optional(),
   order: orderDetailsSchema.optional(),
 });
 export type TypeDetails = z.infer<typeof typeDetailsSchema>;

@@ -28,6 +28,7 @@ const PACKAGE_NAME: LocalizedText = {en: 'Package', hi: 'पैकेज', te: '
 interface Payable {
   /** False once a booking is cancelled. */
   isAwaitingPayment: boolean;
+  receiptDelayMinutes?: number;
   acceptPayment(): Promise<unknown>;
   refundLatePayment(): Promise<unknown>;
   recordFailure(detail: StepDetail, notifiesPayer: boolean): Promise<unknown>;
@@ -67,6 +68,8 @@ function toBookingPayable(
   const {payerId, amountPaise, method} = payment;
   return {
     isAwaitingPayment: booking.stage === 'payment_pending',
+    receiptDelayMinutes:
+      transaction.bookingHooks[booking.type]?.receiptDelayMinutes,
     acceptPayment: () => markBookingPaid(transaction, booking, payerId, method),
     async refundLatePayment() {
       const updated = await takeStep(transaction, booking, {

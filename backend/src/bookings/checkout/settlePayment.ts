@@ -1,3 +1,4 @@
+import {addMinutes} from '@kushalam/domain/time';
 import type {Charge} from '../../adapters';
 import {enqueueMessages} from '../../platform/work/outbox';
 import type {BookingTransaction} from '../journey/hooks';
@@ -31,7 +32,12 @@ export async function settlePayment(
   }
   const isAwaited = payment.state === 'pending' && payable.isAwaitingPayment;
   if (charge?.state === 'success') {
-    await enqueueMessages(transaction, receiptOutboxHandler, [{paymentId: id}]);
+    await enqueueMessages(
+      transaction,
+      receiptOutboxHandler,
+      [{paymentId: id}],
+      addMinutes(transaction.now, payable.receiptDelayMinutes ?? 0),
+    );
     await (isAwaited ? payable.acceptPayment() : payable.refundLatePayment());
     return;
   }

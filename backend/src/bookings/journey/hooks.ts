@@ -1,3 +1,4 @@
+import type {BookingEvent} from '@kushalam/domain/bookings/timeline';
 import type {
   BookingType,
   NewBooking,
@@ -63,10 +64,12 @@ export interface BookingTypeHooks {
   ): Promise<boolean>;
   readDetails?(
     database: Queryable,
-    booking: StoredBooking,
+    booking: StoredBooking & {events: BookingEvent[]},
     reader: DetailsReader,
   ): Promise<TypeDetails>;
   rescheduling?: Rescheduling;
+  /** How long filing the receipt waits for a provider that it must name. */
+  receiptDelayMinutes?: number;
 }
 
 export type BookingHooks = Partial<Record<BookingType, BookingTypeHooks>>;

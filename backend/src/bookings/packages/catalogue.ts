@@ -16,15 +16,15 @@ export async function listPackagesOnSale(
             item.price_paise AS "singlePricePaise",
             greatest(credits::bigint * item.price_paise - packages.price_paise, 0) AS "savingPaise"
      FROM packages CROSS JOIN LATERAL (
-       SELECT name, price_paise FROM lab_tests WHERE type = 'lab' AND id = item_id
+       SELECT name, price_paise FROM lab_tests WHERE type = 'lab' AND id = item_id AND is_active
        UNION ALL
-       SELECT name, price_paise FROM home_care_services WHERE type = 'home_care' AND id = item_id
+       SELECT name, price_paise FROM home_care_services WHERE type = 'home_care' AND id = item_id AND is_active
        UNION ALL
        (SELECT NULL::jsonb, fee_paise FROM consultants JOIN providers ON user_id = provider_id
         WHERE type = 'consult' AND specialty = item_id AND verification = 'verified' AND fee_paise IS NOT NULL
         ORDER BY fee_paise LIMIT 1)
      ) item
-     ORDER BY sort_order`,
+     WHERE packages.is_active ORDER BY sort_order`,
   );
   return rows.map(row => ({
     ...row,

@@ -1,3 +1,4 @@
+import {QUEUE_TIMEOUT_MINUTES} from '@kushalam/domain/bookings/consultJourney';
 import {isCancelled} from '@kushalam/domain/bookings/journeyState';
 import type {BookingTypeHooks} from '../../bookings/journey/hooks';
 import {scheduleCallAnnouncement} from './announceCall';
@@ -25,6 +26,7 @@ export const CONSULT_HOOKS: BookingTypeHooks = {
 
 export const CONSULT_NOW_HOOKS: BookingTypeHooks = {
   createBooking: createConsultNow,
+  receiptDelayMinutes: QUEUE_TIMEOUT_MINUTES,
   readDetails: readConsultDetails,
   async afterStep(transaction, change) {
     await scheduleCallAnnouncement(transaction, change);

@@ -6,6 +6,6 @@ export function listHomeCareServices(
 ): Promise<HomeCareService[]> {
   return database.query(
     `SELECT id, name, description, price_paise AS "pricePaise", duration_hours AS "durationHours"
-     FROM home_care_services ORDER BY sort_order`,
+     FROM home_care_services WHERE is_active ORDER BY sort_order`,
   );
 }

@@ -71,6 +71,7 @@ export async function checkOut(
   ]);
   return takeJobStep(context, request, {
     step: 'checked_out',
+    detail: {visitNote: request.body.note},
     fileRecord: (transaction, booking) =>
       fileJobRecord(transaction, booking, {type: 'vitals', title, fileId}),
   });

@@ -8,5 +8,7 @@ export const HOME_CARE_HOOKS: BookingTypeHooks = {
   createBooking: createHomeCareBooking,
   readDetails: async (database, booking) => ({
     vitals: await listVitals(database, booking.id),
+    visitNote: booking.events.find(event => event.step === 'checked_out')
+      ?.detail.visitNote,
   }),
 };

@@ -7,7 +7,7 @@ const SELECT_TESTS = `
   SELECT id, kind, name, description, price_paise AS "pricePaise", fasting_hours AS "fastingHours",
          instructions, is_after_meal AS "isAfterMeal", turnaround_hours AS "turnaroundHours",
          search_terms AS "searchTerms", loinc_codes AS "loincCodes"
-  FROM lab_tests`;
+  FROM lab_tests WHERE is_active`;
 
 export async function listLabTests({
   database,
@@ -23,7 +23,7 @@ export async function requireLabTests(
   testIds: string[],
 ): Promise<LabTest[]> {
   const tests = await database.query<LabTest>(
-    `${SELECT_TESTS} WHERE id = ANY ($1) ORDER BY array_position($1, id)`,
+    `${SELECT_TESTS} AND id = ANY ($1) ORDER BY array_position($1, id)`,
     [testIds],
   );
   if (tests.length !== new Set(testIds).size) {

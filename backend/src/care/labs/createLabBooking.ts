@@ -35,10 +35,9 @@ async function assertNoDuplicates(
      FROM bookings
      JOIN users ON users.id = bookings.booked_by
      CROSS JOIN jsonb_array_elements(bookings.items) AS item
-     JOIN lab_tests ON lab_tests.id = item ->> 'id'
      WHERE bookings.patient_id = $1 AND bookings.type = 'lab' AND bookings.finished_at IS NULL
        AND NOT (item -> 'isDelivered')::boolean
-       AND (lab_tests.id = ANY ($2) OR lab_tests.loinc_codes && $3)
+       AND (item ->> 'id' = ANY ($2) OR item -> 'loincCodes' ?| $3)
      GROUP BY bookings.id, users.id ORDER BY bookings.starts_at`,
     [
       patientId,

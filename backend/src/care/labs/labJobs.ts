@@ -41,10 +41,7 @@ export interface ReportStep {
   reason?: string;
 }
 
-type LabJobRow = BookingRow &
-  Pick<LabJob, 'patient' | 'lab'> & {
-    loincCodesByTest: Record<string, string[]>;
-  };
+type LabJobRow = BookingRow & Pick<LabJob, 'patient' | 'lab'>;
 
 function withLabHooks(transaction: Transaction): BookingTransaction {
   return {...transaction, bookingHooks: {lab: LAB_HOOKS}};
@@ -56,15 +53,12 @@ export async function getLabJob(
   bookingId: string,
   labId: string,
 ): Promise<LabJob> {
-  const {patient, lab, loincCodesByTest, ...row} = requireFound(
+  const {patient, lab, ...row} = requireFound(
     await database.queryOptional<LabJobRow>(
       `SELECT ${BOOKING_COLUMNS},
          json_build_object('id', patients.id, 'name', patients.name, 'dob', patients.dob,
                            'gender', patients.gender) AS patient,
-         json_build_object('id', lab.id, 'name', lab.name, 'phone', lab.phone) AS lab,
-         (SELECT coalesce(json_object_agg(id, loinc_codes), '{}')
-          FROM jsonb_to_recordset(bookings.items) AS item (id text)
-          JOIN lab_tests USING (id)) AS "loincCodesByTest"
+         json_build_object('id', lab.id, 'name', lab.name, 'phone', lab.phone) AS lab
        FROM bookings
        JOIN patients ON patients.id = bookings.patient_id
        JOIN users lab ON lab.id = bookings.provider_id
@@ -81,10 +75,10 @@ export async function getLabJob(
     patient,
     lab,
     title: getBookingTitle(booking.items),
-    tests: booking.items.map(({id, name, isDelivered}) => ({
+    tests: booking.items.map(({id, name, loincCodes = [], isDelivered}) => ({
       id,
       name,
-      loincCodes: loincCodesByTest[id] ?? [],
+      loincCodes,
       isReported: isDelivered,
     })),
     sampleNumber: booking.sampleNumber,
