@@ -213,6 +213,19 @@ test('a patient stays in the call while the doctor explains the finished prescri
   ).toHaveLength(1);
 });
 
+test("a patient's call ends when the doctor leaves after the prescription", async () => {
+  const {father, doctor, bookingId} = await createConsult();
+  const patientPeer = await joinCall(father, bookingId);
+  const doctorPeer = await joinCall(doctor, bookingId);
+  await completeConsult(doctor, bookingId);
+
+  await doctorPeer.leaveCall();
+
+  await expect(patientPeer.syncCall()).rejects.toMatchObject({
+    code: 'call_ended',
+  });
+});
+
 test("a patient's call ends when the doctor's absence is refunded", async () => {
   const {father, bookingId} = await createConsult();
   const patientPeer = await joinCall(father, bookingId);

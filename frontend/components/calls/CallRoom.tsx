@@ -8,7 +8,7 @@ import {useMessageDraft} from '../../hooks/chat/useMessageDraft';
 import {useThreadHeader} from '../../hooks/chat/useThreadHeader';
 import {useLanguage} from '../../hooks/useLanguage';
 import {colors} from '../../theme';
-import {getErrorMessage} from '../../utils/apiError';
+import {getErrorMessage, hasErrorCode} from '../../utils/apiError';
 import Button from '../Button';
 import Callout from '../Callout';
 import LoadingState from '../LoadingState';
@@ -52,7 +52,13 @@ export default function CallRoom({
           title={t('calls.notInCall')}
           message={getErrorMessage(error, language)}
         />
-        <Button icon="videocam" label={t('calls.rejoin')} onPress={onRejoin} />
+        {!hasErrorCode(error, 'call_ended') && (
+          <Button
+            icon="videocam"
+            label={t('calls.rejoin')}
+            onPress={onRejoin}
+          />
+        )}
         <Button
           variant="secondary"
           label={t('calls.backToBooking')}

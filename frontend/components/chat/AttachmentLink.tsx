@@ -1,5 +1,4 @@
 import type {StoredFile} from '@kushalam/domain/contract/files';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,24 +7,8 @@ import Icon from '../Icon';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
-type Attachment = Pick<StoredFile, 'fileUrl' | 'name' | 'mimeType'>;
-
-/** With `memberId`, the viewer closes the file if that member withdraws consent. */
-export function useOpenAttachment(
-  memberId: string | null,
-): (attachment: Attachment) => void {
-  const navigation = useNavigation();
-  return ({fileUrl, name, mimeType}) =>
-    navigation.navigate('FileViewer', {
-      fileUrl,
-      title: name,
-      contentType: mimeType,
-      memberId: memberId ?? undefined,
-    });
-}
-
 interface AttachmentLinkProps {
-  file: Omit<Attachment, 'fileUrl'>;
+  file: Pick<StoredFile, 'name' | 'mimeType'>;
   onPress: () => void;
 }
 

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {MessageDraft} from '../../hooks/chat/useMessageDraft';
+import {useOpenAttachment} from '../../hooks/chat/useOpenAttachment';
 import {useLanguage} from '../../hooks/useLanguage';
 import {colors, spacing, TOUCH_TARGET} from '../../theme';
 import ErrorMessage from '../ErrorMessage';
@@ -11,7 +12,7 @@ import IconButton from '../IconButton';
 import Row from '../Row';
 import Text from '../Text';
 import TextInput from '../TextInput';
-import AttachmentLink, {useOpenAttachment} from './AttachmentLink';
+import AttachmentLink from './AttachmentLink';
 import AttachmentPicker from './AttachmentPicker';
 
 export default function Composer({draft}: {draft: MessageDraft}): ReactElement {

@@ -7,11 +7,11 @@ import {
 import type {ChatMessage, Thread} from '@kushalam/domain/contract/chat';
 import {useMemo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useOpenAttachment} from '../../hooks/chat/useOpenAttachment';
 import {useFormat} from '../../hooks/useFormat';
 import {useUser} from '../../hooks/useSession';
 import {colors, textVariants} from '../../theme';
 import {getFontFamily, type FontFamily} from '../../theme/fonts';
-import {useOpenAttachment} from './AttachmentLink';
 import MessageBubble from './MessageBubble';
 
 function createTheme(fontFamily: FontFamily): Theme {

@@ -40,5 +40,5 @@ export default function ThreadView({
 }
 
 const styles = StyleSheet.create({
-  danger: {flexShrink: 1},
+  danger: {flexShrink: 1, maxHeight: '55%'},
 });

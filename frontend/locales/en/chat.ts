@@ -20,5 +20,5 @@ export const chat = {
   openAttachment: 'Open {{name}}',
   openBooking: 'Open the booking',
   notWatched: 'This chat is not watched for emergencies.',
-  disconnected: 'Not connected. You can send once you are back online.',
+  disconnected: 'You can send once you are connected.',
 };

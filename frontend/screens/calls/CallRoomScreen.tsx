@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import CallRoom from '../../components/calls/CallRoom';
+import OpenBookingButton from '../../components/chat/OpenBookingButton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useThreadHeader} from '../../hooks/chat/useThreadHeader';
@@ -16,7 +17,13 @@ export default function CallRoomScreen({
   const [joinCount, setJoinCount] = useState(1);
 
   return (
-    <Screen title={t('calls.title')} {...header} isScrollable={false}>
+    <Screen
+      title={t('calls.title')}
+      {...header}
+      actions={
+        threadQuery.data && <OpenBookingButton thread={threadQuery.data} />
+      }
+      isScrollable={false}>
       <QueryView query={threadQuery}>
         {thread => (
           <CallRoom

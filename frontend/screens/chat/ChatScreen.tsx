@@ -1,9 +1,9 @@
 import type {Thread} from '@kushalam/domain/contract/chat';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import OpenBookingButton from '../../components/chat/OpenBookingButton';
 import ThreadView from '../../components/chat/ThreadView';
 import DiscardGuard from '../../components/DiscardGuard';
-import IconButton from '../../components/IconButton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useMessageDraft} from '../../hooks/chat/useMessageDraft';
@@ -21,31 +21,17 @@ function Conversation({thread}: {thread: Thread}): ReactElement {
   );
 }
 
-export default function ChatScreen({
-  route,
-  navigation,
-}: ScreenProps<'Chat'>): ReactElement {
+export default function ChatScreen({route}: ScreenProps<'Chat'>): ReactElement {
   const {t} = useTranslation();
-  const {bookingId} = route.params;
-  const threadQuery = useThread(bookingId);
+  const threadQuery = useThread(route.params.bookingId);
   const header = useThreadHeader(threadQuery.data);
-  const detailRoute = threadQuery.data?.memberId
-    ? 'BookingDetail'
-    : 'JobDetail';
 
   return (
     <Screen
       title={t('chat.title')}
       {...header}
       actions={
-        header && (
-          <IconButton
-            icon="event-note"
-            variant="onDark"
-            label={t('chat.openBooking')}
-            onPress={() => navigation.navigate(detailRoute, {bookingId})}
-          />
-        )
+        threadQuery.data && <OpenBookingButton thread={threadQuery.data} />
       }
       query={threadQuery}
       isScrollable={false}>

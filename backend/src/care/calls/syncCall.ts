@@ -11,6 +11,7 @@ import {
 } from '../../bookings/journey/hooks';
 import {publishEvent} from '../../platform/live/publishEvent';
 import type {SocketInput} from '../../platform/live/socketHandler';
+import {ProblemError} from '../../platform/problemError';
 import {joinConsult} from '../consults/joinConsult';
 import {requireOwnPeer} from './requireOwnPeer';
 
@@ -56,6 +57,9 @@ export function syncCall(
        WHERE booking_id = $1 AND peer.user_id <> $2 AND peer.media IS NOT NULL ORDER BY peer.id`,
       [bookingId, user.id, now],
     );
+    if (peer.isCompleted && !peers.some(({isOnline}) => isOnline)) {
+      throw new ProblemError('call_ended');
+    }
     return {peers};
   });
 }

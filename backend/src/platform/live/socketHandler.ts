@@ -31,6 +31,6 @@ export function createSocketHandler<
 ): SocketHandler {
   return {
     request,
-    handle: input => operation(context, input as SocketInput<Request>),
+    handle: input => operation(context, input),
   };
 }
