@@ -2,7 +2,7 @@ import {jobRoutes, type Offer} from '@kushalam/domain/contract/jobs';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet, View} from 'react-native';
+import {View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useFailureToast} from '../../hooks/jobs/useFailureToast';
 import {useApiMutation} from '../../hooks/useApiMutation';
@@ -12,8 +12,8 @@ import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import ConfirmDialog from '../ConfirmDialog';
-import Row from '../Row';
 import Text from '../Text';
+import PriceHeading from '../bookings/PriceHeading';
 
 export default function OfferCard({offer}: {offer: Offer}): ReactElement {
   const {t} = useTranslation();
@@ -38,12 +38,10 @@ export default function OfferCard({offer}: {offer: Offer}): ReactElement {
 
   return (
     <Card testID="offer">
-      <Row align="flex-start">
-        <Text variant="heading" style={styles.title}>
-          {offer.itemNames.map(format.localize).join(', ')}
-        </Text>
-        <Text variant="heading">{format.money(offer.amountPaise)}</Text>
-      </Row>
+      <PriceHeading
+        title={offer.itemNames.map(format.localize).join(', ')}
+        pricePaise={offer.amountPaise}
+      />
       <View>
         <Text variant="bodyStrong" color="forest">
           {format.window(offer)}
@@ -92,7 +90,3 @@ export default function OfferCard({offer}: {offer: Offer}): ReactElement {
     </Card>
   );
 }
-
-const styles = StyleSheet.create({
-  title: {flex: 1},
-});

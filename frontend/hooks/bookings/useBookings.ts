@@ -12,7 +12,7 @@ import {useApiQuery} from '../useApiQuery';
 import {useServices} from '../useServices';
 
 const QUERY_OPTIONS: ApiQueryOptions = {
-  events: ['booking.status', 'member.changed'],
+  events: ['booking.status', 'queue.position', 'member.changed'],
 };
 const MAX_PREFETCH_COUNT = 5;
 

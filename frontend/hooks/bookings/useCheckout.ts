@@ -8,6 +8,7 @@ import {getErrorMessage} from '../../utils/apiError';
 import {showToast} from '../../utils/toast';
 import {useApiMutation} from '../useApiMutation';
 import {useLanguage} from '../useLanguage';
+import {usePackages} from './usePackages';
 import {useStartPayment} from './usePayment';
 
 export type NewBooking = RouteInput<typeof bookingRoutes.createBooking>['body'];
@@ -31,6 +32,8 @@ export function useCheckout(): Checkout {
   const payment = useStartPayment();
   const creditPayment = useApiMutation(bookingRoutes.payWithCredit);
   const isInFlight = useRef(false);
+  // Loads the credits before the review opens, so that its button does not change under a tap.
+  usePackages();
 
   async function startPayment(
     booking: Booking,
