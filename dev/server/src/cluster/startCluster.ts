@@ -81,7 +81,7 @@ export async function startCluster(options: ClusterOptions): Promise<Cluster> {
     notifier: createLocalNotifier(),
   };
   const context = await openContext(
-    readSettings({...environment, DATABASE_POOL_SIZE: '3'}),
+    readSettings({...environment, DATABASE_POOL_SIZE: '3', LOG_LEVEL: 'error'}),
     adapters,
   );
   const processes: ServerProcess[] = [];
