@@ -54,7 +54,7 @@ export function connectRpc<RemoteMethods extends RpcMethods>(
     ),
   );
 
-  function callRemote(method: string, argument: unknown): Promise<unknown> {
+  function callRemote(method: string, argument: unknown): unknown {
     const id = callCount++;
     sendMessage({type: 'call', id, method, argument});
     return new Promise((resolve, reject) =>
