@@ -1,3 +1,5 @@
+import {FREQUENCY_NAMES} from '@kushalam/domain/care/consultTexts';
+import {toOrderLine} from '@kushalam/domain/care/medicineOrders';
 import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,6 +8,7 @@ import type {PrescriptionChoice} from '../../hooks/medicines/usePrescriptionChoi
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing} from '../../theme';
+import {joinDetails} from '../../utils/bookings';
 import Button from '../Button';
 import Card from '../Card';
 import Checkbox from '../Checkbox';
@@ -41,11 +44,15 @@ export default function PrescriptionField({
         />
       );
     }
-    return options.map(({line, isIncluded}, index) => (
+    return options.map(({medicine, isIncluded}, index) => (
       <Checkbox
         key={index}
-        label={line.name}
-        description={line.quantity}
+        label={toOrderLine(medicine).name}
+        description={joinDetails([
+          medicine.dose,
+          FREQUENCY_NAMES[medicine.frequency][language],
+          t('medicines.prescription.days', {count: medicine.durationDays}),
+        ])}
         isChecked={isIncluded}
         onChange={isChecked => choice.setIncluded(index, isChecked)}
       />

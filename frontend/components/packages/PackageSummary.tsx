@@ -14,6 +14,7 @@ export default function PackageSummary({item}: {item: Package}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const {credits, singlePricePaise, savingPaise} = item;
+  const isConsult = item.type === 'consult';
   return (
     <>
       <PriceHeading
@@ -22,7 +23,10 @@ export default function PackageSummary({item}: {item: Package}): ReactElement {
       />
       <IconLine
         icon={PARTS_BY_TYPE[item.type].icon}
-        text={`${credits} × ${format.localize(item.itemName)}`}
+        text={t(isConsult ? 'packages.consultCredits' : 'packages.credits', {
+          credits,
+          name: format.localize(item.itemName),
+        })}
       />
       <IconLine
         icon="event"
@@ -38,15 +42,10 @@ export default function PackageSummary({item}: {item: Package}): ReactElement {
           </Text>
         )}
         <Text variant="small" color="muted">
-          {t(
-            item.type === 'consult'
-              ? 'packages.lowestFee'
-              : 'packages.singlePrice',
-            {
-              total: format.money(credits * singlePricePaise),
-              price: format.money(singlePricePaise),
-            },
-          )}
+          {t(isConsult ? 'packages.lowestFee' : 'packages.singlePrice', {
+            total: format.money(credits * singlePricePaise),
+            price: format.money(singlePricePaise),
+          })}
         </Text>
       </Card>
     </>

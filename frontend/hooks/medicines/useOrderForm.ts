@@ -1,3 +1,4 @@
+import {toOrderLine} from '@kushalam/domain/care/medicineOrders';
 import {bookingRoutes, type Booking} from '@kushalam/domain/contract/bookings';
 import {
   newMedicineOrderSchema,
@@ -61,7 +62,7 @@ export function useOrderForm(
       const lines = [
         ...prescription.options
           .filter(option => option.isIncluded)
-          .map(option => option.line),
+          .map(option => toOrderLine(option.medicine)),
         ...typedLines.filter(line => line !== null),
       ];
       // The server reads an empty `lines` as the whole prescription, unticked medicines included.

@@ -1,6 +1,7 @@
-import {toOrderLine} from '@kushalam/domain/care/medicineOrders';
-import type {OrderLine} from '@kushalam/domain/contract/pharmacy';
-import {prescriptionRoutes} from '@kushalam/domain/contract/prescriptions';
+import {
+  prescriptionRoutes,
+  type PrescribedMedicine,
+} from '@kushalam/domain/contract/prescriptions';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
 import type {PrescriptionRecord} from '../../utils/medicineOrders';
@@ -11,7 +12,7 @@ export interface PrescriptionChoice {
   selectRecord: (record: PrescriptionRecord | undefined) => void;
   query: UseQueryResult;
   /** Empty for an uploaded prescription. */
-  options: {line: OrderLine; isIncluded: boolean}[];
+  options: {medicine: PrescribedMedicine; isIncluded: boolean}[];
   setIncluded: (index: number, isIncluded: boolean) => void;
   /** True if the family lets quoting pharmacies see an uploaded prescription. */
   isShown: boolean;
@@ -41,7 +42,7 @@ export function usePrescriptionChoice(
     },
     query,
     options: (query.data?.medicines ?? []).map((medicine, index) => ({
-      line: toOrderLine(medicine),
+      medicine,
       isIncluded: !excludedIndexes.includes(index),
     })),
     setIncluded: (index, isIncluded) =>

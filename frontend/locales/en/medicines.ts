@@ -25,6 +25,8 @@ export const medicines = {
     remove: 'Remove the prescription',
     none: 'There is no prescription in Records yet. Add a photo or PDF of one.',
     upload: 'Add a new prescription',
+    days_one: '{{count}} day',
+    days_other: '{{count}} days',
     show: 'Show it to the pharmacies',
     showHint:
       'They see all of it, the name too. Or keep it private and type the medicines.',

@@ -5,6 +5,8 @@ export const packages = {
   onSale: 'Buy a package',
   finished: 'Earlier packages',
   none: 'No package is on sale at present',
+  credits: '{{credits}} × {{name}}',
+  consultCredits: '{{credits}} × {{name}} consult',
   validity_one: 'Valid for {{count}} day',
   validity_other: 'Valid for {{count}} days',
   saving: 'You save {{amount}}',

@@ -7,6 +7,8 @@ export const packages: typeof english = {
   onSale: 'पैकेज खरीदें',
   finished: 'पुराने पैकेज',
   none: 'अभी कोई पैकेज उपलब्ध नहीं है',
+  credits: '{{credits}} × {{name}}',
+  consultCredits: '{{credits}} × {{name}} से सलाह',
   validity_one: '{{count}} दिन तक मान्य',
   validity_other: '{{count}} दिन तक मान्य',
   saving: '{{amount}} की बचत',

@@ -7,6 +7,8 @@ export const packages: typeof english = {
   onSale: 'ప్యాకేజీ కొనండి',
   finished: 'పాత ప్యాకేజీలు',
   none: 'ప్రస్తుతం ప్యాకేజీలు లేవు',
+  credits: '{{credits}} × {{name}}',
+  consultCredits: '{{credits}} × {{name}} కన్సల్టేషన్',
   validity_one: '{{count}} రోజు చెల్లుతుంది',
   validity_other: '{{count}} రోజులు చెల్లుతుంది',
   saving: '{{amount}} ఆదా',
