@@ -107,6 +107,17 @@ test('a family is told when the call opens, 5 minutes before the slot', async ()
   expect(await listNotices(father, 'call_open')).toHaveLength(1);
 });
 
+test("a doctor's next action is the call only once it is open", async () => {
+  const {doctor, createConfirmed, advanceTo} =
+    await createConsultScenario(server);
+  await createConfirmed();
+  const getNextAction = async () =>
+    (await doctor.call(jobRoutes.getWorklist)).visitsToday[0].nextAction;
+  expect(await getNextAction()).toBeNull();
+  await advanceTo(0, '15:55');
+  expect(await getNextAction()).toBe('join_call');
+});
+
 test('an outsider cannot join a call', async () => {
   const id = await (await createConsultScenario(server)).createStarted();
   for (const outsider of [await signUp(server), await createDoctor(server)]) {

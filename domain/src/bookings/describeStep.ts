@@ -6,7 +6,11 @@ import {
 } from '../language';
 import {formatRupees} from '../money';
 import {toIndiaDate, type Instant} from '../time';
-import {DETAIL_TEXTS, PAYMENT_METHOD_NAMES} from './data/checkoutTexts';
+import {
+  DETAIL_TEXTS,
+  PAID_WITH_CREDIT,
+  PAYMENT_METHOD_NAMES,
+} from './data/checkoutTexts';
 import {getEntry, type JourneyTexts} from './journey';
 import type {JourneyItem, StepDetail} from './journeyState';
 
@@ -53,6 +57,9 @@ export function getStepTitle(
   step: string,
   {amountPaise, method = 'upi'}: StepDetail,
 ): LocalizedText {
+  if (method === 'credit') {
+    return PAID_WITH_CREDIT;
+  }
   const {title} = getEntry(journey.texts.steps, step);
   if (amountPaise === undefined) {
     return title;

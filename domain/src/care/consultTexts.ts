@@ -1,8 +1,7 @@
-import {CONSULT_TEXTS} from '../bookings/data/consultTexts';
 import type {ConsultMode} from '../contract/consults';
 import type {Frequency} from '../contract/prescriptions';
 import type {Specialty} from '../contract/providers';
-import {createLocalizedText, type LocalizedText} from '../language';
+import type {LocalizedText} from '../language';
 
 export const SPECIALTY_NAMES: Record<Specialty, LocalizedText> = {
   general_medicine: {
@@ -19,14 +18,6 @@ export const SPECIALTY_NAMES: Record<Specialty, LocalizedText> = {
   psychiatry: {en: 'Psychiatrist', hi: 'मनोचिकित्सक', te: 'మానసిక వైద్యులు'},
   nutrition: {en: 'Nutritionist', hi: 'डाइटीशियन', te: 'డైటీషియన్'},
 };
-
-/** "Consult: Heart specialist". */
-export function getConsultName(specialty: Specialty): LocalizedText {
-  return createLocalizedText(
-    language =>
-      `${CONSULT_TEXTS.typeName[language]}: ${SPECIALTY_NAMES[specialty][language]}`,
-  );
-}
 
 export const CONSULT_MODE_NAMES: Record<ConsultMode, LocalizedText> = {
   video: {en: 'Video', hi: 'वीडियो', te: 'వీడియో'},

@@ -1,18 +1,15 @@
 import {z} from 'zod';
 import {localizedTextSchema} from '../language';
-import {
-  consultDetailsSchema,
-  newConsultNowSchema,
-  newConsultSchema,
-} from './consults';
+import {newBookingSchema, typeDetailsSchema} from './bookingTypes';
 import {idParamsSchema, idSchema, paiseSchema, timestampSchema} from './fields';
-import {newHomeCareBookingSchema, vitalsSchema} from './homeCare';
-import {availabilitySchema, newLabBookingSchema} from './labs';
+import {availabilitySchema} from './labs';
 import {createPageSchema, pageQuerySchema} from './page';
 import {paymentSchema} from './payments';
-import {newMedicineOrderSchema, orderDetailsSchema} from './pharmacy';
-import {slotIdSchema} from './providers';
 import {defineRoute} from './route';
+import {nextStepSchema, timelineEntrySchema} from './timeline';
+
+export type {TypeDetails} from './bookingTypes';
+export type {NextStep, Party, TimelineEntry} from './timeline';
 
 export const BOOKING_TYPES = [
   'consult',
@@ -40,15 +37,6 @@ export type BookingStatus = z.infer<typeof bookingStatusSchema>;
 export const BOOKING_GROUPS = ['needs_you', 'upcoming', 'past'] as const;
 export type BookingGroup = (typeof BOOKING_GROUPS)[number];
 
-/** `system` is Kushalam itself, or the payment gateway. */
-export const partySchema = z.enum([
-  'family',
-  'provider',
-  'operations',
-  'system',
-]);
-export type Party = z.infer<typeof partySchema>;
-
 /**
  * `reschedule`, `new_window`, `recollect` and `change_provider` call `rescheduleBooking`.
  * `cancel` and `refund` (the remedy for a provider's failure) call `cancelBooking`.
@@ -68,45 +56,6 @@ export const BOOKING_ACTIONS = [
   'book_again',
 ] as const;
 export type BookingAction = (typeof BOOKING_ACTIONS)[number];
-
-// Step and action names are open sets, so that an older app accepts a newer server's response.
-
-export const timelineEntrySchema = z.object({
-  /** Unique within the timeline. */
-  key: z.string(),
-  step: z.string(),
-  /** `current` is the newest step of an unfinished booking. */
-  state: z.enum(['done', 'current', 'upcoming']),
-  /** True for a step at which something went wrong. */
-  isProblem: z.boolean(),
-  title: localizedTextSchema,
-  /** The reason, sample number, new time or gateway reference. */
-  detail: localizedTextSchema.nullable(),
-  /** Who took the step. Null for an automatic or upcoming step. */
-  actorName: localizedTextSchema.nullable(),
-  /** Null for an upcoming step. */
-  occurredAt: timestampSchema.nullable(),
-  /** For an upcoming step whose due time is known. */
-  dueAt: timestampSchema.nullable(),
-  /** The record that the step opens. */
-  recordId: idSchema.nullable(),
-});
-export type TimelineEntry = z.infer<typeof timelineEntrySchema>;
-
-export const nextStepSchema = z.object({
-  step: z.string(),
-  /** Reads well before a time: "Report due". */
-  title: localizedTextSchema,
-  /** "Nothing for you to do", or what the reader can do. */
-  hint: localizedTextSchema,
-  owner: partySchema,
-  dueAt: timestampSchema,
-  /** The first promise. It differs from `dueAt` after the provider gave a new time. */
-  firstDueAt: timestampSchema,
-  /** True once the first promise has passed. */
-  isOverdue: z.boolean(),
-});
-export type NextStep = z.infer<typeof nextStepSchema>;
 
 export const bookingItemSchema = z.object({
   /** The catalogue id. */
@@ -181,18 +130,6 @@ export const visitDetailsSchema = z.object({
 });
 export type VisitDetails = z.infer<typeof visitDetailsSchema>;
 
-/** Each is present only for its booking type, and never in the payer's view. */
-export const typeDetailsSchema = z.object({
-  slotId: slotIdSchema.optional(),
-  consult: consultDetailsSchema.optional(),
-  /** A home care visit's readings, oldest first. */
-  vitals: z.array(vitalsSchema).optional(),
-  /** The care assistant's note at check-out. */
-  visitNote: z.string().optional(),
-  order: orderDetailsSchema.optional(),
-});
-export type TypeDetails = z.infer<typeof typeDetailsSchema>;
-
 export const bookingSchema = bookingSummarySchema.extend({
   ...visitDetailsSchema.shape,
   ...typeDetailsSchema.shape,
@@ -218,16 +155,8 @@ export const bookingSchema = bookingSummarySchema.extend({
 });
 export type Booking = z.infer<typeof bookingSchema>;
 
-const newBookingSchema = z.discriminatedUnion('type', [
-  newConsultSchema,
-  newConsultNowSchema,
-  newLabBookingSchema,
-  newHomeCareBookingSchema,
-  newMedicineOrderSchema,
-]);
-export type NewBooking = z.infer<typeof newBookingSchema>;
-
 const bookingRoute = {access: ['patient'], params: idParamsSchema} as const;
+const stepRoute = {...bookingRoute, method: 'POST', idempotent: true} as const;
 
 export const bookingRoutes = {
   createBooking: defineRoute({
@@ -261,28 +190,22 @@ export const bookingRoutes = {
     response: bookingSchema,
   }),
   payWithCredit: defineRoute({
-    ...bookingRoute,
-    method: 'POST',
+    ...stepRoute,
     path: '/bookings/:id/credit',
     summary: 'Pay for a booking with the package credit that expires soonest',
-    idempotent: true,
     response: bookingSchema,
   }),
   rateConsult: defineRoute({
-    ...bookingRoute,
-    method: 'POST',
+    ...stepRoute,
     path: '/bookings/:id/rating',
     summary: 'Rate a completed consult, once',
-    idempotent: true,
     body: z.object({stars: z.int('required').min(1).max(5)}),
     response: bookingSchema,
   }),
   acceptQuote: defineRoute({
-    ...bookingRoute,
-    method: 'POST',
+    ...stepRoute,
     path: '/quotes/:id/accept',
     summary: "Choose the quote that sets an unpaid medicine order's price",
-    idempotent: true,
     response: bookingSchema,
   }),
   attachPrescription: defineRoute({
@@ -301,11 +224,9 @@ export const bookingRoutes = {
     response: refundQuoteSchema,
   }),
   cancelBooking: defineRoute({
-    ...bookingRoute,
-    method: 'POST',
+    ...stepRoute,
     path: '/bookings/:id/cancel',
     summary: 'Cancel a booking, if the refund is still the expected amount',
-    idempotent: true,
     /** A mismatch is the `refund_changed` problem, whose `details` is the new quote. */
     body: z.object({
       expectedRefundPaise: paiseSchema,
@@ -321,11 +242,9 @@ export const bookingRoutes = {
     response: availabilitySchema,
   }),
   rescheduleBooking: defineRoute({
-    ...bookingRoute,
-    method: 'POST',
+    ...stepRoute,
     path: '/bookings/:id/reschedule',
     summary: 'Move a booking to a new window or slot at the same price',
-    idempotent: true,
     body: z.object({
       startsAt: timestampSchema,
       /** True for the `change_provider` action. */

@@ -4,11 +4,10 @@ import {PROVIDER_ROLES} from '../roles';
 import {normalizeDigits} from '../text';
 import {
   bookingTypeSchema,
-  timelineEntrySchema,
   trackingSchema,
-  typeDetailsSchema,
   visitDetailsSchema,
 } from './bookings';
+import {typeDetailsSchema} from './bookingTypes';
 import {
   createRequiredTextSchema,
   createTextSchema,
@@ -26,6 +25,7 @@ import {visitWindowSchema} from './labs';
 import {consultNoteSchema} from './prescriptions';
 import {CONSULTANT_KINDS} from './providers';
 import {defineRoute} from './route';
+import {timelineEntrySchema} from './timeline';
 
 // A job is a booking as its provider sees it, and has the booking's id.
 

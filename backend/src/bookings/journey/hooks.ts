@@ -1,9 +1,9 @@
 import type {BookingEvent} from '@kushalam/domain/bookings/timeline';
+import type {BookingType} from '@kushalam/domain/contract/bookings';
 import type {
-  BookingType,
   NewBooking,
   TypeDetails,
-} from '@kushalam/domain/contract/bookings';
+} from '@kushalam/domain/contract/bookingTypes';
 import type {Availability, VisitWindow} from '@kushalam/domain/contract/labs';
 import type {Context} from '../../platform/context';
 import type {Queryable, Transaction} from '../../platform/database';

@@ -1,4 +1,7 @@
-import {listAllowedActions} from '@kushalam/domain/bookings/applyStep';
+import {
+  checkStep,
+  listAllowedActions,
+} from '@kushalam/domain/bookings/applyStep';
 import {PROVIDER_HINTS} from '@kushalam/domain/bookings/data/checkoutTexts';
 import {listDelayOptions} from '@kushalam/domain/bookings/delays';
 import {getEntry} from '@kushalam/domain/bookings/journey';
@@ -41,10 +44,14 @@ function toProviderStep(nextStep: NextStep): NextStep {
   };
 }
 
-function getNextAction(booking: StoredBooking): string | null {
+function getNextAction(booking: StoredBooking, now: Date): string | null {
   const journey = getJourney(booking.type);
   const [milestone] = listRemainingMilestones(journey, booking);
-  if (booking.waitOwner !== 'provider' || !milestone) {
+  if (
+    booking.waitOwner !== 'provider' ||
+    !milestone ||
+    checkStep(journey, booking, milestone, 'provider', now)
+  ) {
     return null;
   }
   return getEntry(journey.steps, milestone).action ?? null;
@@ -62,7 +69,7 @@ export function toJobSummary(
     patientGender: job.patientGender,
     locality: job.address?.locality ?? null,
     sampleNumber: job.sampleNumber,
-    nextAction: getNextAction(job),
+    nextAction: getNextAction(job, now),
   };
 }
 

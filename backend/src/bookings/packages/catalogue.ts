@@ -1,4 +1,4 @@
-import {getConsultName} from '@kushalam/domain/care/consultTexts';
+import {SPECIALTY_NAMES} from '@kushalam/domain/care/consultTexts';
 import type {Package} from '@kushalam/domain/contract/packages';
 import {specialtySchema} from '@kushalam/domain/contract/providers';
 import type {LocalizedText} from '@kushalam/domain/language';
@@ -28,6 +28,7 @@ export async function listPackagesOnSale(
   );
   return rows.map(row => ({
     ...row,
-    itemName: row.itemName ?? getConsultName(specialtySchema.parse(row.itemId)),
+    itemName:
+      row.itemName ?? SPECIALTY_NAMES[specialtySchema.parse(row.itemId)],
   }));
 }

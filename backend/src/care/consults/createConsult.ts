@@ -1,5 +1,5 @@
 import {CONSULT_NOW_TEXTS} from '@kushalam/domain/bookings/data/consultTexts';
-import {getConsultName} from '@kushalam/domain/care/consultTexts';
+import {SPECIALTY_NAMES} from '@kushalam/domain/care/consultTexts';
 import {parseSlotId} from '@kushalam/domain/care/slots';
 import type {
   NewConsult,
@@ -74,7 +74,7 @@ export async function createConsult(
   const booking = await insertConsult(transaction, userId, body, {
     item: {
       id: specialty,
-      name: getConsultName(specialty),
+      name: SPECIALTY_NAMES[specialty],
       pricePaise: feePaise,
     },
     slotProviderId: providerId,

@@ -1,6 +1,6 @@
 import {getCallOpeningTime} from '@kushalam/domain/bookings/consultJourney';
 import {isCancelled} from '@kushalam/domain/bookings/journeyState';
-import type {TypeDetails} from '@kushalam/domain/contract/bookings';
+import type {TypeDetails} from '@kushalam/domain/contract/bookingTypes';
 import {
   CONSULT_MODES,
   type ConsultDetails,

@@ -16,6 +16,7 @@ import {
   receiveSample,
   startTrip,
 } from '../actions/bookings';
+import {sendMessage} from '../actions/chat';
 import type {DevServer} from '../DevServer';
 import type {Demo} from './seedPeople';
 
@@ -103,7 +104,29 @@ function listPlans(server: DevServer, demo: Demo): BookingPlan[] {
     memberId: demo.motherMemberId,
     testIds: ['lipid_profile'],
     startsAt: findWindowStart('after', addHoursToNow(14), true),
-    listSteps: listAcceptanceSteps,
+    listSteps: bookedAt => [
+      ...listAcceptanceSteps(bookedAt),
+      {
+        time: addMinutes(bookedAt, 14),
+        take: id =>
+          sendMessage(
+            server,
+            daughter,
+            id,
+            'Please ring the bell twice. My mother takes a while to reach the door.',
+          ),
+      },
+      {
+        time: addMinutes(bookedAt, 21),
+        take: id =>
+          sendMessage(
+            server,
+            lab,
+            id,
+            'Of course. We will also call ten minutes before we arrive.',
+          ),
+      },
+    ],
   };
   const offered: BookingPlan = {
     memberId: demo.childMemberId,

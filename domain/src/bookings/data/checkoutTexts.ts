@@ -15,11 +15,13 @@ export const OPERATIONS_NAME: LocalizedText = {
   te: 'కుశలం సహాయ బృందం',
 };
 
-export const PAYMENT_METHOD_NAMES: Record<
-  PaymentMethod | 'credit',
-  LocalizedText
-> = {
-  credit: {en: 'package credit', hi: 'पैकेज क्रेडिट', te: 'ప్యాకేజీ క్రెడిట్'},
+export const PAID_WITH_CREDIT: LocalizedText = {
+  en: 'Paid with a package credit',
+  hi: 'पैकेज क्रेडिट से भुगतान हुआ',
+  te: 'ప్యాకేజీ క్రెడిట్‌తో చెల్లించారు',
+};
+
+export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, LocalizedText> = {
   upi: {en: 'UPI', hi: 'UPI', te: 'UPI'},
   card: {en: 'card', hi: 'कार्ड', te: 'కార్డు'},
 };
