@@ -142,7 +142,7 @@ test('an alarming reading gives the assistant the emergency card, offline too, a
   await phone.setAirplaneMode(true);
   await saveReadings(page, {'Upper BP': '210', 'Lower BP': '118'});
   const dialog = page.getByRole('dialog');
-  await expect(dialog).toContainText('210/118 mmHg · Very high');
+  await expect(dialog).toContainText('210/118 mmHgVery high');
   await checkScreen(phone);
   await getButton(dialog.getByTestId('alarm-card'), /112/).click();
   await phone.expectDialled('112');

@@ -5,12 +5,11 @@ import {
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
-import {useLanguage} from '../../hooks/useLanguage';
 import {colors} from '../../theme';
-import {joinDetails} from '../../utils/bookings';
 import Card from '../Card';
 import Text from '../Text';
 import EmergencyCallButtons from '../emergency/EmergencyCallButtons';
+import ReadingTile from './ReadingTile';
 
 /** The emergency card for the alarming readings in `vitals`. Draws nothing if there are none. */
 export default function AlarmCard({
@@ -19,7 +18,6 @@ export default function AlarmCard({
   vitals: VitalValues[];
 }): ReactElement | null {
   const {t} = useTranslation();
-  const language = useLanguage();
   const readings = vitals.flatMap(listAlarmingReadings);
   if (readings.length === 0) {
     return null;
@@ -29,13 +27,8 @@ export default function AlarmCard({
       <Text variant="heading" headingLevel={2} color="red">
         {t('homeCare.alarm.title')}
       </Text>
-      {readings.map(({name, value, unit, alarm}, index) => (
-        <Text key={index} variant="bodyStrong">
-          {joinDetails([
-            `${name[language]} ${value} ${unit}`,
-            alarm && t(`homeCare.alarm.${alarm}`),
-          ])}
-        </Text>
+      {readings.map((reading, index) => (
+        <ReadingTile key={index} tone="white" reading={reading} />
       ))}
       <EmergencyCallButtons />
       <Text variant="small">{t('homeCare.alarm.doNotWait')}</Text>

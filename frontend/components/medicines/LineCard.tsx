@@ -1,12 +1,7 @@
 import type {PropsWithChildren, ReactElement} from 'react';
 import type {Control, FieldValues, Path} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
-import {StyleSheet} from 'react-native';
-import {spacing} from '../../theme';
-import Card from '../Card';
-import IconButton from '../IconButton';
-import Row from '../Row';
-import Text from '../Text';
+import RemovableCard from '../RemovableCard';
 import TextField from '../TextField';
 
 interface LineCardProps<
@@ -31,20 +26,11 @@ export default function LineCard<Input extends FieldValues, Output>({
 }: LineCardProps<Input, Output>): ReactElement {
   const {t} = useTranslation();
   const number = index + 1;
-  const title = t('medicines.line.title', {number});
   return (
-    <Card role="group" aria-label={title} tone="white">
-      <Row justify="space-between" style={styles.header}>
-        <Text variant="bodyStrong" color="forest">
-          {title}
-        </Text>
-        <IconButton
-          variant="plain"
-          icon="delete-outline"
-          label={t('medicines.line.remove', {number})}
-          onPress={onRemove}
-        />
-      </Row>
+    <RemovableCard
+      title={t('medicines.line.title', {number})}
+      removeLabel={t('medicines.line.remove', {number})}
+      onRemove={onRemove}>
       <TextField
         control={control}
         name={namePath}
@@ -60,10 +46,6 @@ export default function LineCard<Input extends FieldValues, Output>({
         autoCapitalize="none"
       />
       {children}
-    </Card>
+    </RemovableCard>
   );
 }
-
-const styles = StyleSheet.create({
-  header: {marginVertical: -spacing.md, marginRight: -spacing.md},
-});

@@ -1,9 +1,7 @@
 import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import QueryView from '../../components/QueryView';
-import Screen from '../../components/Screen';
+import UnavailableItemScreen from '../../components/bookings/UnavailableItemScreen';
 import VisitCheckout from '../../components/bookings/VisitCheckout';
 import {useCheckout} from '../../hooks/bookings/useCheckout';
 import {useVisitDraft} from '../../hooks/bookings/useVisitDraft';
@@ -29,21 +27,15 @@ export default function HomeCareCheckoutScreen({
   );
   const checkout = useCheckout();
 
-  // "Book again" can name a service that has since left the catalogue.
   if (!service) {
     return (
-      <Screen title={t('bookings.types.home_care')}>
-        <QueryView query={catalogue}>
-          {() => (
-            <EmptyState
-              picture="search"
-              title={t('homeCare.unavailable')}
-              actionLabel={t('homeCare.chooseAnother')}
-              onAction={() => navigation.popTo('HomeCare', {memberId})}
-            />
-          )}
-        </QueryView>
-      </Screen>
+      <UnavailableItemScreen
+        title={t('bookings.types.home_care')}
+        catalogue={catalogue}
+        message={t('homeCare.unavailable')}
+        actionLabel={t('homeCare.chooseAnother')}
+        onAction={() => navigation.popTo('HomeCare', {memberId})}
+      />
     );
   }
   return (

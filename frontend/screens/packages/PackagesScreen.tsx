@@ -1,8 +1,7 @@
 import type {Package, PackageCredit} from '@kushalam/domain/contract/packages';
 import type {Payment} from '@kushalam/domain/contract/payments';
-import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import type {ScrollView} from 'react-native';
 import Button from '../../components/Button';
 import Card from '../../components/Card';
 import EmptyState from '../../components/EmptyState';
@@ -26,7 +25,6 @@ export default function PackagesScreen(): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const query = usePackages();
-  const scrollView = useRef<ScrollView>(null);
   const [selectedItem, setSelectedItem] = useState<Package | null>(null);
   const [payment, setPayment] = useState<Payment | null>(null);
   const {items = [], credits = [], pendingPayment} = query.data ?? {};
@@ -38,9 +36,7 @@ export default function PackagesScreen(): ReactElement {
   }
 
   // The payment's status is at the top, and Buy may be far below it.
-  useEffect(() => {
-    scrollView.current?.scrollTo({y: 0, animated: false});
-  }, [payment]);
+  const scrollView = useScrollReset(payment?.id);
 
   function showPayment(startedPayment: Payment): void {
     setSelectedItem(null);
