@@ -17,8 +17,13 @@ CREATE TABLE users (
   privacy_notice_version integer,
   privacy_agreed_at timestamptz,
   muted_categories text[] NOT NULL DEFAULT '{}',
-  deletion_due_at timestamptz
+  deletion_due_at timestamptz,
+  -- A number that never agreed to the privacy notice is forgotten once its sessions have expired.
+  expires_at timestamptz GENERATED ALWAYS AS (
+    CASE WHEN name IS NULL THEN (last_active_at AT TIME ZONE 'UTC' + interval '90 days') AT TIME ZONE 'UTC' END
+  ) STORED
 );
+CREATE INDEX ON users (expires_at) WHERE expires_at IS NOT NULL;
 CREATE INDEX ON users (deletion_due_at) WHERE deletion_due_at IS NOT NULL;
 
 CREATE TABLE sessions (

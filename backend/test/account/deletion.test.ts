@@ -5,6 +5,7 @@ import {
 } from '@kushalam/dev-server/actions/bookings';
 import {createFamily, revokeConsent} from '@kushalam/dev-server/actions/family';
 import {
+  createPhoneNumber,
   createProvider,
   signIn,
   signUp,
@@ -141,4 +142,11 @@ test('a refund that the gateway refuses for 30 days is paid before the purge', a
     ),
   ).toEqual([{state: 'refunded'}]);
   expect(await findTraces(server, [holder.name])).toEqual([]);
+});
+
+test('a visitor who never finishes signing up is forgotten after 90 days', async () => {
+  const phone = createPhoneNumber();
+  await signIn(server, phone);
+  await server.advanceClock(90 * DAY_MINUTES);
+  expect(await findTraces(server, [phone])).toEqual([]);
 });

@@ -51,10 +51,14 @@ export default function AbhaCardView({
     gender && t(`common.genders.${gender}`),
     dob && format.date(dob),
   ];
+  // A family often enters a shorter name than ABDM holds, so the name alone is not evidence.
+  const isOtherPerson =
+    matchPatientName(name, member) === 'mismatch' &&
+    dob?.slice(0, 4) !== member.dob.slice(0, 4);
 
   return (
     <>
-      {matchPatientName(name, member) === 'mismatch' && (
+      {isOtherPerson && (
         <Callout
           icon="info-outline"
           message={t('abha.otherName', {name, memberName: member.name})}

@@ -22,6 +22,6 @@ export function createAuthFeature(context: Context): Feature {
       createEndpoint(context, authRoutes.createProfile, createProfile),
       createEndpoint(context, authRoutes.updateCurrentUser, updateCurrentUser),
     ],
-    expiringTables: ['sessions'],
+    expiringTables: ['sessions', 'users'],
   };
 }

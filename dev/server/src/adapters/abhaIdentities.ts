@@ -19,7 +19,7 @@ export const ABHA_IDENTITIES: AbhaIdentity[] = [
   {
     abhaNumber: '91000011112224',
     abhaAddress: 'asha@abdm',
-    name: 'Asha Kolli',
+    name: 'Asha',
     dob: '1986-04-12',
     gender: 'female',
     mobile: '+919000000001',
@@ -28,7 +28,7 @@ export const ABHA_IDENTITIES: AbhaIdentity[] = [
   {
     abhaNumber: '91000033334442',
     abhaAddress: 'ramarao@abdm',
-    name: 'Ramarao Kolli',
+    name: 'Ramarao',
     dob: '1954-08-15',
     gender: 'male',
     mobile: '+919000000002',
@@ -37,7 +37,7 @@ export const ABHA_IDENTITIES: AbhaIdentity[] = [
   {
     abhaNumber: null,
     abhaAddress: 'lakshmi@abdm',
-    name: 'Lakshmi Kolli',
+    name: 'Lakshmi',
     dob: '1959-08-03',
     gender: 'female',
     mobile: '+919000000003',
