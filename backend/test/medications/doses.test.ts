@@ -129,15 +129,20 @@ test("a daughter is told at once of her father's log", async () => {
   expect(await waitForEvent('medication.changed')).toEqual({});
 });
 
-test('a dose taken offline counts although the medicine was stopped meanwhile', async () => {
-  const {logDose, editMedication, listDoses} = await createCourse(server);
-  await editMedication({active: false});
-  await advanceClockTo(server, '11:00');
+test.each(['07:30', '08:30'])(
+  'a dose taken offline counts although the medicine was stopped at %s',
+  async time => {
+    const {logDose, editMedication, listDoses} = await createCourse(server);
+    await advanceClockTo(server, time);
+    await editMedication({dose: '2 tablets'});
+    await editMedication({active: false});
+    await advanceClockTo(server, '11:00');
 
-  await logDose('taken');
+    await logDose('taken');
 
-  expect(await listDoses()).toMatchObject([{state: 'taken'}]);
-});
+    expect(await listDoses()).toMatchObject([{state: 'taken'}]);
+  },
+);
 
 test.each(['scheduledAt', 'loggedAt'])(
   'a log whose %s is next week is refused',

@@ -126,6 +126,15 @@ test('moving a taken dose to a later hour does not ask for it twice that day', a
   ]);
 });
 
+test('stopping a medicine withdraws the dose that is due', async () => {
+  const {editMedication, listDoses} = await createCourse(server);
+  await advanceClockTo(server, '08:30');
+
+  await editMedication({active: false});
+
+  expect(await listDoses()).toEqual([]);
+});
+
 test('the days on which a medicine was stopped do not count as missed after resuming', async () => {
   const {editMedication, logDose, getAdherence} = await createCourse(server);
   await logDose('taken');

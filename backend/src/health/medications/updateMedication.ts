@@ -2,11 +2,12 @@ import type {
   Medication,
   medicationRoutes,
 } from '@kushalam/domain/contract/medications';
+import {MISSED_AFTER_MINUTES} from '@kushalam/domain/medications/doses';
 import {
   getEditStart,
   isUnfinished,
 } from '@kushalam/domain/medications/schedule';
-import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
+import {addMinutes, fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
@@ -37,6 +38,19 @@ async function checkEdit(
   }
 }
 
+/** Nobody may be asked to take a stopped medicine. Returns a version that still accepts an offline log for these doses. */
+async function withdrawDueDoses(
+  transaction: Transaction,
+  previous: MedicationRow,
+): Promise<MedicationRow> {
+  await transaction.query(
+    'DELETE FROM dose_logs WHERE medication_id = $1 AND state IS NULL',
+    [previous.id],
+  );
+  const dueSince = addMinutes(transaction.now, -MISSED_AFTER_MINUTES);
+  return {...previous, scheduledAfter: dueSince.toISOString()};
+}
+
 async function saveEdit(
   transaction: Transaction,
   previous: MedicationRow,
@@ -45,6 +59,9 @@ async function saveEdit(
   const {now} = transaction;
   const {id, name, dose, times, startDate, endDate, active} = edited;
   await recordDueDoses(transaction, [previous]);
+  const version = active
+    ? previous
+    : await withdrawDueDoses(transaction, previous);
   const {storedDoseCount} = await transaction.queryOne<{
     storedDoseCount: number;
   }>(
@@ -69,7 +86,7 @@ async function saveEdit(
       endDate,
       active,
       scheduledAfter,
-      previous,
+      version,
     ],
   );
   await recordDueDoses(transaction, [{...edited, scheduledAfter}]);
