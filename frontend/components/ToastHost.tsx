@@ -17,14 +17,20 @@ const MIN_FOOTER_HEIGHT = 76;
 interface ToastCardProps {
   title: string;
   message?: string;
+  isCritical?: boolean;
   onPress: () => void;
 }
 
-function ToastCard({title, message, onPress}: ToastCardProps): ReactElement {
+function ToastCard({
+  title,
+  message,
+  isCritical,
+  onPress,
+}: ToastCardProps): ReactElement {
   const {t} = useTranslation();
   useAnnouncement(message ? `${title}. ${message}` : title);
   return (
-    <View style={styles.toast}>
+    <View style={[styles.toast, isCritical && styles.critical]}>
       <View role="status" style={styles.status}>
         <Touchable onPress={onPress} style={styles.text}>
           <Text variant="bodyStrong" color="white">
@@ -52,6 +58,10 @@ const TOAST_CONFIG: ToastConfig = {
   success: () => null,
   info: ({isVisible, text1 = '', text2, onPress}) =>
     isVisible && <ToastCard title={text1} message={text2} onPress={onPress} />,
+  error: ({isVisible, text1 = '', text2, onPress}) =>
+    isVisible && (
+      <ToastCard isCritical title={text1} message={text2} onPress={onPress} />
+    ),
 };
 
 export default function ToastHost(): ReactElement {
@@ -77,6 +87,7 @@ const styles = StyleSheet.create({
     right: 0,
     pointerEvents: 'box-none',
   },
+  critical: {backgroundColor: colors.red},
   status: {flex: 1},
   text: {
     justifyContent: 'center',

@@ -26,9 +26,14 @@ export function openNoticeTarget(target: NoticeTarget): void {
   }
 }
 
-/** True if `target` is a booking whose live timeline is on the screen. */
-export function isTimelineOpen(target: NoticeTarget): boolean {
+/** True if the focused screen already shows `target` live. */
+export function isTargetShown(target: NoticeTarget): boolean {
   const route = navigationRef.getCurrentRoute();
+  if (target.type === 'critical_result') {
+    return route?.name === 'CriticalResult'
+      ? route.params.criticalResultId === target.id
+      : String(route?.name) === 'Home';
+  }
   return (
     (target.type === 'booking' || target.type === 'job') &&
     (route?.name === 'BookingDetail' || route?.name === 'JobDetail') &&

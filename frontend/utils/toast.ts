@@ -8,6 +8,7 @@ interface ToastOptions {
   title: string;
   message?: string;
   onPress?: () => void;
+  isCritical?: boolean;
   /** True while the screen says the same thing. Such a toast is skipped, or hidden after navigating. */
   isRedundant?: () => boolean;
 }
@@ -18,6 +19,7 @@ export function showToast({
   title,
   message,
   onPress,
+  isCritical,
   isRedundant,
 }: ToastOptions): void {
   if (isRedundant?.()) {
@@ -25,7 +27,7 @@ export function showToast({
   }
   isLatestToastRedundant = isRedundant;
   Toast.show({
-    type: 'info',
+    type: isCritical ? 'error' : 'info',
     text1: title,
     text2: message,
     visibilityTime: message ? 6000 : 3000,

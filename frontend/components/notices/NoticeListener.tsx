@@ -3,7 +3,7 @@ import {useDevice} from '../../device/DeviceContext';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useNewNotice, useOpenNotice} from '../../hooks/useNotices';
 import {
-  isTimelineOpen,
+  isTargetShown,
   openNoticeTarget,
 } from '../../navigation/openNoticeTarget';
 import {hideToast, showToast} from '../../utils/toast';
@@ -19,8 +19,9 @@ export default function NoticeListener(): null {
       title: notice.title[language],
       message: notice.body[language],
       onPress: () => openNotice(notice),
-      // The toast would cover the step that it announces.
-      isRedundant: () => isTimelineOpen(notice.target),
+      isCritical: notice.target.type === 'critical_result',
+      // The toast would cover what it announces.
+      isRedundant: () => isTargetShown(notice.target),
     });
   });
   useEffect(

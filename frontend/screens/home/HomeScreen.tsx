@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {useRef, type ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions, type ScrollView} from 'react-native';
 import EasySections from '../../components/home/EasySections';
 import FamilySections from '../../components/home/FamilySections';
 import HomeHeader from '../../components/home/HomeHeader';
@@ -9,6 +9,7 @@ import ScreenFrame from '../../components/ScreenFrame';
 import ScrollBody from '../../components/ScrollBody';
 import {useDevice} from '../../device/DeviceContext';
 import {useEasyHome} from '../../hooks/useEasyHome';
+import {useLiveEvent} from '../../hooks/useLiveEvent';
 import {useMembers, useSelectedMember} from '../../hooks/useMembers';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
 import {spacing} from '../../theme';
@@ -25,13 +26,16 @@ export default function HomeScreen(): ReactElement {
   const refreshAll = useRefreshAll();
   const isEasy = useEasyHome().isEnabled;
   const switcher = !isEasy && member && <ProfileSwitcher member={member} />;
+  const scrollRef = useRef<ScrollView>(null);
+  // A critical result has no toast on Home, so its card must come into view.
+  useLiveEvent('critical.changed', () => scrollRef.current?.scrollTo({y: 0}));
 
   return (
     <ScreenFrame
       isHome
       query={members}
       header={<HomeHeader>{isSwitcherPinned && switcher}</HomeHeader>}>
-      <ScrollBody onRefresh={refreshAll} style={styles.body}>
+      <ScrollBody ref={scrollRef} onRefresh={refreshAll} style={styles.body}>
         <CriticalResultCards />
         {!isSwitcherPinned && switcher}
         {isEasy ? <EasySections /> : <FamilySections />}
