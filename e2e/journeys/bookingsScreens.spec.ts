@@ -99,7 +99,9 @@ test.describe('in Telugu at 320 px', () => {
     await page.getByRole('tab', {name: bookings.list.title}).click();
     await checkScreen(phone);
 
-    await getButton(page, labs.choose).click();
+    await getButton(page, bookings.list.emptyAction).click();
+    await checkScreen(phone);
+    await getButton(page.getByRole('dialog'), bookings.types.lab).click();
     await page.getByRole('checkbox', {name: /₹749/}).first().click();
     await checkScreen(phone);
 
@@ -167,7 +169,7 @@ test.describe('in Telugu at 320 px', () => {
 
     await collectSample(lab, id);
     await publishReport(lab, id);
-    await expect(getButton(page, bookings.detail.openReport)).toBeVisible();
+    await expect(getButton(page, bookings.byType.lab.openRecord)).toBeVisible();
     await checkScreen(phone);
   });
 
@@ -220,14 +222,14 @@ test.describe('in Telugu at 320 px', () => {
     await expect(page.getByTestId('offer')).toHaveCount(2);
     await checkScreen(phone);
     await page
-      .getByRole('checkbox', {name: `24 ${jobs.sections.visitsToday}`})
+      .getByRole('checkbox', {name: `24 ${jobs.byType.lab.visitsToday}`})
       .click();
     await checkScreen(phone);
     await page
-      .getByRole('checkbox', {name: `14 ${jobs.sections.reportsDue}`})
+      .getByRole('checkbox', {name: `14 ${jobs.byType.lab.reportsDue}`})
       .click();
     await expect(
-      page.getByRole('heading', {name: jobs.sections.reportsDue}),
+      page.getByRole('heading', {name: jobs.byType.lab.reportsDue}),
     ).toBeInViewport();
     await checkScreen(phone);
   });

@@ -6,11 +6,9 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {NoteForm} from '../../hooks/consults/useNoteForm';
 import {useLanguage} from '../../hooks/useLanguage';
-import {spacing} from '../../theme';
-import Card from '../Card';
 import ChoiceField from '../ChoiceField';
 import ConfirmDialog from '../ConfirmDialog';
-import IconButton from '../IconButton';
+import RemovableCard from '../RemovableCard';
 import Row from '../Row';
 import Text from '../Text';
 import TextField from '../TextField';
@@ -33,18 +31,10 @@ export default function MedicineFields({
   const title = t('consults.medicine.title', {number: index + 1});
 
   return (
-    <Card role="group" aria-label={title} tone="white" style={styles.card}>
-      <Row justify="space-between" style={styles.header}>
-        <Text variant="bodyStrong" color="forest">
-          {title}
-        </Text>
-        <IconButton
-          variant="plain"
-          icon="delete-outline"
-          label={t('consults.remove', {name: title})}
-          onPress={genericName ? () => setIsRemovalOpen(true) : onRemove}
-        />
-      </Row>
+    <RemovableCard
+      title={title}
+      removeLabel={t('consults.remove', {name: title})}
+      onRemove={genericName ? () => setIsRemovalOpen(true) : onRemove}>
       <TextField
         control={control}
         name={`${path}.genericName`}
@@ -95,12 +85,10 @@ export default function MedicineFields({
         onConfirm={onRemove}
         onCancel={() => setIsRemovalOpen(false)}
       />
-    </Card>
+    </RemovableCard>
   );
 }
 
 const styles = StyleSheet.create({
-  card: {gap: spacing.md},
-  header: {marginVertical: -spacing.sm, marginRight: -spacing.sm},
   half: {flex: 1},
 });

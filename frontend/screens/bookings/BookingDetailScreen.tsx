@@ -1,5 +1,4 @@
-import {useEffect, useRef, type ReactElement} from 'react';
-import type {ScrollView} from 'react-native';
+import type {ReactElement} from 'react';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import ScrollBody from '../../components/ScrollBody';
@@ -7,6 +6,7 @@ import BookingTracker from '../../components/bookings/BookingTracker';
 import BookingChatButton from '../../components/chat/BookingChatButton';
 import {useBooking} from '../../hooks/bookings/useBookings';
 import {useTrackingHeader} from '../../hooks/bookings/useTrackingHeader';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import type {ScreenProps} from '../../navigation/routes';
 
 export default function BookingDetailScreen({
@@ -14,13 +14,10 @@ export default function BookingDetailScreen({
 }: ScreenProps<'BookingDetail'>): ReactElement {
   const query = useBooking(route.params.bookingId);
   const header = useTrackingHeader(query.data);
-  const scrollView = useRef<ScrollView>(null);
   const {status, startsAt, amountPaise, isPayerView} = query.data ?? {};
 
   // Cancel, Reschedule and an order's quotes are further down, and their outcome is the headline at the top.
-  useEffect(() => {
-    scrollView.current?.scrollTo({y: 0, animated: false});
-  }, [status, startsAt, amountPaise]);
+  const scrollView = useScrollReset([status, startsAt, amountPaise].join());
 
   return (
     <Screen

@@ -2,9 +2,7 @@ import {getPreparation} from '@kushalam/domain/bookings/labTests';
 import {duplicateTestsSchema, labRoutes} from '@kushalam/domain/contract/labs';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import EmptyState from '../../components/EmptyState';
-import QueryView from '../../components/QueryView';
-import Screen from '../../components/Screen';
+import UnavailableItemScreen from '../../components/bookings/UnavailableItemScreen';
 import VisitCheckout from '../../components/bookings/VisitCheckout';
 import DuplicateWarning from '../../components/labs/DuplicateWarning';
 import {useCheckout} from '../../hooks/bookings/useCheckout';
@@ -38,21 +36,15 @@ export default function LabCheckoutScreen({
   // The member for whom the user has accepted the duplicate warning.
   const [duplicateMemberId, setDuplicateMemberId] = useState<string>();
 
-  // "Book again" can name a test that has since left the catalogue.
   if (tests.length < testIds.length) {
     return (
-      <Screen title={t('labs.checkoutTitle')}>
-        <QueryView query={catalogue}>
-          {() => (
-            <EmptyState
-              picture="search"
-              title={t('labs.unavailable')}
-              actionLabel={t('labs.choose')}
-              onAction={() => navigation.popTo('LabTests', {memberId})}
-            />
-          )}
-        </QueryView>
-      </Screen>
+      <UnavailableItemScreen
+        title={t('labs.checkoutTitle')}
+        catalogue={catalogue}
+        message={t('labs.unavailable')}
+        actionLabel={t('labs.choose')}
+        onAction={() => navigation.popTo('LabTests', {memberId})}
+      />
     );
   }
   return (
