@@ -160,6 +160,9 @@ export default function RecordDetailScreen({
 
 const styles = StyleSheet.create({
   medicines: {flexGrow: 0, maxHeight: '50%'},
-  medicinesContent: {paddingHorizontal: spacing.lg},
+  medicinesContent: {
+    paddingHorizontal: spacing.lg,
+    paddingVertical: spacing.sm,
+  },
   mainAction: {flex: 1},
 });

@@ -8,15 +8,15 @@ export const criticalResultNotice: NoticeTemplate<AlertVariables> = {
   name: 'critical_result',
   en: ({patientName, providerName, providerPhone}) => ({
     title: `Urgent: a result for ${patientName} needs a doctor now`,
-    body: `Call ${providerName} on ${providerPhone} and open the Kushalam app. If they are unwell, call 112.`,
+    body: `Call ${providerName} on ${providerPhone}. If ${patientName} is unwell, call 112. The result is in the Kushalam app.`,
   }),
   hi: ({patientName, providerName, providerPhone}) => ({
     title: `ज़रूरी: ${patientName} का एक नतीजा अभी डॉक्टर को दिखाएँ`,
-    body: `${providerName} को ${providerPhone} पर फ़ोन करें और कुशलम ऐप खोलें। तबीयत ख़राब हो तो 112 पर फ़ोन करें।`,
+    body: `${providerName} को ${providerPhone} पर फ़ोन करें। तबीयत ख़राब हो तो 112 पर फ़ोन करें। नतीजा कुशलम ऐप में है।`,
   }),
   te: ({patientName, providerName, providerPhone}) => ({
     title: `అత్యవసరం: ${patientName} ఫలితం ఒకటి వెంటనే డాక్టర్‌కు చూపించాలి`,
-    body: `${providerPhone} నంబర్‌లో ${providerName}కు ఫోన్ చేసి, కుశలం యాప్ తెరవండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి.`,
+    body: `${providerPhone} నంబర్‌లో ${providerName}కు ఫోన్ చేయండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి. ఫలితం కుశలం యాప్‌లో ఉంది.`,
   }),
 };
 
