@@ -1,6 +1,6 @@
 import {
   listAlarmingReadings,
-  type VitalValues,
+  type PatientVitals,
 } from '@kushalam/domain/care/vitals';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -15,7 +15,7 @@ import ReadingTile from './ReadingTile';
 export default function AlarmCard({
   vitals,
 }: {
-  vitals: VitalValues[];
+  vitals: PatientVitals[];
 }): ReactElement | null {
   const {t} = useTranslation();
   const readings = vitals.flatMap(listAlarmingReadings);

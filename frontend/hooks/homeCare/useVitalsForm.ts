@@ -1,11 +1,12 @@
 import {
   listAlarmingReadings,
-  type VitalValues,
+  type PatientVitals,
 } from '@kushalam/domain/care/vitals';
 import {vitalsFormSchema} from '@kushalam/domain/contract/homeCare';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {useState} from 'react';
 import type {z} from 'zod';
+import {useJob} from '../jobs/useJobs';
 import {useApiMutation} from '../useApiMutation';
 import {useSchemaForm, type SchemaForm} from '../useSchemaForm';
 
@@ -16,7 +17,7 @@ export type VitalsForm = SchemaForm<
 
 /** Readings with an alarming value, which are sent only after the assistant confirms them. */
 interface AlarmReview {
-  values: VitalValues;
+  values: PatientVitals;
   error: unknown;
   confirm: () => void;
   cancel: () => void;
@@ -26,9 +27,10 @@ export function useVitalsForm(
   bookingId: string,
   onSaved: () => void,
 ): {form: VitalsForm; alarmReview: AlarmReview | null; isSubmitted: boolean} {
-  const [alarmingValues, setAlarmingValues] = useState<VitalValues | null>(
+  const [alarmingValues, setAlarmingValues] = useState<PatientVitals | null>(
     null,
   );
+  const job = useJob(bookingId).data;
   const step = useApiMutation(jobRoutes.recordVitals, {onSuccess: onSaved});
   const params = {id: bookingId};
   const form = useSchemaForm(vitalsFormSchema, {
@@ -41,9 +43,13 @@ export function useVitalsForm(
       sugarMgdl: '',
     },
     async onSubmit(values) {
-      if (listAlarmingReadings(values).length > 0) {
+      if (!job) {
+        return;
+      }
+      const vitals = {...values, patientAge: job.patientAge};
+      if (listAlarmingReadings(vitals).length > 0) {
         step.reset();
-        setAlarmingValues(values);
+        setAlarmingValues(vitals);
       } else {
         await step.mutateAsync({params, body: values});
       }
