@@ -16,6 +16,7 @@ import PurchaseSheet from '../../components/packages/PurchaseSheet';
 import PurchaseStatus from '../../components/packages/PurchaseStatus';
 import {usePackages} from '../../hooks/bookings/usePackages';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useScrollReset} from '../../hooks/useScrollReset';
 
 function isFinished({remaining, isExpired}: PackageCredit): boolean {
   return remaining === 0 || isExpired;
