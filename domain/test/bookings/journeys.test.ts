@@ -41,6 +41,13 @@ describe.each(Object.entries(JOURNEYS))('the %s journey', (_type, journey) => {
     expect(withoutText.map(stage => stage.name)).toEqual([]);
   });
 
+  test('a family that paid with a credit is promised no money', () => {
+    const hints = waitingStages
+      .map(({wait}) => journey.texts.waits[wait.step])
+      .flatMap(text => [text?.hint, text?.overdue?.hint]);
+    expect(JSON.stringify(hints)).not.toMatch(/money|पैसे|డబ్బు/);
+  });
+
   test('a payer can be refunded late money in every stage', () => {
     const steps = [
       'paid_late',

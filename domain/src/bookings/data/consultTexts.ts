@@ -180,9 +180,9 @@ export const CONSULT_TEXTS = {
     provider_joined: {
       title: JOIN_DUE,
       hint: {
-        en: 'The call opens 5 minutes before the start. If the consultant does not join, all your money comes back.',
-        hi: 'कॉल 5 मिनट पहले खुलती है। डॉक्टर न जुड़ें तो पूरे पैसे वापस मिलेंगे।',
-        te: 'కాల్ 5 నిమిషాల ముందు తెరుచుకుంటుంది. డాక్టర్ చేరకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది.',
+        en: 'The call opens 5 minutes before the start. If the consultant does not join, you get a full refund.',
+        hi: 'कॉल 5 मिनट पहले खुलती है। डॉक्टर न जुड़ें तो पूरा रिफ़ंड मिलेगा।',
+        te: 'కాల్ 5 నిమిషాల ముందు తెరుచుకుంటుంది. డాక్టర్ చేరకపోతే పూర్తి రీఫండ్ వస్తుంది.',
       },
     },
     patient_joined: {
@@ -200,9 +200,9 @@ export const CONSULT_TEXTS = {
         te: 'చీటీ లేదా సలహా గడువు',
       },
       hint: {
-        en: 'If it does not come by then, all your money comes back',
-        hi: 'तब तक न आए तो पूरे पैसे वापस मिलेंगे',
-        te: 'అప్పటికి రాకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
+        en: 'If it does not come by then, you get a full refund',
+        hi: 'तब तक न आए तो पूरा रिफ़ंड मिलेगा',
+        te: 'అప్పటికి రాకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
   },
@@ -246,17 +246,17 @@ export const CONSULT_NOW_TEXTS = {
     confirmed: {
       title: CONFIRMATION_DUE,
       hint: {
-        en: 'If no doctor accepts by then, all your money comes back',
-        hi: 'तब तक डॉक्टर न मिले तो पूरे पैसे वापस मिलेंगे',
-        te: 'అప్పటికి డాక్టర్ దొరకకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
+        en: 'If no doctor accepts by then, you get a full refund',
+        hi: 'तब तक डॉक्टर न मिले तो पूरा रिफ़ंड मिलेगा',
+        te: 'అప్పటికి డాక్టర్ దొరకకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
     provider_joined: {
       title: JOIN_DUE,
       hint: {
-        en: 'If the doctor does not join, all your money comes back',
-        hi: 'डॉक्टर न जुड़ें तो पूरे पैसे वापस मिलेंगे',
-        te: 'డాక్టర్ చేరకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
+        en: 'If the doctor does not join, you get a full refund',
+        hi: 'डॉक्टर न जुड़ें तो पूरा रिफ़ंड मिलेगा',
+        te: 'డాక్టర్ చేరకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
   },

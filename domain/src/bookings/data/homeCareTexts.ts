@@ -167,9 +167,9 @@ export const HOME_CARE_TEXTS = {
     confirmed: {
       title: CONFIRMATION_DUE,
       hint: {
-        en: 'If no assistant accepts by then, all your money comes back',
-        hi: 'तब तक सहायक न मिले तो पूरे पैसे वापस मिलेंगे',
-        te: 'అప్పటికి సహాయకులు దొరకకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
+        en: 'If no assistant accepts by then, you get a full refund',
+        hi: 'तब तक सहायक न मिले तो पूरा रिफ़ंड मिलेगा',
+        te: 'అప్పటికి సహాయకులు దొరకకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
     checked_in: {
@@ -187,9 +187,9 @@ export const HOME_CARE_TEXTS = {
           te: 'సహాయకులు సమయానికి రాలేదు',
         },
         hint: {
-          en: 'You can wait, choose a new time or another assistant, or get your money back',
-          hi: 'इंतज़ार करें, नया समय या दूसरे सहायक चुनें, या पैसे वापस लें',
-          te: 'వేచి ఉండవచ్చు, కొత్త సమయం లేదా వేరే సహాయకులను ఎంచుకోవచ్చు, లేదా డబ్బు వెనక్కి తీసుకోవచ్చు',
+          en: 'You can wait, choose a new time or another assistant, or take a refund',
+          hi: 'इंतज़ार करें, नया समय या दूसरे सहायक चुनें, या रिफ़ंड लें',
+          te: 'వేచి ఉండవచ్చు, కొత్త సమయం లేదా వేరే సహాయకులను ఎంచుకోవచ్చు, లేదా రీఫండ్ తీసుకోవచ్చు',
         },
       },
     },
@@ -208,9 +208,9 @@ export const HOME_CARE_TEXTS = {
           te: 'విజిట్ నోట్ ఆలస్యమవుతోంది',
         },
         hint: {
-          en: 'Call the assistant, or get your money back',
-          hi: 'सहायक को फ़ोन करें या पैसे वापस लें',
-          te: 'సహాయకులకు ఫోన్ చేయండి లేదా డబ్బు వెనక్కి తీసుకోండి',
+          en: 'Call the assistant, or take a refund',
+          hi: 'सहायक को फ़ोन करें या रिफ़ंड लें',
+          te: 'సహాయకులకు ఫోన్ చేయండి లేదా రీఫండ్ తీసుకోండి',
         },
       },
     },

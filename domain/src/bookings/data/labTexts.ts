@@ -277,9 +277,9 @@ export const LAB_TEXTS = {
     confirmed: {
       title: CONFIRMATION_DUE,
       hint: {
-        en: 'If no lab accepts by then, all your money comes back',
-        hi: 'तब तक लैब न मिली तो पूरे पैसे वापस मिलेंगे',
-        te: 'అప్పటికి ల్యాబ్ దొరకకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
+        en: 'If no lab accepts by then, you get a full refund',
+        hi: 'तब तक लैब न मिली तो पूरा रिफ़ंड मिलेगा',
+        te: 'అప్పటికి ల్యాబ్ దొరకకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
     collected: {
@@ -297,9 +297,9 @@ export const LAB_TEXTS = {
           te: 'శాంపిల్ తీసేవారు సమయానికి రాలేదు',
         },
         hint: {
-          en: 'You can wait, choose a new time or another lab, or get your money back',
-          hi: 'इंतज़ार करें, नया समय या दूसरी लैब चुनें, या पैसे वापस लें',
-          te: 'వేచి ఉండవచ్చు, కొత్త సమయం లేదా వేరే ల్యాబ్ ఎంచుకోవచ్చు, లేదా డబ్బు వెనక్కి తీసుకోవచ్చు',
+          en: 'You can wait, choose a new time or another lab, or take a refund',
+          hi: 'इंतज़ार करें, नया समय या दूसरी लैब चुनें, या रिफ़ंड लें',
+          te: 'వేచి ఉండవచ్చు, కొత్త సమయం లేదా వేరే ల్యాబ్ ఎంచుకోవచ్చు, లేదా రీఫండ్ తీసుకోవచ్చు',
         },
       },
     },
@@ -314,9 +314,9 @@ export const LAB_TEXTS = {
           te: 'రిపోర్ట్ ఆలస్యమవుతోంది',
         },
         hint: {
-          en: 'You can wait or get your money back. A report that comes later still reaches you.',
-          hi: 'इंतज़ार करें या पैसे वापस लें। बाद में आई रिपोर्ट भी आपको मिलेगी।',
-          te: 'వేచి ఉండవచ్చు లేదా డబ్బు వెనక్కి తీసుకోవచ్చు. తర్వాత వచ్చే రిపోర్ట్ కూడా మీకు అందుతుంది.',
+          en: 'You can wait or take a refund. A report that comes later still reaches you.',
+          hi: 'इंतज़ार करें या रिफ़ंड लें। बाद में आई रिपोर्ट भी आपको मिलेगी।',
+          te: 'వేచి ఉండవచ్చు లేదా రీఫండ్ తీసుకోవచ్చు. తర్వాత వచ్చే రిపోర్ట్ కూడా మీకు అందుతుంది.',
         },
       },
     },

@@ -191,9 +191,9 @@ export const MEDICINE_TEXTS = {
           te: 'మందులు ఆలస్యమవుతున్నాయి',
         },
         hint: {
-          en: 'You can wait or get your money back',
-          hi: 'इंतज़ार करें या पैसे वापस लें',
-          te: 'వేచి ఉండవచ్చు లేదా డబ్బు వెనక్కి తీసుకోవచ్చు',
+          en: 'You can wait or take a refund',
+          hi: 'इंतज़ार करें या रिफ़ंड लें',
+          te: 'వేచి ఉండవచ్చు లేదా రీఫండ్ తీసుకోవచ్చు',
         },
       },
     },

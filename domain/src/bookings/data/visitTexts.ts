@@ -93,9 +93,9 @@ export const VISIT_TEXTS = {
     refund_chosen: {
       title: CHOICE_DUE,
       hint: {
-        en: 'Choose a new time, or all your money comes back',
-        hi: 'नया समय चुनें, नहीं तो पूरे पैसे वापस मिलेंगे',
-        te: 'కొత్త సమయం ఎంచుకోండి, లేకపోతే మొత్తం డబ్బు వెనక్కి వస్తుంది',
+        en: 'Choose a new time, or you get a full refund',
+        hi: 'नया समय चुनें, नहीं तो पूरा रिफ़ंड मिलेगा',
+        te: 'కొత్త సమయం ఎంచుకోండి, లేకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
     new_window_booked: {

@@ -35,9 +35,9 @@ export const BOOKING_PROBLEMS = {
   },
   no_other_provider: {
     status: 409,
-    en: 'Nobody else serves this address. Choose a new time or take your money back.',
-    hi: 'इस पते पर कोई और सेवा नहीं देता। नया समय चुनें या पैसे वापस लें।',
-    te: 'ఈ చిరునామాకు వేరెవరూ రారు. కొత్త సమయం ఎంచుకోండి లేదా డబ్బు వెనక్కి తీసుకోండి.',
+    en: 'Nobody else serves this address. Choose a new time or take a refund.',
+    hi: 'इस पते पर कोई और सेवा नहीं देता। नया समय चुनें या रिफ़ंड लें।',
+    te: 'ఈ చిరునామాకు వేరెవరూ రారు. కొత్త సమయం ఎంచుకోండి లేదా రీఫండ్ తీసుకోండి.',
   },
   provider_not_eligible: {
     status: 409,
