@@ -118,6 +118,18 @@ test("a doctor's next action is the call only once it is open", async () => {
   expect(await getNextAction()).toBe('join_call');
 });
 
+test("a doctor who waits for the patient keeps the consult in today's list", async () => {
+  const {doctor, createConfirmed, advanceTo} =
+    await createConsultScenario(server);
+  const id = await createConfirmed();
+  await advanceTo(0, '16:00');
+  await recordJoins(server, id, [doctor]);
+  expect(await doctor.call(jobRoutes.getWorklist)).toMatchObject({
+    visitsToday: [{id}],
+    later: [],
+  });
+});
+
 test('an outsider cannot join a call', async () => {
   const id = await (await createConsultScenario(server)).createStarted();
   for (const outsider of [await signUp(server), await createDoctor(server)]) {

@@ -54,6 +54,10 @@ function getSection(job: StoredBooking, now: Date): Section {
   if (job.finishedAt) {
     return 'finished';
   }
+  if (job.stage === 'provider_waiting') {
+    // The family owes the next step, but the provider is in the call.
+    return 'visitsToday';
+  }
   if (job.waitOwner !== 'provider') {
     return 'later';
   }
