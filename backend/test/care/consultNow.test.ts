@@ -52,6 +52,19 @@ test('a family can queue with no doctor online, and is told so', async () => {
   });
 });
 
+test('a doctor who leaves the toggle on is online only while their app reads the queue', async () => {
+  const {daughter, advanceTo} = await createScenario(server);
+  const doctor = await createOnlineDoctor();
+  const countOnlineDoctors = async () =>
+    (await daughter.call(consultRoutes.getConsultNow)).onlineDoctorCount;
+  await advanceTo(0, '10:09');
+  expect(await countOnlineDoctors()).toBe(1);
+  await advanceTo(0, '10:10');
+  expect(await countOnlineDoctors()).toBe(0);
+  await doctor.call(consultRoutes.getQueue);
+  expect(await countOnlineDoctors()).toBe(1);
+});
+
 test('a family that no doctor accepts is refunded 10 minutes after paying, and told of 112', async () => {
   const {daughter, readBooking, advanceTo, listRefunds} =
     await createScenario(server);

@@ -4,7 +4,7 @@ import type {
   consultRoutes,
   Queue,
 } from '@kushalam/domain/contract/consults';
-import {getAge} from '@kushalam/domain/time';
+import {addMinutes, getAge} from '@kushalam/domain/time';
 import type {StepChange} from '../../bookings/journey/hooks';
 import {createBookingNotice} from '../../bookings/journey/messages';
 import {isOffered} from '../../bookings/visits/updateVisit';
@@ -16,16 +16,22 @@ import {publishEvent} from '../../platform/live/publishEvent';
 import {PATIENT_WAITING_TITLE} from './messages';
 
 const MAX_LISTED_PATIENT_COUNT = 50;
+/** A doctor whose app has not read the queue for this long is offline. */
+const PRESENCE_TIMEOUT_MINUTES = 10;
 
-export const FROM_ONLINE_DOCTORS = `
+const FROM_ON_DEMAND_DOCTORS = `
   FROM consultants JOIN providers ON providers.user_id = consultants.provider_id
   WHERE on_demand AND verification = 'verified'`;
 
-export function getConsultNow({database}: Context): Promise<ConsultNow> {
+/** $1 is the time now. */
+export const COUNT_ONLINE_DOCTORS = `SELECT count(*) ${FROM_ON_DEMAND_DOCTORS} AND online_until > $1`;
+
+export function getConsultNow({database, clock}: Context): Promise<ConsultNow> {
   return database.queryOne(
-    `SELECT fee_paise AS "feePaise", (SELECT count(*) ${FROM_ONLINE_DOCTORS}) AS "onlineDoctorCount",
+    `SELECT fee_paise AS "feePaise", (${COUNT_ONLINE_DOCTORS}) AS "onlineDoctorCount",
             (SELECT count(*) FROM consults WHERE queue_number IS NOT NULL) AS "waitingCount"
      FROM consult_now_fee`,
+    [clock.now()],
   );
 }
 
@@ -52,13 +58,15 @@ export const SELECT_DOCTOR_STATE = `
           WHERE provider_id = $1 AND type = 'consult_now' AND finished_at IS NULL) AS "currentJobId"
   FROM consultants WHERE provider_id = $1`;
 
+/** Also serves as the doctor's heartbeat. */
 export async function getQueue(
   context: Context,
   {user}: {user: {id: string}},
 ): Promise<Queue> {
   const doctor = await context.database.queryOne<Omit<Queue, 'items'>>(
-    SELECT_DOCTOR_STATE,
-    [user.id],
+    `WITH heartbeat AS (UPDATE consultants SET online_until = $2 WHERE provider_id = $1 AND on_demand)
+     ${SELECT_DOCTOR_STATE}`,
+    [user.id, addMinutes(context.clock.now(), PRESENCE_TIMEOUT_MINUTES)],
   );
   return {
     ...doctor,
@@ -107,7 +115,7 @@ export async function updateQueue(
   );
   await publishPositions(transaction);
   const {userIds} = await transaction.queryOne<{userIds: string[]}>(
-    `SELECT ARRAY(SELECT provider_id ${FROM_ONLINE_DOCTORS}) AS "userIds"`,
+    `SELECT ARRAY(SELECT provider_id ${FROM_ON_DEMAND_DOCTORS}) AS "userIds"`,
   );
   await publishEvent(
     transaction,

@@ -11,7 +11,7 @@ import type {StoredBooking} from '../../bookings/journey/storedBooking';
 import type {Queryable} from '../../platform/database';
 import {getSlotId} from './bookedSlot';
 import {CONSULTANT_COLUMNS, CONSULTANT_TABLES} from './calendar';
-import {FROM_ONLINE_DOCTORS} from './queue';
+import {COUNT_ONLINE_DOCTORS} from './queue';
 
 interface ConsultRow extends Pick<
   ConsultDetails,
@@ -24,17 +24,17 @@ interface ConsultRow extends Pick<
 // $3 is CONSULT_MODES. The mode is the weaker of the two sides' strongest.
 const SELECT_CONSULT = `
   SELECT slot_provider_id AS "slotProviderId", rating,
-    (SELECT held_until FROM slot_reservations WHERE booking_id = $1 AND held_until > $4) AS "heldUntil",
+    (SELECT held_until FROM slot_reservations WHERE booking_id = $4 AND held_until > $1) AS "heldUntil",
     (SELECT to_json(consultant) FROM (
        SELECT ${CONSULTANT_COLUMNS} FROM ${CONSULTANT_TABLES} WHERE users.id = coalesce(slot_provider_id, $2)
      ) consultant) AS consultant,
     (SELECT ($3::text[])[min(strength)] FROM (
-       SELECT max(array_position($3::text[], mode)) AS strength FROM call_joins WHERE booking_id = $1 GROUP BY party
+       SELECT max(array_position($3::text[], mode)) AS strength FROM call_joins WHERE booking_id = $4 GROUP BY party
      ) side HAVING count(*) = 2) AS mode,
     CASE WHEN queue_number IS NOT NULL THEN json_build_object(
       'position', (SELECT count(*) FROM consults other WHERE other.queue_number <= consults.queue_number),
-      'onlineDoctorCount', (SELECT count(*) ${FROM_ONLINE_DOCTORS})) END AS queue
-  FROM consults WHERE id = $1`;
+      'onlineDoctorCount', (${COUNT_ONLINE_DOCTORS})) END AS queue
+  FROM consults WHERE id = $4`;
 
 export async function readConsultDetails(
   database: Queryable,
@@ -44,10 +44,10 @@ export async function readConsultDetails(
   const [{slotProviderId, rating, queue, ...consult}, attachments] =
     await Promise.all([
       database.queryOne<ConsultRow>(SELECT_CONSULT, [
-        booking.id,
+        now,
         booking.providerId,
         CONSULT_MODES,
-        now,
+        booking.id,
       ]),
       party === 'provider' && isCancelled(booking)
         ? []
