@@ -10,6 +10,7 @@ import {
 } from '@kushalam/dev-server/actions/homeCare';
 import {getRecord} from '@kushalam/dev-server/actions/reports';
 import {criticalResultRoutes} from '@kushalam/domain/contract/criticalResults';
+import {familyRoutes} from '@kushalam/domain/contract/family';
 import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {expect, test} from 'vitest';
@@ -96,6 +97,26 @@ test('a family is alerted once to an alarming reading, before the check-out', as
     (await daughter.call(criticalResultRoutes.listCriticalResults)).items,
   ).toMatchObject([{values: [{test: 'Oxygen', value: '85', flag: 'low'}]}]);
   expect(await listNotices(daughter, 'critical_result')).toHaveLength(1);
+});
+
+test("a mother is alerted to her toddler's oxygen, and not to a toddler's usual pulse or pressure", async () => {
+  const {assistant, daughter} = await createVisit();
+  const child = await daughter.call(familyRoutes.addMember, {
+    body: {name: 'Ishaan', dob: '2025-06-01', relation: 'son'},
+  });
+  const {id} = await createConfirmedHomeCare(daughter, assistant, {
+    memberId: child.id,
+  });
+  await checkIn(assistant, id);
+  await recordVitals(assistant, id, {
+    bpSys: 88,
+    bpDia: 50,
+    pulse: 135,
+    spo2: 85,
+  });
+  expect(
+    (await daughter.call(criticalResultRoutes.listCriticalResults)).items,
+  ).toMatchObject([{values: [{test: 'Oxygen'}]}]);
 });
 
 test('an assistant who enters 98.6 is told that it is Fahrenheit', async () => {

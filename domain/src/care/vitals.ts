@@ -1,4 +1,5 @@
 import type {LocalizedText} from '../language';
+import {ADULT_AGE} from '../time';
 
 export const VITAL_FIELDS = [
   'bpSys',
@@ -12,6 +13,9 @@ export type VitalField = (typeof VITAL_FIELDS)[number];
 
 /** A field is null if it was not measured. */
 export type VitalValues = Record<VitalField, number | null>;
+
+/** `patientAge` is in whole years at the time of measurement. */
+export type PatientVitals = VitalValues & {patientAge?: number};
 
 interface VitalLimits {
   /** Values outside `min` and `max` are refused. */
@@ -31,6 +35,38 @@ export const VITAL_LIMITS: Record<VitalField, VitalLimits> = {
   tempC: {min: 25, max: 45, alarmLow: 35, alarmHigh: 39.5},
   sugarMgdl: {min: 10, max: 1000, alarmLow: 54, alarmHigh: 400},
 };
+
+/** A healthy child has a faster pulse and a lower pressure. The first row that fits overrides `VITAL_LIMITS`. */
+const CHILD_LIMITS: {
+  maxAge: number;
+  limits: Partial<Record<VitalField, Partial<VitalLimits>>>;
+}[] = [
+  {
+    maxAge: 0,
+    limits: {
+      bpSys: {alarmLow: 59},
+      bpDia: {alarmLow: 25},
+      pulse: {alarmHigh: 206},
+    },
+  },
+  {
+    maxAge: 5,
+    limits: {
+      bpSys: {alarmLow: 70},
+      bpDia: {alarmLow: 30},
+      pulse: {alarmHigh: 180},
+    },
+  },
+  {
+    maxAge: 11,
+    limits: {
+      bpSys: {alarmLow: 80},
+      bpDia: {alarmLow: 35},
+      pulse: {alarmHigh: 150},
+    },
+  },
+  {maxAge: ADULT_AGE - 1, limits: {bpSys: {alarmLow: 85}}},
+];
 
 /** Returns the Celsius value of a temperature that is possible only in Fahrenheit, or else null. */
 export function convertFahrenheit(temperature: number): number | null {
@@ -77,10 +113,14 @@ export const VITAL_SIGNS: {
 
 function getAlarm(
   field: VitalField,
-  values: VitalValues,
+  values: PatientVitals,
 ): VitalReading['alarm'] {
   const value = values[field];
-  const {alarmLow, alarmHigh = Infinity} = VITAL_LIMITS[field];
+  const {patientAge = ADULT_AGE} = values;
+  const {alarmLow, alarmHigh = Infinity} = {
+    ...VITAL_LIMITS[field],
+    ...CHILD_LIMITS.find(({maxAge}) => patientAge <= maxAge)?.limits[field],
+  };
   if (value === null || (value > alarmLow && value < alarmHigh)) {
     return null;
   }
@@ -88,7 +128,7 @@ function getAlarm(
 }
 
 /** Returns the signs that were measured, with both blood pressure figures as one. */
-export function listVitalReadings(values: VitalValues): VitalReading[] {
+export function listVitalReadings(values: PatientVitals): VitalReading[] {
   return VITAL_SIGNS.filter(({fields}) =>
     fields.every(field => values[field] !== null),
   ).map(({fields, name, unit}) => ({
@@ -99,6 +139,6 @@ export function listVitalReadings(values: VitalValues): VitalReading[] {
   }));
 }
 
-export function listAlarmingReadings(values: VitalValues): VitalReading[] {
+export function listAlarmingReadings(values: PatientVitals): VitalReading[] {
   return listVitalReadings(values).filter(reading => reading.alarm);
 }

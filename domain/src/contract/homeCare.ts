@@ -98,6 +98,8 @@ export const vitalsSchema = z.object({
   tempC: z.number().nullable(),
   sugarMgdl: z.int().nullable(),
   measuredAt: timestampSchema,
+  /** In whole years at `measuredAt`. It selects the alarm limits. */
+  patientAge: z.int(),
 });
 export type Vitals = z.infer<typeof vitalsSchema>;
 

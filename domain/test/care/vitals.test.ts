@@ -2,6 +2,13 @@ import {expect, test} from 'vitest';
 import {convertFahrenheit, listAlarmingReadings} from '../../src/care/vitals';
 import {vitalsFormSchema} from '../../src/contract/homeCare';
 
+function listAlarmingValues(input: object, patientAge: number) {
+  return listAlarmingReadings({
+    ...vitalsFormSchema.parse(input),
+    patientAge,
+  }).map(reading => reading.value);
+}
+
 test('an assistant may type readings in any script and leave others blank', () => {
   expect(
     vitalsFormSchema.parse({
@@ -50,9 +57,27 @@ test.each([
     ['90/60', '131', '91', '35', '400'],
   ],
 ])('a family is alerted of %o for %o', (input, expectedValues) => {
-  expect(
-    listAlarmingReadings(vitalsFormSchema.parse(input)).map(
-      reading => reading.value,
-    ),
-  ).toEqual(expectedValues);
+  expect(listAlarmingValues(input, 18)).toEqual(expectedValues);
+});
+
+test.each([
+  [0, {bpSys: 68, bpDia: 36, pulse: 160}],
+  [2, {bpSys: 86, bpDia: 40, pulse: 140}],
+  [6, {bpSys: 90, bpDia: 55, pulse: 118}],
+  [13, {bpSys: 90, bpDia: 60, pulse: 100}],
+])('a healthy child aged %i raises no alarm with %o', (age, input) => {
+  expect(listAlarmingValues(input, age)).toEqual([]);
+});
+
+test("a child's extreme pulse or pressure is alarming", () => {
+  expect(listAlarmingValues({bpSys: 65, bpDia: 40, pulse: 190}, 2)).toEqual([
+    '65/40',
+    '190',
+  ]);
+});
+
+test("a child's oxygen, temperature and sugar have the adult limits", () => {
+  expect(listAlarmingValues({spo2: 91, tempC: 39.5, sugarMgdl: 54}, 2)).toEqual(
+    ['91', '39.5', '54'],
+  );
 });

@@ -1,4 +1,5 @@
 import type {homeCareRoutes, Vitals} from '@kushalam/domain/contract/homeCare';
+import {getAge, type PlainDate} from '@kushalam/domain/time';
 import {requirePatientAccess} from '../../people/access/requirePatientAccess';
 import type {Context} from '../../platform/context';
 import type {Queryable} from '../../platform/database';
@@ -10,14 +11,21 @@ const VITALS_COLUMNS = `
 
 type MemberVitals = Vitals & {memberId: string; recordId: string | null};
 
-export function listVitals(
+export async function listVitals(
   database: Queryable,
   bookingId: string,
 ): Promise<Vitals[]> {
-  return database.query(
-    `SELECT ${VITALS_COLUMNS} FROM vitals WHERE booking_id = $1 ORDER BY sequence`,
+  const rows = await database.query<
+    Omit<Vitals, 'patientAge'> & {dob: PlainDate}
+  >(
+    `SELECT ${VITALS_COLUMNS}, dob FROM vitals JOIN patients ON patients.id = patient_id
+     WHERE booking_id = $1 ORDER BY vitals.sequence`,
     [bookingId],
   );
+  return rows.map(({dob, ...vitals}) => ({
+    ...vitals,
+    patientAge: getAge(dob, vitals.measuredAt),
+  }));
 }
 
 export async function getLatestBloodPressure(
@@ -25,11 +33,15 @@ export async function getLatestBloodPressure(
   {user, params}: RouteRequest<typeof homeCareRoutes.getLatestBloodPressure>,
 ): Promise<{vitals: MemberVitals | null}> {
   const patient = await requirePatientAccess(database, user.id, params.id);
-  const vitals = await database.queryOptional<MemberVitals>(
+  const vitals = await database.queryOptional<Omit<MemberVitals, 'patientAge'>>(
     `SELECT ${VITALS_COLUMNS}, $2::uuid AS "memberId", bookings.record_id AS "recordId"
      FROM vitals JOIN bookings ON bookings.id = booking_id
      WHERE vitals.patient_id = $1 AND bp_sys IS NOT NULL ORDER BY sequence DESC LIMIT 1`,
     [patient.id, params.id],
   );
-  return {vitals: vitals ?? null};
+  return {
+    vitals: vitals
+      ? {...vitals, patientAge: getAge(patient.dob, vitals.measuredAt)}
+      : null,
+  };
 }

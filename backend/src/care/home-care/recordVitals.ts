@@ -4,6 +4,7 @@ import {
 } from '@kushalam/domain/care/vitals';
 import type {Job, jobRoutes} from '@kushalam/domain/contract/jobs';
 import type {Result} from '@kushalam/domain/contract/results';
+import {getAge, type PlainDate} from '@kushalam/domain/time';
 import type {BookingContext} from '../../bookings/journey/hooks';
 import {takeJobStep} from '../../bookings/journey/takeJobStep';
 import {
@@ -36,10 +37,17 @@ export function recordVitals(
 ): Promise<Job> {
   const {user, body} = request;
   const {bpSys, bpDia, pulse, spo2, tempC, sugarMgdl} = body;
-  const criticalResults = listAlarmingReadings(body).map(toCriticalResult);
   return takeJobStep(context, request, {
     step: 'vitals_recorded',
     async prepare(transaction, {id: bookingId, patientId}) {
+      const {dob} = await transaction.queryOne<{dob: PlainDate}>(
+        'SELECT dob FROM patients WHERE id = $1',
+        [patientId],
+      );
+      const patientAge = getAge(dob, transaction.now);
+      const criticalResults = listAlarmingReadings({...body, patientAge}).map(
+        toCriticalResult,
+      );
       if (criticalResults.length > 0 && !body.isAlarmConfirmed) {
         throw new ProblemError('vitals_need_confirmation');
       }
