@@ -183,15 +183,13 @@ describe('the list', () => {
     ]);
   });
 
-  test('a daughter filters by member, type and scope', async () => {
+  test('a daughter filters by member and type', async () => {
     const ids = await createBookingsInListOrder();
     expect(await listIds({memberId: scenario.daughter.memberId})).toEqual([
       ids[1],
     ]);
     expect(await listIds({type: 'consult'})).toEqual([]);
-    expect(await listIds({type: 'lab', scope: 'active'})).toEqual(
-      ids.slice(0, 3),
-    );
+    expect(await listIds({type: 'lab'})).toEqual(ids);
   });
 
   test('a father sees what his daughter booked for him, and not her own', async () => {

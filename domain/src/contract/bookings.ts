@@ -177,8 +177,6 @@ export const bookingRoutes = {
     query: pageQuerySchema.extend({
       memberId: idSchema.optional(),
       type: bookingTypeSchema.optional(),
-      /** `active` leaves out the `past` group. */
-      scope: z.enum(['all', 'active']).default('all'),
     }),
     response: createPageSchema(bookingSummarySchema),
   }),

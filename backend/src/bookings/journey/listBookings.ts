@@ -1,7 +1,6 @@
-import {
-  BOOKING_GROUPS,
-  type BookingSummary,
-  type bookingRoutes,
+import type {
+  BookingSummary,
+  bookingRoutes,
 } from '@kushalam/domain/contract/bookings';
 import type {Page} from '@kushalam/domain/contract/page';
 import {z} from 'zod';
@@ -17,8 +16,8 @@ const FIRST_SORT_KEY = [-1, 0, '00000000-0000-0000-0000-000000000000'];
 
 const PAGE_CLAUSES = `
   AND ($3::text IS NULL OR type = $3)
-  AND list_group <= $4 AND (list_group, list_order, id) > ($6, $7, $8)
-  ORDER BY list_group, list_order, id LIMIT $5`;
+  AND (list_group, list_order, id) > ($5, $6, $7)
+  ORDER BY list_group, list_order, id LIMIT $4`;
 
 // Each member's bookings are read in index order, so the cost follows the page size.
 // Without consent they sort by creation, so that neither order nor cursor reveals their progress.
@@ -39,25 +38,17 @@ const SELECT_PAGE = `
   JOIN bookings ON bookings.id = page.id
   JOIN patients ON patients.id = members.patient_id
   WHERE members.owner_id = $1 AND ($2::uuid IS NULL OR members.id = $2)
-  ORDER BY page.list_group, page.list_order, page.id LIMIT $5`;
+  ORDER BY page.list_group, page.list_order, page.id LIMIT $4`;
 
 export async function listBookings(
   context: BookingContext,
   {user, query}: RouteRequest<typeof bookingRoutes.listBookings>,
 ): Promise<Page<BookingSummary>> {
   const sortKey = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
-  const lastGroup = query.scope === 'active' ? 'upcoming' : 'past';
   const bookings = await queryBookings<Viewer & {listOrder: number}>(
     context,
     SELECT_PAGE,
-    [
-      user.id,
-      query.memberId,
-      query.type,
-      BOOKING_GROUPS.indexOf(lastGroup),
-      query.limit + 1,
-      ...sortKey,
-    ],
+    [user.id, query.memberId, query.type, query.limit + 1, ...sortKey],
   );
   const page = createPage(bookings, query.limit, booking => [
     booking.listGroup,
