@@ -42,6 +42,11 @@ test('a daughter and a doctor see and hear each other, use every control and cha
   await getButton(page, 'Flip camera').click();
   await expectMedia(doctorPage, ['audio', 'video']);
 
+  await getButton(doctorPage, 'Open the booking').click();
+  await expect(doctorPage.getByText(/Tired and very thirsty/)).toBeVisible();
+  await expectMedia(page, ['audio', 'video']);
+  await getButton(doctorPage, 'Back').click();
+
   await getButton(doctorPage, 'Chat').click();
   await writeMessage(doctorPage, 'You are muted.');
   await getButton(page, 'Chat, 1 unread').click();

@@ -2,6 +2,7 @@ import {getFieldErrorMessage} from '@kushalam/domain/contract/problem';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import type {MessageDraft} from '../../hooks/chat/useMessageDraft';
 import {useOpenAttachment} from '../../hooks/chat/useOpenAttachment';
 import {useLanguage} from '../../hooks/useLanguage';
@@ -15,11 +16,15 @@ import TextInput from '../TextInput';
 import AttachmentLink from './AttachmentLink';
 import AttachmentPicker from './AttachmentPicker';
 
+const LINE_HEIGHT = 24;
+
 export default function Composer({draft}: {draft: MessageDraft}): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const openAttachment = useOpenAttachment(null);
   const {attachment, isConnected} = draft;
+  const {useFontScale} = useDevice();
+  const singleLineHeight = TOUCH_TARGET + LINE_HEIGHT * (useFontScale() - 1);
 
   return (
     <View style={styles.composer}>
@@ -57,7 +62,7 @@ export default function Composer({draft}: {draft: MessageDraft}): ReactElement {
             placeholder={t('chat.message')}
             value={draft.text}
             onChangeText={draft.setText}
-            style={[styles.input, !draft.text && styles.emptyInput]}
+            style={[styles.input, !draft.text && {height: singleLineHeight}]}
           />
         </View>
         <IconButton
@@ -90,5 +95,4 @@ const styles = StyleSheet.create({
   },
   field: {flex: 1},
   input: {minHeight: TOUCH_TARGET, maxHeight: 120, paddingVertical: 10},
-  emptyInput: {height: TOUCH_TARGET},
 });
