@@ -43,7 +43,9 @@ test('a daughter and a doctor see and hear each other, use every control and cha
   await expectMedia(doctorPage, ['audio', 'video']);
 
   await getButton(doctorPage, 'Open the booking').click();
-  await expect(doctorPage.getByText(/Tired and very thirsty/)).toBeVisible();
+  await expect(
+    doctorPage.getByRole('main').getByText(/Tired and very thirsty/),
+  ).toBeVisible();
   await expectMedia(page, ['audio', 'video']);
   await getButton(doctorPage, 'Back').click();
 
