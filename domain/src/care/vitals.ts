@@ -15,7 +15,7 @@ export type VitalField = (typeof VITAL_FIELDS)[number];
 export type VitalValues = Record<VitalField, number | null>;
 
 /** `patientAge` is in whole years at the time of measurement. */
-export type PatientVitals = VitalValues & {patientAge?: number};
+export type PatientVitals = VitalValues & {patientAge: number};
 
 interface VitalLimits {
   /** Values outside `min` and `max` are refused. */
@@ -46,7 +46,7 @@ const CHILD_LIMITS: {
     limits: {
       bpSys: {alarmLow: 59},
       bpDia: {alarmLow: 25},
-      pulse: {alarmHigh: 206},
+      pulse: {alarmLow: 70, alarmHigh: 206},
     },
   },
   {
@@ -54,7 +54,7 @@ const CHILD_LIMITS: {
     limits: {
       bpSys: {alarmLow: 70},
       bpDia: {alarmLow: 30},
-      pulse: {alarmHigh: 180},
+      pulse: {alarmLow: 55, alarmHigh: 180},
     },
   },
   {
@@ -116,10 +116,10 @@ function getAlarm(
   values: PatientVitals,
 ): VitalReading['alarm'] {
   const value = values[field];
-  const {patientAge = ADULT_AGE} = values;
+  const child = CHILD_LIMITS.find(({maxAge}) => values.patientAge <= maxAge);
   const {alarmLow, alarmHigh = Infinity} = {
     ...VITAL_LIMITS[field],
-    ...CHILD_LIMITS.find(({maxAge}) => patientAge <= maxAge)?.limits[field],
+    ...child?.limits[field],
   };
   if (value === null || (value > alarmLow && value < alarmHigh)) {
     return null;
