@@ -3,6 +3,7 @@ import {completeConsult} from '@kushalam/dev-server/actions/consults';
 import {revokeConsent} from '@kushalam/dev-server/actions/family';
 import {
   acceptQuote,
+  createBillPdf,
   createPharmacy,
   deliverOrder,
   dispatchOrder,
@@ -10,7 +11,7 @@ import {
   packOrder,
   sendQuote,
 } from '@kushalam/dev-server/actions/medicines';
-import {getRecord} from '@kushalam/dev-server/actions/reports';
+import {getRecord, uploadFile} from '@kushalam/dev-server/actions/reports';
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
@@ -178,6 +179,54 @@ test('a father who revokes consent hides the prescription that his daughter show
   await createOrder({prescriptionRecordId: record.id, showPrescription: true});
   await revokeConsent(father, fatherMemberId);
   expect(await getDownloadStatus(pharmacy, record)).toBe(404);
+});
+
+test('a family that replaces a shown prescription hides both from quoting pharmacies', async () => {
+  const {daughter, pharmacy, createOrder, addPrescription} =
+    await createOrderScenario();
+  const shown = await addPrescription();
+  const replacement = await addPrescription();
+  const id = await createOrder({
+    prescriptionRecordId: shown.id,
+    showPrescription: true,
+  });
+  await daughter.call(bookingRoutes.attachPrescription, {
+    params: {id},
+    body: {recordId: replacement.id},
+  });
+  expect(await getDownloadStatus(pharmacy, shown)).toBe(404);
+  expect(await getDownloadStatus(pharmacy, replacement)).toBe(404);
+});
+
+test('a pharmacy sees a dispatched order apart from those to deliver', async () => {
+  const {pharmacy, createPaid} = await createOrderScenario();
+  const {id} = await packOrder(pharmacy, await createPaid());
+  await dispatchOrder(pharmacy, id);
+  expect(await pharmacy.call(jobRoutes.getWorklist)).toMatchObject({
+    visitsToday: [],
+    reportsDue: [{id}],
+  });
+});
+
+test("a pharmacy cannot file one patient's bill for another", async () => {
+  const {daughter, pharmacy, createPaid} = await createOrderScenario();
+  const ids = [
+    await createPaid(),
+    await createPaid({memberId: daughter.memberId}),
+  ];
+  const bill = await createBillPdf(pharmacy, ids[0]);
+  const outcomes = [];
+  for (const id of ids) {
+    await packOrder(pharmacy, id);
+    await dispatchOrder(pharmacy, id);
+    const {fileUrl} = await uploadFile(pharmacy, bill, 'bill.pdf');
+    outcomes.push(
+      await getOutcome(
+        pharmacy.call(jobRoutes.deliverOrder, {params: {id}, body: {fileUrl}}),
+      ),
+    );
+  }
+  expect(outcomes).toEqual(['ok', 'bill_file_duplicate']);
 });
 
 test('a family must type the medicines or show the uploaded prescription', async () => {

@@ -61,7 +61,7 @@ function getSection(job: StoredBooking, now: Date): Section {
   if (job.waitOwner !== 'provider') {
     return 'later';
   }
-  if (job.status !== 'confirmed') {
+  if (job.status !== 'confirmed' || job.stage === 'dispatched') {
     return 'reportsDue';
   }
   return toIndiaDate(job.startsAt) <= toIndiaDate(now)

@@ -5,6 +5,7 @@ import {changeBooking} from '../../bookings/journey/changeBooking';
 import type {BookingContext} from '../../bookings/journey/hooks';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
+import {announceOrder} from './announceOrder';
 
 export function attachPrescription(
   context: BookingContext,
@@ -20,6 +21,12 @@ export function attachPrescription(
       [request.body.recordId],
       'prescription',
     );
+    // The family agreed to show one record. Replacing it hides it, and does not show the new one.
+    await transaction.query(
+      'UPDATE medicine_orders SET shown_record_id = NULL WHERE id = $1 AND shown_record_id <> $2',
+      [booking.id, request.body.recordId],
+    );
+    await announceOrder(transaction, booking.id);
     await publishBookingChange(transaction, booking);
   });
 }

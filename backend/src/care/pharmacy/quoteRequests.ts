@@ -23,7 +23,8 @@ const SELECT_REQUESTS = `
   LEFT JOIN LATERAL (
     ${SELECT_QUOTES} WHERE quotes.booking_id = request.booking_id AND quotes.pharmacy_id = $2
   ) own_quote ON true
-  WHERE request.pharmacy_id = $2 AND greatest(due_at, ends_at) > $1`;
+  WHERE request.pharmacy_id = $2 AND greatest(due_at, ends_at) > $1
+    AND (lines <> '[]' OR request.shown_record_id IS NOT NULL)`;
 
 export async function listQuoteRequests(
   {database, clock}: Context,

@@ -86,9 +86,12 @@ export async function createBillPdf(
   pharmacy: Person,
   id: string,
 ): Promise<Buffer> {
-  const {order, patientName} = await pharmacy.call(jobRoutes.getJob, {
-    params: {id},
-  });
+  const {order, patientName, reference} = await pharmacy.call(
+    jobRoutes.getJob,
+    {
+      params: {id},
+    },
+  );
   const fields = (order?.quotes ?? []).flatMap(quote =>
     [
       ...quote.items,
@@ -102,7 +105,7 @@ export async function createBillPdf(
   return createPdf({
     issuer: pharmacy.name,
     title: 'Bill',
-    subtitle: patientName,
+    subtitle: `${patientName} · ${reference}`,
     blocks: [{type: 'fields', fields}],
     createdAt: new Date(0),
   });

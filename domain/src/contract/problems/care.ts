@@ -67,6 +67,12 @@ export const CARE_PROBLEMS = {
     hi: 'सिर्फ़ मँगाई गई दवाओं का जवाब दें: हर एक का दाम लिखें या बताएँ कि स्टॉक में नहीं है।',
     te: 'అడిగిన మందులకే జవాబు ఇవ్వండి: ప్రతి దానికి ధర రాయండి లేదా స్టాక్ లేదని తెలపండి.',
   },
+  bill_file_duplicate: {
+    status: 409,
+    en: 'You already sent this bill to another patient. Choose this order’s bill.',
+    hi: 'यह बिल आप किसी दूसरे मरीज़ को भेज चुके हैं। इस ऑर्डर का बिल चुनें।',
+    te: 'ఈ బిల్లును ఇప్పటికే మరో రోగికి పంపారు. ఈ ఆర్డర్ బిల్లును ఎంచుకోండి.',
+  },
   quote_expired: {
     status: 409,
     en: 'This quote has expired. Choose another quote or order again.',
