@@ -130,6 +130,15 @@ test("a doctor who waits for the patient keeps the consult in today's list", asy
   });
 });
 
+test('a patient who waits for a late doctor is not offered a Cancel that forfeits the refund', async () => {
+  const {father, createConfirmed, advanceTo, readBooking} =
+    await createConsultScenario(server);
+  const id = await createConfirmed();
+  await advanceTo(0, '16:05');
+  await recordJoins(server, id, [father]);
+  expect((await readBooking(id)).actions).not.toContain('cancel');
+});
+
 test('an outsider cannot join a call', async () => {
   const id = await (await createConsultScenario(server)).createStarted();
   for (const outsider of [await signUp(server), await createDoctor(server)]) {

@@ -69,9 +69,10 @@ export function toRefundQuote(
 function listActions(booking: FullBooking, now: Date): BookingAction[] {
   const journey = getJourney(booking.type);
   const {refundPaise, credit} = quoteRefund(journey, booking, now);
-  // Once the service has begun, cancelling without a refund could only harm the family.
-  const hidesCancel =
-    booking.serviceStartedAt && refundPaise === 0 && credit !== 'restored';
+  // Once the service has begun or the patient is in the call, cancelling without a refund could only harm the family.
+  const hasBegun =
+    booking.serviceStartedAt || booking.stage === 'patient_waiting';
+  const hidesCancel = hasBegun && refundPaise === 0 && credit !== 'restored';
   const actions = listAllowedActions(
     journey,
     booking,
