@@ -2,6 +2,7 @@ import {Directory, File, Paths, UploadType} from 'expo-file-system';
 import {fetch} from 'expo/fetch';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
+import {TEMPORARY_KEY_PREFIX} from '../../utils/fileKeys';
 import {hasKeyPrefix, UPLOAD_FIELD_NAME, type FileStore} from '../files';
 import {createTemporaryPath, removeTemporaryFiles} from './temporaryFiles';
 
@@ -23,9 +24,9 @@ function listKeys(prefix: string): string[] {
 }
 
 function removeFiles(prefix: string): void {
-  const keys = listKeys(prefix);
-  keys.forEach(key => getFile(key).delete());
-  if (keys.length > 0 || prefix === '') {
+  listKeys(prefix).forEach(key => getFile(key).delete());
+  // An export is removed when its share sheet closes, before an Android app may have read the copy.
+  if (!prefix.startsWith(`${TEMPORARY_KEY_PREFIX}/`)) {
     removeTemporaryFiles('shared');
   }
   if (prefix === '') {

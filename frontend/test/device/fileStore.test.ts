@@ -87,3 +87,23 @@ test('removing a report also removes its shared copy', async () => {
 
   expect(sharedFile.exists).toBe(false);
 });
+
+test("an export's shared copy is still readable after the share sheet closes", async () => {
+  const sharedFile = await shareReport('temporary/export', 'Results.pdf');
+
+  await fileStore.removeFiles('temporary/export');
+
+  expect(sharedFile.exists).toBe(true);
+});
+
+test.each([
+  ['at the next launch', 'temporary'],
+  ['when a member without stored files revokes consent', 'father'],
+])("an export's shared copy is removed %s", async (_name, prefix) => {
+  const sharedFile = await shareReport('temporary/export', 'Results.pdf');
+  await fileStore.removeFiles('temporary/export');
+
+  await fileStore.removeFiles(prefix);
+
+  expect(sharedFile.exists).toBe(false);
+});
