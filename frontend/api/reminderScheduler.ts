@@ -1,7 +1,14 @@
+import {isMemberReminder} from '@kushalam/domain/medications/planReminders';
 import type {Reminder, Reminders} from '../device/reminders';
 
-/** Makes `plan` the phone's only scheduled reminders. Never rejects. */
-export type ApplyReminderPlan = (plan: Reminder[]) => Promise<void>;
+/**
+ * Makes `plan` the phone's only scheduled reminders. Does nothing while one of `keptMemberIds` has a
+ * reminder, because `plan` leaves no room for it. Never rejects.
+ */
+export type ApplyReminderPlan = (
+  plan: Reminder[],
+  keptMemberIds?: string[],
+) => Promise<void>;
 
 export function createReminderScheduler(
   reminders: Reminders,
@@ -9,8 +16,18 @@ export function createReminderScheduler(
   let latestPlan: Reminder[] = [];
   let lastRun = Promise.resolve();
 
-  async function applyPlan(plan: Reminder[]): Promise<void> {
+  async function applyPlan(
+    plan: Reminder[],
+    keptMemberIds: string[],
+  ): Promise<void> {
     const scheduledIds = await reminders.listScheduledIds();
+    if (
+      scheduledIds.some(id =>
+        keptMemberIds.some(memberId => isMemberReminder(id, memberId)),
+      )
+    ) {
+      return;
+    }
     // Cancelling comes first, to stay within the system's limit.
     await Promise.all(
       scheduledIds
@@ -24,10 +41,12 @@ export function createReminderScheduler(
   }
 
   // Runs are serial, so that an earlier plan cannot overtake a sign-out.
-  return plan => {
+  return (plan, keptMemberIds = []) => {
     latestPlan = plan;
     lastRun = lastRun
-      .then(() => (plan === latestPlan ? applyPlan(plan) : undefined))
+      .then(() =>
+        plan === latestPlan ? applyPlan(plan, keptMemberIds) : undefined,
+      )
       .catch((error: unknown) =>
         console.warn('Scheduling reminders failed', error),
       );

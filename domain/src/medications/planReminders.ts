@@ -183,6 +183,13 @@ export function planReminders(
   return plan;
 }
 
+export function isMemberReminder(
+  reminderId: string,
+  memberId: string,
+): boolean {
+  return reminderId.startsWith(`${memberId}.`);
+}
+
 /** Returns the dose time that a reminder for `time` last rang for. After a clock change it may ring an hour early. */
 export function getReminderTime(time: string, now: Date): Date {
   const latest = addMinutes(now, HOUR_MINUTES);

@@ -23,7 +23,8 @@ export function useReminderSync(): void {
   const language = useLanguage();
   const today = toIndiaDate(useNow());
   const members = useConsentedMembers();
-  const medications = useFamilyMedications().data?.items;
+  const {data, isStale} = useFamilyMedications();
+  const medications = data?.items;
   const unsentLogs = useUnsentLogs();
   const {isGranted, requestPermission} = useReminderPermission();
   const needsReminders = medications?.some(item => isUnfinished(item, today));
@@ -41,6 +42,10 @@ export function useReminderSync(): void {
       clock.now(),
       clock.getUtcOffsetMinutes(),
     );
+    // Another adult's cached medications lapse without contact, which must not stop their reminders.
+    const unlistedMemberIds = [...names.keys()].filter(
+      id => !medications.some(({memberId}) => memberId === id),
+    );
     void applyReminderPlan(
       plan.map(({id, target, trigger, needsRenewal}) => ({
         id,
@@ -57,6 +62,7 @@ export function useReminderSync(): void {
           {time: format.time(fromIndiaTime(today, target.time))},
         ),
       })),
+      isStale ? unlistedMemberIds : [],
     );
   });
 

@@ -1,6 +1,7 @@
 import {authRoutes} from '@kushalam/domain/contract/auth';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {medicationRoutes} from '@kushalam/domain/contract/medications';
+import {DAY_MINUTES} from '@kushalam/domain/time';
 import {act, screen} from '@testing-library/react-native';
 import {ASHA, FATHER, SELF} from '../support/people';
 import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
@@ -106,6 +107,17 @@ describe('reminders', () => {
     await renderApp(device);
 
     expect(listReminderTitles(device)).toHaveLength(1);
+  });
+
+  test("a father's reminder outlasts a launch without a network after a month", async () => {
+    const {device} = await createPhone({memberId: FATHER.id});
+    (await renderApp(device)).unmount();
+    device.advanceClock(30 * DAY_MINUTES);
+    device.setOnline(false);
+
+    await renderApp(device);
+
+    expect(listReminderTitles(device)).toEqual(['Medicine time for Ramarao']);
   });
 
   test('a family without medications is not asked for the notification permission', async () => {
