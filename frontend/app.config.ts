@@ -1,5 +1,9 @@
 import type {ExpoConfig} from 'expo/config';
-import {withEntitlementsPlist} from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withEntitlementsPlist,
+  withGradleProperties,
+} from 'expo/config-plugins';
 import englishPermissions from './assets/permissions/en.json';
 
 const APP_ID = 'app.kushalam';
@@ -129,8 +133,19 @@ const config: ExpoConfig = {
   ],
 };
 
+// At Android's default of 6 MB, the offline cache would leave no room for a dose log or a session.
+const configWithStorageLimit = withGradleProperties(config, properties => {
+  properties.modResults =
+    AndroidConfig.BuildProperties.updateAndroidBuildProperty(
+      properties.modResults,
+      'AsyncStorage_db_size_in_MB',
+      '200',
+    );
+  return properties;
+});
+
 // expo-notifications adds the push entitlement, which local reminders do not need.
-export default withEntitlementsPlist(config, entitlements => {
+export default withEntitlementsPlist(configWithStorageLimit, entitlements => {
   delete entitlements.modResults['aps-environment'];
   return entitlements;
 });

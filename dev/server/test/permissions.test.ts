@@ -50,6 +50,14 @@ test('an Android user is asked only for the permissions that the app uses', () =
   ]);
 });
 
+test("an Android user's offline cache may exceed the default of 6 MB", () => {
+  expect(android.gradleProperties).toContainEqual({
+    type: 'property',
+    key: 'AsyncStorage_db_size_in_MB',
+    value: '200',
+  });
+});
+
 test('an iPhone user is asked only for the permissions that the app uses', () => {
   expect(usageKeys).toEqual([
     'NSCameraUsageDescription',
