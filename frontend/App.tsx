@@ -3,9 +3,11 @@ import {QueryClientProvider} from '@tanstack/react-query';
 import {useFonts} from 'expo-font';
 import type {ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
+import {StyleSheet} from 'react-native';
 import {
   initialWindowMetrics,
   SafeAreaProvider,
+  SafeAreaView,
 } from 'react-native-safe-area-context';
 import {removeStoredQueries, reportStorageError} from './api/queryPersistence';
 import ErrorBoundary from './components/ErrorBoundary';
@@ -59,16 +61,23 @@ export default function App({device, apiUrl}: AppProps): ReactElement | null {
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>
         <SafeAreaProvider initialMetrics={initialWindowMetrics}>
-          <ErrorBoundary
-            renderFallback={reset => (
-              <CrashScreen
-                onRestart={() => void prepareRestart(device).then(reset)}
-              />
-            )}>
-            <AppContent device={device} apiUrl={apiUrl} />
-          </ErrorBoundary>
+          {/* In landscape, the notch and Android's buttons are at the sides. */}
+          <SafeAreaView edges={['left', 'right']} style={styles.app}>
+            <ErrorBoundary
+              renderFallback={reset => (
+                <CrashScreen
+                  onRestart={() => void prepareRestart(device).then(reset)}
+                />
+              )}>
+              <AppContent device={device} apiUrl={apiUrl} />
+            </ErrorBoundary>
+          </SafeAreaView>
         </SafeAreaProvider>
       </I18nextProvider>
     </DeviceContext>
   );
 }
+
+const styles = StyleSheet.create({
+  app: {flex: 1},
+});

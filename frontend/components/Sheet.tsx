@@ -6,7 +6,13 @@ import {
   type ReactNode,
 } from 'react';
 import {useTranslation} from 'react-i18next';
-import {KeyboardAvoidingView, Modal, StyleSheet, View} from 'react-native';
+import {
+  KeyboardAvoidingView,
+  Modal,
+  Platform,
+  StyleSheet,
+  View,
+} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {colors, radii, spacing} from '../theme';
 import EmergencyBanner from './emergency/EmergencyBanner';
@@ -46,11 +52,19 @@ export default function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
-      animationType="fade"
+      // iOS refuses to present or dismiss a modal during another's transition, as when one sheet replaces another.
+      animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
-        style={[styles.scrim, {paddingTop: insets.top}]}>
+        style={[
+          styles.scrim,
+          {
+            paddingTop: insets.top,
+            paddingLeft: insets.left,
+            paddingRight: insets.right,
+          },
+        ]}>
         <View style={[styles.bannerOffset, {height: bannerOffset}]} />
         <EmergencyBanner variant="strip" />
         <View
