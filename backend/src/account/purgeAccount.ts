@@ -32,8 +32,10 @@ async function erasePhone(
      WHERE patients.id = bookings.patient_id AND callback_phone = $1 AND patients.phone <> $1`,
     [phone],
   );
+  // On a shared number, an unsent SMS may be the other patient's.
   await transaction.query(
-    "DELETE FROM outbox WHERE kind = 'sms' AND payload -> 'content' ->> 'to' = $1",
+    `DELETE FROM outbox WHERE kind = 'sms' AND payload -> 'content' ->> 'to' = $1
+       AND NOT EXISTS (SELECT FROM members WHERE phone = $1)`,
     [phone],
   );
   await clearDobAttempts(transaction, phone);

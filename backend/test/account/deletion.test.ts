@@ -3,7 +3,11 @@ import {
   createConfirmedBooking,
   getBooking,
 } from '@kushalam/dev-server/actions/bookings';
-import {createFamily, revokeConsent} from '@kushalam/dev-server/actions/family';
+import {
+  addMemberByCode,
+  createFamily,
+  revokeConsent,
+} from '@kushalam/dev-server/actions/family';
 import {
   createPhoneNumber,
   createProvider,
@@ -17,6 +21,10 @@ import {authRoutes} from '@kushalam/domain/contract/auth';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
 import {expect, test, vi} from 'vitest';
+import {purgeAccount} from '../../src/account/purgeAccount';
+import {consentRevokedNotice} from '../../src/people/family/messages';
+import {enqueueSms} from '../../src/people/notices/sms';
+import {createMessage, toSmsMessage} from '../../src/people/notices/templates';
 import {addDocument, listRecords} from '../records/fixtures';
 import {setUpServer} from '../support/setUpServer';
 import {deleteAccount, findTraces} from './fixtures';
@@ -149,4 +157,28 @@ test('a visitor who never finishes signing up is forgotten after 90 days', async
   await signIn(server, phone);
   await server.advanceClock(90 * DAY_MINUTES);
   expect(await findTraces(server, [phone])).toEqual([]);
+});
+
+test("a husband's purge keeps an unsent SMS for his wife, who shares his number", async () => {
+  const {daughter, father} = await createFamily(server);
+  const {phone} = father;
+  await addMemberByCode(server, daughter, {
+    name: 'Sarala',
+    dob: '1958-03-02',
+    phone,
+  });
+  const sms = toSmsMessage(
+    createMessage(consentRevokedNotice, {patientName: 'Sarala'}),
+  );
+
+  const unsentRows = await server.database.runTransaction(async transaction => {
+    await enqueueSms(transaction, sms, [{phone, language: 'en'}]);
+    await purgeAccount(transaction, father.userId);
+    return transaction.query(
+      "SELECT FROM outbox WHERE payload -> 'content' ->> 'to' = $1",
+      [phone],
+    );
+  });
+
+  expect(unsentRows).not.toHaveLength(0);
 });
