@@ -161,9 +161,7 @@ test('her father has lost no row', async () => {
 });
 
 test('her father still opens the bookings that she made, and her messages', async () => {
-  const {items} = await father.call(bookingRoutes.listBookings, {
-    query: {scope: 'all'},
-  });
+  const {items} = await father.call(bookingRoutes.listBookings);
   const texts = [];
   for (const {id} of items) {
     await father.call(bookingRoutes.getBooking, {params: {id}});
