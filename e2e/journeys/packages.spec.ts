@@ -65,7 +65,7 @@ test('acceptance 6: a daughter cancels a consult 6 hours ahead and her package c
   await openBooking(page);
   await getButton(page, 'Cancel booking').click();
   await getButton(page, 'Cancel and restore credit').click();
-  await expect(getTimeline(page)).toContainText(/Cancelled/);
+  await expect(getTimeline(page)).toContainText('Package credit restored');
   await expectBalance(page, '4 of 4 left');
   expect(server.gateway.charges.size).toBe(1);
   expect(server.gateway.refunds.size).toBe(0);
