@@ -73,7 +73,7 @@ test('a daughter gets her money back once a delayed report passes its first prom
   await expect(
     page.getByText(/First promised today by 10:0\d pm/),
   ).toBeVisible();
-  await getButton(page, 'Get my money back').click();
+  await getButton(page, 'Take a refund').click();
   await getButton(page, 'Refund ₹749').click();
   await expect(getTimeline(page)).toContainText('₹749 refunded');
 });

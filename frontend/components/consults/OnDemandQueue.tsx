@@ -1,4 +1,5 @@
 import {consultRoutes} from '@kushalam/domain/contract/consults';
+import {MINUTE_MS} from '@kushalam/domain/time';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +24,12 @@ export default function OnDemandQueue(): ReactElement {
   const query = useApiQuery(
     consultRoutes.getQueue,
     {},
-    {events: ['offer.changed', 'booking.status'], persist: false},
+    {
+      events: ['offer.changed', 'booking.status'],
+      persist: false,
+      // The server counts a doctor as online only while these requests arrive.
+      refetchInterval: MINUTE_MS,
+    },
   );
   const toggle = useApiMutation(consultRoutes.setOnDemand, {
     invalidates: [consultRoutes.getQueue],

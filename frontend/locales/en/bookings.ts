@@ -81,7 +81,7 @@ export const bookings = {
     new_window: 'Choose a new time',
     recollect: 'Give a new sample',
     change_provider: 'Send someone else',
-    refund: 'Get my money back',
+    refund: 'Take a refund',
     cancel: 'Cancel booking',
     add_to_calendar: 'Add to calendar',
     book_again: 'Book again',
@@ -94,7 +94,7 @@ export const bookings = {
   cancel: {
     title: {
       cancel: 'Cancel this booking?',
-      refund: 'Get your money back?',
+      refund: 'Take a refund?',
     },
     confirm: {
       cancel: 'Cancel and refund {{amount}}',

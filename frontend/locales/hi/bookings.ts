@@ -82,7 +82,7 @@ export const bookings: typeof english = {
     new_window: 'नया समय चुनें',
     recollect: 'नया सैंपल दें',
     change_provider: 'किसी और को बुलाएँ',
-    refund: 'पैसे वापस लें',
+    refund: 'रिफ़ंड लें',
     cancel: 'बुकिंग रद्द करें',
     add_to_calendar: 'कैलेंडर में जोड़ें',
     book_again: 'फिर बुक करें',
@@ -95,7 +95,7 @@ export const bookings: typeof english = {
   cancel: {
     title: {
       cancel: 'बुकिंग रद्द करें?',
-      refund: 'पैसे वापस लें?',
+      refund: 'रिफ़ंड लें?',
     },
     confirm: {
       cancel: 'रद्द करें, {{amount}} वापस लें',

@@ -83,7 +83,7 @@ export const bookings: typeof english = {
     new_window: 'కొత్త సమయం ఎంచుకోండి',
     recollect: 'కొత్త శాంపిల్ ఇవ్వండి',
     change_provider: 'వేరొకరిని పంపండి',
-    refund: 'డబ్బు వెనక్కి తీసుకోండి',
+    refund: 'రీఫండ్ తీసుకోండి',
     cancel: 'బుకింగ్ రద్దు చేయండి',
     add_to_calendar: 'క్యాలెండర్‌లో చేర్చండి',
     book_again: 'మళ్లీ బుక్ చేయండి',
@@ -96,7 +96,7 @@ export const bookings: typeof english = {
   cancel: {
     title: {
       cancel: 'బుకింగ్ రద్దు చేయాలా?',
-      refund: 'డబ్బు వెనక్కి కావాలా?',
+      refund: 'రీఫండ్ కావాలా?',
     },
     confirm: {
       cancel: 'రద్దు చేసి {{amount}} పొందండి',
