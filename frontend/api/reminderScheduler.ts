@@ -16,6 +16,18 @@ export function createReminderScheduler(
   let latestPlan: Reminder[] = [];
   let lastRun = Promise.resolve();
 
+  // A delivered reminder names its patient, so it must not outlast consent or the session.
+  async function dismissUnplannedMembers(plan: Reminder[]): Promise<void> {
+    const deliveredIds = await reminders.listDeliveredIds();
+    await Promise.all(
+      deliveredIds
+        .filter(
+          id => !plan.some(({target}) => isMemberReminder(id, target.memberId)),
+        )
+        .map(id => reminders.dismissReminder(id)),
+    );
+  }
+
   async function applyPlan(
     plan: Reminder[],
     keptMemberIds: string[],
@@ -38,6 +50,7 @@ export function createReminderScheduler(
     await Promise.all(
       plan.map(reminder => reminders.scheduleReminder(reminder)),
     );
+    await dismissUnplannedMembers(plan);
   }
 
   // Runs are serial, so that an earlier plan cannot overtake a sign-out.

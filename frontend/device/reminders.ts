@@ -22,6 +22,9 @@ export interface Reminders {
   /** Replaces a scheduled reminder that has the same id. */
   scheduleReminder: (reminder: Reminder) => Promise<void>;
   cancelReminder: (id: string) => Promise<void>;
+  /** The reminders that have rung and are still in the notification tray. */
+  listDeliveredIds: () => Promise<string[]>;
+  dismissReminder: (id: string) => Promise<void>;
   /** Calls `listener` for each tap, including one that launched the app. Returns the unsubscribe function. */
   subscribeToTaps: (listener: (target: ReminderTarget) => void) => () => void;
   /** Null where reminders are punctual without a further permission. */

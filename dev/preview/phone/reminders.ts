@@ -75,6 +75,9 @@ export function createReminders(phoneId: string, clock: Clock): Reminders {
       scheduled.delete(id);
       return Promise.resolve(saveReminders());
     },
+    // The preview has no notification tray.
+    listDeliveredIds: () => Promise.resolve([]),
+    dismissReminder: () => Promise.resolve(),
     subscribeToTaps: listener => {
       listeners.add(listener);
       return () => listeners.delete(listener);

@@ -16,6 +16,7 @@ export default function StepProgress({
   const {t} = useTranslation();
   return (
     <Row
+      accessible
       role="img"
       aria-label={t('bookings.progress', {completed, total})}
       gap={spacing.xs}>

@@ -88,6 +88,12 @@ export function createReminders(): Reminders {
       const requests = await Notifications.getAllScheduledNotificationsAsync();
       return requests.map(request => request.identifier);
     },
+    async listDeliveredIds() {
+      const notifications =
+        await Notifications.getPresentedNotificationsAsync();
+      return notifications.map(({request}) => request.identifier);
+    },
+    dismissReminder: Notifications.dismissNotificationAsync,
     openExactAlarmSettings:
       Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL
         ? () =>

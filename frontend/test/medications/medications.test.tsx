@@ -72,6 +72,22 @@ describe('reminders', () => {
     expect(listReminderTitles(device)).toEqual([]);
   });
 
+  test('one that has rung leaves the tray when the father revokes consent', async () => {
+    const {device, api} = await createPhone({memberId: FATHER.id});
+    await renderApp(device);
+    const {scheduled, deliveredIds} = device.reminders;
+    scheduled.forEach(({id}) => deliveredIds.add(id));
+    expect(deliveredIds.size).toBe(1);
+
+    api.handleRoute(familyRoutes.listMembers, () => ({
+      items: [SELF, {...FATHER, consent: 'revoked'}],
+    }));
+    act(() => api.socket.sendEvent('member.changed'));
+    await flushUpdates();
+
+    expect(deliveredIds.size).toBe(0);
+  });
+
   test('they are cancelled when the session ends', async () => {
     const {device, api} = await createPhone();
     await renderApp(device);

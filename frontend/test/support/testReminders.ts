@@ -3,9 +3,13 @@ import type {Reminder} from '../../device/reminders';
 
 export function createTestReminders() {
   const scheduled = new Map<string, Reminder>();
+  const deliveredIds = new Set<string>();
   const listeners = new Set<(target: ReminderTarget) => void>();
   return {
     scheduled,
+    deliveredIds,
+    listDeliveredIds: async () => [...deliveredIds],
+    dismissReminder: async (id: string) => void deliveredIds.delete(id),
     hasPermission: jest.fn(async () => true),
     requestPermission: jest.fn(async () => {}),
     listScheduledIds: async () => [...scheduled.keys()],
