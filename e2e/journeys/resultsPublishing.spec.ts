@@ -1,4 +1,8 @@
-import {getBooking} from '@kushalam/dev-server/actions/bookings';
+import {
+  cancelBooking,
+  getBooking,
+  rejectSample,
+} from '@kushalam/dev-server/actions/bookings';
 import {
   createBookingReportPdf,
   publishReport,
@@ -81,6 +85,25 @@ test('a family reads a partial report, and the rest joins it', async ({
   await choosePdf(labPhone, await createBookingReportPdf(lab, bookingId));
   await getButton(labPhone.page, 'Publish report').click();
   await expect(getResultCards(page)).toHaveCount(2);
+  await expect(getText(page, /To follow:/)).toBeHidden();
+});
+
+test('a partial report stops promising a test that was refunded', async ({
+  server,
+  openPhone,
+}) => {
+  const {father, lab, bookingId} = await createCollectedJob(server);
+  await publishReport(lab, bookingId, {
+    rows: createReportRows([HBA1C]),
+    pendingTestIds: ['creatinine'],
+  });
+  await rejectSample(lab, bookingId);
+  await cancelBooking(father, bookingId);
+  const {page} = await openPhone({person: father});
+
+  await openLabReport(page);
+
+  await expect(getResultCards(page)).toHaveCount(1);
   await expect(getText(page, /To follow:/)).toBeHidden();
 });
 
