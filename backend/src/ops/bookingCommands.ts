@@ -18,6 +18,7 @@ import {
 } from '../bookings/journey/storedBooking';
 import {toTracking} from '../bookings/journey/trackingView';
 import {reassignJob} from '../bookings/visits/reassignJob';
+import {withdrawReportAsOperations} from '../care/labs/reports/withdrawReport';
 import type {Transaction} from '../platform/database';
 import {parseFields} from '../platform/http/parseInput';
 import {
@@ -124,7 +125,7 @@ export function addBookingCommands(
 
   const group = program
     .command('booking')
-    .description('show, reassign and refund bookings');
+    .description('show, reassign and refund bookings, and withdraw their reports');
 
   group
     .command('history <reference>')
@@ -150,6 +151,17 @@ export function addBookingCommands(
           providerId: provider?.id,
         });
       });
+    });
+
+  group
+    .command('withdraw-report <reference>')
+    .description("withdraw a wrong lab report on the lab's behalf")
+    .requiredOption(...REASON_OPTION)
+    .action((reference: string, options: unknown) => {
+      const {reason} = parseFields(reasonOptionSchema, options);
+      return runBookingCommand(reference, (transaction, bookingId) =>
+        withdrawReportAsOperations(transaction, bookingId, reason),
+      );
     });
 
   group

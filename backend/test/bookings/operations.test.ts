@@ -217,3 +217,21 @@ describe('a lab that loses its verification', () => {
     });
   });
 });
+
+describe('withdraw-report', () => {
+  test("a verified lab's booking reopens", async () => {
+    const id = await scenario.createCollected();
+    await publishReport(scenario.lab, id);
+    await runBookingCommand('withdraw-report', id);
+    expect(await scenario.readBooking(id)).toMatchObject({status: 'sample_collected', recordId: null});
+  });
+
+  test('the family is refunded if the lab is no longer verified', async () => {
+    const id = await scenario.createCollected();
+    await publishReport(scenario.lab, id);
+    await runOpsCommand(server, 'provider', 'reject', scenario.lab.phone);
+    await runBookingCommand('withdraw-report', id);
+    await server.runDueWork();
+    expect(await scenario.readBooking(id)).toMatchObject({status: 'refunded', recordId: null});
+  });
+});

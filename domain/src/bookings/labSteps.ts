@@ -87,7 +87,7 @@ export const LAB_STEPS = {
     update: (state, {recordId = state.recordId}) => ({recordId}),
   },
   report_withdrawn: {
-    by: ['provider'],
+    by: ['provider', 'operations'],
     action: 'withdraw_report',
     isProblem: true,
     guard: checkHasReport,

@@ -39,6 +39,8 @@ export interface ReportStep {
   /** For a partial report: every test that is completely reported so far. */
   reportedTestIds?: string[];
   reason?: string;
+  /** Defaults to the lab. */
+  party?: 'provider' | 'operations';
 }
 
 type LabJobRow = BookingRow & Pick<LabJob, 'patient' | 'lab'>;
@@ -100,7 +102,7 @@ export async function lockLabJob(
 export async function takeReportStep(
   transaction: Transaction,
   job: LabJob,
-  {step, recordId, reportedTestIds, reason}: ReportStep,
+  {step, recordId, reportedTestIds, reason, party = 'provider'}: ReportStep,
 ): Promise<void> {
   const labTransaction = withLabHooks(transaction);
   await takeStep(
@@ -108,8 +110,8 @@ export async function takeReportStep(
     await lockBooking(labTransaction, job.booking.id),
     {
       step,
-      party: 'provider',
-      actorId: job.lab.id,
+      party,
+      actorId: party === 'provider' ? job.lab.id : undefined,
       detail: {recordId, deliveredItemIds: reportedTestIds, reason},
     },
   );
