@@ -9,6 +9,7 @@ import {vi} from 'vitest';
 import type {Network} from './network';
 
 const FAULT_DURATION_MS = 1_000;
+const REPEAT_TIMEOUT_MS = 15_000;
 const WAIT_OPTIONS = {timeout: 50_000, interval: 10};
 
 type Interceptor = (
@@ -58,22 +59,34 @@ function createAdapterFaults(
     });
   }
 
-  // Holds the answers until a lease has expired and a call has been repeated, then answers both calls.
-  async function answerTwice() {
-    const calls = new Set<string>();
+  /** Holds one call's answer until its lease has expired and it has been repeated. Returns whether it was. */
+  async function holdOneCall() {
+    let heldCall: string | undefined;
     let isRepeated = false;
+    const waitForRepeat = () =>
+      vi
+        .waitUntil(() => isRepeated, {timeout: REPEAT_TIMEOUT_MS})
+        .catch(() => false);
     const intercept: Interceptor = async (callAdapter, argument) => {
-      isRepeated ||= calls.has(JSON.stringify(argument));
-      calls.add(JSON.stringify(argument));
-      await vi.waitUntil(() => isRepeated, WAIT_OPTIONS);
+      isRepeated ||= heldCall === JSON.stringify(argument);
+      if (!heldCall) {
+        heldCall = JSON.stringify(argument);
+        await waitForRepeat();
+      }
       return callAdapter();
     };
     await interceptCalls(adapter, methods, intercept, async () => {
-      await vi.waitUntil(() => calls.size > 0, WAIT_OPTIONS);
+      await vi.waitUntil(() => heldCall, WAIT_OPTIONS);
       cluster.clock.advanceMinutes(1);
       await cluster.syncClocks();
-      await vi.waitUntil(() => isRepeated, WAIT_OPTIONS);
+      await waitForRepeat();
     });
+    return isRepeated;
+  }
+
+  // A call is not repeated if a concurrent one has already finished its work.
+  function answerTwice() {
+    return vi.waitUntil(holdOneCall, {timeout: 10 * REPEAT_TIMEOUT_MS});
   }
 
   return {
