@@ -9,6 +9,7 @@ import {colors, spacing} from '../../theme';
 import type {FileReference} from '../../utils/fileKeys';
 import EmptyState from '../EmptyState';
 import IconButton from '../IconButton';
+import LoadingState from '../LoadingState';
 import QueryView from '../QueryView';
 import Row from '../Row';
 import Text from '../Text';
@@ -30,6 +31,7 @@ export default function FileView({
 }: FileViewProps): ReactElement {
   const {t} = useTranslation();
   const {PdfView} = useDevice();
+  const isPdf = contentType === 'application/pdf';
   const query = useDownloadedFile(reference);
   const [zoom, setZoom] = useState(1);
   const [pageNumber, setPageNumber] = useState(1);
@@ -63,7 +65,7 @@ export default function FileView({
       {({uri}) => (
         <>
           <View style={styles.document}>
-            {contentType === 'application/pdf' ? (
+            {isPdf ? (
               <PdfView
                 uri={uri}
                 accessibilityLabel={title}
@@ -80,6 +82,11 @@ export default function FileView({
                 zoom={zoom}
                 onError={() => setFailure('unreadable')}
               />
+            )}
+            {isPdf && pageCount === 0 && (
+              <View style={StyleSheet.absoluteFill}>
+                <LoadingState />
+              </View>
             )}
           </View>
           <Row gap={0} style={styles.toolbar}>

@@ -41,8 +41,13 @@ Kushalam is running. Ctrl-C stops it.
     {
       project: 'dev/preview',
       args: ['start', '--localhost', '--port', String(previewPort)],
-      // Headless mode starts no debugger application and advertises nothing on the network.
-      env: {EXPO_PUBLIC_API_URL: server.url, EXPO_UNSTABLE_HEADLESS: '1'},
+      env: {
+        EXPO_PUBLIC_API_URL: server.url,
+        // Headless mode starts no debugger application and advertises nothing on the network.
+        EXPO_UNSTABLE_HEADLESS: '1',
+        // Otherwise the first PDF waits for Metro to transform pdf.js.
+        EXPO_NO_METRO_LAZY: '1',
+      },
     },
     ['ignore', 'ignore', 'inherit'],
   );
