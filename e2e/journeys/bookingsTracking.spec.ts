@@ -71,7 +71,7 @@ test('a daughter gets her money back once a delayed report passes its first prom
   await expectHeading(labPage, /^Report overdue/);
   await expectHeading(page, 'The report is late');
   await expect(
-    page.getByText(/First promised today by 10:0\d pm/),
+    page.getByRole('main').getByText(/First promised today by 10:0\d pm/),
   ).toBeVisible();
   await getButton(page, 'Take a refund').click();
   await getButton(page, 'Refund ₹749').click();

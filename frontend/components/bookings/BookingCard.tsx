@@ -9,6 +9,7 @@ import {isAwaitingSlot, needsAttention} from '../../utils/bookings';
 import Card from '../Card';
 import Row from '../Row';
 import Text from '../Text';
+import FirstPromise from './FirstPromise';
 import StatusBadge from './StatusBadge';
 import StepProgress from './StepProgress';
 
@@ -58,6 +59,7 @@ export default function BookingCard({
         </Text>
         {` · ${describeSchedule()}`}
       </Text>
+      <FirstPromise nextStep={nextStep} />
     </Card>
   );
 }

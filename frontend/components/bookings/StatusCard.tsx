@@ -14,6 +14,7 @@ import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';
+import FirstPromise from './FirstPromise';
 
 interface StatusCardProps extends PropsWithChildren {
   tracking: Tracking;
@@ -63,13 +64,7 @@ export default function StatusCard({
                   </Text>
                 </View>
               )}
-              {nextStep.firstDueAt !== nextStep.dueAt && (
-                <Text variant="smallStrong" color="amber">
-                  {t('bookings.firstPromised', {
-                    time: format.deadline(nextStep.firstDueAt),
-                  })}
-                </Text>
-              )}
+              <FirstPromise nextStep={nextStep} />
               <Text variant="small" color="muted">
                 {format.localize(nextStep.hint)}
               </Text>

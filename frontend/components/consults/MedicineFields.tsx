@@ -10,7 +10,6 @@ import ChoiceField from '../ChoiceField';
 import ConfirmDialog from '../ConfirmDialog';
 import RemovableCard from '../RemovableCard';
 import Row from '../Row';
-import Text from '../Text';
 import TextField from '../TextField';
 
 interface MedicineFieldsProps extends Pick<NoteForm, 'control'> {

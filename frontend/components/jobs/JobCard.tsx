@@ -12,6 +12,7 @@ import {
   joinDetails,
   needsAttention,
 } from '../../utils/bookings';
+import FirstPromise from '../bookings/FirstPromise';
 import Button from '../Button';
 import Card from '../Card';
 import Text from '../Text';
@@ -63,6 +64,7 @@ export default function JobCard({
                 })}
           </Text>
         )}
+        <FirstPromise nextStep={nextStep} />
       </Touchable>
       {step && (
         <Button
