@@ -68,10 +68,10 @@ export default function PhoneFrame({
           <button
             key={person.userId}
             title={`${person.name}: ${person.description}`}
-            aria-label={person.name}
+            aria-label={`${person.label}: ${person.name}`}
             aria-pressed={person.userId === userId}
             onClick={() => launchApp(frameRef.current, phone.id, person.phone)}>
-            {person.name.split(' ')[0]}
+            {person.label}
           </button>
         ))}
         <button

@@ -3,6 +3,7 @@ import type {NoticeTarget} from '@kushalam/domain/contract/notices';
 export interface WorkbenchPerson {
   userId: string;
   name: string;
+  label: string;
   phone: string;
   role: string;
   description: string;
