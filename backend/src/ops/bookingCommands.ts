@@ -125,7 +125,9 @@ export function addBookingCommands(
 
   const group = program
     .command('booking')
-    .description('show, reassign and refund bookings, and withdraw their reports');
+    .description(
+      'show, reassign and refund bookings, and withdraw their reports',
+    );
 
   group
     .command('history <reference>')

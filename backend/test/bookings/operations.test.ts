@@ -223,7 +223,10 @@ describe('withdraw-report', () => {
     const id = await scenario.createCollected();
     await publishReport(scenario.lab, id);
     await runBookingCommand('withdraw-report', id);
-    expect(await scenario.readBooking(id)).toMatchObject({status: 'sample_collected', recordId: null});
+    expect(await scenario.readBooking(id)).toMatchObject({
+      status: 'sample_collected',
+      recordId: null,
+    });
   });
 
   test('the family is refunded if the lab is no longer verified', async () => {
@@ -232,6 +235,9 @@ describe('withdraw-report', () => {
     await runOpsCommand(server, 'provider', 'reject', scenario.lab.phone);
     await runBookingCommand('withdraw-report', id);
     await server.runDueWork();
-    expect(await scenario.readBooking(id)).toMatchObject({status: 'refunded', recordId: null});
+    expect(await scenario.readBooking(id)).toMatchObject({
+      status: 'refunded',
+      recordId: null,
+    });
   });
 });

@@ -3,7 +3,10 @@ import type {BookingTransaction} from '../../../bookings/journey/hooks';
 import {lockBooking} from '../../../bookings/journey/lockBooking';
 import {releaseProviderJobs} from '../../../bookings/journey/releaseProviderJobs';
 import {publishRecordChange} from '../../../health/records/writeRecord';
-import {listAlerts, withdrawAlert} from '../../../health/results/critical/bookingAlerts';
+import {
+  listAlerts,
+  withdrawAlert,
+} from '../../../health/results/critical/bookingAlerts';
 import {deleteResults} from '../../../health/results/storeResults';
 import type {Context} from '../../../platform/context';
 import type {Transaction} from '../../../platform/database';
@@ -15,7 +18,11 @@ import {announceReportStep} from './announceReportStep';
 type Withdrawal = Required<Pick<ReportStep, 'recordId' | 'reason' | 'party'>>;
 
 /** The record and its versions stay as an audit trail that no route serves. A repeat changes nothing. */
-async function withdrawRecord(transaction: Transaction, job: LabJob, withdrawal: Withdrawal): Promise<void> {
+async function withdrawRecord(
+  transaction: Transaction,
+  job: LabJob,
+  withdrawal: Withdrawal,
+): Promise<void> {
   const {recordId, reason} = withdrawal;
   const {withdrawnAt} = requireFound(
     await transaction.queryOptional<{withdrawnAt: string | null}>(
@@ -34,11 +41,16 @@ async function withdrawRecord(transaction: Transaction, job: LabJob, withdrawal:
   );
   await deleteResults(transaction, recordId);
   await publishRecordChange(transaction, recordId, job.patient.id);
-  await announceReportStep(transaction, job, {step: 'report_withdrawn', ...withdrawal});
+  await announceReportStep(transaction, job, {
+    step: 'report_withdrawn',
+    ...withdrawal,
+  });
 
   // An alert that the lab marked separately stays: a wrong file does not make it wrong.
   const alerts = await listAlerts(transaction, job.booking.id);
-  for (const alert of alerts.filter(({sourceRecordId}) => sourceRecordId === recordId)) {
+  for (const alert of alerts.filter(
+    ({sourceRecordId}) => sourceRecordId === recordId,
+  )) {
     await withdrawAlert(transaction, alert.id, reason);
   }
 }
@@ -63,7 +75,11 @@ export async function withdrawReportAsOperations(
     throw new ProblemError('step_not_allowed');
   }
   const job = await getLabJob(transaction, bookingId, providerId);
-  await withdrawRecord(transaction, job, {recordId, reason, party: 'operations'});
+  await withdrawRecord(transaction, job, {
+    recordId,
+    reason,
+    party: 'operations',
+  });
 
   // An unverified lab cannot publish again, so the reopened job is refunded.
   const {isVerified} = await transaction.queryOne<{isVerified: boolean}>(
