@@ -16,7 +16,7 @@ export type CallRemote<Methods extends RpcMethods> = <
 
 /** Serves `methods` over an IPC channel, and returns the function that calls the other process's. */
 export function connectRpc<RemoteMethods extends RpcMethods>(
-  channel: Pick<ChildProcess, 'on'> & Partial<Pick<ChildProcess, 'send'>>,
+  channel: NodeJS.EventEmitter & Partial<Pick<ChildProcess, 'send'>>,
   methods: RpcMethods,
 ): CallRemote<RemoteMethods> {
   const pendingCalls = new Map<
