@@ -40,15 +40,9 @@ export const DEMO_PEOPLE = {
   },
   nutritionist: {
     name: 'Kavitha Rao',
-    label: 'Nutritionist',
+    label: 'Diet',
     phone: '+919000000022',
     description: 'A nutritionist',
-  },
-  unverifiedDoctor: {
-    name: 'Dr. Vikram Sethi',
-    label: 'Unverified',
-    phone: '+919000000023',
-    description: 'A doctor who is not verified',
   },
   careAssistant: {
     name: 'Sujatha',
@@ -67,5 +61,11 @@ export const DEMO_PEOPLE = {
     label: 'Pharmacy 2',
     phone: '+919000000042',
     description: 'A second pharmacy',
+  },
+  unverifiedDoctor: {
+    name: 'Dr. Vikram Sethi',
+    label: 'Unverified',
+    phone: '+919000000023',
+    description: 'A doctor who is not verified',
   },
 } satisfies Record<string, DemoPerson>;
