@@ -6,6 +6,7 @@ import {
   createPrescription,
   listTodaysDoses,
 } from '@kushalam/dev-server/actions/medications';
+import {expectPdfDrawn} from '../support/records';
 import {expect, test} from '../support/test';
 
 function getButton(page, name) {
@@ -128,6 +129,7 @@ test("a daughter adds her father's prescription in one tap, and is warned that n
 
   await getButton(page, 'Add to Medications').click();
   await expect(page.getByText('Added to Medications')).toBeVisible();
+  await expectPdfDrawn(page);
   await phone.saveScreenshot('prescription-added');
   await getButton(page, 'Open Medications').click();
 
