@@ -82,7 +82,6 @@ export const workingHoursSchema = z
     path: ['endTime'],
     error: 'hours_reversed',
   });
-export type WorkingHours = z.infer<typeof workingHoursSchema>;
 
 export const scheduleSchema = z.object({
   durationMin: durationSchema,

@@ -92,5 +92,3 @@ export function createTestApi() {
       requests.filter(request => matchesRoute(route, request)),
   };
 }
-
-export type TestApi = ReturnType<typeof createTestApi>;
