@@ -12,7 +12,7 @@ const REPOSITORY_DIRECTORY = path.resolve(import.meta.dirname, '../../../..');
 const EXPO_CLI_PATH = createRequire(import.meta.url).resolve('expo/bin/cli');
 
 export interface ExpoCommand {
-  project: 'frontend' | 'dev/preview' | 'dev/phone';
+  project: 'frontend' | 'dev/preview' | 'dev/phone' | 'dev/empty-app';
   args: string[];
   env?: Record<string, string>;
 }
