@@ -8,7 +8,7 @@ import type {AdapterMethods} from './adapterMethods';
 import {connectRpc, type CallRemote} from './rpc';
 
 const START_TIMEOUT_MS = 60_000;
-const POLL_INTERVAL_MS = 20;
+const POLL_INTERVAL_MS = 10;
 const STARTED_LINE =
   /"port":(\d+),"monitoringPort":(\d+),"msg":"server started"/;
 
@@ -19,6 +19,7 @@ export type ServerControls = {
 };
 
 export interface ServerProcess {
+  pid: number;
   url: string;
   monitoringUrl: string;
   callControl: CallRemote<ServerControls>;
@@ -74,9 +75,10 @@ export async function startServerProcess({
   while (handle.isRunning() && Date.now() < deadline) {
     const [, port, monitoringPort] =
       STARTED_LINE.exec(await handle.readLog()) ?? [];
-    if (port) {
+    if (port && child.pid) {
       return {
         ...handle,
+        pid: child.pid,
         url: `http://127.0.0.1:${port}`,
         monitoringUrl: `http://127.0.0.1:${monitoringPort}`,
       };
