@@ -23,11 +23,10 @@ async function listFamilyEntries(
      WHERE access.user_id = $1`,
     [userId],
   );
-  const entries = await listAccountEntries(transaction, userId);
-  for (const patient of patients) {
-    entries.push(...(await listPatientEntries(transaction, patient)));
-  }
-  return entries;
+  return [
+    ...(await listAccountEntries(transaction, userId)),
+    ...(await listPatientEntries(transaction, patients)),
+  ];
 }
 
 export async function downloadArchive(
@@ -44,7 +43,7 @@ export async function downloadArchive(
       return listFamilyEntries(transaction, user.id);
     }
     const patient = await requirePatientAccess(transaction, user.id, memberId);
-    return listPatientEntries(transaction, patient);
+    return listPatientEntries(transaction, [patient]);
   });
   return {
     fileName: `Kushalam ${toIndiaDate(context.clock.now())}.zip`,

@@ -25,12 +25,14 @@ async function releasePatients(
 
 async function erasePhone(
   transaction: Transaction,
+  userId: string,
   phone: string,
 ): Promise<void> {
   await transaction.query(
     `UPDATE bookings SET callback_phone = patients.phone FROM patients
-     WHERE patients.id = bookings.patient_id AND callback_phone = $1 AND patients.phone <> $1`,
-    [phone],
+     WHERE patients.id = bookings.patient_id AND booked_by = $2
+       AND callback_phone = $1 AND patients.phone <> $1`,
+    [phone, userId],
   );
   // On a shared number, an unsent SMS may be the other patient's.
   await transaction.query(
@@ -51,7 +53,7 @@ export async function purgeAccount(
   );
   await releasePatients(transaction, userId);
   await deleteOwnedRows(transaction, ACCOUNT_TABLES, userId);
-  await erasePhone(transaction, phone);
+  await erasePhone(transaction, userId, phone);
   await transaction.query(
     'UPDATE payments SET checkout_url = NULL WHERE payer_id = $1',
     [userId],

@@ -1,5 +1,5 @@
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
-import {deleteUnusedFile} from '../health/files/fileRetention';
+import {deleteUnusedFiles} from '../health/files/fileRetention';
 import type {Transaction} from '../platform/database';
 import {PATIENT_TABLES} from './dataInventory';
 import {deleteOwnedRows} from './deleteOwnedRows';
@@ -30,9 +30,10 @@ async function purgePatient(
   );
   await detachLedger(transaction, patientId);
   await deleteOwnedRows(transaction, PATIENT_TABLES, patientId);
-  for (const file of files) {
-    await deleteUnusedFile(transaction, file.id);
-  }
+  await deleteUnusedFiles(
+    transaction,
+    files.map(({id}) => id),
+  );
 }
 
 /** Purges a patient who has no link. An unfinished booking, refund or payment postpones it by a day. */

@@ -25,6 +25,18 @@ function describeProblem({code, options}: ProblemError): string {
   return fieldMessages?.join('\n') ?? PROBLEMS[code].en;
 }
 
+export function createOpsProgram(runTransaction: RunTransaction): Command {
+  const program = new Command('ops')
+    .description("Commands for Kushalam's operations staff")
+    .showHelpAfterError();
+  addProviderCommands(program, runTransaction, BOOKING_HOOKS);
+  addBookingCommands(program, runTransaction, BOOKING_HOOKS);
+  addAccountCommands(program, runTransaction);
+  addCatalogueCommands(program, runTransaction);
+  addReportCommands(program);
+  return program;
+}
+
 /** Runs the command in `process.argv`. `resolveTarget` is called only if it needs the database. */
 export async function runOpsProgram(
   resolveTarget: () => OpsTarget | Promise<OpsTarget>,
@@ -46,17 +58,8 @@ export async function runOpsProgram(
     }
   };
 
-  const program = new Command('ops')
-    .description("Commands for Kushalam's operations staff")
-    .showHelpAfterError();
-  addProviderCommands(program, runTransaction, BOOKING_HOOKS);
-  addBookingCommands(program, runTransaction, BOOKING_HOOKS);
-  addAccountCommands(program, runTransaction);
-  addCatalogueCommands(program, runTransaction);
-  addReportCommands(program);
-
   try {
-    await program.parseAsync();
+    await createOpsProgram(runTransaction).parseAsync();
   } catch (error) {
     if (!(
       error instanceof ProblemError || error instanceof InvalidArgumentError

@@ -14,6 +14,7 @@ import {addProvider, newProviderSchema} from '../people/providers/addProvider';
 import {
   findProviderByPhone,
   listProviders,
+  PROVIDER_PAGE_SIZE,
   type ProviderSummary,
 } from '../people/providers/listProviders';
 import {
@@ -57,6 +58,13 @@ function parsePinPrefix(pattern: string): string {
     );
   }
   return pattern.replace('*', '');
+}
+
+function parsePageNumber(input: string): number {
+  if (!/^[1-9]\d{0,5}$/.test(input)) {
+    throw new InvalidArgumentError('Expected a whole number from 1.');
+  }
+  return Number(input);
 }
 
 function formatPinPrefix(prefix: string): string {
@@ -218,15 +226,33 @@ export function addProviderCommands(
 
   group
     .command('list')
-    .description('list every provider')
-    .action(async () => printProviders(await runTransaction(listProviders)));
+    .description('list the providers by kind and name')
+    .option(
+      '--page <number>',
+      `a page has ${PROVIDER_PAGE_SIZE}`,
+      parsePageNumber,
+      1,
+    )
+    .action(async ({page}: {page: number}) => {
+      const providers = await runTransaction(transaction =>
+        listProviders(transaction, page),
+      );
+      if (providers.length === 0) {
+        console.log(
+          page === 1
+            ? 'No providers. Add one with "provider add".'
+            : `Page ${page} has no providers.`,
+        );
+        return;
+      }
+      printProviders(providers);
+      if (providers.length === PROVIDER_PAGE_SIZE) {
+        console.log(`Continue with --page ${page + 1}.`);
+      }
+    });
 }
 
 function printProviders(providers: ProviderSummary[]): void {
-  if (providers.length === 0) {
-    console.log('No providers. Add one with "provider add".');
-    return;
-  }
   console.table(
     providers.map(({id, pinPrefixes, specialty, feePaise, ...provider}) => ({
       ...provider,

@@ -5,7 +5,7 @@ import {
 import {isScheduled} from '@kushalam/domain/bookings/journeyState';
 import {getReminderTime} from '@kushalam/domain/bookings/windows';
 import {createLocalizedText} from '@kushalam/domain/language';
-import {notifyAccount} from '../../people/notices/sendNotice';
+import {notifyAccounts} from '../../people/notices/sendNotice';
 import type {Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
 import type {StepChange} from '../journey/hooks';
@@ -40,12 +40,10 @@ async function announceOffer(
     booking.address?.locality,
     createLocalizedText(language => formatWindow(booking, language)),
   ]);
-  for (const providerId of offeredIds) {
-    await notifyAccount(transaction, providerId, {
-      notice,
-      target: {type: 'worklist'},
-    });
-  }
+  await notifyAccounts(transaction, offeredIds, {
+    notice,
+    target: {type: 'worklist'},
+  });
 }
 
 /** The `afterStep` hook of every visit: opens and closes the offer, and sets the reminder. */

@@ -8,14 +8,15 @@ import {addMinutes, getAge} from '@kushalam/domain/time';
 import type {StepChange} from '../../bookings/journey/hooks';
 import {createBookingNotice} from '../../bookings/journey/messages';
 import {isOffered} from '../../bookings/visits/updateVisit';
-import {notifyAccount} from '../../people/notices/sendNotice';
+import {notifyAccounts} from '../../people/notices/sendNotice';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
-import {publishEvent} from '../../platform/live/publishEvent';
+import {publishEvent, publishEvents} from '../../platform/live/publishEvent';
 import {PATIENT_WAITING_TITLE} from './messages';
 
 const MAX_LISTED_PATIENT_COUNT = 50;
+const MAX_NOTIFIED_DOCTOR_COUNT = 10;
 /** A doctor whose app has not read the queue for this long is offline. */
 const PRESENCE_TIMEOUT_MINUTES = 10;
 
@@ -90,14 +91,33 @@ async function publishPositions(transaction: Transaction): Promise<void> {
     `SELECT id, patient_id AS "patientId" FROM consults JOIN bookings USING (id)
      WHERE queue_number IS NOT NULL ORDER BY queue_number LIMIT ${MAX_LISTED_PATIENT_COUNT}`,
   );
-  for (const [index, {id, patientId}] of entries.entries()) {
-    await publishEvent(
-      transaction,
-      'queue.position',
-      {bookingId: id, position: index + 1},
-      {patientId},
-    );
-  }
+  await publishEvents(
+    transaction,
+    'queue.position',
+    entries.map(({id, patientId}, index) => ({
+      payload: {bookingId: id, position: index + 1},
+      patientId,
+    })),
+  );
+}
+
+/** One patient needs one doctor, so only the free doctors who were online last get a notice. */
+async function notifyFreeDoctors(transaction: Transaction): Promise<void> {
+  const {userIds} = await transaction.queryOne<{userIds: string[]}>(
+    `SELECT ARRAY(
+       SELECT provider_id ${FROM_ON_DEMAND_DOCTORS} AND NOT EXISTS (
+         SELECT FROM bookings
+         WHERE provider_id = consultants.provider_id AND type = 'consult_now' AND finished_at IS NULL)
+       ORDER BY online_until DESC NULLS LAST LIMIT ${MAX_NOTIFIED_DOCTOR_COUNT}
+     ) AS "userIds"`,
+  );
+  const notice = createBookingNotice('patient_waiting', PATIENT_WAITING_TITLE, [
+    CONSULT_NOW_TEXTS.typeName,
+  ]);
+  await notifyAccounts(transaction, userIds, {
+    notice,
+    target: {type: 'worklist'},
+  });
 }
 
 /** Puts a Consult Now into the queue or takes it out, and tells the doctors and those who wait. */
@@ -130,13 +150,5 @@ export async function updateQueue(
   await transaction.query('DELETE FROM call_joins WHERE booking_id = $1', [
     booking.id,
   ]);
-  const notice = createBookingNotice('patient_waiting', PATIENT_WAITING_TITLE, [
-    CONSULT_NOW_TEXTS.typeName,
-  ]);
-  for (const userId of userIds) {
-    await notifyAccount(transaction, userId, {
-      notice,
-      target: {type: 'worklist'},
-    });
-  }
+  await notifyFreeDoctors(transaction);
 }

@@ -10,7 +10,7 @@ import {insertBooking} from '../../bookings/journey/insertBooking';
 import {createBookingNotice} from '../../bookings/journey/messages';
 import {requirePatientAccess} from '../../people/access/requirePatientAccess';
 import {getAddress} from '../../people/addresses/getAddress';
-import {notifyAccount} from '../../people/notices/sendNotice';
+import {notifyAccounts} from '../../people/notices/sendNotice';
 import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
 import {readPrescription} from '../consults/readPrescription';
@@ -60,12 +60,10 @@ async function requestQuotes(
   const notice = createBookingNotice('quote_requested', QUOTE_REQUEST_TITLE, [
     locality,
   ]);
-  for (const pharmacyId of pharmacyIds) {
-    await notifyAccount(transaction, pharmacyId, {
-      notice,
-      target: {type: 'worklist'},
-    });
-  }
+  await notifyAccounts(transaction, pharmacyIds, {
+    notice,
+    target: {type: 'worklist'},
+  });
 }
 
 export async function createMedicineOrder(

@@ -22,20 +22,21 @@ export async function retainFile(
   }
 }
 
-/** Deletes the row now and the content after commit, unless a record or message still references the file. */
-export async function deleteUnusedFile(
+/** Deletes each row now and its content after commit, unless a record or message still references the file. */
+export async function deleteUnusedFiles(
   transaction: Transaction,
-  fileId: string,
+  fileIds: string[],
 ): Promise<void> {
   // Waits for a concurrent `retainFile`, so that the next statement sees its record.
-  await transaction.query('SELECT id FROM files WHERE id = $1 FOR UPDATE', [
-    fileId,
-  ]);
+  await transaction.query(
+    'SELECT id FROM files WHERE id = ANY ($1) ORDER BY id FOR UPDATE',
+    [fileIds],
+  );
   const deleted = await transaction.query<{fileId: string}>(
-    `DELETE FROM files WHERE id = $1 AND NOT EXISTS (SELECT FROM record_files WHERE file_id = $1)
-       AND NOT EXISTS (SELECT FROM messages WHERE file_id = $1)
+    `DELETE FROM files WHERE id = ANY ($1) AND NOT EXISTS (SELECT FROM record_files WHERE file_id = files.id)
+       AND NOT EXISTS (SELECT FROM messages WHERE file_id = files.id)
      RETURNING id AS "fileId"`,
-    [fileId],
+    [fileIds],
   );
   await enqueueMessages(transaction, fileDeletionHandler, deleted);
 }
@@ -43,5 +44,5 @@ export async function deleteUnusedFile(
 export const fileExpirySweep: Sweep = {
   table: 'files',
   dueColumn: 'expires_at',
-  processRow: deleteUnusedFile,
+  processRow: (transaction, fileId) => deleteUnusedFiles(transaction, [fileId]),
 };

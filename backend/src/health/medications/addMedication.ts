@@ -9,33 +9,35 @@ import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {runIdempotentTransaction} from '../../platform/idempotency';
 import {publishEvent} from '../../platform/live/publishEvent';
+import {requireFound} from '../../platform/problemError';
 import {checkMedicationList} from './checkMedicationList';
 import {getMedication, MEDICATION_COLUMNS} from './listMedications';
 import {lockMedicationList, type MedicationRow} from './lockMedication';
 import {recordDueDoses} from './recordDueDoses';
 
-export async function insertMedication(
+/** Returns the new ids. */
+export async function insertMedications(
   transaction: Transaction,
   {patientId, recordId}: Pick<MedicationRow, 'patientId' | 'recordId'>,
-  fields: MedicationFields,
-): Promise<string> {
+  additions: MedicationFields[],
+): Promise<string[]> {
   const {now} = transaction;
-  checkMedicationList(
-    await lockMedicationList(transaction, patientId),
-    fields,
-    now,
-  );
-  const {name, dose, times, startDate, endDate} = fields;
-  const medication = await transaction.queryOne<MedicationRow>(
+  const existing = await lockMedicationList(transaction, patientId);
+  const added = additions.map(fields => ({...fields, active: true}));
+  for (const [index, fields] of added.entries()) {
+    checkMedicationList([...existing, ...added.slice(0, index)], fields, now);
+  }
+  const medications = await transaction.query<MedicationRow>(
     `INSERT INTO medications AS medication (
-       patient_id, record_id, name, dose, times, start_date, end_date, scheduled_after, created_at)
-     VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $8)
+       patient_id, record_id, scheduled_after, created_at, name, dose, times, start_date, end_date)
+     SELECT $1, $2, $3, $3, fields.* FROM json_to_recordset($4)
+       AS fields (name text, dose text, times text[], "startDate" date, "endDate" date)
      RETURNING ${MEDICATION_COLUMNS}, patient_id AS "patientId"`,
-    [patientId, recordId, name, dose, times, startDate, endDate, now],
+    [patientId, recordId, now, JSON.stringify(additions)],
   );
-  await recordDueDoses(transaction, [medication]);
+  await recordDueDoses(transaction, medications);
   await publishEvent(transaction, 'medication.changed', {}, {patientId});
-  return medication.id;
+  return medications.map(({id}) => id);
 }
 
 export async function addMedication(
@@ -55,7 +57,12 @@ export async function addMedication(
         user.id,
         body.memberId,
       );
-      return insertMedication(transaction, {patientId, recordId: null}, body);
+      const [id] = await insertMedications(
+        transaction,
+        {patientId, recordId: null},
+        [body],
+      );
+      return requireFound(id);
     },
   );
   return getMedication(context, user.id, medicationId);

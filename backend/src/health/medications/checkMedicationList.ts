@@ -8,11 +8,10 @@ import {
 } from '@kushalam/domain/medications/schedule';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {createFieldProblem, ProblemError} from '../../platform/problemError';
-import type {MedicationRow} from './lockMedication';
 
 /** Throws if `fields` would overfill the list, or repeat a dose that `others` already have. */
 export function checkMedicationList(
-  others: MedicationRow[],
+  others: (MedicationFields & {active: boolean})[],
   fields: MedicationFields,
   now: Date,
 ): void {

@@ -1,4 +1,4 @@
-import {publishEvent} from '../../platform/live/publishEvent';
+import {publishEvents} from '../../platform/live/publishEvent';
 import type {Sweep} from '../../platform/work/sweep';
 import {SELECT_MEDICATION_ROWS, type MedicationRow} from './lockMedication';
 import {recordDueDoses} from './recordDueDoses';
@@ -22,8 +22,10 @@ export const MISSED_DOSE_SWEEP: Sweep = {
     const patientIds = medications
       .filter(({id}) => missedIds.has(id))
       .map(({patientId}) => patientId);
-    for (const patientId of new Set(patientIds)) {
-      await publishEvent(transaction, 'medication.changed', {}, {patientId});
-    }
+    await publishEvents(
+      transaction,
+      'medication.changed',
+      [...new Set(patientIds)].map(patientId => ({payload: {}, patientId})),
+    );
   },
 };

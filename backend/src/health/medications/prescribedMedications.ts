@@ -11,7 +11,7 @@ import type {Context} from '../../platform/context';
 import type {Queryable} from '../../platform/database';
 import type {RouteRequest, RouteResult} from '../../platform/http/endpoint';
 import {requireFound} from '../../platform/problemError';
-import {insertMedication} from './addMedication';
+import {insertMedications} from './addMedication';
 import {findMedications} from './listMedications';
 import {lockMedicationList} from './lockMedication';
 
@@ -64,19 +64,24 @@ export async function addPrescribedMedications(
   context: Context,
   {user, params}: RouteRequest<AddRoute>,
 ): Promise<RouteResult<AddRoute>> {
-  const medicationIds: string[] = [];
-  await context.database.runTransaction(async transaction => {
-    const prescription = await getPrescription(transaction, user.id, params.id);
-    const lines = listPrescriptionLines(
-      prescription,
-      await lockMedicationList(transaction, prescription.patientId),
-      toIndiaDate(transaction.now),
-    );
-    for (const line of lines.filter(({status}) => status === 'new')) {
-      medicationIds.push(
-        await insertMedication(transaction, prescription, line),
+  const medicationIds = await context.database.runTransaction(
+    async transaction => {
+      const prescription = await getPrescription(
+        transaction,
+        user.id,
+        params.id,
       );
-    }
-  });
+      const lines = listPrescriptionLines(
+        prescription,
+        await lockMedicationList(transaction, prescription.patientId),
+        toIndiaDate(transaction.now),
+      );
+      return insertMedications(
+        transaction,
+        prescription,
+        lines.filter(({status}) => status === 'new'),
+      );
+    },
+  );
   return {items: await findMedications(context, user.id, {medicationIds})};
 }

@@ -1,7 +1,7 @@
 import type {recordRoutes} from '@kushalam/domain/contract/records';
 import type {Context} from '../../platform/context';
 import type {RouteRequest} from '../../platform/http/endpoint';
-import {deleteUnusedFile} from '../files/fileRetention';
+import {deleteUnusedFiles} from '../files/fileRetention';
 import {lockOwnRecord} from './lockOwnRecord';
 import {publishRecordChange} from './writeRecord';
 
@@ -12,7 +12,7 @@ export function deleteRecord(
   return database.runTransaction(async transaction => {
     const record = await lockOwnRecord(transaction, user.id, params.id);
     await transaction.query('DELETE FROM records WHERE id = $1', [record.id]);
-    await deleteUnusedFile(transaction, record.fileId);
+    await deleteUnusedFiles(transaction, [record.fileId]);
     await publishRecordChange(transaction, record.id, record.patientId);
   });
 }

@@ -1,7 +1,7 @@
 import type {NoticeTarget} from '@kushalam/domain/contract/notices';
 import {createLocalizedText} from '@kushalam/domain/language';
 import type {Transaction} from '../../platform/database';
-import {publishEvent} from '../../platform/live/publishEvent';
+import {publishEvents} from '../../platform/live/publishEvent';
 import {enqueueMessages} from '../../platform/work/outbox';
 import {getNoticeCategory} from './noticeCategories';
 import {pushOutboxHandler} from './push';
@@ -61,14 +61,14 @@ async function insertNotices(
       getNoticeCategory(notice.templateName),
     ],
   );
-  for (const {noticeId, userId} of rows) {
-    await publishEvent(
-      transaction,
-      'notice.new',
-      {noticeId},
-      {userIds: [userId]},
-    );
-  }
+  await publishEvents(
+    transaction,
+    'notice.new',
+    rows.map(({noticeId, userId}) => ({
+      payload: {noticeId},
+      userIds: [userId],
+    })),
+  );
   const unmutedRows = rows.filter(row => !row.isMuted);
   await enqueueMessages(
     transaction,
@@ -78,25 +78,33 @@ async function insertNotices(
   return unmutedRows.map(row => row.userId);
 }
 
-/** Sends a notice about the account itself. It stays visible whatever becomes of any consent. */
-export async function notifyAccount(
+/** Sends a notice about each account itself. It stays visible whatever becomes of any consent. */
+export async function notifyAccounts(
   transaction: Transaction,
-  userId: string,
+  userIds: string[],
   outgoing: OutgoingNotice,
 ): Promise<void> {
   const unmutedUserIds = await insertNotices(
     transaction,
-    [userId],
+    userIds,
     null,
     outgoing,
   );
-  if (outgoing.sms && unmutedUserIds.includes(userId)) {
+  if (outgoing.sms && unmutedUserIds.length > 0) {
     const recipients = await transaction.query<SmsRecipient>(
-      'SELECT phone, language FROM users WHERE id = $1',
-      [userId],
+      'SELECT phone, language FROM users WHERE id = ANY ($1)',
+      [unmutedUserIds],
     );
     await enqueueSms(transaction, outgoing.sms, recipients);
   }
+}
+
+export function notifyAccount(
+  transaction: Transaction,
+  userId: string,
+  outgoing: OutgoingNotice,
+): Promise<void> {
+  return notifyAccounts(transaction, [userId], outgoing);
 }
 
 /**

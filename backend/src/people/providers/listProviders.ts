@@ -24,9 +24,20 @@ const SELECT_PROVIDERS = `
   FROM providers JOIN users ON users.id = providers.user_id
   LEFT JOIN consultants ON consultants.provider_id = providers.user_id`;
 
-export function listProviders(database: Queryable): Promise<ProviderSummary[]> {
+export const PROVIDER_PAGE_SIZE = 100;
+
+/** `pageNumber` starts at 1. */
+export function listProviders(
+  database: Queryable,
+  pageNumber: number,
+): Promise<ProviderSummary[]> {
   return database.query<ProviderSummary>(
-    `${SELECT_PROVIDERS} ORDER BY providers.kind, users.name`,
+    `${SELECT_PROVIDERS}
+     WHERE providers.user_id = ANY (ARRAY(
+       SELECT id FROM users WHERE role <> 'patient'
+       ORDER BY role, name, id LIMIT ${PROVIDER_PAGE_SIZE} OFFSET $1))
+     ORDER BY users.role, users.name, users.id`,
+    [(pageNumber - 1) * PROVIDER_PAGE_SIZE],
   );
 }
 

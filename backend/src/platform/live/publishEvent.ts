@@ -12,22 +12,33 @@ export interface Audience {
   userIds?: string[];
 }
 
-/** Every server process receives the event's id when the transaction commits. */
-export async function publishEvent<Name extends LiveEventName>(
+/** Every server process receives the events' ids, in order, when the transaction commits. */
+export async function publishEvents<Name extends LiveEventName>(
   transaction: Transaction,
   name: Name,
-  payload: LiveEvents[Name],
-  {patientId, userIds = []}: Audience,
+  events: (Audience & {payload: LiveEvents[Name]})[],
 ): Promise<void> {
+  if (events.length === 0) {
+    return;
+  }
   await transaction.query(
     `INSERT INTO live_events (name, payload, patient_id, user_ids, expires_at)
-     VALUES ($1, $2, $3, $4, $5) RETURNING pg_notify('${LIVE_EVENT_CHANNEL}', id::text)`,
+     SELECT $1, payload, "patientId", coalesce("userIds", '{}'), $3
+     FROM json_to_recordset($2) AS event (payload jsonb, "patientId" uuid, "userIds" uuid[])
+     RETURNING pg_notify('${LIVE_EVENT_CHANNEL}', id::text)`,
     [
       name,
-      payload,
-      patientId,
-      userIds,
+      JSON.stringify(events),
       addMinutes(transaction.now, RETENTION_MINUTES),
     ],
   );
+}
+
+export function publishEvent<Name extends LiveEventName>(
+  transaction: Transaction,
+  name: Name,
+  payload: LiveEvents[Name],
+  audience: Audience,
+): Promise<void> {
+  return publishEvents(transaction, name, [{...audience, payload}]);
 }

@@ -79,7 +79,7 @@ export function createTokens(
   );
 }
 
-function createPerson(
+export function createPerson(
   server: DevServer,
   identity: Pick<Person, 'userId' | 'phone' | 'name'>,
 ): Person {
