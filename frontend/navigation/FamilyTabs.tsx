@@ -25,11 +25,11 @@ export default function FamilyTabs(): ReactElement {
       screenOptions={{headerShown: false}}
       tabBar={props => <TabBar {...props} />}>
       {TAB_NAMES.flatMap(name =>
-        AREAS.flatMap(area => area.tabs?.[name] ?? []).map(component => (
+        AREAS.flatMap(area => area.tabs?.[name] ?? []).map(getComponent => (
           <Tabs.Screen
             key={name}
             name={name}
-            component={component as ComponentType}
+            getComponent={getComponent as () => ComponentType}
           />
         )),
       )}

@@ -34,14 +34,14 @@ function getAudience(user: User | null): Audience {
 }
 
 /** The first screen is the audience's initial route. */
-function listScreens(audience: Audience): [RouteName, ComponentType][] {
+function listScreens(audience: Audience): [RouteName, () => ComponentType][] {
   const tables: (ScreenTable | undefined)[] = [
-    audience === 'family' ? {Tabs: FamilyTabs} : undefined,
+    audience === 'family' ? {Tabs: () => FamilyTabs} : undefined,
     ...AREAS.map(area => area[audience]),
     ...AREAS.map(area => area.shared),
   ];
   return tables.flatMap(
-    table => Object.entries(table ?? {}) as [RouteName, ComponentType][],
+    table => Object.entries(table ?? {}) as [RouteName, () => ComponentType][],
   );
 }
 
@@ -60,8 +60,8 @@ export default function RootNavigator(): ReactElement {
       onReady={() => setIsReady(true)}>
       <Stack.Navigator screenOptions={{headerShown: false}}>
         <Stack.Group navigationKey={audience}>
-          {listScreens(audience).map(([name, component]) => (
-            <Stack.Screen key={name} name={name} component={component} />
+          {listScreens(audience).map(([name, getComponent]) => (
+            <Stack.Screen key={name} name={name} getComponent={getComponent} />
           ))}
         </Stack.Group>
       </Stack.Navigator>

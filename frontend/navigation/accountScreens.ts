@@ -41,27 +41,34 @@ declare module './routes' {
 }
 
 export const accountScreens: AreaScreens = {
-  signedOut: {Welcome: WelcomeScreen, Phone: PhoneScreen, Otp: OtpScreen},
-  newUser: {PrivacyAgreement: PrivacyAgreementScreen, Profile: ProfileScreen},
-  closedAccount: {ClosedAccount: ClosedAccountScreen},
-  tabs: {Family: FamilyScreen},
+  signedOut: {
+    Welcome: () => WelcomeScreen,
+    Phone: () => PhoneScreen,
+    Otp: () => OtpScreen,
+  },
+  newUser: {
+    PrivacyAgreement: () => PrivacyAgreementScreen,
+    Profile: () => ProfileScreen,
+  },
+  closedAccount: {ClosedAccount: () => ClosedAccountScreen},
+  tabs: {Family: () => FamilyScreen},
   family: {
-    AddMember: AddMemberScreen,
-    MemberConsent: MemberConsentScreen,
-    InPersonConsent: InPersonConsentScreen,
-    EditMember: EditMemberScreen,
-    Abha: AbhaScreen,
-    Consents: ConsentsScreen,
-    ConsentHistory: ConsentHistoryScreen,
-    Settings: SettingsScreen,
-    NoticePreferences: NoticePreferencesScreen,
-    DeleteAccount: DeleteAccountScreen,
+    AddMember: () => AddMemberScreen,
+    MemberConsent: () => MemberConsentScreen,
+    InPersonConsent: () => InPersonConsentScreen,
+    EditMember: () => EditMemberScreen,
+    Abha: () => AbhaScreen,
+    Consents: () => ConsentsScreen,
+    ConsentHistory: () => ConsentHistoryScreen,
+    Settings: () => SettingsScreen,
+    NoticePreferences: () => NoticePreferencesScreen,
+    DeleteAccount: () => DeleteAccountScreen,
   },
   provider: {
-    Settings: SettingsScreen,
+    Settings: () => SettingsScreen,
   },
   unverifiedProvider: {
-    Settings: SettingsScreen,
+    Settings: () => SettingsScreen,
   },
-  shared: {Privacy: PrivacyScreen},
+  shared: {Privacy: () => PrivacyScreen},
 };

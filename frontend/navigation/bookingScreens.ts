@@ -19,11 +19,11 @@ declare module './routes' {
 
 export const bookingScreens: AreaScreens = {
   family: {
-    LabTests: LabTestsScreen,
-    LabCheckout: LabCheckoutScreen,
-    BookingDetail: BookingDetailScreen,
-    Reschedule: RescheduleScreen,
+    LabTests: () => LabTestsScreen,
+    LabCheckout: () => LabCheckoutScreen,
+    BookingDetail: () => BookingDetailScreen,
+    Reschedule: () => RescheduleScreen,
   },
-  provider: {JobDetail: JobDetailScreen},
-  tabs: {Bookings: BookingsScreen},
+  provider: {JobDetail: () => JobDetailScreen},
+  tabs: {Bookings: () => BookingsScreen},
 };

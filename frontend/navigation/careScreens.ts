@@ -28,15 +28,15 @@ declare module './routes' {
 
 export const careScreens: AreaScreens = {
   family: {
-    HomeCare: HomeCareScreen,
-    HomeCareCheckout: HomeCareCheckoutScreen,
-    Medicines: MedicinesScreen,
-    Packages: PackagesScreen,
+    HomeCare: () => HomeCareScreen,
+    HomeCareCheckout: () => HomeCareCheckoutScreen,
+    Medicines: () => MedicinesScreen,
+    Packages: () => PackagesScreen,
   },
   provider: {
-    RecordVitals: RecordVitalsScreen,
-    VisitNote: VisitNoteScreen,
-    Quote: QuoteScreen,
-    DeliverOrder: DeliverOrderScreen,
+    RecordVitals: () => RecordVitalsScreen,
+    VisitNote: () => VisitNoteScreen,
+    Quote: () => QuoteScreen,
+    DeliverOrder: () => DeliverOrderScreen,
   },
 };

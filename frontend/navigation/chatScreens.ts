@@ -12,9 +12,9 @@ declare module './routes' {
 }
 
 const screens: ScreenTable = {
-  Chats: ChatsScreen,
-  Chat: ChatScreen,
-  CallRoom: CallRoomScreen,
+  Chats: () => ChatsScreen,
+  Chat: () => ChatScreen,
+  CallRoom: () => CallRoomScreen,
 };
 
 export const chatScreens: AreaScreens = {family: screens, provider: screens};

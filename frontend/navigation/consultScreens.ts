@@ -21,10 +21,13 @@ declare module './routes' {
 
 export const consultScreens: AreaScreens = {
   family: {
-    Doctors: DoctorsScreen,
-    Doctor: DoctorScreen,
-    ConsultCheckout: ConsultCheckoutScreen,
-    ConsultNow: ConsultNowScreen,
+    Doctors: () => DoctorsScreen,
+    Doctor: () => DoctorScreen,
+    ConsultCheckout: () => ConsultCheckoutScreen,
+    ConsultNow: () => ConsultNowScreen,
   },
-  provider: {Availability: AvailabilityScreen, ConsultNote: ConsultNoteScreen},
+  provider: {
+    Availability: () => AvailabilityScreen,
+    ConsultNote: () => ConsultNoteScreen,
+  },
 };

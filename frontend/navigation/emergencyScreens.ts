@@ -13,8 +13,8 @@ declare module './routes' {
 
 export const emergencyScreens: AreaScreens = {
   shared: {
-    Emergency: EmergencyScreen,
-    EmergencyCountry: EmergencyCountryScreen,
+    Emergency: () => EmergencyScreen,
+    EmergencyCountry: () => EmergencyCountryScreen,
   },
-  family: {EditEmergencyCard: EditEmergencyCardScreen},
+  family: {EditEmergencyCard: () => EditEmergencyCardScreen},
 };

@@ -13,8 +13,11 @@ declare module './routes' {
 }
 
 export const homeScreens: AreaScreens = {
-  tabs: {Home: HomeScreen},
-  family: {AllServices: AllServicesScreen, Notices: NoticesScreen},
-  provider: {ProviderHome: ProviderHomeScreen, Notices: NoticesScreen},
-  unverifiedProvider: {ProviderHome: ProviderHomeScreen},
+  tabs: {Home: () => HomeScreen},
+  family: {AllServices: () => AllServicesScreen, Notices: () => NoticesScreen},
+  provider: {
+    ProviderHome: () => ProviderHomeScreen,
+    Notices: () => NoticesScreen,
+  },
+  unverifiedProvider: {ProviderHome: () => ProviderHomeScreen},
 };

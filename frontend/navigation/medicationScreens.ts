@@ -12,6 +12,6 @@ declare module './routes' {
 }
 
 export const medicationScreens: AreaScreens = {
-  tabs: {Medications: MedicationsScreen},
-  family: {MedicationForm: MedicationFormScreen, Dose: DoseScreen},
+  tabs: {Medications: () => MedicationsScreen},
+  family: {MedicationForm: () => MedicationFormScreen, Dose: () => DoseScreen},
 };

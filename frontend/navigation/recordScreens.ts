@@ -34,21 +34,21 @@ declare module './routes' {
 }
 
 export const recordScreens: AreaScreens = {
-  tabs: {Records: RecordsScreen},
+  tabs: {Records: () => RecordsScreen},
   family: {
-    RecordDetail: RecordDetailScreen,
-    FileViewer: FileViewerScreen,
-    UploadRecord: UploadRecordScreen,
-    EditRecord: EditRecordScreen,
-    LatestResults: LatestResultsScreen,
-    Trend: TrendScreen,
-    CriticalResult: CriticalResultScreen,
+    RecordDetail: () => RecordDetailScreen,
+    FileViewer: () => FileViewerScreen,
+    UploadRecord: () => UploadRecordScreen,
+    EditRecord: () => EditRecordScreen,
+    LatestResults: () => LatestResultsScreen,
+    Trend: () => TrendScreen,
+    CriticalResult: () => CriticalResultScreen,
   },
   provider: {
-    FileViewer: FileViewerScreen,
-    PublishReport: PublishReportScreen,
-    CorrectReport: CorrectReportScreen,
-    WithdrawReport: WithdrawReportScreen,
-    MarkCritical: MarkCriticalScreen,
+    FileViewer: () => FileViewerScreen,
+    PublishReport: () => PublishReportScreen,
+    CorrectReport: () => CorrectReportScreen,
+    WithdrawReport: () => WithdrawReportScreen,
+    MarkCritical: () => MarkCriticalScreen,
   },
 };

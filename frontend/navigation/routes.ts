@@ -32,8 +32,9 @@ export type TabProps<Name extends keyof TabParamList> = CompositeScreenProps<
   NativeStackScreenProps<StackParamList>
 >;
 
+/** Imports are lazy, so a screen's module is evaluated only when its function is called. */
 export type ScreenTable = {
-  [Name in RouteName]?: ComponentType<ScreenProps<Name>>;
+  [Name in RouteName]?: () => ComponentType<ScreenProps<Name>>;
 };
 
 /** Who is using the app. Each audience has its own stack. */
@@ -48,5 +49,5 @@ export type Audience =
 export interface AreaScreens extends Partial<Record<Audience, ScreenTable>> {
   /** For every audience. */
   shared?: ScreenTable;
-  tabs?: {[Name in keyof TabParamList]?: ComponentType<TabProps<Name>>};
+  tabs?: {[Name in keyof TabParamList]?: () => ComponentType<TabProps<Name>>};
 }
