@@ -1,0 +1,27 @@
+import type {Page} from '@playwright/test';
+import type {Labels} from './labels';
+import type {SceneData} from './seedSceneData';
+import type {ViewerName} from './viewers';
+
+export interface SceneContext {
+  page: Page;
+  /** The app's text in the page's language. */
+  labels: Labels;
+  data: SceneData;
+}
+
+/** One state of one screen. */
+export interface Scene {
+  /** A stack route or a tab. */
+  route: string;
+  /** Tells the scenes of one route apart. */
+  variant?: string;
+  viewer: ViewerName;
+  getParams?: (data: SceneData) => object;
+  /** Continues from the opened screen, for example to a sheet. */
+  interact?: (context: SceneContext) => Promise<void>;
+}
+
+export function getSceneName({route, variant}: Scene): string {
+  return variant ? `${route}-${variant}` : route;
+}

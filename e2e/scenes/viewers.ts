@@ -1,0 +1,17 @@
+import {tapButton} from './interactions';
+import type {SceneContext} from './Scene';
+import type {SceneData} from './seedSceneData';
+
+/** Who is signed in. */
+export type ViewerName = keyof SceneData['people'] | 'signedOut';
+
+/** Choices that a viewer makes once, and that the phone then keeps. */
+export const VIEWER_SETUPS: Partial<
+  Record<ViewerName, (context: SceneContext) => Promise<void>>
+> = {
+  async daughter({page, labels, data}) {
+    await tapButton(page, labels.home.switchProfile);
+    await page.getByRole('radio', {name: data.people.father.name}).click();
+  },
+  father: ({page, labels}) => tapButton(page, labels.home.easy.accept),
+};
