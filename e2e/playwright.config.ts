@@ -1,4 +1,5 @@
 import {defineConfig} from '@playwright/test';
+import {CHROMIUM_ARGUMENTS} from './support/chromiumArguments';
 import {findChromium} from './support/findChromium';
 
 // Workers inherit the id, so concurrent runs do not delete each other's results.
@@ -10,8 +11,6 @@ export default defineConfig({
   globalSetup: './support/globalSetup.ts',
   fullyParallel: true,
   forbidOnly: true,
-  // A test that passes only on its retry is listed as flaky.
-  retries: process.env.CI ? 1 : 0,
   reporter: 'list',
   timeout: 120_000,
   expect: {timeout: 15_000},
@@ -22,10 +21,7 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: [
-        '--use-fake-device-for-media-stream=fps=10',
-        '--allow-loopback-in-peer-connection',
-      ],
+      args: CHROMIUM_ARGUMENTS,
     },
   },
 });
