@@ -4,6 +4,7 @@ import {
   rescheduleBooking,
 } from '@kushalam/dev-server/actions/bookings';
 import {
+  bookConsult,
   createConfirmedConsult,
   createDailySchedule,
   createDoctor,
@@ -137,6 +138,51 @@ test('a family holds a slot for 10 minutes', async () => {
   expect(await getSlotState(scenario)).toBe('held');
   await scenario.advanceTo(0, '10:10');
   expect(await getSlotState(scenario)).toBe('open');
+});
+
+async function createFullHoldScenario() {
+  const scenario = await createConsultScenario(server);
+  const heldIds: string[] = [];
+  for (const time of ['14:00', '14:30', '15:00']) {
+    heldIds.push(
+      await scenario.createHeld({startsAt: scenario.getTime(0, time)}),
+    );
+  }
+  return {...scenario, heldIds};
+}
+
+test('an account that asks five doctors at once holds three slots', async () => {
+  const person = await signUp(server);
+  const doctors = await Promise.all(
+    Array.from({length: 5}, () => createDoctor(server)),
+  );
+  const outcomes = await Promise.all(
+    doctors.map(doctor =>
+      getOutcome(bookConsult(person, doctor, {memberId: person.memberId})),
+    ),
+  );
+  expect(outcomes.sort()).toEqual([
+    ...Array(3).fill('ok'),
+    ...Array(2).fill('too_many_held_slots'),
+  ]);
+});
+
+test('a family that pays for one of three held slots can hold another', async () => {
+  const {daughter, heldIds, createHeld} = await createFullHoldScenario();
+  await payBooking(daughter, heldIds[0]);
+  expect(await getOutcome(createHeld())).toBe('ok');
+});
+
+test('a payment attempt cannot renew an expired hold beyond the limit', async () => {
+  const {daughter, heldIds, createHeld, advanceTo, getTime} =
+    await createFullHoldScenario();
+  await advanceTo(0, '10:10');
+  for (const time of ['15:30', '16:00', '16:30']) {
+    await createHeld({startsAt: getTime(0, time)});
+  }
+  expect(await getOutcome(payBooking(daughter, heldIds[0]))).toBe(
+    'too_many_held_slots',
+  );
 });
 
 test('a doctor cannot see an unpaid consult', async () => {

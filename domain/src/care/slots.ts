@@ -10,6 +10,8 @@ import {
 } from '../time';
 
 export const SLOT_HOLD_MINUTES = 10;
+/** Holding is free, so without a limit one account could block a whole calendar. */
+export const MAX_HELD_SLOTS_PER_ACCOUNT = 3;
 /** A slot is offered until this long before it starts, which leaves time to pay. */
 const BOOKING_LEAD_MINUTES = 5;
 const BOOKABLE_DAY_COUNT = 14;

@@ -61,7 +61,7 @@ export async function holdSlot(
       transaction.now,
     );
   }
-  await reserveSlot(transaction, booking.id, slot, 'held');
+  await reserveSlot(transaction, booking, slot, 'held');
 }
 
 /** Books the slot if it is still free, also after its hold has passed. Returns its provider's id. */
@@ -74,7 +74,7 @@ export async function bookSlot(
   const provider = await lockListedProvider(transaction, key);
   const slot = findOpenSlot(provider, transaction.now, isSlotOf(booking));
   if (slot) {
-    await reserveSlot(transaction, booking.id, slot, 'booked');
+    await reserveSlot(transaction, booking, slot, 'booked');
   }
   return slot?.providerId;
 }
@@ -119,7 +119,7 @@ export const SLOT_RESCHEDULING: Rescheduling = {
     }
     await reserveSlot(
       transaction,
-      booking.id,
+      booking,
       slot,
       booking.isPaid ? 'booked' : 'held',
     );

@@ -81,7 +81,7 @@ export async function createConsult(
     startsAt: new Date(slot.start),
     endsAt: addMinutes(slot.start, slot.durationMin),
   });
-  await reserveSlot(transaction, booking.id, slot, 'held');
+  await reserveSlot(transaction, {...booking, bookedBy: userId}, slot, 'held');
   return booking;
 }
 

@@ -7,6 +7,12 @@ export const CARE_PROBLEMS = {
     hi: 'यह समय अब खाली नहीं है। कोई दूसरा समय चुनें।',
     te: 'ఈ సమయం ఇప్పుడు ఖాళీగా లేదు. వేరే సమయం ఎంచుకోండి.',
   },
+  too_many_held_slots: {
+    status: 409,
+    en: 'You can hold 3 unpaid slots at a time. Pay for one or cancel one in Bookings, or try again in 10 minutes.',
+    hi: 'बिना भुगतान के एक बार में 3 समय ही रोके जा सकते हैं। बुकिंग में किसी एक का भुगतान करें या उसे रद्द करें, या 10 मिनट बाद कोशिश करें।',
+    te: 'చెల్లించకుండా ఒకేసారి 3 సమయాలు మాత్రమే ఆపి ఉంచవచ్చు. బుకింగ్‌లలో ఒకదానికి చెల్లించండి లేదా రద్దు చేయండి, లేదా 10 నిమిషాల తర్వాత ప్రయత్నించండి.',
+  },
   call_not_open: {
     status: 409,
     en: 'The call opens 5 minutes before a confirmed consult and closes when the consult ends.',
