@@ -1,10 +1,13 @@
 import {randomUUID} from 'node:crypto';
-import {expect, test, vi} from 'vitest';
+import {EventEmitter, once} from 'node:events';
+import {expect, onTestFinished, test, vi} from 'vitest';
 import {createLogger} from '../../src/platform/logger';
 import {
-  deliverDueMessages,
+  createOutboxDispatcher,
   enqueueMessages,
+  type OutboxHandler,
 } from '../../src/platform/work/outbox';
+import {startWorker} from '../../src/platform/work/startWorker';
 import {runSweep} from '../../src/platform/work/sweep';
 import {setUpServer} from '../support/setUpServer';
 
@@ -21,6 +24,13 @@ async function enqueueTestMessage() {
     enqueueMessages(transaction, handler, [{text: 'hello'}]),
   );
   return handler;
+}
+
+async function deliverDueMessages(handler: OutboxHandler) {
+  const dispatcher = createOutboxDispatcher(context, handler);
+  const messageCount = await dispatcher.startDeliveries();
+  await dispatcher.waitForDeliveries();
+  return messageCount;
 }
 
 /** Creates a table with two due rows, and a sweep that fails on the earlier one after updating it. */
@@ -59,32 +69,51 @@ test('a message from a rolled-back transaction is never delivered', async () => 
     throw new Error('rollback');
   });
   await expect(failingTransaction).rejects.toThrow('rollback');
-  expect(await deliverDueMessages(context, handler)).toBe(0);
+  expect(await deliverDueMessages(handler)).toBe(0);
 });
 
 test('concurrent workers deliver a message once', async () => {
   const handler = await enqueueTestMessage();
-  await Promise.all([1, 2, 3].map(() => deliverDueMessages(context, handler)));
+  await Promise.all([1, 2, 3].map(() => deliverDueMessages(handler)));
   expect(handler.deliver).toHaveBeenCalledOnce();
 });
 
 test('a failed delivery waits for its backoff', async () => {
   const handler = await enqueueTestMessage();
   handler.deliver.mockRejectedValueOnce(new Error('unavailable'));
-  await deliverDueMessages(context, handler);
-  expect(await deliverDueMessages(context, handler)).toBe(0);
+  await deliverDueMessages(handler);
+  expect(await deliverDueMessages(handler)).toBe(0);
 });
 
 test('a retry has the same payload and idempotency key', async () => {
   const handler = await enqueueTestMessage();
   handler.deliver.mockRejectedValueOnce(new Error('unavailable'));
-  await deliverDueMessages(context, handler);
+  await deliverDueMessages(handler);
   clock.advanceMinutes(1);
-  await deliverDueMessages(context, handler);
+  await deliverDueMessages(handler);
   const [firstAttempt, secondAttempt] = handler.deliver.mock.calls.map(call =>
     call.slice(1),
   );
   expect(secondAttempt).toEqual(firstAttempt);
+});
+
+test('a hanging delivery delays none of the 50 messages behind it', async () => {
+  const handler = await enqueueTestMessage();
+  const gateway = new EventEmitter();
+  handler.deliver.mockReturnValueOnce(once(gateway, 'response'));
+  await database.runTransaction(transaction =>
+    enqueueMessages(transaction, handler, Array(50).fill({})),
+  );
+  const worker = startWorker(context, [
+    {endpoints: [], outboxHandlers: [handler]},
+  ]);
+  onTestFinished(async () => {
+    gateway.emit('response');
+    await worker.stop();
+  });
+  await vi.waitFor(() => expect(handler.deliver).toHaveBeenCalledTimes(51), {
+    timeout: 10_000,
+  });
 });
 
 test('a failing row is rolled back and blocks no other', async () => {

@@ -4,7 +4,8 @@ import type {Context} from '../context';
 import type {Transaction} from '../database';
 import {getRetryTime} from './backoff';
 
-const BATCH_SIZE = 20;
+/** Per kind and process. */
+const MAX_CONCURRENT_DELIVERIES = 20;
 const DELIVERY_TIMEOUT_MS = 20_000;
 /** A claimed message becomes due again after this long, in case its process died. */
 const LEASE_MINUTES = 1;
@@ -13,6 +14,12 @@ export interface OutboxHandler<Payload = unknown> {
   kind: string;
   /** Runs outside any transaction, at least once. `messageId` is the same on every attempt. */
   deliver(context: Context, payload: Payload, messageId: string): Promise<void>;
+}
+
+export interface OutboxDispatcher {
+  /** Starts as many due messages as there is capacity for, without waiting for them. Returns their count. */
+  startDeliveries(): Promise<number>;
+  waitForDeliveries(): Promise<void>;
 }
 
 interface OutboxMessage {
@@ -41,18 +48,19 @@ export async function enqueueMessages<Payload>(
 function claimMessages(
   {database, clock}: Context,
   kind: string,
+  limit: number,
 ): Promise<OutboxMessage[]> {
   const now = clock.now();
   return database.query<OutboxMessage>(
     `WITH due AS (
        SELECT id FROM outbox WHERE kind = $1 AND due_at <= $2
-       ORDER BY due_at, sequence LIMIT ${BATCH_SIZE} FOR UPDATE SKIP LOCKED
+       ORDER BY due_at, sequence LIMIT $4 FOR UPDATE SKIP LOCKED
      ), claimed AS (
        UPDATE outbox SET due_at = $3, attempt_count = attempt_count + 1
        FROM due WHERE outbox.id = due.id RETURNING outbox.*
      )
      SELECT id, payload, attempt_count AS "attemptCount" FROM claimed ORDER BY sequence`,
-    [kind, now, addMinutes(now, LEASE_MINUTES)],
+    [kind, now, addMinutes(now, LEASE_MINUTES), limit],
   );
 }
 
@@ -81,14 +89,41 @@ async function deliverMessage(
   await database.query('DELETE FROM outbox WHERE id = $1', [id]);
 }
 
-/** Delivers one batch of due messages and returns its size. */
-export async function deliverDueMessages(
+/** Each delivery frees its capacity when it ends, so one that hangs delays no other. */
+export function createOutboxDispatcher(
   context: Context,
   handler: OutboxHandler,
-): Promise<number> {
-  const messages = await claimMessages(context, handler.kind);
-  await Promise.all(
-    messages.map(message => deliverMessage(context, handler, message)),
-  );
-  return messages.length;
+): OutboxDispatcher {
+  const activeDeliveries = new Set<Promise<void>>();
+
+  function startDelivery(message: OutboxMessage): void {
+    const delivery = deliverMessage(context, handler, message)
+      // The message is retried when its lease ends.
+      .catch((error: unknown) =>
+        context.logger.error(
+          {error, messageId: message.id},
+          'outbox update failed',
+        ),
+      )
+      .finally(() => activeDeliveries.delete(delivery));
+    activeDeliveries.add(delivery);
+  }
+
+  return {
+    async startDeliveries() {
+      while (activeDeliveries.size >= MAX_CONCURRENT_DELIVERIES) {
+        await Promise.race(activeDeliveries);
+      }
+      const messages = await claimMessages(
+        context,
+        handler.kind,
+        MAX_CONCURRENT_DELIVERIES - activeDeliveries.size,
+      );
+      messages.forEach(startDelivery);
+      return messages.length;
+    },
+    async waitForDeliveries() {
+      await Promise.all(activeDeliveries);
+    },
+  };
 }

@@ -2,7 +2,7 @@ import pLimit, {type LimitFunction} from 'p-limit';
 import type {Context} from '../context';
 import type {Feature} from '../feature';
 import {deleteExpiredRows} from './deleteExpiredRows';
-import {deliverDueMessages} from './outbox';
+import {createOutboxDispatcher} from './outbox';
 import {runSweep} from './sweep';
 
 const POLL_INTERVAL_MS = 1_000;
@@ -18,8 +18,10 @@ export interface Worker {
 
 interface Task {
   intervalMs: number;
-  /** Returns the number of items that it handled. */
+  /** Returns the number of items that it handled or started. */
   runBatch(): Promise<number>;
+  /** For a task whose items outlast `runBatch`. */
+  waitForItems?(): Promise<void>;
 }
 
 function listTasks(
@@ -33,10 +35,14 @@ function listTasks(
       intervalMs: POLL_INTERVAL_MS,
       runBatch: () => limitSweeps(runSweep, context, sweep),
     })),
-    ...outboxHandlers.map(handler => ({
-      intervalMs: POLL_INTERVAL_MS,
-      runBatch: () => deliverDueMessages(context, handler),
-    })),
+    ...outboxHandlers.map(handler => {
+      const dispatcher = createOutboxDispatcher(context, handler);
+      return {
+        intervalMs: POLL_INTERVAL_MS,
+        runBatch: () => dispatcher.startDeliveries(),
+        waitForItems: () => dispatcher.waitForDeliveries(),
+      };
+    }),
     ...expiringTables.map(table => ({
       intervalMs: EXPIRY_INTERVAL_MS,
       runBatch: () => limitSweeps(deleteExpiredRows, context, table),
@@ -70,15 +76,23 @@ export function startWorker(context: Context, features: Feature[]): Worker {
     return run;
   }
 
+  async function waitForStartedItems(): Promise<void> {
+    for (const task of tasks) {
+      await task.waitForItems?.();
+    }
+  }
+
   // One task can make another due, so passes repeat until one finds nothing.
   async function runDueWork(): Promise<void> {
     let previousBatchCount: number;
     do {
       previousBatchCount = completedBatchCount;
+      await waitForStartedItems();
       for (const task of tasks) {
         // An active run may have read the clock before it moved.
         await activeRuns.get(task);
         await drainTask(task);
+        await task.waitForItems?.();
       }
     } while (completedBatchCount > previousBatchCount);
   }
@@ -95,6 +109,7 @@ export function startWorker(context: Context, features: Feature[]): Worker {
     isStopped = true;
     timers.forEach(clearInterval);
     await Promise.allSettled(activeRuns.values());
+    await waitForStartedItems();
   }
 
   return {runDueWork, stop};
