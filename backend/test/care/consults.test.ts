@@ -9,10 +9,12 @@ import {revokeConsent} from '@kushalam/dev-server/actions/family';
 import {signUp} from '@kushalam/dev-server/actions/people';
 import {getRecord} from '@kushalam/dev-server/actions/reports';
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {chatRoutes} from '@kushalam/domain/contract/chat';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {prescriptionRoutes} from '@kushalam/domain/contract/prescriptions';
 import {providerRoutes} from '@kushalam/domain/contract/providers';
+import {extractText} from 'unpdf';
 import {expect, test} from 'vitest';
 import {runOpsCommand} from '../bookings/runOpsCommand';
 import {getOutcome, listNotices, listPastSteps} from '../bookings/scenario';
@@ -202,6 +204,34 @@ test('a family is refunded in full when the doctor cancels late', async () => {
     body: {reason: 'Called to surgery'},
   });
   expect(await listRefunds(id)).toEqual([FEE_PAISE]);
+});
+
+test("a doctor who cancels loses the patient's details and the chat", async () => {
+  const {doctor, createStarted} = await createConsultScenario(server);
+  const id = await createStarted();
+  const params = {id};
+  await doctor.call(jobRoutes.dropJob, {
+    params,
+    body: {reason: 'Called to surgery'},
+  });
+  expect([
+    await getOutcome(doctor.call(jobRoutes.getJob, {params})),
+    await getOutcome(doctor.call(chatRoutes.getThread, {params})),
+  ]).toEqual(['not_found', 'not_found']);
+});
+
+test("a family's receipt still names the doctor who cancelled", async () => {
+  const {daughter, doctor, createConfirmed} =
+    await createConsultScenario(server);
+  const params = {id: await createConfirmed()};
+  await doctor.call(jobRoutes.dropJob, {params, body: {reason: 'Unwell'}});
+  const response = await daughter.send(bookingRoutes.getBookingReceipt, {
+    params,
+  });
+  const {text} = await extractText(
+    new Uint8Array(await response.arrayBuffer()),
+  );
+  expect(text[0]).toContain('APMC/FMR/61204');
 });
 
 test('a family is refunded when the doctor loses verification', async () => {

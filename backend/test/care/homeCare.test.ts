@@ -13,6 +13,7 @@ import {criticalResultRoutes} from '@kushalam/domain/contract/criticalResults';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import {toIndiaDate} from '@kushalam/domain/time';
 import {expect, test} from 'vitest';
 import {createScenario, getOutcome, listNotices} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
@@ -54,6 +55,15 @@ test("an assistant's visit ends in a vitals record with the readings and the not
   expect(await readRecordText(daughter, recordId)).toMatch(
     /138\/86 mmHg.*36.8 °C.*Walked to the gate/,
   );
+});
+
+test("a visit's vitals carry the reader's member id", async () => {
+  const {id, assistant, fatherMemberId, readBooking} =
+    await createStartedVisit();
+  await recordVitals(assistant, id, {pulse: 70});
+  expect((await readBooking(id)).vitals).toMatchObject([
+    {memberId: fatherMemberId},
+  ]);
 });
 
 test('an assistant may check out without measuring anything', async () => {
@@ -157,6 +167,47 @@ test('a family can take a refund if the assistant never checks out', async () =>
   expect(await readBooking(id)).toMatchObject({
     actions: ['refund'],
     refundQuote: {refundPaise: 29900},
+  });
+});
+
+test('a visit that is refunded for lack of a check-out files its vitals under the day of the visit', async () => {
+  const {id, assistant, daughter, advanceTo, readBooking, getTime} =
+    await createStartedVisit();
+  await recordVitals(assistant, id, {bpSys: 138, bpDia: 86});
+  await advanceTo(1, '10:00');
+  await advanceTo(4, '10:00');
+  const {status, recordId} = await readBooking(id);
+  expect(status).toBe('refunded');
+  expect(await getRecord(daughter, recordId!)).toMatchObject({
+    type: 'vitals',
+    date: toIndiaDate(getTime(1, '07:00')),
+  });
+});
+
+test('a visit that the assistant gives up files its vitals, unsigned', async () => {
+  const {id, assistant, daughter, readBooking} = await createStartedVisit();
+  await recordVitals(assistant, id, {bpSys: 138, bpDia: 86});
+  await assistant.call(jobRoutes.dropJob, {
+    params: {id},
+    body: {reason: 'Unwell'},
+  });
+  await server.runDueWork();
+  const {recordId} = await readBooking(id);
+  expect(await readRecordText(daughter, recordId)).toMatch(
+    /138\/86 mmHg.*ended without a note.*Recorded by/,
+  );
+});
+
+test('a visit that is given up before any reading files nothing', async () => {
+  const {id, assistant, readBooking} = await createStartedVisit();
+  await assistant.call(jobRoutes.dropJob, {
+    params: {id},
+    body: {reason: 'Unwell'},
+  });
+  await server.runDueWork();
+  expect(await readBooking(id)).toMatchObject({
+    status: 'refunded',
+    recordId: null,
   });
 });
 

@@ -13,6 +13,7 @@ import {
 } from '@kushalam/dev-server/actions/medicines';
 import {getRecord, uploadFile} from '@kushalam/dev-server/actions/reports';
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {chatRoutes} from '@kushalam/domain/contract/chat';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
 import {pharmacyRoutes} from '@kushalam/domain/contract/pharmacy';
@@ -363,6 +364,20 @@ test('a family that cancels a packed order is refunded in full', async () => {
   await advanceTo(0, '18:00');
   await cancelBooking(daughter, id);
   expect(await listRefunds(id)).toEqual([QUOTE_PAISE]);
+});
+
+test("a pharmacy that cancels loses the patient's details and the chat", async () => {
+  const {pharmacy, createPaid} = await createOrderScenario();
+  const id = await createPaid();
+  const params = {id};
+  await pharmacy.call(jobRoutes.dropJob, {
+    params,
+    body: {reason: 'Out of stock'},
+  });
+  expect([
+    await getOutcome(pharmacy.call(jobRoutes.getJob, {params})),
+    await getOutcome(pharmacy.call(chatRoutes.getThread, {params})),
+  ]).toEqual(['not_found', 'not_found']);
 });
 
 test('a family gets a refund after dispatch only once the delivery is overdue', async () => {

@@ -1,5 +1,10 @@
 import {addMinutes, HOUR_MINUTES} from '../time';
-import {COMPLETED_STAGE, UNFINISHED_TRANSITIONS} from './checkoutSteps';
+import {
+  CANCELLED_TRANSITIONS,
+  COMPLETED_STAGE,
+  MONEY_TRANSITIONS,
+  UNFINISHED_TRANSITIONS,
+} from './checkoutSteps';
 import {HOME_CARE_TEXTS} from './data/homeCareTexts';
 import {STAY, type Journey, type StepDefinition, type Wait} from './journey';
 import {
@@ -26,6 +31,12 @@ const HOME_CARE_STEPS = {
   vitals_recorded: {by: ['provider'], action: 'record_vitals'},
   note_overdue: OVERDUE_STEP,
   checked_out: {...COMPLETION_STEP, action: 'check_out'},
+  // Files the readings of a visit that closed without a check-out.
+  vitals_filed: {
+    by: ['system'],
+    notifies: ['family'],
+    update: (_state, {recordId = null}) => ({recordId}),
+  },
 } satisfies Record<string, StepDefinition>;
 
 type HomeCareStep = keyof typeof HOME_CARE_STEPS;
@@ -86,5 +97,13 @@ export const HOME_CARE_JOURNEY: Journey<HomeCareStage, HomeCareStep> = {
       },
     },
     completed: COMPLETED_STAGE,
+    cancelled: {
+      status: 'cancelled',
+      transitions: {...CANCELLED_TRANSITIONS, vitals_filed: STAY},
+    },
+    refunded: {
+      status: 'refunded',
+      transitions: {...MONEY_TRANSITIONS, vitals_filed: STAY},
+    },
   },
 };

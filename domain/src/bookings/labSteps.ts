@@ -34,9 +34,19 @@ function checkHasReport(state: JourneyState): ProblemCode | null {
   return state.recordId ? null : 'step_not_allowed';
 }
 
+/** A lab that has the sample keeps the job, because its report must reach the patient even after a refund. */
+function releaseLab(state: JourneyState): Partial<JourneyState> {
+  return {
+    isProviderAtFault: true,
+    providerId: state.serviceStartedAt ? state.providerId : null,
+  };
+}
+
 // The report steps notify nobody here: publishing sends its own notices.
 export const LAB_STEPS = {
   ...VISIT_STEPS,
+  dropped: {...VISIT_STEPS.dropped, update: releaseLab},
+  provider_unverified: {...VISIT_STEPS.provider_unverified, update: releaseLab},
   not_fasting: {
     ...MISSED_VISIT_STEP,
     action: 'not_fasting',

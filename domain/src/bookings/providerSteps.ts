@@ -25,6 +25,12 @@ export const PROVIDER_FAULT_STEP = {
   update: () => ({isProviderAtFault: true}),
 } satisfies Partial<StepDefinition>;
 
+/** The provider loses the job, and with it the patient's details and the chat. */
+const RELEASE_STEP = {
+  ...PROVIDER_FAULT_STEP,
+  update: () => ({isProviderAtFault: true, providerId: null}),
+} satisfies Partial<StepDefinition>;
+
 export const DELAY_STEP = {
   by: ['provider'],
   action: 'delay',
@@ -85,8 +91,8 @@ export const PROVIDER_STEPS = {
     }),
   },
   unaccepted: {...PROVIDER_FAULT_STEP, by: ['system']},
-  dropped: {...PROVIDER_FAULT_STEP, by: ['provider'], action: 'drop'},
-  provider_unverified: {...PROVIDER_FAULT_STEP, by: ['operations']},
+  dropped: {...RELEASE_STEP, by: ['provider'], action: 'drop'},
+  provider_unverified: {...RELEASE_STEP, by: ['operations']},
 } satisfies Record<string, StepDefinition>;
 
 /** Confirms an on-demand booking, which starts then. */

@@ -4,7 +4,7 @@ import {
   newConsultNowSchema,
   newConsultSchema,
 } from './consults';
-import {newHomeCareBookingSchema, vitalsSchema} from './homeCare';
+import {newHomeCareBookingSchema, bookingVitalsSchema} from './homeCare';
 import {newLabBookingSchema} from './labs';
 import {newMedicineOrderSchema, orderDetailsSchema} from './pharmacy';
 import {slotIdSchema} from './providers';
@@ -25,7 +25,7 @@ export const typeDetailsSchema = z.object({
   slotId: slotIdSchema.optional(),
   consult: consultDetailsSchema.optional(),
   /** A home care visit's readings, oldest first. */
-  vitals: z.array(vitalsSchema).optional(),
+  vitals: z.array(bookingVitalsSchema).optional(),
   /** The care assistant's note at check-out. */
   visitNote: z.string().optional(),
   order: orderDetailsSchema.optional(),

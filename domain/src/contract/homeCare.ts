@@ -103,6 +103,11 @@ export const vitalsSchema = z.object({
 });
 export type Vitals = z.infer<typeof vitalsSchema>;
 
+export const bookingVitalsSchema = vitalsSchema.extend({
+  /** Absent for the provider. */
+  memberId: idSchema.optional(),
+});
+
 export const checkOutSchema = z.object({note: createRequiredTextSchema(1000)});
 
 export const homeCareRoutes = {
@@ -128,7 +133,7 @@ export const homeCareRoutes = {
     access: ['patient'],
     params: idParamsSchema,
     response: z.object({
-      /** `recordId` is null until the assistant checks out. */
+      /** `recordId` is null until the visit's record is filed. */
       vitals: vitalsSchema
         .extend({memberId: idSchema, recordId: idSchema.nullable()})
         .nullable(),

@@ -9,7 +9,7 @@ export const chat: typeof english = {
   emptyMessage: 'हर बुकिंग की अपनी चैट होती है। पहला मैसेज लिखने के लिए बुकिंग खोलें।',
   emptyThread: 'अभी कोई मैसेज नहीं है। पहला मैसेज नीचे लिखें।',
   participantsTitle: 'इस चैट में कौन है',
-  participantsPending: '{{names}}। बुकिंग पक्की होने पर सेवा देने वाले भी जुड़ेंगे।',
+  participantsPending: '{{names}}। इस चैट में अभी कोई सेवा देने वाले नहीं हैं।',
   showOlder: 'पुराने मैसेज दिखाएँ',
   you: 'आप',
   deletedAccount: 'हटाया गया खाता',

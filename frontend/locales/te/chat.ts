@@ -9,7 +9,7 @@ export const chat: typeof english = {
   emptyMessage: 'ప్రతి బుకింగ్‌కు ఒక చాట్ ఉంటుంది. మొదటి మెసేజ్ రాయడానికి బుకింగ్ తెరవండి.',
   emptyThread: 'ఇంకా మెసేజ్‌లు లేవు. మొదటిది కింద రాయండి.',
   participantsTitle: 'ఈ చాట్‌లో ఉన్నవారు',
-  participantsPending: '{{names}}. బుకింగ్ ఖరారయ్యాక సేవ అందించేవారు కూడా చేరతారు.',
+  participantsPending: '{{names}}. ప్రస్తుతం ఈ చాట్‌లో సేవ అందించేవారు ఎవరూ లేరు.',
   showOlder: 'పాత మెసేజ్‌లు చూపించు',
   you: 'మీరు',
   deletedAccount: 'తొలగించిన ఖాతా',

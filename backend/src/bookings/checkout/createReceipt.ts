@@ -27,6 +27,11 @@ interface ReceiptData {
   items: Pick<JourneyItem, 'name' | 'pricePaise'>[];
 }
 
+// A provider who cancels leaves `bookings.provider_id`, and must stay on the receipt.
+const SELECT_CONFIRMED_PROVIDER = `
+  SELECT (detail ->> 'providerId')::uuid FROM booking_events
+  WHERE booking_id = bookings.id AND step = 'confirmed' ORDER BY sequence DESC LIMIT 1`;
+
 function renderReceipt(receipt: ReceiptData): Promise<Buffer> {
   const {language} = receipt;
   const getText = (key: keyof typeof RECEIPT_TEXTS): string =>
@@ -83,7 +88,7 @@ export async function createReceipt(
             bookings.id AS "bookingId", coalesce(bookings.reference, '') AS reference,
             coalesce((SELECT registration_no || ' · ' || users.name
                       FROM consultants JOIN providers ON user_id = provider_id JOIN users ON users.id = user_id
-                      WHERE consultants.provider_id = bookings.provider_id), '') AS registration,
+                      WHERE consultants.provider_id = (${SELECT_CONFIRMED_PROVIDER})), '') AS registration,
             coalesce(bookings.items, jsonb_build_array(
               jsonb_build_object('name', purchase.name, 'pricePaise', payments.amount_paise))) AS items
      FROM payments

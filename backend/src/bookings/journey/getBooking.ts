@@ -28,7 +28,8 @@ export async function readFamilyBooking(
           SELECT ${PAYMENT_COLUMNS} FROM payments WHERE payments.id = bookings.payment_id
         ) payment) AS payment,
        (SELECT json_build_object('name', name, 'phone', phone)
-        FROM users WHERE users.id = bookings.provider_id AND role NOT IN ('doctor', 'nutritionist')) AS provider
+        FROM users WHERE users.id = bookings.provider_id AND phone IS NOT NULL
+          AND role NOT IN ('doctor', 'nutritionist')) AS provider
      FROM bookings
      JOIN patients ON patients.id = bookings.patient_id
      LEFT JOIN members ON members.owner_id = $1 AND members.patient_id = bookings.patient_id
@@ -64,7 +65,7 @@ export async function getBooking(
   const details = await context.bookingHooks[booking.type]?.readDetails?.(
     context.database,
     booking,
-    {party: 'family', now},
+    {party: 'family', memberId: view.memberId ?? undefined, now},
   );
   return {...view, ...details};
 }

@@ -21,6 +21,8 @@ export interface StepChange {
 
 export interface DetailsReader {
   party: 'family' | 'provider';
+  /** The family reader's link to the patient. */
+  memberId?: string;
   now: Date;
 }
 

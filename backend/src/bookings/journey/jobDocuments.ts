@@ -1,7 +1,7 @@
 import type {Gender} from '@kushalam/domain/contract/fields';
 import {formatDate} from '@kushalam/domain/dateFormat';
 import type {Language, LocalizedText} from '@kushalam/domain/language';
-import {getAge, toIndiaDate} from '@kushalam/domain/time';
+import {getAge, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import {storeGeneratedPdf} from '../../health/files/storeFile';
 import {
   fileProviderRecord,
@@ -28,39 +28,54 @@ interface DocumentParties {
   registrationNo: string;
 }
 
+interface ProviderDocument {
+  bookingId: string;
+  providerId: string;
+  issuedAt: Date;
+  /** False if the server compiled it without the provider. */
+  isSigned: boolean;
+  title: LocalizedText;
+  createBlocks: (translate: Translate) => PdfBlock[];
+}
+
 /** Stores a PDF under the provider's letterhead, and returns its file id. Not for use inside a transaction. */
-export async function storeJobPdf(
+export async function storeProviderPdf(
   context: Context,
-  {user, params}: BookingRequest,
-  title: LocalizedText,
-  createBlocks: (translate: Translate) => PdfBlock[],
+  {
+    bookingId,
+    providerId,
+    issuedAt,
+    isSigned,
+    title,
+    createBlocks,
+  }: ProviderDocument,
 ): Promise<string> {
-  const parties = requireFound(
-    await context.database.queryOptional<DocumentParties>(
-      `SELECT reference, patients.name AS "patientName", dob, gender, patients.language,
+  const parties = await context.database.queryOne<DocumentParties>(
+    `SELECT reference, patients.name AS "patientName", dob, gender, patients.language,
               users.name AS "providerName", qualifications, registration_no AS "registrationNo"
        FROM bookings
        JOIN patients ON patients.id = bookings.patient_id
-       JOIN providers ON providers.user_id = bookings.provider_id
-       JOIN users ON users.id = bookings.provider_id
-       WHERE bookings.provider_id = $1 AND bookings.id = $2`,
-      [user.id, params.id],
-    ),
+       JOIN providers ON providers.user_id = $1
+       JOIN users ON users.id = $1
+       WHERE bookings.id = $2`,
+    [providerId, bookingId],
   );
   const {dob, gender, providerName, registrationNo, reference} = parties;
-  const now = context.clock.now();
   const translate: Translate = text => formatBilingual(text, parties.language);
   const fields = [
     {label: DOCUMENT_TEXTS.patient, value: parties.patientName},
     {
       label: DOCUMENT_TEXTS.age,
-      value: `${getAge(dob, now)} (${formatDate(dob, 'en')})`,
+      value: `${getAge(dob, issuedAt)} (${formatDate(dob, 'en')})`,
     },
     {
       label: DOCUMENT_TEXTS.sex,
       value: gender ? translate(DOCUMENT_TEXTS[gender]) : '–',
     },
-    {label: DOCUMENT_TEXTS.date, value: formatDate(toIndiaDate(now), 'en')},
+    {
+      label: DOCUMENT_TEXTS.date,
+      value: formatDate(toIndiaDate(issuedAt), 'en'),
+    },
     {label: DOCUMENT_TEXTS.booking, value: reference},
   ].map(({label, value}) => ({label: translate(label), value}));
   const pdf = await createPdf({
@@ -73,17 +88,42 @@ export async function storeJobPdf(
       .filter(Boolean)
       .join(' · '),
     blocks: [{type: 'fields', fields}, ...createBlocks(translate)],
-    footer: `Signed electronically by ${providerName} in Kushalam.`,
-    createdAt: now,
+    footer: `${isSigned ? 'Signed electronically' : 'Recorded'} by ${providerName} in Kushalam.`,
+    createdAt: issuedAt,
   });
   return storeGeneratedPdf(context, `${title.en} ${reference}.pdf`, pdf);
+}
+
+/** Stores the PDF that a provider signs now. Throws `not_found` unless the job is theirs. */
+export async function storeJobPdf(
+  context: Context,
+  {user, params}: BookingRequest,
+  title: LocalizedText,
+  createBlocks: ProviderDocument['createBlocks'],
+): Promise<string> {
+  requireFound(
+    await context.database.queryOptional(
+      'SELECT id FROM bookings WHERE provider_id = $1 AND id = $2',
+      [user.id, params.id],
+    ),
+  );
+  return storeProviderPdf(context, {
+    bookingId: params.id,
+    providerId: user.id,
+    issuedAt: context.clock.now(),
+    isSigned: true,
+    title,
+    createBlocks,
+  });
 }
 
 /** Files the document that ends a job in the patient's Records, and returns the record's id. */
 export async function fileJobRecord(
   transaction: Transaction,
   {id, patientId, providerId}: StoredBooking,
-  document: Pick<ProviderRecord, 'type' | 'title' | 'fileId'>,
+  document: Pick<ProviderRecord, 'type' | 'title' | 'fileId'> & {
+    date?: PlainDate;
+  },
 ): Promise<string> {
   const provider = await transaction.queryOne<{id: string; name: string}>(
     'SELECT id, name FROM users WHERE id = $1',
@@ -94,6 +134,6 @@ export async function fileJobRecord(
     patientId,
     bookingId: id,
     provider,
-    date: toIndiaDate(transaction.now),
+    date: document.date ?? toIndiaDate(transaction.now),
   });
 }

@@ -8,6 +8,7 @@ import type {Feature} from '../../platform/feature';
 import {createEndpoint} from '../../platform/http/endpoint';
 import {listHomeCareServices} from './catalogue';
 import {checkOut} from './checkOut';
+import {createCancelledVisitHandler} from './fileCancelledVisit';
 import {getLatestBloodPressure} from './readVitals';
 import {recordVitals} from './recordVitals';
 
@@ -43,5 +44,6 @@ export function createHomeCareFeature(context: BookingContext): Feature {
       createEndpoint(context, jobRoutes.recordVitals, recordVitals),
       createEndpoint(context, jobRoutes.checkOut, checkOut),
     ],
+    outboxHandlers: [createCancelledVisitHandler(context)],
   };
 }

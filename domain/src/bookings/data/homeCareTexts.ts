@@ -161,6 +161,13 @@ export const HOME_CARE_TEXTS = {
         te: 'రీడింగ్‌లు, నోట్ రికార్డుల్లో',
       },
     },
+    vitals_filed: {
+      title: {
+        en: 'Vitals saved in Records',
+        hi: 'रीडिंग रिकॉर्ड में सेव हुईं',
+        te: 'రీడింగ్‌లు రికార్డుల్లో చేరాయి',
+      },
+    },
   },
   waits: {
     ...VISIT_TEXTS.waits,
