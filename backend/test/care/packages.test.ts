@@ -123,6 +123,23 @@ test('a buyer whose money arrives after the timeout is refunded', async () => {
   );
 });
 
+test("a package's refund SMS names the buyer, with variables for a carrier's template", async () => {
+  const {daughter, advanceTo} = await createConsultScenario(server);
+  server.gateway.nextOutcome = 'pending';
+  await buyPackage(daughter);
+  await advanceTo(0, '10:15');
+  server.gateway.settlePendingCharges('succeed');
+  await advanceTo(0, '10:20');
+  expect(server.smsSender.listSms(daughter.phone).at(-1)).toMatchObject({
+    template: 'package_refund_completed',
+    variables: {
+      amount: '₹1,299',
+      buyerName: expect.stringContaining('Asha'),
+      refundRef: [...server.gateway.refunds.values()].at(-1)?.refundRef,
+    },
+  });
+});
+
 test('a buyer is not charged a price that was not shown', async () => {
   const {daughter} = await createConsultScenario(server);
   const request = daughter.call(packageRoutes.buyPackage, {
@@ -150,6 +167,20 @@ test('a family that cancels 6 hours before gets the credit back and no money', a
   expect(await listRefunds(id)).toEqual([]);
 });
 
+test('a buyer with the app closed hears of a restored credit by SMS', async () => {
+  const {daughter, createHeld, advanceTo} = await createBuyerScenario();
+  const {reference, patientName} = await payWithCredit(
+    daughter,
+    await createHeld(),
+  );
+  await advanceTo(0, '16:00');
+  await advanceTo(0, '16:10');
+  expect(server.smsSender.listSms(daughter.phone).at(-1)).toMatchObject({
+    template: 'credit_restored',
+    variables: {reference, patientName},
+  });
+});
+
 test('a family that cancels 2 hours before is warned, then loses the credit', async () => {
   const {daughter, createHeld, advanceTo} = await createBuyerScenario();
   const {id} = await payWithCredit(daughter, await createHeld());
@@ -165,22 +196,35 @@ test('a family that cancels 2 hours before is warned, then loses the credit', as
   expect(await listBalances(daughter)).toEqual([3]);
 });
 
-test("a family gets 7 more days for a credit restored by the doctor's absence", async () => {
-  const {daughter, createHeld, advanceTo, getTime} =
-    await createBuyerScenario();
+/** Spends a credit on the package's last day. The doctor's absence restores it on day 182. */
+async function createRestoredCreditScenario() {
+  const scenario = await createBuyerScenario();
+  const {daughter, createHeld, advanceTo, getTime} = scenario;
   await advanceTo(180, '10:00');
   await payWithCredit(
     daughter,
     await createHeld({startsAt: getTime(182, '16:00')}),
   );
   await advanceTo(182, '16:10');
+  return scenario;
+}
+
+test('a family gets 7 more days for a restored credit, and not for the unused ones', async () => {
+  const {daughter, getTime} = await createRestoredCreditScenario();
   expect(await listCredits(daughter)).toMatchObject([
-    {
-      remaining: 4,
-      isExpired: false,
-      expiresAt: toIndiaDate(getTime(189, '10:00')),
-    },
+    {remaining: 1, expiresAt: toIndiaDate(getTime(189, '10:00'))},
+    {remaining: 3, expiresAt: toIndiaDate(getTime(180, '10:00'))},
   ]);
+});
+
+test('a restored credit pays for one booking after its package has expired', async () => {
+  const {daughter, createHeld, getTime} = await createRestoredCreditScenario();
+  async function getCreditOutcome(time) {
+    const id = await createHeld({startsAt: getTime(183, time)});
+    return getOutcome(payWithCredit(daughter, id));
+  }
+  expect(await getCreditOutcome('15:00')).toBe('ok');
+  expect(await getCreditOutcome('16:00')).toBe('credit_spent');
 });
 
 test('a family spends the credit that expires first', async () => {

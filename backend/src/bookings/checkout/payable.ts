@@ -5,12 +5,13 @@ import {
 } from '@kushalam/domain/bookings/describeStep';
 import type {StepDetail} from '@kushalam/domain/bookings/journeyState';
 import type {LocalizedText} from '@kushalam/domain/language';
+import {formatRupees} from '@kushalam/domain/money';
 import {notifyAccount} from '../../people/notices/sendNotice';
-import {toSmsMessage} from '../../people/notices/templates';
+import {createMessage, type Message} from '../../people/notices/templates';
 import type {Transaction} from '../../platform/database';
 import type {BookingTransaction} from '../journey/hooks';
 import {lockBooking} from '../journey/lockBooking';
-import {createBookingNotice} from '../journey/messages';
+import {createBookingNotice, packageRefundSms} from '../journey/messages';
 import type {StoredBooking} from '../journey/storedBooking';
 import {startRefund, takeStep} from '../journey/takeStep';
 import {updateRefundDeadline} from '../journey/updateRefundDeadline';
@@ -103,7 +104,11 @@ function toPurchasePayable(
   transaction: Transaction,
   {id, payerId, amountPaise, packageCreditId}: StoredPayment,
 ): Payable {
-  function notifyPayer(step: string, detail: StepDetail): Promise<void> {
+  function notifyPayer(
+    step: string,
+    detail: StepDetail,
+    sms?: Message<string>,
+  ): Promise<void> {
     const source = {texts: CHECKOUT_TEXTS};
     const notice = createBookingNotice(
       `package_${step}`,
@@ -112,7 +117,7 @@ function toPurchasePayable(
     );
     return notifyAccount(transaction, payerId, {
       notice,
-      sms: detail.refundRef ? toSmsMessage(notice) : undefined,
+      sms,
       target: {type: 'packages'},
     });
   }
@@ -133,7 +138,18 @@ function toPurchasePayable(
         await notifyPayer('payment_failed', detail);
       }
     },
-    recordRefund: detail => notifyPayer('refund_completed', detail),
+    async recordRefund(detail) {
+      const buyer = await transaction.queryOne<{name: string}>(
+        'SELECT name FROM users WHERE id = $1',
+        [payerId],
+      );
+      const sms = createMessage(packageRefundSms, {
+        amount: formatRupees(amountPaise),
+        buyerName: buyer.name,
+        refundRef: detail.refundRef ?? '',
+      });
+      await notifyPayer('refund_completed', detail, sms);
+    },
   };
 }
 

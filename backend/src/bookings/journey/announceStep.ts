@@ -20,7 +20,7 @@ import {createMessage, type Message} from '../../people/notices/templates';
 import type {Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
 import type {StepChange} from './hooks';
-import {createBookingNotice, refundSms} from './messages';
+import {createBookingNotice, creditRestoredSms, refundSms} from './messages';
 import type {StoredBooking} from './storedBooking';
 
 export interface StepInput {
@@ -47,9 +47,13 @@ export function publishBookingChange(
 }
 
 function createRefundSms(
+  step: string,
   {patientName, reference}: StoredBooking,
   {refundRef, amountPaise = 0}: StepDetail,
 ): Message<string> | undefined {
+  if (step === 'credit_restored') {
+    return createMessage(creditRestoredSms, {patientName, reference});
+  }
   const amount = formatRupees(amountPaise);
   return refundRef
     ? createMessage(refundSms, {amount, patientName, reference, refundRef})
@@ -111,7 +115,7 @@ export async function announceStep(
         booking.reference,
         detailText,
       ]),
-      sms: createRefundSms(booking, detail),
+      sms: createRefundSms(step, booking, detail),
       target,
     });
   }

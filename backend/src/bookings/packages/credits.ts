@@ -4,7 +4,7 @@ import {
   type CreditUse,
 } from '@kushalam/domain/care/credits';
 import type {Package, PackageCredit} from '@kushalam/domain/contract/packages';
-import {addDays, toIndiaDate} from '@kushalam/domain/time';
+import {addDays, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import type {Queryable, Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
 import {ProblemError} from '../../platform/problemError';
@@ -20,7 +20,8 @@ export function listCredits(
     `SELECT credit.id, user_id AS "userId", package_id AS "packageId", name, type, item_id AS "itemId",
             item_name AS "itemName", credits, remaining, expires_on AS "expiresAt",
             expires_on < $2 AS "isExpired", payments.receipt_record_id AS "receiptRecordId"
-     FROM package_credits credit JOIN payments ON payments.package_credit_id = credit.id
+     FROM package_credits credit
+     JOIN payments ON payments.package_credit_id = coalesce(credit.purchase_id, credit.id)
      WHERE user_id = $1 AND expires_on IS NOT NULL
      ORDER BY remaining = 0 OR expires_on < $2, expires_on, payments.receipt_number`,
     [userId, toIndiaDate(now)],
@@ -99,15 +100,48 @@ export async function spendCredit(
   return credit.id;
 }
 
+/** Moves one spent credit to a row of its own, where it is usable until `expiresOn`. */
+async function splitOffCredit(
+  transaction: Transaction,
+  creditId: string,
+  expiresOn: PlainDate,
+): Promise<void> {
+  await transaction.query(
+    `WITH source AS (UPDATE package_credits SET credits = credits - 1 WHERE id = $1 RETURNING *)
+     INSERT INTO package_credits (user_id, package_id, name, type, item_id, item_name, valid_days,
+                                  purchase_id, credits, remaining, expires_on)
+     SELECT user_id, package_id, name, type, item_id, item_name, valid_days,
+            coalesce(purchase_id, id), 1, 1, $2
+     FROM source`,
+    [creditId, expiresOn],
+  );
+}
+
+/** Returns one credit, usable for at least `RESTORED_CREDIT_DAYS`. The unspent ones keep their expiry. */
 export async function restoreCredit(
   transaction: Transaction,
   creditId: string,
 ): Promise<{userId: string}> {
-  const credit = await transaction.queryOne<{userId: string}>(
-    `UPDATE package_credits SET remaining = remaining + 1, expires_on = greatest(expires_on, $2)
-     WHERE id = $1 RETURNING user_id AS "userId"`,
-    [creditId, addDays(toIndiaDate(transaction.now), RESTORED_CREDIT_DAYS)],
+  const minExpiresOn = addDays(
+    toIndiaDate(transaction.now),
+    RESTORED_CREDIT_DAYS,
   );
-  await publishCreditChange(transaction, credit.userId);
-  return credit;
+  const {userId, needsOwnExpiry} = await transaction.queryOne<{
+    userId: string;
+    needsOwnExpiry: boolean;
+  }>(
+    `SELECT user_id AS "userId", remaining > 0 AND expires_on < $2 AS "needsOwnExpiry"
+     FROM package_credits WHERE id = $1 FOR NO KEY UPDATE`,
+    [creditId, minExpiresOn],
+  );
+  if (needsOwnExpiry) {
+    await splitOffCredit(transaction, creditId, minExpiresOn);
+  } else {
+    await transaction.query(
+      'UPDATE package_credits SET remaining = remaining + 1, expires_on = greatest(expires_on, $2) WHERE id = $1',
+      [creditId, minExpiresOn],
+    );
+  }
+  await publishCreditChange(transaction, userId);
+  return {userId};
 }

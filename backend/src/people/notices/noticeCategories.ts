@@ -2,7 +2,7 @@ import type {NoticeCategory} from '@kushalam/domain/contract/account';
 
 /** The first pattern that matches a template's name decides. */
 const CATEGORY_PATTERNS: [RegExp, NoticeCategory][] = [
-  [/^(booking|package)_refund/, 'refunds'],
+  [/^(booking|package)_(refund|credit_restored)/, 'refunds'],
   [/^visit_reminder$/, 'reminders'],
   [/^(report_ready|partial_report)$/, 'reports'],
   [/^booking_/, 'bookings'],
