@@ -26,6 +26,8 @@ test.each([
   ['K.లక్ష్మి', ['K.', 'లక్ష్మి']],
   ['Dr.लक्ष्मी', ['Dr.', 'लक्ष्मी']],
   ['రిపోర్ట్\u200Cను', ['రిపోర్ట్\u200Cను']],
+  ['Dr👨‍⚕️👍🏽लक्ष्मी', ['Dr', '👨‍⚕️👍🏽', 'लक्ष्मी']],
+  ['Dolo® 650', ['Dolo® 650']],
 ])('%s is shaped in runs of one script', (text, expected) => {
   expect(splitByScript(text).map(run => run.text)).toEqual(expected);
 });
@@ -53,6 +55,14 @@ test('a limit keeps its meaning although the font lacks its symbol', async () =>
   const [page] = await renderPageTexts({type: 'paragraph', text: '≤ 35, ≥ 60'});
   expect(page).toContain('<= 35, >= 60');
 });
+
+test.each(['paragraph', 'heading'] as const)(
+  'an emoji in a %s has a glyph',
+  async type => {
+    const [page] = await renderPageTexts({type, text: 'Walked well 🙏'});
+    expect(page).toMatch(/Walked well\s*🙏/);
+  },
+);
 
 test('other work runs between the rows of a long table', async () => {
   let turnCount = 0;
