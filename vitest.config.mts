@@ -1,10 +1,14 @@
 import {defineConfig} from 'vitest/config';
+import {TEST_WORKER_COUNT} from './dev/server/src/testWorkerCount';
 
 export default defineConfig({
   test: {
     include: ['{domain,backend,dev/server}/test/**/*.test.ts'],
-    // Each worker runs a server with its own connection pool.
-    maxWorkers: 3,
+    globalSetup: 'dev/server/src/database/createTemplateDatabase.ts',
+    maxWorkers: TEST_WORKER_COUNT,
+    // A worker imports the server once, instead of once for each file.
+    isolate: false,
+    unstubEnvs: true,
     testTimeout: 60_000,
     hookTimeout: 60_000,
   },

@@ -1,3 +1,4 @@
+import {TEST_WORKER_COUNT} from '@kushalam/dev-server/testWorkerCount';
 import {defineConfig} from '@playwright/test';
 import {CHROMIUM_ARGUMENTS} from './support/chromiumArguments';
 import {findChromium} from './support/findChromium';
@@ -8,7 +9,11 @@ process.env.E2E_RUN_ID ??= String(process.pid);
 export default defineConfig({
   testDir: 'journeys',
   outputDir: `test-results/${process.env.E2E_RUN_ID}`,
-  globalSetup: './support/globalSetup.ts',
+  globalSetup: [
+    '../dev/server/src/database/createTemplateDatabase.ts',
+    './support/globalSetup.ts',
+  ],
+  workers: TEST_WORKER_COUNT,
   fullyParallel: true,
   forbidOnly: true,
   reporter: 'list',

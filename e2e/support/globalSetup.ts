@@ -4,8 +4,9 @@ import {once} from 'node:events';
 import {existsSync} from 'node:fs';
 import {mkdtemp, rm} from 'node:fs/promises';
 import type {AddressInfo} from 'node:net';
-import {tmpdir} from 'node:os';
+import {availableParallelism, tmpdir} from 'node:os';
 import path from 'node:path';
+import {BLANK_PATH} from './PagePool';
 
 /**
  * Exports the preview and serves it at PREVIEW_URL.
@@ -24,6 +25,9 @@ export default async function startPreviewServer() {
         '--platform',
         'web',
         '--no-minify',
+        // Metro's default leaves one of two cores idle.
+        '--max-workers',
+        String(availableParallelism()),
         '--output-dir',
         exportDirectory,
       ],
@@ -31,7 +35,8 @@ export default async function startPreviewServer() {
   }
 
   const server = express()
-    .use(express.static(exportDirectory))
+    .get(BLANK_PATH, (_request, response) => response.type('html').end())
+    .use(express.static(exportDirectory, {immutable: true, maxAge: '1d'}))
     .listen(0, '127.0.0.1');
   await once(server, 'listening');
   const {port} = server.address() as AddressInfo;

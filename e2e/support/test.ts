@@ -4,10 +4,11 @@ import type {Language} from '@kushalam/domain/language';
 import {
   test as base,
   expect,
-  type BrowserContext,
   type BrowserContextOptions,
   type Page,
+  type ViewportSize,
 } from '@playwright/test';
+import {PagePool} from './PagePool';
 import {Phone, PHONE_ID} from './Phone';
 
 export interface PhoneOptions {
@@ -17,6 +18,7 @@ export interface PhoneOptions {
   language?: Language;
   width?: number;
   height?: number;
+  /** Defaults to India's. */
   timeZone?: string;
   /** 2 shows text at 200%. */
   fontScale?: number;
@@ -26,18 +28,20 @@ export interface PhoneOptions {
   permissions?: ('camera' | 'microphone')[];
 }
 
+type PreviewOptions = BrowserContextOptions & {viewport: ViewportSize};
+
 interface Fixtures {
   /** A test may close it, to see the app with the server down. */
   server: DevServer;
   /** Opens the preview with empty storage. An uncaught error in it fails the test. */
   openPreview: (
     query: Record<string, string>,
-    options: BrowserContextOptions,
+    options: PreviewOptions,
   ) => Promise<Page>;
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures>({
+export const test = base.extend<Fixtures, {pagePool: PagePool}>({
   server: async ({}, use) => {
     const server = await startTestServer({isClockFrozen: false});
     let closing: Promise<void> | undefined;
@@ -46,21 +50,39 @@ export const test = base.extend<Fixtures>({
     await close();
   },
 
-  openPreview: async ({browser, server}, use) => {
-    const contexts: BrowserContext[] = [];
+  pagePool: [({browser}, use) => use(new PagePool(browser)), {scope: 'worker'}],
+
+  openPreview: async ({browser, pagePool, server}, use) => {
+    const cleanups: (() => Promise<void>)[] = [];
     const pageErrors: string[] = [];
-    await use(async (query, options) => {
-      const context = await browser.newContext(options);
-      contexts.push(context);
-      const page = await context.newPage();
-      page.on('pageerror', error =>
-        pageErrors.push(error.stack || error.message),
+
+    function recordError(error: Error) {
+      pageErrors.push(error.stack || error.message);
+    }
+
+    async function openPage({viewport, ...contextOptions}: PreviewOptions) {
+      // A context's options are fixed at its creation.
+      if (Object.keys(contextOptions).length > 0) {
+        const page = await browser.newPage({viewport, ...contextOptions});
+        cleanups.push(() => page.close());
+        return page;
+      }
+      const page = await pagePool.acquirePage();
+      cleanups.push(() =>
+        pagePool.releasePage(page.off('pageerror', recordError)),
       );
+      await page.setViewportSize(viewport);
+      return page;
+    }
+
+    await use(async (query, options) => {
+      const page = await openPage(options);
+      page.on('pageerror', recordError);
       const search = new URLSearchParams({api: server.url, ...query});
       await page.goto(`${process.env.PREVIEW_URL}/?${search}`);
       return page;
     });
-    await Promise.all(contexts.map(context => context.close()));
+    await Promise.all(cleanups.map(cleanup => cleanup()));
     expect(pageErrors, 'uncaught page errors').toEqual([]);
   },
 
@@ -71,7 +93,7 @@ export const test = base.extend<Fixtures>({
         language,
         width = 390,
         height = 844,
-        timeZone = 'Asia/Kolkata',
+        timeZone,
         fontScale = 1,
         location,
         permissions = [],
@@ -85,13 +107,14 @@ export const test = base.extend<Fixtures>({
           },
           {
             viewport: {width, height},
-            timezoneId: timeZone,
+            ...(timeZone && {timezoneId: timeZone}),
             // Chromium applies `text-size-adjust` only to a mobile device.
-            isMobile: fontScale !== 1,
-            geolocation: location,
-            permissions: location
-              ? [...permissions, 'geolocation']
-              : permissions,
+            ...(fontScale !== 1 && {isMobile: true}),
+            ...(permissions.length > 0 && {permissions}),
+            ...(location && {
+              geolocation: location,
+              permissions: [...permissions, 'geolocation'],
+            }),
           },
         );
         const phone = new Phone(page);

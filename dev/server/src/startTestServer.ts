@@ -2,13 +2,27 @@ import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
 import {fromIndiaTime} from '@kushalam/domain/time';
-import {createThrowawayDatabase} from './database/manageDatabases';
+import {
+  createThrowawayDatabase,
+  disableSynchronousCommit,
+  type ThrowawayDatabase,
+} from './database/manageDatabases';
 import type {DevServer} from './DevServer';
 import {loadEnvironmentFile} from './loadEnvironmentFile';
 import {startDevServer, type DevServerOptions} from './startDevServer';
 
 /** A Monday, 10:00 in India. */
 export const TEST_START_TIME = fromIndiaTime('2027-01-11', '10:00');
+
+/** Only a test run has a template. A benchmark gets PostgreSQL's default durability. */
+async function createTestDatabase(): Promise<ThrowawayDatabase> {
+  const templateName = process.env.TEST_TEMPLATE_DATABASE;
+  const database = await createThrowawayDatabase(templateName);
+  if (templateName) {
+    await disableSynchronousCommit(database.url);
+  }
+  return database;
+}
 
 /** Starts a server on a free port, with a database and a file directory that `close` deletes. */
 export async function startTestServer({
@@ -17,7 +31,7 @@ export async function startTestServer({
   isClockFrozen = true,
 }: Partial<DevServerOptions> = {}): Promise<DevServer> {
   loadEnvironmentFile();
-  const database = await createThrowawayDatabase();
+  const database = await createTestDatabase();
   const filesDirectory = await mkdtemp(join(tmpdir(), 'kushalam-files-'));
 
   async function deleteData(): Promise<void> {

@@ -33,11 +33,14 @@ async function runStatement(databaseUrl: string, sql: string): Promise<void> {
   }
 }
 
-function createDatabase(databaseUrl: string): Promise<void> {
+function createDatabase(
+  databaseUrl: string,
+  templateName = 'template0',
+): Promise<void> {
   const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
   return runStatement(
     replaceDatabaseName(databaseUrl, 'postgres'),
-    `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE template0`,
+    `CREATE DATABASE ${name} ENCODING 'UTF8' TEMPLATE ${pg.escapeIdentifier(templateName)}`,
   );
 }
 
@@ -58,11 +61,13 @@ export async function createDatabaseIfMissing(
   }
 }
 
-/** Creates an empty database beside the dev database. */
-export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
+/** Creates a database beside the dev database: a copy of `templateName`, or else an empty one. */
+export async function createThrowawayDatabase(
+  templateName?: string,
+): Promise<ThrowawayDatabase> {
   const name = `kushalam_test_${randomBytes(6).toString('hex')}`;
   const url = replaceDatabaseName(getDevDatabaseUrl(), name);
-  await createDatabase(url);
+  await createDatabase(url, templateName);
   return {
     url,
     drop: () =>
@@ -71,4 +76,13 @@ export async function createThrowawayDatabase(): Promise<ThrowawayDatabase> {
         `DROP DATABASE ${name}`,
       ),
   };
+}
+
+/** Lets commits return before they reach the disk. */
+export function disableSynchronousCommit(databaseUrl: string): Promise<void> {
+  const name = pg.escapeIdentifier(getDatabaseName(databaseUrl));
+  return runStatement(
+    replaceDatabaseName(databaseUrl, 'postgres'),
+    `ALTER DATABASE ${name} SET synchronous_commit = off`,
+  );
 }
