@@ -15,6 +15,8 @@ export interface Reminder {
 
 /** Local notifications, which the system delivers while the app is closed. */
 export interface Reminders {
+  /** How many reminders may be scheduled at once. */
+  limit: number;
   hasPermission: () => Promise<boolean>;
   /** Shows the system's prompt, unless the user has settled it. */
   requestPermission: () => Promise<void>;

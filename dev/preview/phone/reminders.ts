@@ -1,4 +1,7 @@
-import type {ReminderTarget} from '@kushalam/domain/medications/planReminders';
+import {
+  IOS_REMINDER_LIMIT,
+  type ReminderTarget,
+} from '@kushalam/domain/medications/planReminders';
 import {DAY_MS} from '@kushalam/domain/medications/schedule';
 import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import type {Clock} from '@kushalam/frontend/device/Device';
@@ -63,6 +66,7 @@ export function createReminders(phoneId: string, clock: Clock): Reminders {
   setInterval(ringDueReminders, POLL_INTERVAL_MS);
 
   return {
+    limit: IOS_REMINDER_LIMIT,
     hasPermission: () => Promise.resolve(isAllowed.get()),
     requestPermission: () => Promise.resolve(),
     listScheduledIds: () => Promise.resolve([...scheduled.keys()]),

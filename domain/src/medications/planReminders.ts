@@ -7,11 +7,12 @@ import {
   fromIndiaTime,
   HOUR_MINUTES,
   toIndiaDate,
+  type PlainDate,
 } from '../time';
 import {DAY_MS, listOccurrences} from './schedule';
 
 /** iOS keeps this many pending notifications for an app. */
-export const MAX_REMINDER_COUNT = 64;
+export const IOS_REMINDER_LIMIT = 64;
 /** Dated triggers set aside for each group that cannot use a daily one. */
 const RESERVED_DAY_COUNT = 7;
 
@@ -33,20 +34,25 @@ export interface PlannedReminder {
   trigger: ReminderTrigger;
   /** True for the last reminder that fitted, when the course goes on after it. */
   needsRenewal: boolean;
+  /** The course's last day, if `trigger` would go on ringing after it. */
+  endDate: PlainDate | null;
 }
 
 interface DoseGroup {
   target: ReminderTarget;
-  /** Ascending epoch milliseconds, cut off after `MAX_REMINDER_COUNT + 1`. */
+  /** Ascending epoch milliseconds, cut off at one more than the phone's limit. */
   occurrences: number[];
   /** True if no day lacks a dose from now to the last of `occurrences`. */
   isDaily: boolean;
+  /** Null if one of the group's courses has no end. */
+  endDate: PlainDate | null;
 }
 
 function listFutureTimes(
   medication: Medication,
   time: string,
   now: Date,
+  limit: number,
 ): number[] {
   const storedTimes = medication.doseLogs.map(log =>
     Date.parse(log.scheduledAt),
@@ -54,7 +60,7 @@ function listFutureTimes(
   // One more day than is kept, because the first dose may have been logged early.
   return listOccurrences(
     {...medication, times: [time], scheduledAfter: now.toISOString()},
-    {after: now, dayCount: MAX_REMINDER_COUNT + 2},
+    {after: now, dayCount: limit + 2},
   ).filter(
     // On a phone whose clock is slow, a dose that the server has stored may be still to come.
     occurrence =>
@@ -63,10 +69,18 @@ function listFutureTimes(
   );
 }
 
+function getLastEndDate(medications: Medication[]): PlainDate | null {
+  const endDates = medications
+    .filter(({active}) => active)
+    .map(({endDate}) => endDate);
+  return endDates.includes(null) ? null : (endDates.sort().at(-1) ?? null);
+}
+
 function createGroup(
   target: ReminderTarget,
   medications: Medication[],
   now: Date,
+  limit: number,
 ): DoseGroup {
   const scheduledTimes = new Set<number>();
   const unloggedTimes = new Set<number>();
@@ -74,7 +88,7 @@ function createGroup(
     const loggedTimes = medication.doseLogs
       .filter(log => log.loggedAt !== null)
       .map(log => Date.parse(log.scheduledAt));
-    for (const time of listFutureTimes(medication, target.time, now)) {
+    for (const time of listFutureTimes(medication, target.time, now, limit)) {
       scheduledTimes.add(time);
       if (!loggedTimes.includes(time)) {
         unloggedTimes.add(time);
@@ -83,16 +97,20 @@ function createGroup(
   }
   const occurrences = [...unloggedTimes]
     .sort((first, second) => first - second)
-    .slice(0, MAX_REMINDER_COUNT + 1);
+    .slice(0, limit + 1);
   const lastTime = Math.max(...occurrences);
   const doseDayCount = [...scheduledTimes].filter(
     time => time <= lastTime,
   ).length;
   const isDaily = lastTime - now.getTime() <= doseDayCount * DAY_MS;
-  return {target, occurrences, isDaily};
+  return {target, occurrences, isDaily, endDate: getLastEndDate(medications)};
 }
 
-function groupDoses(medications: Medication[], now: Date): DoseGroup[] {
+function groupDoses(
+  medications: Medication[],
+  now: Date,
+  limit: number,
+): DoseGroup[] {
   const memberIds = new Set(medications.map(({memberId}) => memberId));
   return [...memberIds].flatMap(memberId => {
     const own = medications.filter(item => item.memberId === memberId);
@@ -101,6 +119,7 @@ function groupDoses(medications: Medication[], now: Date): DoseGroup[] {
         {memberId, time},
         own.filter(({times}) => times.includes(time)),
         now,
+        limit,
       ),
     );
   });
@@ -115,11 +134,12 @@ function planDatedReminders(
     target,
     trigger: {type: 'date', at: new Date(time).toISOString()},
     needsRenewal: index === maxCount - 1 && occurrences.length > maxCount,
+    endDate: null,
   }));
 }
 
 function planDailyReminder(
-  {target}: DoseGroup,
+  {target, endDate}: DoseGroup,
   now: Date,
   utcOffsetMinutes: number,
 ): PlannedReminder {
@@ -132,26 +152,28 @@ function planDailyReminder(
     target,
     trigger: {type: 'daily', localTime},
     needsRenewal: false,
+    endDate,
   };
 }
 
 /**
  * Plans one reminder per member and time. Dated triggers end with the course, so the shortest
- * courses get them while they fit; a longer course gets a daily trigger, which needs no launch.
+ * courses get them while they fit in `limit`; a longer course gets a daily trigger, which needs no launch.
  * A daily trigger cannot start later or pause, so such a course gets the dated ones that are left.
  */
 export function planReminders(
   medications: Medication[],
   now: Date,
   utcOffsetMinutes: number,
+  limit: number = IOS_REMINDER_LIMIT,
 ): PlannedReminder[] {
-  const groups = groupDoses(medications, now)
+  const groups = groupDoses(medications, now, limit)
     .filter(({occurrences}) => occurrences.length > 0)
     .sort(
       (first, second) =>
         Math.min(...first.occurrences) - Math.min(...second.occurrences),
     )
-    .slice(0, MAX_REMINDER_COUNT)
+    .slice(0, limit)
     .sort(
       (first, second) => first.occurrences.length - second.occurrences.length,
     );
@@ -159,7 +181,7 @@ export function planReminders(
   const reservedCount = datedOnlyGroups.length * RESERVED_DAY_COUNT;
   const plan: PlannedReminder[] = [];
   // What is left after one trigger for each group.
-  let spareCount = MAX_REMINDER_COUNT - groups.length;
+  let spareCount = limit - groups.length;
 
   function addReminders(reminders: PlannedReminder[]): void {
     plan.push(...reminders);

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import {describe, expect, test} from 'vitest';
 import {
   getReminderTime,
-  MAX_REMINDER_COUNT,
+  IOS_REMINDER_LIMIT,
   planReminders,
 } from '../../src/medications/planReminders';
 import {addDays, fromIndiaTime} from '../../src/time';
@@ -133,6 +133,13 @@ describe('for any family', () => {
     });
   });
 
+  test('the plan fits in a larger limit', () => {
+    checkProperty({}, (_plan, {medications, now}) => {
+      const plan = planReminders(medications, now, 330, 400);
+      expect(plan.length).toBeLessThanOrEqual(400);
+    });
+  });
+
   test('no dose rings twice', () => {
     checkProperty({}, (plan, {now}) => {
       const rings = listActualRings(plan, now);
@@ -160,7 +167,7 @@ describe('for any family', () => {
       {maxStartOffset: 0, maxDayCount: 6, isOpenEnded: false},
       (plan, scenario) => {
         const expected = listExpectedRings(scenario);
-        fc.pre(expected.size <= MAX_REMINDER_COUNT);
+        fc.pre(expected.size <= IOS_REMINDER_LIMIT);
         expect(new Set(listActualRings(plan, scenario.now))).toEqual(expected);
       },
     );
@@ -234,6 +241,37 @@ test("a father's two medicines at the same time share one reminder", () => {
     planReminders([createMedication(), createMedication()], NOON, 330),
   ).toHaveLength(1);
 });
+
+test('with a limit of 400, three doses a day for 90 days stop at the end date without a launch', () => {
+  const medications = [
+    createMedication({times: ['08:00', '14:00', '20:00'], endDate: DATES[89]}),
+    createMedication({memberId: 'mother'}),
+  ];
+
+  const plan = planReminders(medications, NOON, 330, 400);
+
+  expect(new Set(listActualRings(plan, NOON))).toEqual(
+    listExpectedRings({medications, now: NOON}),
+  );
+});
+
+test.each([
+  ['ends later', {endDate: DATES[120]}, DATES[120]],
+  ['has no end', {}, null],
+  ['was stopped', {active: false}, DATES[89]],
+])(
+  'a daily trigger has the last day of its doses when a second course %s',
+  (_name, fields, endDate) => {
+    const medications = [
+      createMedication({endDate: DATES[89]}),
+      createMedication(fields),
+    ];
+
+    expect(planReminders(medications, NOON, 330)).toMatchObject([
+      {trigger: {type: 'daily'}, endDate},
+    ]);
+  },
+);
 
 test('a long course that starts next week is silent until then', () => {
   const medication = createMedication({startDate: DATES[7]});

@@ -1,4 +1,7 @@
-import {reminderTargetSchema} from '@kushalam/domain/medications/planReminders';
+import {
+  IOS_REMINDER_LIMIT,
+  reminderTargetSchema,
+} from '@kushalam/domain/medications/planReminders';
 import * as Notifications from 'expo-notifications';
 import {Linking, Platform} from 'react-native';
 import type {Reminder, Reminders} from '../reminders';
@@ -6,6 +9,8 @@ import type {Reminder, Reminders} from '../reminders';
 const CHANNEL_ID = 'doses';
 /** Android 14 denies exact alarms until the user allows them. */
 const ANDROID_14_API_LEVEL = 34;
+/** Android throws when an app has 500 alarms. */
+const ANDROID_REMINDER_LIMIT = 400;
 
 function parseTime(time: string): {hour: number; minute: number} {
   return {hour: Number(time.slice(0, 2)), minute: Number(time.slice(3))};
@@ -75,10 +80,36 @@ export function createReminders(): Reminders {
         shouldSetBadge: false,
       }),
   });
+
+  // Saves setting hundreds of unchanged alarms on every return to the app.
+  // Only in memory, because a force stop drops the alarms.
+  const datedAlarms = new Map<string, string>();
+
+  async function scheduleIfChanged(reminder: Reminder): Promise<void> {
+    const json = JSON.stringify(reminder);
+    if (datedAlarms.get(reminder.id) === json) {
+      return;
+    }
+    await scheduleReminder(reminder);
+    if (Platform.OS === 'android' && reminder.trigger.type === 'date') {
+      datedAlarms.set(reminder.id, json);
+    }
+  }
+
+  function openExactAlarmSettings(): Promise<void> {
+    // An inexact alarm becomes exact only when it is set again.
+    datedAlarms.clear();
+    return Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM');
+  }
+
   return {
-    scheduleReminder,
+    limit: Platform.OS === 'ios' ? IOS_REMINDER_LIMIT : ANDROID_REMINDER_LIMIT,
+    scheduleReminder: scheduleIfChanged,
     subscribeToTaps,
-    cancelReminder: Notifications.cancelScheduledNotificationAsync,
+    cancelReminder(id) {
+      datedAlarms.delete(id);
+      return Notifications.cancelScheduledNotificationAsync(id);
+    },
     hasPermission: async () =>
       (await Notifications.getPermissionsAsync()).granted,
     async requestPermission() {
@@ -96,8 +127,7 @@ export function createReminders(): Reminders {
     dismissReminder: Notifications.dismissNotificationAsync,
     openExactAlarmSettings:
       Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL
-        ? () =>
-            Linking.sendIntent('android.settings.REQUEST_SCHEDULE_EXACT_ALARM')
+        ? openExactAlarmSettings
         : null,
   };
 }

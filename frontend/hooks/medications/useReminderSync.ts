@@ -1,5 +1,8 @@
 import {applyUnsentLogs} from '@kushalam/domain/medications/doseLogs';
-import {planReminders} from '@kushalam/domain/medications/planReminders';
+import {
+  planReminders,
+  type PlannedReminder,
+} from '@kushalam/domain/medications/planReminders';
 import {isUnfinished} from '@kushalam/domain/medications/schedule';
 import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import {useEffect, useEffectEvent} from 'react';
@@ -17,7 +20,7 @@ import {useReminderPermission} from './useReminderPermission';
 /** Brings the phone's reminders in line with the plan at launch, on each return to the app and on every change. */
 export function useReminderSync(): void {
   const {t} = useTranslation();
-  const {clock} = useDevice();
+  const {clock, reminders} = useDevice();
   const {applyReminderPlan} = useServices();
   const format = useFormat();
   const language = useLanguage();
@@ -28,6 +31,23 @@ export function useReminderSync(): void {
   const unsentLogs = useUnsentLogs();
   const {isGranted, requestPermission} = useReminderPermission();
   const needsReminders = medications?.some(item => isUnfinished(item, today));
+
+  function formatBody({
+    target,
+    needsRenewal,
+    endDate,
+  }: PlannedReminder): string {
+    const time = format.time(fromIndiaTime(today, target.time));
+    if (needsRenewal) {
+      return t('medications.reminder.renewalBody', {time});
+    }
+    return endDate
+      ? t('medications.reminder.endDateBody', {
+          time,
+          date: format.date(endDate),
+        })
+      : t('medications.reminder.body', {time});
+  }
 
   const syncReminders = useEffectEvent(() => {
     // A list that failed to load must not cancel what is scheduled.
@@ -41,26 +61,22 @@ export function useReminderSync(): void {
         .map(item => applyUnsentLogs(item, unsentLogs)),
       clock.now(),
       clock.getUtcOffsetMinutes(),
+      reminders.limit,
     );
     // Another adult's cached medications lapse without contact, which must not stop their reminders.
     const unlistedMemberIds = [...names.keys()].filter(
       id => !medications.some(({memberId}) => memberId === id),
     );
     void applyReminderPlan(
-      plan.map(({id, target, trigger, needsRenewal}) => ({
-        id,
-        target,
-        trigger,
+      plan.map(reminder => ({
+        id: reminder.id,
+        target: reminder.target,
+        trigger: reminder.trigger,
         channelName: t('medications.reminder.channel'),
         title: t('medications.reminder.title', {
-          name: names.get(target.memberId),
+          name: names.get(reminder.target.memberId),
         }),
-        body: t(
-          needsRenewal
-            ? 'medications.reminder.renewalBody'
-            : 'medications.reminder.body',
-          {time: format.time(fromIndiaTime(today, target.time))},
-        ),
+        body: formatBody(reminder),
       })),
       isStale ? unlistedMemberIds : [],
     );

@@ -109,6 +109,8 @@ export const medications = {
     channel: 'Medicine reminders',
     title: 'Medicine time for {{name}}',
     body: 'Tap to see the {{time}} dose.',
+    endDateBody:
+      'Tap to see the {{time}} dose. Last day of this course: {{date}}.',
     renewalBody:
       'Tap to see the {{time}} dose. Open Kushalam to keep these reminders coming.',
   },

@@ -107,6 +107,8 @@ export const medications: typeof english = {
     channel: 'दवा के रिमाइंडर',
     title: '{{name}} की दवा का समय',
     body: '{{time}} की खुराक देखने के लिए टैप करें।',
+    endDateBody:
+      '{{time}} की खुराक देखने के लिए टैप करें। इस कोर्स का आख़िरी दिन: {{date}}।',
     renewalBody:
       '{{time}} की खुराक देखने के लिए टैप करें। रिमाइंडर जारी रखने के लिए कुशलम खोलें।',
   },

@@ -106,6 +106,7 @@ export const medications: typeof english = {
     channel: 'మందుల రిమైండర్లు',
     title: '{{name}} మందుల సమయం',
     body: '{{time}} డోసు చూడటానికి నొక్కండి.',
+    endDateBody: '{{time}} డోసు చూడటానికి నొక్కండి. ఈ కోర్సు చివరి రోజు: {{date}}.',
     renewalBody: '{{time}} డోసు చూడటానికి నొక్కండి. రిమైండర్లు కొనసాగాలంటే కుశలం తెరవండి.',
   },
 };

@@ -59,6 +59,25 @@ describe('reminders', () => {
     expect(listReminderTitles(device)).toEqual(['Medicine time for Ramarao']);
   });
 
+  test("one that repeats daily names the course's last day", async () => {
+    const {device} = await createPhone({endDate: '2027-04-08'});
+
+    await renderApp(device);
+
+    expect([...device.reminders.scheduled.values()]).toMatchObject([
+      {body: expect.stringContaining('Last day of this course: 8 Apr 2027')},
+    ]);
+  });
+
+  test('a phone with room for a 90-day course schedules each of its doses', async () => {
+    const {device} = await createPhone({endDate: '2027-04-08'});
+    device.reminders.limit = 400;
+
+    await renderApp(device);
+
+    expect(device.reminders.scheduled.size).toBe(90);
+  });
+
   test('they are cancelled when the father revokes consent', async () => {
     const {device, api} = await createPhone({memberId: FATHER.id});
     await renderApp(device);

@@ -1,5 +1,5 @@
 import * as Notifications from 'expo-notifications';
-import {Platform} from 'react-native';
+import {Linking, Platform} from 'react-native';
 import {createReminders} from '../../device/phone/reminders';
 import {FATHER} from '../support/people';
 
@@ -13,6 +13,7 @@ jest.mock('expo-notifications', () => ({
   setNotificationHandler: jest.fn(),
   setNotificationChannelAsync: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
+  cancelScheduledNotificationAsync: jest.fn(),
   getLastNotificationResponse: jest.fn(),
   clearLastNotificationResponse: jest.fn(),
   addNotificationResponseReceivedListener: jest.fn(),
@@ -54,4 +55,54 @@ test('the tap that launched the app reaches a listener that subscribes later', (
   createReminders().subscribeToTaps(listener);
 
   expect(listener.mock.calls).toEqual([[TARGET]]);
+});
+
+describe('a dated reminder on Android', () => {
+  const reminder = {
+    id: 'reminder',
+    title: 'Title',
+    body: 'Body',
+    channelName: 'Channel',
+    target: TARGET,
+    trigger: {type: 'date', at: '2027-01-09T02:30:00.000Z'},
+  };
+  let reminders;
+
+  beforeEach(async () => {
+    jest.replaceProperty(Platform, 'OS', 'android');
+    jest.spyOn(Platform, 'Version', 'get').mockReturnValue(34);
+    reminders = createReminders();
+    await reminders.scheduleReminder(reminder);
+    Notifications.scheduleNotificationAsync.mockClear();
+  });
+
+  afterEach(() => jest.restoreAllMocks());
+
+  test('is not scheduled again while it is unchanged', async () => {
+    await reminders.scheduleReminder(reminder);
+
+    expect(Notifications.scheduleNotificationAsync).not.toHaveBeenCalled();
+  });
+
+  test('is scheduled again with new text', async () => {
+    await reminders.scheduleReminder({...reminder, body: 'New body'});
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('is scheduled again after it was cancelled', async () => {
+    await reminders.cancelReminder(reminder.id);
+    await reminders.scheduleReminder(reminder);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
+
+  test('is scheduled again after a visit to the exact alarm setting', async () => {
+    jest.spyOn(Linking, 'sendIntent').mockResolvedValue();
+
+    await reminders.openExactAlarmSettings();
+    await reminders.scheduleReminder(reminder);
+
+    expect(Notifications.scheduleNotificationAsync).toHaveBeenCalledTimes(1);
+  });
 });

@@ -1,4 +1,7 @@
-import type {ReminderTarget} from '@kushalam/domain/medications/planReminders';
+import {
+  IOS_REMINDER_LIMIT,
+  type ReminderTarget,
+} from '@kushalam/domain/medications/planReminders';
 import type {Reminder} from '../../device/reminders';
 
 export function createTestReminders() {
@@ -6,6 +9,7 @@ export function createTestReminders() {
   const deliveredIds = new Set<string>();
   const listeners = new Set<(target: ReminderTarget) => void>();
   return {
+    limit: IOS_REMINDER_LIMIT,
     scheduled,
     deliveredIds,
     listDeliveredIds: async () => [...deliveredIds],
