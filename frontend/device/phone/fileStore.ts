@@ -1,12 +1,17 @@
 import {Directory, File, Paths, UploadType} from 'expo-file-system';
-import {fetch} from 'expo/fetch';
 import {Platform} from 'react-native';
 import BlobUtil from 'react-native-blob-util';
 import {TEMPORARY_KEY_PREFIX} from '../../utils/fileKeys';
-import {hasKeyPrefix, UPLOAD_FIELD_NAME, type FileStore} from '../files';
+import {
+  hasKeyPrefix,
+  UPLOAD_FIELD_NAME,
+  type DownloadRequest,
+  type DownloadResponse,
+  type FileStore,
+} from '../files';
+import {downloadToFile} from './downloadToFile';
 import {createTemporaryPath, removeTemporaryFiles} from './temporaryFiles';
 
-const DOWNLOAD_TIMEOUT_MS = 5 * 60_000;
 /** Replaces `/` in a key, so that all files are in one directory. */
 const SEPARATOR = '~';
 const DIRECTORY_NAME = 'files';
@@ -35,18 +40,36 @@ function removeFiles(prefix: string): void {
   }
 }
 
-async function storeFile(key: string, bytes: Uint8Array): Promise<string> {
+async function storeFile(key: string, temporaryFile: File): Promise<string> {
   directory.create({idempotent: true});
   if (Platform.OS === 'ios') {
     await BlobUtil.ios.excludeFromBackupKey(
       `${BlobUtil.fs.dirs.DocumentDir}/${DIRECTORY_NAME}`,
     );
   }
-  const temporaryFile = createTemporaryPath('downloading', 'file');
-  temporaryFile.write(bytes);
   const file = getFile(key);
   await temporaryFile.move(file, {overwrite: true});
   return file.uri;
+}
+
+async function downloadFile(
+  request: DownloadRequest,
+): Promise<DownloadResponse> {
+  const temporaryFile = createTemporaryPath('downloading', 'file');
+  const temporaryDirectory = temporaryFile.parentDirectory;
+  try {
+    const response = await downloadToFile(request, temporaryFile);
+    const uri =
+      response.status === 200
+        ? await storeFile(request.key, temporaryFile)
+        : null;
+    return {...response, uri};
+  } finally {
+    // A sign-out during the download has removed it already.
+    if (temporaryDirectory.exists) {
+      temporaryDirectory.delete();
+    }
+  }
 }
 
 export const fileStore: FileStore = {
@@ -62,18 +85,7 @@ export const fileStore: FileStore = {
       onProgress: ({bytesSent, totalBytes}) =>
         onProgress?.(totalBytes > 0 ? bytesSent / totalBytes : 0),
     }),
-  // File.downloadFileAsync rejects an error response without its status or body.
-  downloadFile: async ({url, headers, signal, key}) => {
-    const timeout = AbortSignal.timeout(DOWNLOAD_TIMEOUT_MS);
-    const response = await fetch(url, {
-      headers,
-      signal: signal ? AbortSignal.any([signal, timeout]) : timeout,
-    });
-    const {status} = response;
-    return status === 200
-      ? {status, body: '', uri: await storeFile(key, await response.bytes())}
-      : {status, body: await response.text(), uri: null};
-  },
+  downloadFile,
   findFile: key => {
     const file = getFile(key);
     return Promise.resolve(file.exists ? file.uri : null);

@@ -1,4 +1,4 @@
-import {File} from 'expo-file-system';
+import {Directory, File, Paths} from 'expo-file-system';
 import {shareAsync} from 'expo-sharing';
 import {fetch} from 'expo/fetch';
 import {fileStore} from '../../device/phone/fileStore';
@@ -12,11 +12,35 @@ jest.mock('react-native-blob-util', () => ({
   fs: {dirs: {}},
   ios: {excludeFromBackupKey: jest.fn()},
 }));
+jest.useFakeTimers();
+
+/** A response body whose chunks arrive when the test sends them. */
+function createBody() {
+  let controller;
+  const body = new ReadableStream({
+    start: streamController => void (controller = streamController),
+  });
+  return {
+    body,
+    controller,
+    sendText: text => controller.enqueue(new TextEncoder().encode(text)),
+  };
+}
+
+function listPartialFiles() {
+  return new Directory(Paths.cache, 'downloading')
+    .list()
+    .flatMap(directory => directory.list());
+}
 
 function downloadFile(key: string, response = {}) {
+  const {body, controller, sendText} = createBody();
+  sendText('%P');
+  sendText('DF');
+  controller.close();
   jest.mocked(fetch).mockResolvedValue({
     status: 200,
-    bytes: async () => new TextEncoder().encode('%PDF'),
+    body,
     ...response,
   });
   return fileStore.downloadFile({
@@ -53,12 +77,51 @@ test('a refused download returns the problem and stores nothing', async () => {
 });
 
 test('an interrupted download stores nothing', async () => {
-  const bytes = () => Promise.reject(new Error('connection lost'));
+  const {body, controller, sendText} = createBody();
+  const download = downloadFile('father/report/file', {body});
+  sendText('%P');
+  await jest.advanceTimersByTimeAsync(1);
 
-  await expect(downloadFile('father/report/file', {bytes})).rejects.toThrow(
-    'connection lost',
-  );
+  controller.error(new Error('connection lost'));
+
+  await expect(download).rejects.toThrow('connection lost');
   expect(await fileStore.listKeys('')).toEqual([]);
+  expect(listPartialFiles()).toEqual([]);
+});
+
+test("an archive's first chunk is on disk before its last arrives", async () => {
+  const {body, controller, sendText} = createBody();
+  const download = downloadFile('temporary/export', {body});
+
+  sendText('PK');
+  await jest.advanceTimersByTimeAsync(1);
+
+  expect(listPartialFiles().map(file => file.size)).toEqual([2]);
+  controller.close();
+  await download;
+});
+
+test('an archive that arrives over ten minutes is stored', async () => {
+  const {body, controller, sendText} = createBody();
+  const download = downloadFile('temporary/export', {body});
+
+  for (let index = 0; index < 20; index++) {
+    await jest.advanceTimersByTimeAsync(30_000);
+    sendText('x');
+  }
+  controller.close();
+
+  expect(new File((await download).uri).size).toBe(20);
+});
+
+test('a download fails after a minute without data', async () => {
+  const {body} = createBody();
+  const onError = jest.fn();
+  downloadFile('father/report/file', {body}).catch(onError);
+
+  await jest.advanceTimersByTimeAsync(60_001);
+
+  expect(onError).toHaveBeenCalledTimes(1);
 });
 
 test("removing one member's files keeps those of a member with a longer key", async () => {
