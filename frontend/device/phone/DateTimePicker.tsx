@@ -10,6 +10,8 @@ import type {DateTimePickerProps} from '../views';
 
 // The native pickers work in the phone's time zone, so values are parsed and formatted as local time.
 const FORMATS = {date: 'YYYY-MM-DD', time: 'HH:mm'};
+/** With a maximum and no minimum, Android's picker stops at 1970. */
+const DEFAULT_MINIMUM_DATE = '1900-01-01';
 
 interface NativeOptions {
   mode: DateTimePickerProps['mode'];
@@ -21,7 +23,7 @@ interface NativeOptions {
 function getNativeOptions({
   mode,
   initialValue,
-  minimumDate,
+  minimumDate = DEFAULT_MINIMUM_DATE,
   maximumDate,
 }: DateTimePickerProps): NativeOptions {
   const localTime =
@@ -29,7 +31,7 @@ function getNativeOptions({
   return {
     mode,
     value: dayjs(localTime).toDate(),
-    minimumDate: minimumDate ? dayjs(minimumDate).toDate() : undefined,
+    minimumDate: mode === 'date' ? dayjs(minimumDate).toDate() : undefined,
     maximumDate: maximumDate
       ? dayjs(maximumDate).endOf('day').toDate()
       : undefined,

@@ -6,7 +6,7 @@ import type {Device} from '../Device';
 import {createCallClient} from '../webrtc/createCallClient';
 import {clock} from './clock';
 import DateTimePicker from './DateTimePicker';
-import {filePicker} from './filePicker';
+import {filePicker, removePickerCopies} from './filePicker';
 import {fileStore} from './fileStore';
 import {haptics} from './haptics';
 import {launcher} from './launcher';
@@ -26,8 +26,10 @@ function useFontScale(): number {
 }
 
 export function createPhoneDevice(): Device {
-  // Photos of reports that an earlier run picked must not outlast their records.
+  // Reports that an earlier run picked or partly downloaded must not outlast their records.
   removeTemporaryFiles('picked');
+  removeTemporaryFiles('downloading');
+  removePickerCopies();
   return {
     secureStore,
     keyValueStore: AsyncStorage,

@@ -1,12 +1,12 @@
 import {getDocumentAsync} from 'expo-document-picker';
 import {File, Paths} from 'expo-file-system';
-import {PermissionsAndroid, Platform} from 'react-native';
 import {
   launchCamera,
   launchImageLibrary,
   type ImagePickerResponse,
   type OptionsCommon,
 } from 'react-native-image-picker';
+import {permissions} from 'react-native-webrtc';
 import {DOCUMENT_MIME_TYPES, type FilePicker, type PickResult} from '../files';
 import {createTemporaryPath} from './temporaryFiles';
 
@@ -18,6 +18,16 @@ const PHOTO_OPTIONS: OptionsCommon = {
   quality: 0.8,
   assetRepresentationMode: 'compatible',
 };
+
+const PICKER_COPY_PREFIX = 'rn_image_picker_lib_temp_';
+
+/** On Android, the image picker leaves a full-size copy of each chosen photo in the cache. */
+export function removePickerCopies(): void {
+  Paths.cache
+    .list()
+    .filter(file => file.name.startsWith(PICKER_COPY_PREFIX))
+    .forEach(file => file.delete());
+}
 
 /** Renames the picker's cached copy, because an upload sends the name on disk. */
 async function importFile(
@@ -41,17 +51,18 @@ async function importFile(
 async function importPhoto({
   assets,
   didCancel,
-  errorCode,
 }: ImagePickerResponse): Promise<PickResult> {
   const photo = assets?.[0];
-  if (photo?.uri) {
-    // `photo.fileName` keeps the original extension after a conversion to JPEG.
-    return importFile(photo.uri, `photo${Paths.extname(photo.uri)}`);
+  if (!photo?.uri) {
+    return {status: didCancel ? 'cancelled' : 'unavailable'};
   }
-  if (didCancel) {
-    return {status: 'cancelled'};
-  }
-  return {status: errorCode === 'permission' ? 'denied' : 'unavailable'};
+  // Android re-encodes HEIF and WebP as JPEG, but reports the original type and extension.
+  const result =
+    photo.type === 'image/png'
+      ? await importFile(photo.uri, 'photo.png', 'image/png')
+      : await importFile(photo.uri, 'photo.jpg', 'image/jpeg');
+  removePickerCopies();
+  return result;
 }
 
 async function pickDocument(): Promise<PickResult> {
@@ -66,16 +77,14 @@ async function pickDocument(): Promise<PickResult> {
 }
 
 async function takePhoto(): Promise<PickResult> {
-  // An app that declares CAMERA, as calls require, must hold it to open the system camera.
-  if (Platform.OS === 'android') {
-    const status = await PermissionsAndroid.request(
-      'android.permission.CAMERA',
-    );
-    if (status !== 'granted') {
-      return {status: 'denied'};
-    }
+  // The image picker never checks the permission: without it, Android fails and iOS shows a black viewfinder.
+  const isGranted: unknown = await permissions.request({name: 'camera'});
+  if (!isGranted) {
+    return {status: 'denied'};
   }
-  return importPhoto(await launchCamera(PHOTO_OPTIONS));
+  return importPhoto(
+    await launchCamera({...PHOTO_OPTIONS, presentationStyle: 'fullScreen'}),
+  );
 }
 
 function reportUnavailable(): PickResult {
