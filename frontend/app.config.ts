@@ -125,7 +125,13 @@ const config: ExpoConfig = {
     ],
     ['expo-secure-store', {faceIDPermission: false}],
     'expo-font',
-    'expo-localization',
+    // The app's languages run left to right, also on a phone that is set to Urdu or Arabic.
+    ['expo-localization', {supportsRTL: false}],
+    // Android draws only an icon's outline in the status bar, so the opaque app icon would be blank.
+    [
+      'expo-notifications',
+      {icon: './assets/brand/notification-icon.png', color: INK},
+    ],
     '@react-native-community/datetimepicker',
     '@config-plugins/react-native-blob-util',
     '@config-plugins/react-native-pdf',

@@ -52,6 +52,7 @@ export default function Sheet({
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       // iOS refuses to present or dismiss a modal during another's transition, as when one sheet replaces another.
       animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}>

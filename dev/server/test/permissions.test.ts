@@ -58,6 +58,19 @@ test("an Android user's offline cache may exceed the default of 6 MB", () => {
   });
 });
 
+test('the layout is not mirrored on a phone in a right-to-left language', () => {
+  expect(ios.infoPlist.ExpoLocalization_supportsRTL).toBe(false);
+});
+
+test('an Android reminder has its own icon in the status bar', () => {
+  expect(android.manifest.manifest.application[0]['meta-data']).toContainEqual({
+    $: {
+      'android:name': 'expo.modules.notifications.default_notification_icon',
+      'android:resource': '@drawable/notification_icon',
+    },
+  });
+});
+
 test('an iPhone user is asked only for the permissions that the app uses', () => {
   expect(usageKeys).toEqual([
     'NSCameraUsageDescription',

@@ -2,6 +2,7 @@ import {ABHA_RESEND_DELAY_SECONDS} from '@kushalam/domain/abha';
 import {abhaRoutes, type AbhaIdentifier} from '@kushalam/domain/contract/abha';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCountdown} from '../../hooks/useCountdown';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
@@ -40,6 +41,7 @@ export default function AbhaOtpForm({
     onSuccess: () => delay.start(ABHA_RESEND_DELAY_SECONDS),
     invalidates: [],
   });
+  useAndroidBack(onCancel);
 
   function resendOtp(): void {
     setResendError(null);

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {MessageDraft} from '../../hooks/chat/useMessageDraft';
+import {useAndroidBack} from '../../hooks/useAndroidBack';
 import {colors, radii, spacing} from '../../theme';
 import ThreadView from '../chat/ThreadView';
 import IconButton from '../IconButton';
@@ -21,6 +22,7 @@ export default function ChatDrawer({
   onClose,
 }: ChatDrawerProps): ReactElement {
   const {t} = useTranslation();
+  useAndroidBack(onClose);
   return (
     <View style={styles.drawer}>
       <Row justify="space-between" style={styles.header}>

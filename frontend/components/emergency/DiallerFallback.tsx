@@ -36,6 +36,7 @@ export default function DiallerFallback({
       aria-label={t('emergency.diallerFailed.title')}
       statusBarTranslucent
       navigationBarTranslucent
+      supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}>
       <View
         style={[

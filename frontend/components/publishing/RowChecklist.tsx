@@ -89,7 +89,8 @@ export default function RowChecklist({
         onClose={() => setIsPasting(false)}
       />
       <ConfirmDialog
-        isVisible={editor.hasPendingReplacement}
+        // An upload can finish while a sheet is open, and iOS cannot present a second modal beside it.
+        isVisible={editor.hasPendingReplacement && !editedRow && !isPasting}
         title={t('publishing.rows.replaceTitle')}
         message={t('publishing.rows.replaceMessage')}
         confirmLabel={t('publishing.rows.replace')}

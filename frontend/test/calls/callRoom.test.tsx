@@ -1,5 +1,6 @@
 import {chatRoutes} from '@kushalam/domain/contract/chat';
 import {act, screen} from '@testing-library/react-native';
+import {BackHandler, Platform} from 'react-native';
 import {ApiError} from '../../utils/apiError';
 import {openThread} from '../chat/openThread';
 import {flushUpdates, pressControl} from '../support/renderApp';
@@ -28,4 +29,49 @@ test('a caller who loses access to the booking leaves the call', async () => {
   await flushUpdates();
 
   expect(device.callClient.leaveCall).toHaveBeenCalled();
+});
+
+describe("Android's back button", () => {
+  const handlers = new Set<() => boolean>();
+  let listenerSpy;
+  let platform;
+
+  // As in React Native, the newest handler that returns true takes the press.
+  async function pressBack() {
+    act(() => void [...handlers].reverse().some(handler => handler()));
+    await flushUpdates();
+  }
+
+  beforeEach(async () => {
+    listenerSpy = jest
+      .spyOn(BackHandler, 'addEventListener')
+      .mockImplementation((_name, handler) => {
+        handlers.add(handler);
+        return {remove: () => handlers.delete(handler)};
+      });
+    const {callClient} = (await openThread('CallRoom')).device;
+    act(() => callClient.store.setState({phase: 'active'}));
+    await flushUpdates();
+    platform = jest.replaceProperty(Platform, 'OS', 'android');
+  });
+
+  afterEach(() => {
+    listenerSpy.mockRestore();
+    platform.restore();
+  });
+
+  test('asks before it ends a call', async () => {
+    await pressBack();
+
+    expect(screen.getByText('Leave the call?')).toBeOnTheScreen();
+  });
+
+  test("closes a call's chat without asking to leave", async () => {
+    await pressControl('button', /^Chat/);
+
+    await pressBack();
+
+    expect(screen.queryByRole('button', {name: 'Close chat'})).toBeNull();
+    expect(screen.queryByText('Leave the call?')).toBeNull();
+  });
 });
