@@ -1,5 +1,5 @@
 import {defineConfig} from 'vitest/config';
-import {TEST_WORKER_COUNT} from './dev/server/src/testWorkerCount';
+import {TEST_WORKER_COUNT} from './dev/server/src/testWorkerCount.ts';
 
 export default defineConfig({
   test: {

@@ -18,8 +18,6 @@ const END_MS = fromIndiaTime(addDays(TODAY, DATES.length)).getTime();
 const NOON = fromIndiaTime(TODAY, '12:00');
 const TIME_ZONES = ['Asia/Kolkata', 'Europe/London', 'America/Los_Angeles'];
 
-fc.configureGlobal({seed: 8, numRuns: 60});
-
 function createMedication(fields = {}) {
   return {
     memberId: 'father',
@@ -123,6 +121,7 @@ function checkProperty(options, check) {
     fc.property(createScenarios(options), scenario => {
       check(planOnPhone(scenario), scenario);
     }),
+    {seed: 8, numRuns: 60},
   );
 }
 
