@@ -16,6 +16,7 @@ import {
   buildSharedOptions,
   type ApiQueryOptions,
 } from '../api/queries';
+import {replaceFirstPage, type ListPage} from '../api/replaceFirstPage';
 import {useServices} from './useServices';
 
 export type PagesResult<P extends Page<unknown>> = UseInfiniteQueryResult<
@@ -30,19 +31,36 @@ export function useApiPages<R extends Route>(
   input: RouteInput<R>,
   options: ApiQueryOptions = {},
 ): PagesResult<RoutePage<R>> {
-  const {client} = useServices();
+  const {client, queryClient} = useServices();
+  const queryKey = buildQueryKey(route, input, {
+    memberId: options.memberId,
+    isPaged: true,
+  });
+
+  async function fetchPage(
+    cursor: string | undefined,
+    signal: AbortSignal,
+  ): Promise<RoutePage<R>> {
+    const page = await client.request(
+      route,
+      {...input, query: {...(input as RequestInput).query, cursor}},
+      {signal},
+    );
+    // A refetch asks for every loaded page in turn. New items show after the first.
+    const cached = queryClient.getQueryData<InfiniteData<ListPage>>(queryKey);
+    if (!cursor && !signal.aborted && cached && cached.pages.length > 1) {
+      queryClient.setQueryData(queryKey, {
+        ...cached,
+        pages: replaceFirstPage(cached.pages, page as ListPage),
+      });
+    }
+    return page as RoutePage<R>;
+  }
+
   const result = useInfiniteQuery({
     ...buildSharedOptions(options),
-    queryKey: buildQueryKey(route, input, {
-      memberId: options.memberId,
-      isPaged: true,
-    }),
-    queryFn: ({pageParam: cursor, signal}) =>
-      client.request(
-        route,
-        {...input, query: {...(input as RequestInput).query, cursor}},
-        {signal},
-      ) as Promise<RoutePage<R>>,
+    queryKey,
+    queryFn: ({pageParam, signal}) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
   });

@@ -4,10 +4,9 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
-import {MEDICATION_EVENTS} from '../../hooks/medications/useMedications';
+import {usePrescribedMedications} from '../../hooks/medications/useMedications';
 import {useScheduleText} from '../../hooks/medications/useScheduleText';
 import {useApiMutation} from '../../hooks/useApiMutation';
-import {useApiQuery} from '../../hooks/useApiQuery';
 import {useSelectMember} from '../../hooks/useMembers';
 import Button from '../Button';
 import Card from '../Card';
@@ -36,13 +35,9 @@ export default function PrescribedMedicines({
   const describeSchedule = useScheduleText();
   const input = {params: {id: record.id}};
   const add = useApiMutation(medicationRoutes.addPrescribedMedications);
-  const {data} = useApiQuery(
-    medicationRoutes.listPrescribedMedications,
-    input,
-    {
-      events: MEDICATION_EVENTS,
-      enabled: record.type === 'prescription',
-    },
+  const {data} = usePrescribedMedications(
+    record.id,
+    record.type === 'prescription',
   );
   if (!data?.items.length) {
     return null;

@@ -28,11 +28,17 @@ export default function PinButton({
   const update = useApiMutation(recordRoutes.updateRecord, {
     invalidates: [recordRoutes.listRecords, recordRoutes.getRecord],
   });
+  // The tap shows before the server answers. A list reuses this component for other records.
+  const pendingChange =
+    update.isPending && update.variables.params.id === record.id
+      ? update.variables.body
+      : undefined;
+  const isPinned = pendingChange?.pinned ?? record.pinned;
 
   function togglePin(): void {
     haptics.playFeedback('selection');
     update.mutate(
-      {params: {id: record.id}, body: {pinned: !record.pinned}},
+      {params: {id: record.id}, body: {pinned: !isPinned}},
       {onError: error => showToast({title: getErrorMessage(error, language)})},
     );
   }
@@ -40,13 +46,13 @@ export default function PinButton({
   const unpinnedColor = variant === 'onDark' ? 'white' : 'outline';
   return (
     <Touchable
-      aria-label={t(record.pinned ? 'records.unpin' : 'records.pin', {
+      aria-label={t(isPinned ? 'records.unpin' : 'records.pin', {
         title: getRecordTitle(record, language),
       })}
       onPress={togglePin}
-      style={[styles.button, record.pinned && styles.pinned]}>
-      <View style={!record.pinned && styles.tilted}>
-        <Icon name="push-pin" color={record.pinned ? 'ink' : unpinnedColor} />
+      style={[styles.button, isPinned && styles.pinned]}>
+      <View style={!isPinned && styles.tilted}>
+        <Icon name="push-pin" color={isPinned ? 'ink' : unpinnedColor} />
       </View>
     </Touchable>
   );

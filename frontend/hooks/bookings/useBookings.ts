@@ -5,7 +5,12 @@ import {
   type BookingType,
 } from '@kushalam/domain/contract/bookings';
 import type {Page} from '@kushalam/domain/contract/page';
-import {useQueries, type UseQueryResult} from '@tanstack/react-query';
+import {
+  useQueries,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
+import type {ApiClient} from '../../api/client';
 import {buildQueryOptions, type ApiQueryOptions} from '../../api/queries';
 import {useApiPages, type PagesResult} from '../useApiPages';
 import {useApiQuery} from '../useApiQuery';
@@ -27,6 +32,18 @@ export function useBookings(
   return useApiPages(bookingRoutes.listBookings, {query}, QUERY_OPTIONS);
 }
 
+export function buildBookingQueryOptions(
+  client: ApiClient,
+  id: string,
+): UseQueryOptions<Booking> {
+  return buildQueryOptions(
+    client,
+    bookingRoutes.getBooking,
+    {params: {id}},
+    QUERY_OPTIONS,
+  );
+}
+
 /**
  * Returns the family's unfinished bookings. It shares the Bookings tab's query and
  * prefetches the most urgent details, so that both can be read offline unopened.
@@ -37,14 +54,7 @@ export function useActiveBookings(): BookingSummary[] {
   useQueries({
     queries: bookings
       .slice(0, MAX_PREFETCH_COUNT)
-      .map(({id}) =>
-        buildQueryOptions(
-          client,
-          bookingRoutes.getBooking,
-          {params: {id}},
-          QUERY_OPTIONS,
-        ),
-      ),
+      .map(({id}) => buildBookingQueryOptions(client, id)),
   });
   return bookings;
 }

@@ -3,6 +3,7 @@ import {
   type Adherence,
   type Medication,
 } from '@kushalam/domain/contract/medications';
+import type {RouteOutput} from '@kushalam/domain/contract/route';
 import {isCurrent} from '@kushalam/domain/medications/schedule';
 import {toIndiaDate} from '@kushalam/domain/time';
 import type {UseQueryResult} from '@tanstack/react-query';
@@ -39,6 +40,19 @@ export function useMedications(memberId: string): Medication[] {
 export function useCurrentMedications(memberId: string): Medication[] {
   const today = toIndiaDate(useNow());
   return useMedications(memberId).filter(item => isCurrent(item, today));
+}
+
+export function usePrescribedMedications(
+  recordId: string,
+  isPrescription: boolean,
+): UseQueryResult<
+  RouteOutput<typeof medicationRoutes.listPrescribedMedications>
+> {
+  return useApiQuery(
+    medicationRoutes.listPrescribedMedications,
+    {params: {id: recordId}},
+    {events: MEDICATION_EVENTS, enabled: isPrescription},
+  );
 }
 
 export function useAdherence(memberId: string): Adherence | undefined {

@@ -1,5 +1,9 @@
 import {fileRoutes} from '@kushalam/domain/contract/files';
-import {useQuery, type UseQueryResult} from '@tanstack/react-query';
+import {
+  useQuery,
+  type UseQueryOptions,
+  type UseQueryResult,
+} from '@tanstack/react-query';
 import {useEffect} from 'react';
 import {buildQueryKey, buildSharedOptions} from '../../api/queries';
 import {reportStorageError} from '../../api/queryPersistence';
@@ -16,12 +20,14 @@ interface DownloadedFile {
   recordId?: string;
 }
 
-/** Returns a function that resolves with the URI stored under `key`, downloading `path` if there is none. */
-export function useFileLoader(): (
+type FileLoader = (
   path: string,
   key: string,
   signal?: AbortSignal,
-) => Promise<string> {
+) => Promise<string>;
+
+/** Returns a function that resolves with the URI stored under `key`, downloading `path` if there is none. */
+export function useFileLoader(): FileLoader {
   const {client} = useServices();
   const {files} = useDevice();
   return async (path, key, signal) => {
@@ -41,24 +47,13 @@ export function useFileLoader(): (
   };
 }
 
-export function useDownloadedFile(
+export function buildFileQueryOptions(
+  loadFile: FileLoader,
   file: FileReference,
-): UseQueryResult<DownloadedFile> {
-  const {files} = useDevice();
-  const loadFile = useFileLoader();
+): UseQueryOptions<DownloadedFile> {
   const {fileUrl, memberId, recordId} = file;
   const key = buildFileKey(file);
-
-  useEffect(
-    () => () => {
-      if (getRecordIdFromFileKey(key) === null) {
-        files.removeFiles(key).catch(reportStorageError);
-      }
-    },
-    [files, key],
-  );
-
-  return useQuery({
+  return {
     // A URI is not valid after a restart.
     ...buildSharedOptions({persist: false}),
     queryKey: buildQueryKey(
@@ -70,5 +65,24 @@ export function useDownloadedFile(
       uri: await loadFile(fileUrl, key, signal),
       recordId,
     }),
-  });
+  };
+}
+
+export function useDownloadedFile(
+  file: FileReference,
+): UseQueryResult<DownloadedFile> {
+  const {files} = useDevice();
+  const loadFile = useFileLoader();
+  const key = buildFileKey(file);
+
+  useEffect(
+    () => () => {
+      if (getRecordIdFromFileKey(key) === null) {
+        files.removeFiles(key).catch(reportStorageError);
+      }
+    },
+    [files, key],
+  );
+
+  return useQuery(buildFileQueryOptions(loadFile, file));
 }

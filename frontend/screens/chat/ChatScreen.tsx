@@ -7,6 +7,7 @@ import DiscardGuard from '../../components/DiscardGuard';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useMessageDraft} from '../../hooks/chat/useMessageDraft';
+import {useMessages} from '../../hooks/chat/useMessages';
 import {useThreadHeader} from '../../hooks/chat/useThreadHeader';
 import {useThread} from '../../hooks/chat/useThreads';
 import type {ScreenProps} from '../../navigation/routes';
@@ -25,6 +26,8 @@ export default function ChatScreen({route}: ScreenProps<'Chat'>): ReactElement {
   const {t} = useTranslation();
   const threadQuery = useThread(route.params.bookingId);
   const header = useThreadHeader(threadQuery.data);
+  // Loads the messages in the same round trip as the thread.
+  useMessages(route.params.bookingId);
 
   return (
     <Screen

@@ -4,6 +4,8 @@ import EmptyState from '../../components/EmptyState';
 import ListScreen from '../../components/ListScreen';
 import SectionTitle from '../../components/SectionTitle';
 import ServiceCard from '../../components/homeCare/ServiceCard';
+import {usePackages} from '../../hooks/bookings/usePackages';
+import {useVisitDraft} from '../../hooks/bookings/useVisitDraft';
 import {useHomeCareServices} from '../../hooks/homeCare/useHomeCareServices';
 import type {ScreenProps} from '../../navigation/routes';
 
@@ -13,6 +15,9 @@ export default function HomeCareScreen({
 }: ScreenProps<'HomeCare'>): ReactElement {
   const {t} = useTranslation();
   const query = useHomeCareServices();
+  // Loads the cards' credits, and the address that checkout needs to ask for visit times.
+  usePackages();
+  useVisitDraft(route.params ?? {});
   return (
     <ListScreen
       title={t('bookings.types.home_care')}

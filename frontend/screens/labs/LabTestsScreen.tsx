@@ -7,6 +7,7 @@ import ListScreen from '../../components/ListScreen';
 import SearchField from '../../components/SearchField';
 import LabTestCard from '../../components/labs/LabTestCard';
 import SelectionBar from '../../components/labs/SelectionBar';
+import {useVisitDraft} from '../../hooks/bookings/useVisitDraft';
 import {useLabTests} from '../../hooks/labs/useLabTests';
 import {useTestSelection} from '../../hooks/labs/useTestSelection';
 import {useIsOffline} from '../../hooks/useIsOffline';
@@ -23,6 +24,8 @@ export default function LabTestsScreen({
   const [search, setSearch] = useState('');
   const {selectedTests, toggleTest, getBlockReason} =
     useTestSelection(catalogue);
+  // Loads the address that checkout needs to ask for visit times.
+  useVisitDraft(route.params ?? {});
 
   function openCheckout(): void {
     navigation.navigate('LabCheckout', {

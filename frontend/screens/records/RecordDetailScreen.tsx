@@ -23,11 +23,13 @@ import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import Sheet from '../../components/Sheet';
 import {useRecord} from '../../hooks/records/useRecord';
+import {useRecordPrefetch} from '../../hooks/records/useRecordPrefetch';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useMember} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme';
 import {getProblem, hasErrorCode} from '../../utils/apiError';
+import {isShownAsFile} from '../../utils/isShownAsFile';
 import {joinDetails} from '../../utils/resultText';
 
 /** Shows a record's results or vital signs if it has any, and otherwise its file. */
@@ -38,6 +40,7 @@ export default function RecordDetailScreen({
   const {t} = useTranslation();
   const language = useLanguage();
   const query = useRecord(route.params.recordId);
+  useRecordPrefetch(route.params.recordId);
   const record = query.data;
   const name = useMember(record?.memberId)?.name;
   const [isAboutVisible, setIsAboutVisible] = useState(false);
@@ -71,13 +74,7 @@ export default function RecordDetailScreen({
   const visitBookingId = record.type === 'vitals' ? record.bookingId : null;
   const isPartial = record.reportStatus === 'partial';
   const hasResults = record.results.length > 0;
-  // A lab's report may carry notices, which need the room that the file would take.
-  const isFileShown =
-    file !== null &&
-    !hasResults &&
-    !record.isCorrected &&
-    !isPartial &&
-    !visitBookingId;
+  const isFileShown = file !== null && isShownAsFile(record);
 
   return (
     <Screen
