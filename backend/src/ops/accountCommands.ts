@@ -40,9 +40,10 @@ function listPatients(
   phone: string,
 ): Promise<PatientSummary[]> {
   return transaction.query(
-    `${SELECT_PATIENTS} WHERE phone = $1 OR id IN (
-       SELECT patient_id FROM members
-       WHERE phone = $1 OR owner_id = (SELECT id FROM users WHERE phone = $1))
+    `${SELECT_PATIENTS} WHERE id IN (
+       SELECT id FROM patients WHERE phone = $1
+       UNION ALL
+       SELECT patient_id FROM members WHERE phone = $1 OR owner_id = (SELECT id FROM users WHERE phone = $1))
      ORDER BY dob`,
     [phone],
   );

@@ -17,21 +17,18 @@ const MAX_FINISHED_COUNT = 20;
 /** Beyond this many finished jobs, a search needs the whole sample number or reference. */
 const SEARCHED_FINISHED_COUNT = 1_000;
 
-/** A search ignores the separators that people type differently in numbers and initials. */
-const MATCHES_SEARCH = `
-  translate(concat_ws(' ', patients.name, bookings.sample_number, bookings.reference), './-', '')
-  ILIKE ALL ($2)`;
+const MATCHES_SEARCH =
+  'search_text LIKE ALL (ARRAY(SELECT lower(unnest($2::text[]))))';
 
 const SELECT_JOBS = `
   SELECT ${JOB_COLUMNS}
   FROM (
-    SELECT bookings.id FROM bookings JOIN patients ON patients.id = bookings.patient_id
-    WHERE provider_id = $1 AND finished_at IS NULL AND ${MATCHES_SEARCH}
+    SELECT id FROM bookings WHERE provider_id = $1 AND finished_at IS NULL AND ${MATCHES_SEARCH}
     UNION (
-      SELECT bookings.id
-      FROM (SELECT * FROM bookings WHERE provider_id = $1 AND finished_at IS NOT NULL
-            ORDER BY finished_at DESC LIMIT ${SEARCHED_FINISHED_COUNT}) bookings
-      JOIN patients ON patients.id = bookings.patient_id
+      SELECT id
+      FROM (SELECT id, search_text, finished_at FROM bookings
+            WHERE provider_id = $1 AND finished_at IS NOT NULL
+            ORDER BY finished_at DESC LIMIT ${SEARCHED_FINISHED_COUNT}) finished
       WHERE ${MATCHES_SEARCH} ORDER BY finished_at DESC LIMIT ${MAX_FINISHED_COUNT}
     )
     UNION
@@ -43,6 +40,7 @@ const SELECT_JOBS = `
 
 type Section = Exclude<keyof Worklist, 'offers'>;
 
+/** Splits at the separators that `bookings.search_text` omits. */
 function toSearchPatterns(search: string): string[] {
   return search
     .split(/[\s./-]+/)

@@ -10,20 +10,23 @@ import type {Context} from '../../platform/context';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {createPage, decodeCursor} from '../../platform/pagination';
 import {RECORD_COLUMNS} from './recordColumns';
-import {parseSearch} from './recordSearch';
+import {MATCHES_SEARCH, parseSearch} from './recordSearch';
 
 const sortKeySchema = z.tuple([z.boolean(), plainDateSchema, z.int()]);
 const FIRST_SORT_KEY = [true, 'infinity', 0];
 const ORDER = 'pinned DESC, date DESC, sequence DESC';
 
 /** Reads one page per member from the index, then merges the pages. */
-function createStatement(typeCondition: string): string {
+function createStatement(
+  typeCondition: string,
+  searchCondition: string,
+): string {
   return `
     SELECT ${RECORD_COLUMNS}, records.sequence
     FROM patient_access access, LATERAL (
       SELECT records.*, access.user_id, access.member_id FROM records
       WHERE patient_id = access.patient_id AND withdrawn_at IS NULL AND ${typeCondition}
-        AND (cardinality($4::text[]) = 0 OR search_text LIKE ALL ($4) OR analyte_codes && $5)
+        AND ${searchCondition}
         AND (pinned, date, sequence) < ($7, $8, $9)
       ORDER BY ${ORDER} LIMIT $6
     ) records
@@ -31,9 +34,21 @@ function createStatement(typeCondition: string): string {
     ORDER BY ${ORDER} LIMIT $6`;
 }
 
-// Separate statements, because each has its own index.
-const ANY_TYPE_STATEMENT = createStatement('$3::text IS NULL');
-const ONE_TYPE_STATEMENT = createStatement('type = $3');
+// Separate statements, because a type has its own index and a search its own setup cost.
+function createStatements(searchCondition: string): {
+  anyType: string;
+  oneType: string;
+} {
+  return {
+    anyType: createStatement('$3::text IS NULL', searchCondition),
+    oneType: createStatement('type = $3', searchCondition),
+  };
+}
+
+const LIST_STATEMENTS = createStatements(
+  'cardinality($4::text[] || $5::text[]) = 0',
+);
+const SEARCH_STATEMENTS = createStatements(MATCHES_SEARCH);
 
 export async function listRecords(
   {database}: Context,
@@ -41,10 +56,11 @@ export async function listRecords(
 ): Promise<Page<HealthRecord>> {
   const {memberId, type, search = '', cursor, limit} = query;
   const sortKey = decodeCursor(cursor, sortKeySchema) ?? FIRST_SORT_KEY;
-  const {patterns, analyteCodes} = parseSearch(search);
+  const {words, analyteCodes} = parseSearch(search);
+  const statements = search ? SEARCH_STATEMENTS : LIST_STATEMENTS;
   const rows = await database.query<HealthRecord & {sequence: number}>(
-    type ? ONE_TYPE_STATEMENT : ANY_TYPE_STATEMENT,
-    [user.id, memberId, type, patterns, analyteCodes, limit + 1, ...sortKey],
+    type ? statements.oneType : statements.anyType,
+    [user.id, memberId, type, words, analyteCodes, limit + 1, ...sortKey],
   );
   if (rows.length === 0 && memberId) {
     await requirePatientAccess(database, user.id, memberId);

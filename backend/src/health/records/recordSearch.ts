@@ -5,13 +5,21 @@ export function createSearchText(texts: string[]): string {
   return ['', ...new Set(splitWords(texts.join(' ')))].join(' ');
 }
 
-/** Words hold only letters and digits, so the LIKE patterns need no escaping. */
+/**
+ * SQL condition on `records`, for the values of `parseSearch` as $4 and $5. The signatures reject most
+ * rows cheaply. Words hold only letters and digits, so the LIKE patterns need no escaping.
+ */
+export const MATCHES_SEARCH = `(
+  (search_signature | (SELECT create_search_signature(array_to_string($4::text[], ' '), '{}')) = search_signature
+   AND search_text LIKE ALL (ARRAY(SELECT '% ' || unnest($4) || '%')))
+  OR (search_signature & (SELECT create_search_signature('', $5)) <> 0::bit(1024) AND analyte_codes && $5))`;
+
 export function parseSearch(search: string): {
-  patterns: string[];
+  words: string[];
   analyteCodes: string[];
 } {
   return {
-    patterns: splitWords(search).map(word => `% ${word}%`),
+    words: splitWords(search),
     analyteCodes: searchAnalytes(search).map(analyte => analyte.code),
   };
 }

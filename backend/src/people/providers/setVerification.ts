@@ -11,6 +11,12 @@ export async function setVerification(
     'UPDATE providers SET verification = $2 WHERE user_id = $1',
     [providerId, verification],
   );
+  if (verification !== 'verified') {
+    await transaction.query(
+      'UPDATE consultants SET online_until = NULL WHERE provider_id = $1',
+      [providerId],
+    );
+  }
   await publishEvent(
     transaction,
     'account.changed',
