@@ -1,6 +1,6 @@
 import {createApiClient} from '@kushalam/dev-server/apiClient';
 import type {DevServer} from '@kushalam/dev-server/DevServer';
-import {PROBLEMS} from '@kushalam/domain/contract/problem';
+import {PROBLEMS, type ProblemCode} from '@kushalam/domain/contract/problem';
 import type {Route} from '@kushalam/domain/contract/route';
 import type {SocketRequest} from '@kushalam/domain/contract/socketRequest';
 import {unzipSync} from 'fflate';
@@ -73,7 +73,10 @@ export function createClient(server: DevServer, token?: string) {
     }
     const refusal = await connectSocket();
     if (refusal) {
-      return {status: PROBLEMS[refusal.message].status, text: refusal.message};
+      return {
+        status: PROBLEMS[refusal.message as ProblemCode].status,
+        text: refusal.message,
+      };
     }
     const answer = await socket!
       .timeout(20_000)

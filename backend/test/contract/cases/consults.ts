@@ -116,7 +116,7 @@ export const CONSULT_CASES = [
         return {
           body: {
             type,
-            slotId: items[0].id,
+            slotId: items.find(({state}) => state === 'open')!.id,
             symptoms: PRIVATE_TEXT,
             memberId,
             recordIds,

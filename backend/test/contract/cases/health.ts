@@ -214,10 +214,10 @@ export const HEALTH_CASES = [
   defineCase(medicationRoutes.listDoses, queryFather({date: '2027-01-11'})),
   defineCase(medicationRoutes.logDose, async fixture => {
     const {id: medicationId} = await addFathersMedication(fixture);
-    const [{scheduledAt}] = await listTodaysDoses(
-      fixture.daughter,
-      fixture.memberId,
-    );
+    const doses = await listTodaysDoses(fixture.daughter, fixture.memberId);
+    const {scheduledAt} = doses.find(
+      dose => dose.medicationId === medicationId,
+    )!;
     const loggedAt = fixture.server.clock.now().toISOString();
     return {body: {medicationId, scheduledAt, loggedAt, state: 'taken'}};
   }),

@@ -1,4 +1,5 @@
 import type {DevServer} from '@kushalam/dev-server/DevServer';
+import type {ProviderRole} from '@kushalam/domain/roles';
 import {defineCase, type Fixture, type RequestCase} from '../fixture';
 import {getOperationName, listOperations, type Operation} from '../operations';
 import {BOOKING_CASES} from './bookings';
@@ -47,7 +48,7 @@ export function listCases(server: DevServer): [string, RequestCase][] {
 function getDefaultActor({daughter, providers}: Fixture, {access}: Operation) {
   return typeof access === 'string' || access.includes('patient')
     ? daughter
-    : providers[access.includes('lab') ? 'lab' : access[0]];
+    : providers[access.includes('lab') ? 'lab' : (access[0] as ProviderRole)];
 }
 
 export async function prepareCase(fixture: Fixture, requestCase: RequestCase) {

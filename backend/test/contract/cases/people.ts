@@ -149,7 +149,7 @@ export const PEOPLE_CASES = [
     noticeRoutes.markNoticeRead,
     addressTarget(async ({father}) => {
       const {items} = await father.call(noticeRoutes.listNotices);
-      return {id: items[0].id, actor: father};
+      return {id: items[0]!.id, actor: father};
     }),
   ),
 
