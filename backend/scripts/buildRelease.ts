@@ -40,6 +40,8 @@ export async function buildRelease(outputDirectory: string): Promise<string[]> {
     },
     outdir: join(outputDirectory, 'backend/bundle'),
     bundle: true,
+    // Without it, the packages of a dynamically imported module load at start-up.
+    splitting: true,
     external: PRODUCTION_DEPENDENCIES,
     platform: 'node',
     target: 'node20',

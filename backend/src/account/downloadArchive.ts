@@ -5,7 +5,6 @@ import type {Context} from '../platform/context';
 import type {Transaction} from '../platform/database';
 import type {Download, RouteRequest} from '../platform/http/endpoint';
 import {consumeRateLimit} from '../platform/rateLimit';
-import {createZipStream} from './createZipStream';
 import {
   listAccountEntries,
   listPatientEntries,
@@ -45,6 +44,7 @@ export async function downloadArchive(
     const patient = await requirePatientAccess(transaction, user.id, memberId);
     return listPatientEntries(transaction, [patient]);
   });
+  const {createZipStream} = await import('./createZipStream');
   return {
     fileName: `Kushalam ${toIndiaDate(context.clock.now())}.zip`,
     contentType: 'application/zip',

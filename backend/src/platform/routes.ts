@@ -2,7 +2,6 @@ import type {Route} from '@kushalam/domain/contract/route';
 import {systemRoutes} from '@kushalam/domain/contract/system';
 import type {Context} from './context';
 import type {Feature} from './feature';
-import {createOpenApiDocument} from './http/createOpenApiDocument';
 import {createEndpoint} from './http/endpoint';
 
 async function getHealth({database}: Context): Promise<{status: 'ok'}> {
@@ -16,12 +15,14 @@ export function createPlatformFeature(
 ): Feature {
   let openApiDocument: {openapi: string} | undefined;
 
-  function getOpenApiDocument(): Promise<{openapi: string}> {
+  async function getOpenApiDocument(): Promise<{openapi: string}> {
+    const {createOpenApiDocument} =
+      await import('./http/createOpenApiDocument');
     openApiDocument ??= createOpenApiDocument([
       ...featureRoutes,
       ...Object.values(systemRoutes),
     ]);
-    return Promise.resolve(openApiDocument);
+    return openApiDocument;
   }
 
   return {

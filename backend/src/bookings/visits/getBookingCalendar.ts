@@ -2,7 +2,6 @@ import {getJourney} from '@kushalam/domain/bookings/journeys';
 import {isScheduled} from '@kushalam/domain/bookings/journeyState';
 import {formatAddress} from '@kushalam/domain/contract/addresses';
 import type {bookingRoutes} from '@kushalam/domain/contract/bookings';
-import {createEvent} from 'ics';
 import type {Download, RouteRequest} from '../../platform/http/endpoint';
 import {getRequestLanguage} from '../../platform/http/createErrorHandler';
 import {ProblemError} from '../../platform/problemError';
@@ -20,6 +19,7 @@ export async function getBookingCalendar(
   }
   const language = getRequestLanguage(request.http.request);
   const {typeName} = getJourney(booking.type).texts;
+  const {createEvent} = await import('ics');
   const {error, value} = createEvent({
     productId: 'Kushalam',
     // With the same uid and a higher sequence, a moved visit replaces the earlier entry.

@@ -1,66 +1,25 @@
 import {buffer} from 'node:stream/consumers';
-import PDFDocument from 'pdfkit';
-import {addBlock, addText, type PdfBlock} from './blocks';
-import {createPageFlow} from './pageFlow';
-import {PDF_COLORS, PDF_TEXT_STYLES} from './styles';
+import type {PdfContent} from './drawDocument';
 
 export type {PdfBlock, PdfColumn, PdfField, PdfTableRow} from './blocks';
+export type {PdfContent};
 
-export interface PdfContent {
-  /** The name in the letterhead. Defaults to Kushalam. */
-  issuer?: string;
-  title: string;
-  subtitle?: string;
-  blocks: PdfBlock[];
-  /** Small print after the last block. */
-  footer?: string;
-  createdAt: Date;
-}
-
-async function drawDocument({
-  issuer = 'Kushalam',
-  title,
-  subtitle,
-  blocks,
-  footer,
-  createdAt,
-}: PdfContent): Promise<PDFKit.PDFDocument> {
-  const document = new PDFDocument({
-    size: 'A4',
-    bufferPages: true,
-    info: {Title: title, Creator: issuer, CreationDate: createdAt},
-  });
-  const flow = createPageFlow(document);
-
-  flow.addRow({
-    verticalPadding: 4,
-    borderColor: PDF_COLORS.forest,
-    cells: [{text: issuer, widthRatio: 1, style: PDF_TEXT_STYLES.brand}],
-  });
-  flow.addSpace(8);
-  addText(flow, title, PDF_TEXT_STYLES.title);
-  if (subtitle) {
-    addText(flow, subtitle, PDF_TEXT_STYLES.label);
-  }
-  for (const block of blocks) {
-    await addBlock(flow, block);
-  }
-  if (footer) {
-    flow.addSpace(14);
-    addText(flow, footer, PDF_TEXT_STYLES.footer);
-  }
-
-  return document;
+async function createDocument(
+  content: PdfContent,
+): Promise<PDFKit.PDFDocument> {
+  // Imported on demand: pdfkit and fontkit are slow to load.
+  const {drawDocument} = await import('./drawDocument');
+  return drawDocument(content);
 }
 
 export async function countPdfPages(content: PdfContent): Promise<number> {
-  const document = await drawDocument(content);
+  const document = await createDocument(content);
   return document.bufferedPageRange().count;
 }
 
 /** Renders an A4 document. Any text may mix English, Hindi and Telugu. */
 export async function createPdf(content: PdfContent): Promise<Buffer> {
-  const document = await drawDocument(content);
+  const document = await createDocument(content);
   document.end();
   return buffer(document);
 }
