@@ -1,9 +1,10 @@
-import {access, constants, mkdir, open} from 'node:fs/promises';
+import {access, constants, mkdir, open, writeFile} from 'node:fs/promises';
 import {join} from 'node:path';
 import type {Readable} from 'node:stream';
 import {Disk} from 'flydrive';
 import {FSDriver} from 'flydrive/drivers/fs';
 import type {DriverContract} from 'flydrive/types';
+import pLimit from 'p-limit';
 import {ConfigurationError, type S3Settings, type Settings} from '../settings';
 
 const S3_CONNECTION_TIMEOUT_MS = 5_000;
@@ -21,17 +22,33 @@ async function syncPath(path: string): Promise<void> {
 /** Flushes each file and its directory entry, so that an acknowledged upload survives a power failure. */
 class DurableDirectoryDriver extends FSDriver {
   readonly #directory: string;
+  readonly #runSerially = pLimit(1);
+  #queuedSync: Promise<void> | undefined;
 
   constructor(directory: string) {
     super({location: directory, visibility: 'private'});
     this.#directory = directory;
   }
 
-  override async putStream(key: string, content: Readable): Promise<void> {
-    await super.putStream(key, content);
-    await Promise.all(
-      [join(this.#directory, key), this.#directory].map(syncPath),
-    );
+  /** Concurrent writes share the next flush that has not started. */
+  #syncDirectory(): Promise<void> {
+    this.#queuedSync ??= this.#runSerially(() => {
+      this.#queuedSync = undefined;
+      return syncPath(this.#directory);
+    });
+    return this.#queuedSync;
+  }
+
+  override async put(
+    key: string,
+    content: string | Uint8Array | Readable,
+  ): Promise<void> {
+    await writeFile(join(this.#directory, key), content, {flush: true});
+    await this.#syncDirectory();
+  }
+
+  override putStream(key: string, content: Readable): Promise<void> {
+    return this.put(key, content);
   }
 }
 

@@ -1,3 +1,4 @@
+import {createHash, randomBytes} from 'node:crypto';
 import {once} from 'node:events';
 import {mkdtemp, readdir, rm} from 'node:fs/promises';
 import {request} from 'node:http';
@@ -186,14 +187,41 @@ test('an upload that a person never uses is deleted after a day', async () => {
   expect(await getDownloadStatus(asha, record.fileUrl)).toBe(200);
 });
 
-test('a person whose upload cannot be stored gets an error and can send it again', async () => {
-  vi.spyOn(server.context.fileStore, 'putStream').mockRejectedValueOnce(
-    new Error('No space left on device'),
-  );
+test.each([
+  ['small', 'put', pdf],
+  ['large', 'putStream', padPdf(2_000_000)],
+] as const)(
+  'a person whose %s upload cannot be stored gets an error and can send it again',
+  async (_size, method, content) => {
+    vi.spyOn(server.context.fileStore, method).mockRejectedValueOnce(
+      new Error('No space left on device'),
+    );
 
-  await expect(uploadFile(asha, pdf)).rejects.toMatchObject({status: 500});
-  expect(await uploadFile(asha, pdf)).toMatchObject({sizeBytes: pdf.length});
-});
+    await expect(uploadFile(asha, content)).rejects.toMatchObject({
+      status: 500,
+    });
+    expect(await uploadFile(asha, content)).toMatchObject({
+      sizeBytes: content.length,
+    });
+  },
+);
+
+test.each([200_000, 2_000_000])(
+  'an upload of %i bytes is stored whole, with its hash',
+  async sizeBytes => {
+    const content = Buffer.concat([pdf, randomBytes(sizeBytes)], sizeBytes);
+    const {id} = await uploadFile(asha, content);
+
+    expect(content.equals(await server.context.fileStore.getBytes(id))).toBe(
+      true,
+    );
+    expect(
+      await server.database.queryOne('SELECT sha256 FROM files WHERE id = $1', [
+        id,
+      ]),
+    ).toEqual({sha256: createHash('sha256').update(content).digest('hex')});
+  },
+);
 
 test('a person whose connection drops during an upload leaves no partial file', async () => {
   const directory = await mkdtemp(join(tmpdir(), 'kushalam-test-'));

@@ -1,5 +1,6 @@
-import {createHash, randomUUID, type Hash} from 'node:crypto';
-import {Readable} from 'node:stream';
+import {createHash, randomUUID} from 'node:crypto';
+import {once} from 'node:events';
+import {createReadStream} from 'node:fs';
 import {
   FILE_URL_PREFIX,
   type StoredFile,
@@ -7,55 +8,69 @@ import {
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
 
+/** Bytes in memory, or a temporary file. */
+export type FileContent = Buffer | {path: string};
+
 interface NewFile extends Pick<StoredFile, 'name' | 'mimeType' | 'sizeBytes'> {
   uploadedBy: string | null;
-  content: Readable;
+  content: FileContent;
 }
 
-async function* hashChunks(
-  chunks: AsyncIterable<Buffer>,
-  hash: Hash,
-): AsyncGenerator<Buffer> {
+async function hashContent(content: FileContent): Promise<string> {
+  const hash = createHash('sha256');
+  const chunks = Buffer.isBuffer(content)
+    ? [content]
+    : createReadStream(content.path);
   for await (const chunk of chunks) {
-    hash.update(chunk);
-    yield chunk;
+    hash.update(chunk as Buffer);
+  }
+  return hash.digest('hex');
+}
+
+async function writeContent(
+  {fileStore}: Context,
+  id: string,
+  {content, mimeType, sizeBytes}: NewFile,
+): Promise<void> {
+  const options = {contentType: mimeType, contentLength: sizeBytes};
+  if (Buffer.isBuffer(content)) {
+    await fileStore.put(id, content, options);
+    return;
+  }
+  const stream = createReadStream(content.path);
+  try {
+    await once(stream, 'ready');
+    await fileStore.putStream(id, stream, options);
+  } finally {
+    stream.destroy();
   }
 }
 
 /** Stores a file that expires after a day unless `retainFile` is called. Not for use inside a transaction. */
 export async function storeFile(
-  {database, fileStore, clock}: Context,
-  {name, mimeType, sizeBytes, uploadedBy, content}: NewFile,
+  context: Context,
+  file: NewFile,
 ): Promise<StoredFile> {
+  const {name, mimeType, sizeBytes, uploadedBy, content} = file;
   const id = randomUUID();
-  const hash = createHash('sha256');
-  const now = clock.now();
-  try {
-    // The row commits first, so that its expiry also deletes content that a crash left behind.
-    await database.query(
-      `INSERT INTO files (id, uploaded_by, name, mime_type, size_bytes, created_at, expires_at)
-       VALUES ($1, $2, $3, $4, $5, $6, $7)`,
-      [
-        id,
-        uploadedBy,
-        name,
-        mimeType,
-        sizeBytes,
-        now,
-        addMinutes(now, DAY_MINUTES),
-      ],
-    );
-    await fileStore.putStream(id, Readable.from(hashChunks(content, hash)), {
-      contentType: mimeType,
-      contentLength: sizeBytes,
-    });
-  } finally {
-    content.destroy();
-  }
-  await database.query('UPDATE files SET sha256 = $2 WHERE id = $1', [
-    id,
-    hash.digest('hex'),
-  ]);
+  const now = context.clock.now();
+  // The row commits first, so that its expiry also deletes content that a crash left behind.
+  // Nobody learns the id until the content is stored.
+  await context.database.query(
+    `INSERT INTO files (id, uploaded_by, name, mime_type, size_bytes, sha256, created_at, expires_at)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)`,
+    [
+      id,
+      uploadedBy,
+      name,
+      mimeType,
+      sizeBytes,
+      await hashContent(content),
+      now,
+      addMinutes(now, DAY_MINUTES),
+    ],
+  );
+  await writeContent(context, id, file);
   return {id, fileUrl: FILE_URL_PREFIX + id, name, mimeType, sizeBytes};
 }
 
@@ -70,7 +85,7 @@ export async function storeGeneratedPdf(
     mimeType: 'application/pdf',
     sizeBytes: pdf.length,
     uploadedBy: null,
-    content: Readable.from(pdf),
+    content: pdf,
   });
   return file.id;
 }

@@ -1,4 +1,3 @@
-import {createReadStream} from 'node:fs';
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
@@ -9,8 +8,8 @@ import {
   type StoredFile,
 } from '@kushalam/domain/contract/files';
 import {normalizeText} from '@kushalam/domain/text';
-import {fileTypeFromFile} from 'file-type';
-import multer, {MulterError} from 'multer';
+import {fileTypeFromBuffer, fileTypeFromFile} from 'file-type';
+import multer, {MulterError, type StorageEngine} from 'multer';
 import type {Context} from '../../platform/context';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
@@ -19,6 +18,8 @@ import {storeFile} from './storeFile';
 type UploadRequest = RouteRequest<typeof fileRoutes.uploadFile>;
 
 const MAX_BASE_NAME_LENGTH = 60;
+/** A larger request, or one of unknown length, goes through a temporary file. */
+const MAX_BUFFERED_REQUEST_BYTES = 512 * 1024;
 
 const FORM_LIMITS = {
   fileSize: MAX_FILE_SIZE_BYTES,
@@ -37,17 +38,16 @@ function toUploadError(error: unknown): Error {
     : new ProblemError('file_missing');
 }
 
-/** Streams the form's file into `directory`. */
 function receiveFile(
   {request, response}: UploadRequest['http'],
-  directory: string,
+  storage: StorageEngine,
 ): Promise<Express.Multer.File> {
   // multer never calls back for a request that was aborted before it started.
   if (request.destroyed) {
     throw new ProblemError('file_missing');
   }
   const parseMultipart = multer({
-    dest: directory,
+    storage,
     defParamCharset: 'utf8',
     limits: FORM_LIMITS,
   }).single('file');
@@ -71,27 +71,42 @@ function createFileName(originalName: string, extension: string): string {
   return `${normalizeText(baseName) || 'file'}.${extension}`;
 }
 
+async function storeUpload(
+  context: Context,
+  userId: string,
+  {path, buffer, originalname, size}: Express.Multer.File,
+): Promise<StoredFile> {
+  const fileType = await (path
+    ? fileTypeFromFile(path)
+    : fileTypeFromBuffer(buffer));
+  const mimeType = mimeTypeSchema.safeParse(fileType?.mime).data;
+  if (!fileType || !mimeType) {
+    throw new ProblemError('file_type_unsupported');
+  }
+  return storeFile(context, {
+    name: createFileName(originalname, fileType.ext),
+    mimeType,
+    sizeBytes: size,
+    uploadedBy: userId,
+    content: path ? {path} : buffer,
+  });
+}
+
 export async function uploadFile(
   context: Context,
   {user, http}: UploadRequest,
 ): Promise<StoredFile> {
+  const requestBytes = Number(http.request.get('Content-Length') ?? Infinity);
+  if (requestBytes <= MAX_BUFFERED_REQUEST_BYTES) {
+    const upload = await receiveFile(http, multer.memoryStorage());
+    return storeUpload(context, user.id, upload);
+  }
   // mkdtemp's mode 0700 hides the file from the machine's other accounts.
-  const directory = await mkdtemp(join(tmpdir(), 'kushalam-upload-'));
+  const destination = await mkdtemp(join(tmpdir(), 'kushalam-upload-'));
   try {
-    const upload = await receiveFile(http, directory);
-    const fileType = await fileTypeFromFile(upload.path);
-    const mimeType = mimeTypeSchema.safeParse(fileType?.mime).data;
-    if (!fileType || !mimeType) {
-      throw new ProblemError('file_type_unsupported');
-    }
-    return await storeFile(context, {
-      name: createFileName(upload.originalname, fileType.ext),
-      mimeType,
-      sizeBytes: upload.size,
-      uploadedBy: user.id,
-      content: createReadStream(upload.path),
-    });
+    const upload = await receiveFile(http, multer.diskStorage({destination}));
+    return await storeUpload(context, user.id, upload);
   } finally {
-    await rm(directory, {recursive: true, force: true});
+    await rm(destination, {recursive: true, force: true});
   }
 }
