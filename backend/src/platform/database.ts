@@ -1,26 +1,15 @@
 import pg from 'pg';
 import type {Logger} from 'pino';
 import type {Clock} from '../adapters';
-import {
-  isDeadlock,
-  rethrowConnectError,
-  rethrowQueryError,
-} from './databaseErrors';
+import {createBatchedQuery, type BatchedQuery} from './batchedQuery';
+import {isDeadlock, rethrowQueryError} from './databaseErrors';
+import {createQueryable, type Queryable} from './statements';
+import {attemptTransaction, type Transaction} from './transaction';
 
-/** Every statement is prepared, so `sql` must be constant text with values in `values`. */
-export interface Queryable {
-  query<Row>(sql: string, values?: unknown[]): Promise<Row[]>;
-  queryOptional<Row>(sql: string, values?: unknown[]): Promise<Row | undefined>;
-  /** Throws if the statement returns no row. */
-  queryOne<Row>(sql: string, values?: unknown[]): Promise<Row>;
-}
-
-export interface Transaction extends Queryable {
-  /** The injected clock's time when the transaction began. */
-  now: Date;
-}
+export type {Queryable, Transaction};
 
 export interface Database extends Queryable {
+  queryBatched: BatchedQuery;
   /** `work` runs again after a deadlock, so it must have no effect outside the transaction. */
   runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
@@ -49,48 +38,6 @@ typeParsers.setTypeParser(pg.types.builtins.TIMESTAMPTZ, text =>
 );
 typeParsers.setTypeParser(pg.types.builtins.INT8, Number);
 
-const statementNames = new Map<string, string>();
-
-function getStatementName(sql: string): string {
-  let name = statementNames.get(sql);
-  if (!name) {
-    name = `statement_${statementNames.size}`;
-    statementNames.set(sql, name);
-  }
-  return name;
-}
-
-function createQueryable(client: pg.Pool | pg.PoolClient): Queryable {
-  async function query<Row>(sql: string, values?: unknown[]): Promise<Row[]> {
-    const result = await client
-      .query({
-        name: getStatementName(sql),
-        text: sql,
-        values,
-      })
-      .catch(rethrowQueryError);
-    return result.rows as Row[];
-  }
-
-  async function queryOptional<Row>(
-    sql: string,
-    values?: unknown[],
-  ): Promise<Row | undefined> {
-    const [row] = await query<Row>(sql, values);
-    return row;
-  }
-
-  async function queryOne<Row>(sql: string, values?: unknown[]): Promise<Row> {
-    const [row] = await query<Row>(sql, values);
-    if (row === undefined) {
-      throw new Error(`Expected one row, received none: ${sql}`);
-    }
-    return row;
-  }
-
-  return {query, queryOptional, queryOne};
-}
-
 export function openDatabase({
   url,
   poolSize,
@@ -107,6 +54,7 @@ export function openDatabase({
     // Releases the locks of a process that froze or lost its network.
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
+    pipeline: true,
     options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
     types: typeParsers,
   });
@@ -121,35 +69,12 @@ export function openDatabase({
     client.off('error', logConnectionError),
   );
 
-  async function attemptTransaction<Result>(
-    work: (transaction: Transaction) => Promise<Result>,
-  ): Promise<Result> {
-    const client = await pool.connect().catch(rethrowConnectError);
-    let isBroken = false;
-    try {
-      await client.query('BEGIN').catch(rethrowQueryError);
-      const result = await work({...createQueryable(client), now: clock.now()});
-      const {command} = await client.query('COMMIT').catch(rethrowQueryError);
-      if (command !== 'COMMIT') {
-        throw new Error('COMMIT rolled back: `work` caught a failed statement');
-      }
-      return result;
-    } catch (error) {
-      await client.query('ROLLBACK').catch(() => {
-        isBroken = true;
-      });
-      throw error;
-    } finally {
-      client.release(isBroken);
-    }
-  }
-
   async function runTransaction<Result>(
     work: (transaction: Transaction) => Promise<Result>,
   ): Promise<Result> {
     for (let attemptCount = 1; ; attemptCount++) {
       try {
-        return await attemptTransaction(work);
+        return await attemptTransaction(pool, clock, work);
       } catch (error) {
         if (!isDeadlock(error) || attemptCount === MAX_TRANSACTION_ATTEMPTS) {
           throw error;
@@ -159,8 +84,12 @@ export function openDatabase({
     }
   }
 
+  const queryable = createQueryable(statement =>
+    pool.query(statement).catch(rethrowQueryError),
+  );
   return {
-    ...createQueryable(pool),
+    ...queryable,
+    queryBatched: createBatchedQuery(queryable),
     runTransaction,
     getWaitingCount: () => pool.waitingCount,
     close: () => pool.end(),

@@ -33,7 +33,7 @@ export function runIdempotentTransaction<Result>(
       return readStoredResult<Result>(transaction, idempotencyKey);
     }
     const result = await work(transaction);
-    await transaction.query(
+    await transaction.deferStatement(
       'UPDATE idempotency_keys SET result = $3 WHERE user_id = $1 AND key = $2',
       [userId, key, JSON.stringify(result)],
     );

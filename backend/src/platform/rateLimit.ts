@@ -10,7 +10,7 @@ export interface RateLimit {
 
 /** Counts one request in a fixed window on the injected clock; throws `rate_limited` past the limit. */
 export async function consumeRateLimit(
-  transaction: Transaction,
+  transaction: Pick<Transaction, 'now' | 'queryOne'>,
   {key, limit, windowMinutes}: RateLimit,
 ): Promise<void> {
   const {now} = transaction;

@@ -42,3 +42,60 @@ test('a transaction that caught a failed statement is not reported as committed'
   );
   await expect(result).rejects.toThrow('COMMIT rolled back');
 });
+
+const INSERT_KEY = `INSERT INTO rate_limits (key, request_count, expires_at) VALUES ($1, 1, 'infinity')`;
+const SELECT_KEYS = 'SELECT key FROM rate_limits WHERE key LIKE $1';
+
+test('a query sees the statements deferred before it', async () => {
+  const rows = await database.runTransaction(async transaction => {
+    await transaction.deferStatement(INSERT_KEY, ['seen']);
+    return transaction.query(SELECT_KEYS, ['seen']);
+  });
+  expect(rows).toEqual([{key: 'seen'}]);
+});
+
+test('the commit includes every deferred statement', async () => {
+  await database.runTransaction(async transaction => {
+    for (let index = 0; index < 120; index++) {
+      await transaction.deferStatement(INSERT_KEY, [`many:${index}`]);
+    }
+  });
+  expect(await database.query(SELECT_KEYS, ['many:%'])).toHaveLength(120);
+});
+
+test('a deferred statement that fails rolls the transaction back with its own error', async () => {
+  const result = database.runTransaction(async transaction => {
+    for (const key of ['failed:1', 'failed:1', 'failed:2']) {
+      await transaction.deferStatement(INSERT_KEY, [key]);
+    }
+  });
+  await expect(result).rejects.toThrow('duplicate key');
+  expect(await database.query(SELECT_KEYS, ['failed:%'])).toEqual([]);
+});
+
+test.each(['query', 'deferStatement'] as const)(
+  'a transaction that has ended refuses %s',
+  async method => {
+    const transaction = await database.runTransaction(async open => open);
+    await expect(transaction[method](INSERT_KEY, ['late'])).rejects.toThrow(
+      'The transaction has ended',
+    );
+  },
+);
+
+test('each call of a batch gets the row for its own values, or none', async () => {
+  const sql = `SELECT $2::text AS name WHERE $1::integer > 0`;
+  const rows = await Promise.all([
+    database.queryBatched(sql, ['1', 'first']),
+    database.queryBatched(sql, ['0', 'second']),
+    database.queryBatched(sql, ['1', null]),
+  ]);
+  expect(rows).toEqual([{name: 'first'}, undefined, {name: null}]);
+});
+
+test('a batched query sees a write made since the same call', async () => {
+  const sql = 'SELECT key FROM rate_limits WHERE key = $1::text';
+  await database.queryBatched(sql, ['fresh']);
+  await database.query(INSERT_KEY, ['fresh']);
+  expect(await database.queryBatched(sql, ['fresh'])).toEqual({key: 'fresh'});
+});

@@ -29,9 +29,9 @@ function describeWait(
 ): NextStep {
   const {title, hint, overdue} = getEntry(journey.texts.waits, wait.step);
   return {
-    ...wait,
     title,
     hint: wait.isOverdue && overdue ? overdue.hint : hint,
+    ...wait,
   };
 }
 

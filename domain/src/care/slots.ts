@@ -3,6 +3,7 @@ import type {Schedule, Slot} from '../contract/providers';
 import {
   addDays,
   addMinutes,
+  DAY_MINUTES,
   fromIndiaTime,
   MINUTE_MS,
   toIndiaDate,
@@ -73,13 +74,12 @@ export function isInSchedule(schedule: Schedule, window: VisitWindow): boolean {
   );
 }
 
-/** Yields the coming slots in order. A slot has the state of any reservation that overlaps it. */
+/** Yields the slots from `earliestMs` on, in order. A slot has the state of any reservation that overlaps it. */
 export function* generateSlots(
   {userId, schedule, reservations}: Calendar,
   now: Date,
-  leadMinutes = BOOKING_LEAD_MINUTES,
+  earliestMs = addMinutes(now, BOOKING_LEAD_MINUTES).getTime(),
 ): Generator<Slot> {
-  const earliestMs = addMinutes(now, leadMinutes).getTime();
   const durationMs = schedule.durationMin * MINUTE_MS;
   const reservedPeriods = reservations.map(({startsAt, endsAt, state}) => ({
     startMs: Date.parse(startsAt),
@@ -87,27 +87,31 @@ export function* generateSlots(
     state,
   }));
   const today = toIndiaDate(now);
-  for (let dayIndex = 0; dayIndex < BOOKABLE_DAY_COUNT; dayIndex++) {
+  const firstDayIndex = Math.floor(
+    Math.max(0, earliestMs - fromIndiaTime(today).getTime()) /
+      (DAY_MINUTES * MINUTE_MS),
+  );
+  for (
+    let dayIndex = firstDayIndex;
+    dayIndex < BOOKABLE_DAY_COUNT;
+    dayIndex++
+  ) {
     for (const period of listPeriods(schedule, addDays(today, dayIndex))) {
-      const slotCount = Math.floor(
-        (period.endMs - period.startMs) / durationMs,
-      );
-      yield* Array.from(
-        {length: slotCount},
+      const startTimesMs = Array.from(
+        {length: Math.floor((period.endMs - period.startMs) / durationMs)},
         (_value, index) => period.startMs + index * durationMs,
-      )
-        .filter(startMs => startMs >= earliestMs)
-        .map(startMs => {
-          const endMs = startMs + durationMs;
-          const reservation = reservedPeriods.find(
-            reserved => reserved.startMs < endMs && startMs < reserved.endMs,
-          );
-          const window = {
-            startsAt: new Date(startMs).toISOString(),
-            endsAt: new Date(endMs).toISOString(),
-          };
-          return toSlot(userId, window, reservation?.state ?? 'open');
-        });
+      ).filter(startMs => startMs >= earliestMs);
+      for (const startMs of startTimesMs) {
+        const endMs = startMs + durationMs;
+        const reservation = reservedPeriods.find(
+          reserved => reserved.startMs < endMs && startMs < reserved.endMs,
+        );
+        const window = {
+          startsAt: new Date(startMs).toISOString(),
+          endsAt: new Date(endMs).toISOString(),
+        };
+        yield toSlot(userId, window, reservation?.state ?? 'open');
+      }
     }
   }
 }

@@ -29,17 +29,24 @@ export async function setAttachments(
   }
 }
 
-export function listAttachments(
-  database: Queryable,
-  bookingId: string,
-): Promise<Attachment[]> {
-  return database.query(
-    `SELECT records.id, type, title, localized_title AS "localizedTitle", date, ${STORED_FILE_JSON} AS file
+/** Selects the `Attachment` list of the enclosing query's row `booking`. */
+export const ATTACHMENTS_COLUMN = `
+  (SELECT coalesce(json_agg(attached), '[]') FROM (
+     SELECT records.id, type, title, localized_title AS "localizedTitle", date, ${STORED_FILE_JSON} AS file
      FROM booking_attachments attachment
      JOIN records ON records.id = attachment.record_id
      JOIN files ON files.id = records.file_id
-     WHERE attachment.booking_id = $1 AND records.withdrawn_at IS NULL
-     ORDER BY date DESC, records.sequence DESC`,
+     WHERE attachment.booking_id = booking.id AND records.withdrawn_at IS NULL
+     ORDER BY date DESC, records.sequence DESC
+   ) attached) AS attachments`;
+
+export async function listAttachments(
+  database: Queryable,
+  bookingId: string,
+): Promise<Attachment[]> {
+  const {attachments} = await database.queryOne<{attachments: Attachment[]}>(
+    `SELECT ${ATTACHMENTS_COLUMN} FROM bookings booking WHERE id = $1`,
     [bookingId],
   );
+  return attachments;
 }

@@ -145,17 +145,17 @@ export function toBookingView(
   const details = isPayerView
     ? HIDDEN_FROM_PAYER
     : {
-        ...toVisitDetails(booking),
         provider: booking.provider,
+        ...toVisitDetails(booking),
       };
   return {
-    ...toBookingSummary(booking, now),
-    ...details,
     timeline: toTimeline(booking, now),
     actions,
     payment: payment && toPaymentView(payment, userId),
     packageCreditId: booking.packageCreditId ?? undefined,
     receipt: toReceipt(booking),
     refundQuote: canCancel ? toRefundQuote(booking, isPayerView, now) : null,
+    ...toBookingSummary(booking, now),
+    ...details,
   };
 }

@@ -1,9 +1,9 @@
 import type {Booking} from '@kushalam/domain/contract/bookings';
-import {ProblemError, requireFound} from '../../platform/problemError';
+import {ProblemError} from '../../platform/problemError';
 import {PAYMENT_COLUMNS} from '../payments/payments';
 import {toBookingView, type BookingRelations} from './bookingView';
 import type {BookingContext} from './hooks';
-import {queryBookings} from './queryBookings';
+import {queryBooking} from './queryBookings';
 import {
   BOOKING_COLUMNS,
   EVENTS_COLUMN,
@@ -16,28 +16,29 @@ export interface BookingRequest {
   params: {id: string};
 }
 
+const SELECT_FAMILY_BOOKING = `
+  SELECT ${BOOKING_COLUMNS}, ${VIEWER_COLUMNS}, ${EVENTS_COLUMN},
+    (SELECT to_json(payment) FROM (
+       SELECT ${PAYMENT_COLUMNS} FROM payments WHERE payments.id = bookings.payment_id
+     ) payment) AS payment,
+    (SELECT json_build_object('name', name, 'phone', phone)
+     FROM users WHERE users.id = bookings.provider_id AND phone IS NOT NULL
+       AND role NOT IN ('doctor', 'nutritionist')) AS provider
+  FROM bookings
+  JOIN patients ON patients.id = bookings.patient_id
+  LEFT JOIN members ON members.owner_id = $1::uuid AND members.patient_id = bookings.patient_id
+  LEFT JOIN patient_access access ON access.member_id = members.id
+  WHERE bookings.id = $2::uuid AND (access.member_id IS NOT NULL OR bookings.payer_id = $1::uuid)`;
+
 /** Throws `not_found` unless the user has access to the patient or is the payer. */
-export async function readFamilyBooking(
+export function readFamilyBooking(
   context: BookingContext,
   {user, params}: BookingRequest,
 ): Promise<StoredBooking & BookingRelations> {
-  const [booking] = await queryBookings<BookingRelations>(
-    context,
-    `SELECT ${BOOKING_COLUMNS}, ${VIEWER_COLUMNS}, ${EVENTS_COLUMN},
-       (SELECT to_json(payment) FROM (
-          SELECT ${PAYMENT_COLUMNS} FROM payments WHERE payments.id = bookings.payment_id
-        ) payment) AS payment,
-       (SELECT json_build_object('name', name, 'phone', phone)
-        FROM users WHERE users.id = bookings.provider_id AND phone IS NOT NULL
-          AND role NOT IN ('doctor', 'nutritionist')) AS provider
-     FROM bookings
-     JOIN patients ON patients.id = bookings.patient_id
-     LEFT JOIN members ON members.owner_id = $1 AND members.patient_id = bookings.patient_id
-     LEFT JOIN patient_access access ON access.member_id = members.id
-     WHERE bookings.id = $2 AND (access.member_id IS NOT NULL OR bookings.payer_id = $1)`,
-    [user.id, params.id],
-  );
-  return requireFound(booking);
+  return queryBooking<BookingRelations>(context, SELECT_FAMILY_BOOKING, [
+    user.id,
+    params.id,
+  ]);
 }
 
 /** As `readFamilyBooking`, but a payer without consent gets `consent_required`. */
@@ -67,5 +68,5 @@ export async function getBooking(
     booking,
     {party: 'family', memberId: view.memberId ?? undefined, now},
   );
-  return {...view, ...details};
+  return Object.assign(view, details);
 }

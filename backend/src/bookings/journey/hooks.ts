@@ -6,7 +6,7 @@ import type {
 } from '@kushalam/domain/contract/bookingTypes';
 import type {Availability, VisitWindow} from '@kushalam/domain/contract/labs';
 import type {Context} from '../../platform/context';
-import type {Queryable, Transaction} from '../../platform/database';
+import type {Database, Queryable, Transaction} from '../../platform/database';
 import {
   runIdempotentTransaction,
   type IdempotencyKey,
@@ -65,7 +65,7 @@ export interface BookingTypeHooks {
     providerId: string,
   ): Promise<boolean>;
   readDetails?(
-    database: Queryable,
+    database: Database,
     booking: StoredBooking & {events: BookingEvent[]},
     reader: DetailsReader,
   ): Promise<TypeDetails>;
@@ -90,6 +90,6 @@ export function runBookingTransaction<Result>(
   idempotencyKey?: IdempotencyKey,
 ): Promise<Result> {
   return runIdempotentTransaction(database, idempotencyKey, transaction =>
-    work({...transaction, bookingHooks}),
+    work({bookingHooks, ...transaction}),
   );
 }

@@ -1,3 +1,4 @@
+import {requireFound} from '../../platform/problemError';
 import {runBookingTransaction, type BookingContext} from './hooks';
 import {lockBooking} from './lockBooking';
 import {
@@ -6,17 +7,14 @@ import {
   type StoredBooking,
 } from './storedBooking';
 
-/**
- * Runs a query that selects `BOOKING_COLUMNS` and the columns of `Extra`. If a row's deadline has
- * passed before the sweep reached it, the due step is taken and the query is run again.
- */
-export async function queryBookings<Extra>(
+type ParsedBooking<Extra> = StoredBooking &
+  Omit<BookingRow & Extra, keyof BookingRow>;
+
+/** If a row's deadline has passed before the sweep reached it, takes the due step and reads again. */
+async function readCurrentBookings<Extra>(
   context: BookingContext,
-  sql: string,
-  values: unknown[],
-): Promise<(StoredBooking & Omit<BookingRow & Extra, keyof BookingRow>)[]> {
-  const readRows = (): Promise<(BookingRow & Extra)[]> =>
-    context.database.query(sql, values);
+  readRows: () => Promise<(BookingRow & Extra)[]>,
+): Promise<ParsedBooking<Extra>[]> {
   const bookings = (await readRows()).map(parseBookingRow);
   const now = context.clock.now();
   const dueBookings = bookings.filter(
@@ -34,4 +32,29 @@ export async function queryBookings<Extra>(
     );
   }
   return (await readRows()).map(parseBookingRow);
+}
+
+/** Runs a query that selects `BOOKING_COLUMNS` and the columns of `Extra`, with due steps applied. */
+export function queryBookings<Extra>(
+  context: BookingContext,
+  sql: string,
+  values: unknown[],
+): Promise<ParsedBooking<Extra>[]> {
+  return readCurrentBookings<Extra>(context, () =>
+    context.database.query(sql, values),
+  );
+}
+
+/** As `queryBookings`, for one booking through `queryBatched`. Throws `not_found` without a row. */
+export async function queryBooking<Extra>(
+  context: BookingContext,
+  sql: string,
+  ids: string[],
+): Promise<ParsedBooking<Extra>> {
+  const [booking] = await readCurrentBookings<Extra>(context, async () => [
+    requireFound(
+      await context.database.queryBatched<BookingRow & Extra>(sql, ids),
+    ),
+  ]);
+  return requireFound(booking);
 }

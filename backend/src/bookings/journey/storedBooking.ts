@@ -2,6 +2,7 @@ import type {JourneyState} from '@kushalam/domain/bookings/journeyState';
 import type {Address} from '@kushalam/domain/contract/addresses';
 import type {BookingType} from '@kushalam/domain/contract/bookings';
 import type {LocalizedText} from '@kushalam/domain/language';
+import type {ScalarValue} from '../../platform/transaction';
 
 export interface StoredBooking extends JourneyState {
   id: string;
@@ -89,7 +90,7 @@ export const STATE_PARAMETERS = `
   $1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13, $14, $15, $16, $17, $18, $19, $20, $21, $22, $23`;
 
 /** Returns the values of `STATE_PARAMETERS`, in the order of `STATE_COLUMNS`. */
-export function listStateValues(state: JourneyState): unknown[] {
+export function listStateValues(state: JourneyState): ScalarValue[] {
   return [
     state.stage,
     state.status,

@@ -91,9 +91,6 @@ export function toBookingSummary(
   const journey = getJourney(booking.type);
   const tracking = toTracking(booking);
   return {
-    ...tracking,
-    nextStep:
-      tracking.nextStep ?? getRefundStep(journey, booking.refundDueAt, now),
     memberId: booking.memberId,
     providerId: booking.providerId,
     addressId: booking.addressId,
@@ -108,5 +105,8 @@ export function toBookingSummary(
     headline: getStageText(journey, booking).headline,
     progress: getProgress(booking),
     isPayerView: false,
+    ...tracking,
+    nextStep:
+      tracking.nextStep ?? getRefundStep(journey, booking.refundDueAt, now),
   };
 }

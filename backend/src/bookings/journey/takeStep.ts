@@ -41,7 +41,7 @@ async function saveStep(
   booking: StoredBooking,
   {step, party, actorId, detail = {}}: StepInput,
 ): Promise<void> {
-  await transaction.query(
+  await transaction.deferStatement(
     `WITH booking AS (
        UPDATE bookings SET (${STATE_COLUMNS}) = (${STATE_PARAMETERS}) WHERE id = $24 RETURNING id, status
      )
@@ -55,7 +55,7 @@ async function saveStep(
       step,
       party,
       actorId,
-      detail,
+      JSON.stringify(detail),
       transaction.now,
     ],
   );

@@ -14,8 +14,14 @@ import {
   findListedProvider,
   lockListedProvider,
   type CalendarKey,
+  type ListedProvider,
 } from './calendar';
-import {createSlotProblem, findOpenSlot, reserveSlot} from './reserveSlot';
+import {
+  createSlotProblem,
+  findOpenSlot,
+  findOpenSlotById,
+  reserveSlot,
+} from './reserveSlot';
 
 // How a scheduled consult keeps its slot through payment and rescheduling.
 
@@ -40,8 +46,15 @@ export function getSlotId(
   return toSlot(providerId, window, 'booked').id;
 }
 
-function isSlotOf(booking: StoredBooking): (slot: Slot) => boolean {
-  return slot => slot.id === getSlotId(slot.providerId, booking);
+function findBookingSlot(
+  provider: ListedProvider | undefined,
+  now: Date,
+  booking: StoredBooking,
+): Slot | undefined {
+  return (
+    provider &&
+    findOpenSlotById(provider, now, getSlotId(provider.userId, booking))
+  );
 }
 
 /** Each payment attempt starts a new hold. */
@@ -53,7 +66,7 @@ export async function holdSlot(
     transaction,
     await getCalendarKey(transaction, booking),
   );
-  const slot = findOpenSlot(provider, transaction.now, isSlotOf(booking));
+  const slot = findBookingSlot(provider, transaction.now, booking);
   if (!slot) {
     throw createSlotProblem(
       provider,
@@ -72,7 +85,7 @@ export async function bookSlot(
   const key = await getCalendarKey(transaction, booking);
   await lockVerification(transaction, key.providerId);
   const provider = await lockListedProvider(transaction, key);
-  const slot = findOpenSlot(provider, transaction.now, isSlotOf(booking));
+  const slot = findBookingSlot(provider, transaction.now, booking);
   if (slot) {
     await reserveSlot(transaction, booking, slot, 'booked');
   }
@@ -109,11 +122,7 @@ export const SLOT_RESCHEDULING: Rescheduling = {
       transaction,
       await getCalendarKey(transaction, booking),
     );
-    const slot = findOpenSlot(
-      provider,
-      transaction.now,
-      ({start}) => Date.parse(start) === startMs,
-    );
+    const slot = findOpenSlot(provider, transaction.now, startMs);
     if (!slot) {
       throw createSlotProblem(provider, startMs, transaction.now);
     }

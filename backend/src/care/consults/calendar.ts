@@ -50,7 +50,7 @@ export async function lockConsultant(
   transaction: Transaction,
   providerId: string,
 ): Promise<void> {
-  await transaction.query(
+  await transaction.deferStatement(
     'SELECT FROM consultants WHERE provider_id = $1 FOR NO KEY UPDATE',
     [providerId],
   );

@@ -12,13 +12,17 @@ import {
   insertBooking,
   type BookingOrder,
 } from '../../bookings/journey/insertBooking';
-import {requirePatientAccess} from '../../people/access/requirePatientAccess';
+import {
+  requirePatientAccess,
+  type Patient,
+} from '../../people/access/requirePatientAccess';
 import type {Transaction} from '../../platform/database';
 import {lockListedProvider} from './calendar';
 import {ADULT_PRESENT} from './messages';
-import {createSlotProblem, findOpenSlot, reserveSlot} from './reserveSlot';
+import {createSlotProblem, findOpenSlotById, reserveSlot} from './reserveSlot';
 
 interface ConsultOrder extends Pick<BookingOrder, 'startsAt' | 'endsAt'> {
+  patient: Patient;
   item: Omit<BookingOrder['items'][number], 'turnaroundHours'>;
   slotProviderId: string | null;
 }
@@ -27,29 +31,27 @@ async function insertConsult(
   transaction: Transaction,
   userId: string,
   body: NewConsult | NewConsultNow,
-  {item, slotProviderId, ...window}: ConsultOrder,
+  {patient, item, slotProviderId, startsAt, endsAt}: ConsultOrder,
 ): Promise<{id: string}> {
-  const patient = await requirePatientAccess(
-    transaction,
-    userId,
-    body.memberId,
-  );
   const booking = await insertBooking(transaction, {
-    ...window,
+    startsAt,
+    endsAt,
     type: body.type,
     patientId: patient.id,
     bookedBy: userId,
     items: [{...item, turnaroundHours: 0}],
     address: null,
     isFasting: false,
-    preparation: isAdult(patient.dob, window.startsAt) ? [] : [ADULT_PRESENT],
+    preparation: isAdult(patient.dob, startsAt) ? [] : [ADULT_PRESENT],
     notes: body.symptoms,
   });
-  await transaction.query(
+  await transaction.deferStatement(
     'INSERT INTO consults (id, slot_provider_id) VALUES ($1, $2)',
     [booking.id, slotProviderId],
   );
-  await setAttachments(transaction, booking.id, body.recordIds);
+  if (body.recordIds.length > 0) {
+    await setAttachments(transaction, booking.id, body.recordIds);
+  }
   return booking;
 }
 
@@ -59,19 +61,19 @@ export async function createConsult(
   body: NewConsult,
 ): Promise<{id: string}> {
   const {providerId, startMs} = parseSlotId(body.slotId);
-  const provider = idSchema.safeParse(providerId).success
-    ? await lockListedProvider(transaction, {providerId})
-    : undefined;
-  const slot = findOpenSlot(
-    provider,
-    transaction.now,
-    ({id}) => id === body.slotId,
-  );
+  const [provider, patient] = await Promise.all([
+    idSchema.safeParse(providerId).success
+      ? lockListedProvider(transaction, {providerId})
+      : undefined,
+    requirePatientAccess(transaction, userId, body.memberId),
+  ]);
+  const slot = findOpenSlotById(provider, transaction.now, body.slotId);
   if (!provider || !slot) {
     throw createSlotProblem(provider, startMs, transaction.now);
   }
   const {specialty, feePaise} = provider;
   const booking = await insertConsult(transaction, userId, body, {
+    patient,
     item: {
       id: specialty,
       name: SPECIALTY_NAMES[specialty],
@@ -81,7 +83,12 @@ export async function createConsult(
     startsAt: new Date(slot.start),
     endsAt: addMinutes(slot.start, slot.durationMin),
   });
-  await reserveSlot(transaction, {...booking, bookedBy: userId}, slot, 'held');
+  await reserveSlot(
+    transaction,
+    {id: booking.id, bookedBy: userId},
+    slot,
+    'held',
+  );
   return booking;
 }
 
@@ -94,6 +101,7 @@ export async function createConsultNow(
     'SELECT fee_paise AS "pricePaise" FROM consult_now_fee',
   );
   return insertConsult(transaction, userId, body, {
+    patient: await requirePatientAccess(transaction, userId, body.memberId),
     item: {id: body.type, name: CONSULT_NOW_TEXTS.typeName, pricePaise},
     slotProviderId: null,
     startsAt: transaction.now,

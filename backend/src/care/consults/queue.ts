@@ -25,7 +25,7 @@ const FROM_ON_DEMAND_DOCTORS = `
   WHERE on_demand AND verification = 'verified'`;
 
 /** $1 is the time now. */
-export const COUNT_ONLINE_DOCTORS = `SELECT count(*) ${FROM_ON_DEMAND_DOCTORS} AND online_until > $1`;
+export const COUNT_ONLINE_DOCTORS = `SELECT count(*) ${FROM_ON_DEMAND_DOCTORS} AND online_until > $1::timestamptz`;
 
 export function getConsultNow({database, clock}: Context): Promise<ConsultNow> {
   return database.queryOne(

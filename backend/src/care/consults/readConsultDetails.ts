@@ -5,60 +5,69 @@ import {
   CONSULT_MODES,
   type ConsultDetails,
 } from '@kushalam/domain/contract/consults';
-import {listAttachments} from '../../bookings/journey/attachments';
+import {ATTACHMENTS_COLUMN} from '../../bookings/journey/attachments';
 import type {DetailsReader} from '../../bookings/journey/hooks';
 import type {StoredBooking} from '../../bookings/journey/storedBooking';
-import type {Queryable} from '../../platform/database';
+import type {Database} from '../../platform/database';
+import {requireFound} from '../../platform/problemError';
 import {getSlotId} from './bookedSlot';
 import {CONSULTANT_COLUMNS, CONSULTANT_TABLES} from './calendar';
 import {COUNT_ONLINE_DOCTORS} from './queue';
 
 interface ConsultRow extends Pick<
   ConsultDetails,
-  'consultant' | 'heldUntil' | 'mode' | 'rating'
+  'attachments' | 'consultant' | 'heldUntil' | 'mode' | 'rating'
 > {
   slotProviderId: string | null;
   queue: {position: number; onlineDoctorCount: number} | null;
 }
 
-// $3 is CONSULT_MODES. The mode is the weaker of the two sides' strongest.
+const MODES_BY_STRENGTH = `('{${CONSULT_MODES.join()}}'::text[])`;
+
+// The mode is the weaker of the two sides' strongest.
 const SELECT_CONSULT = `
-  SELECT slot_provider_id AS "slotProviderId", rating,
-    (SELECT held_until FROM slot_reservations WHERE booking_id = $4 AND held_until > $1) AS "heldUntil",
+  SELECT slot_provider_id AS "slotProviderId", rating, ${ATTACHMENTS_COLUMN},
+    (SELECT held_until FROM slot_reservations WHERE booking_id = booking.id AND held_until > $1::timestamptz) AS "heldUntil",
     (SELECT to_json(consultant) FROM (
-       SELECT ${CONSULTANT_COLUMNS} FROM ${CONSULTANT_TABLES} WHERE users.id = coalesce(slot_provider_id, $2)
+       SELECT ${CONSULTANT_COLUMNS} FROM ${CONSULTANT_TABLES} WHERE users.id = coalesce(slot_provider_id, $2::uuid)
      ) consultant) AS consultant,
-    (SELECT ($3::text[])[min(strength)] FROM (
-       SELECT max(array_position($3::text[], mode)) AS strength FROM call_joins WHERE booking_id = $4 GROUP BY party
+    (SELECT ${MODES_BY_STRENGTH}[min(strength)] FROM (
+       SELECT max(array_position(${MODES_BY_STRENGTH}, mode)) AS strength FROM call_joins WHERE booking_id = booking.id GROUP BY party
      ) side HAVING count(*) = 2) AS mode,
     CASE WHEN queue_number IS NOT NULL THEN json_build_object(
-      'position', (SELECT count(*) FROM consults other WHERE other.queue_number <= consults.queue_number),
+      'position', (SELECT count(*) FROM consults other WHERE other.queue_number <= booking.queue_number),
       'onlineDoctorCount', (${COUNT_ONLINE_DOCTORS})) END AS queue
-  FROM consults WHERE id = $4`;
+  FROM consults booking WHERE id = $3::uuid`;
 
 export async function readConsultDetails(
-  database: Queryable,
+  database: Database,
   booking: StoredBooking,
   {party, now}: DetailsReader,
 ): Promise<TypeDetails> {
-  const [{slotProviderId, rating, queue, ...consult}, attachments] =
-    await Promise.all([
-      database.queryOne<ConsultRow>(SELECT_CONSULT, [
-        now,
-        booking.providerId,
-        CONSULT_MODES,
-        booking.id,
-      ]),
-      party === 'provider' && isCancelled(booking)
-        ? []
-        : listAttachments(database, booking.id),
-    ]);
+  const {
+    slotProviderId,
+    consultant,
+    heldUntil,
+    mode,
+    attachments,
+    rating,
+    queue,
+  } = requireFound(
+    await database.queryBatched<ConsultRow>(SELECT_CONSULT, [
+      now,
+      booking.providerId,
+      booking.id,
+    ]),
+  );
   const remainingMs = (booking.dueAt ?? now).getTime() - now.getTime();
   return {
     slotId: slotProviderId ? getSlotId(slotProviderId, booking) : undefined,
     consult: {
-      ...consult,
-      attachments,
+      consultant,
+      heldUntil: heldUntil && new Date(heldUntil).toISOString(),
+      mode,
+      attachments:
+        party === 'provider' && isCancelled(booking) ? [] : attachments,
       callOpensAt: booking.providerId
         ? getCallOpeningTime(booking).toISOString()
         : null,

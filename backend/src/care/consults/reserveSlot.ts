@@ -3,6 +3,7 @@ import {
   getSlotWindow,
   listOpenSlots,
   MAX_HELD_SLOTS_PER_ACCOUNT,
+  parseSlotId,
   SLOT_HOLD_MINUTES,
 } from '@kushalam/domain/care/slots';
 import type {Slot} from '@kushalam/domain/contract/providers';
@@ -16,17 +17,25 @@ import type {ListedProvider} from './calendar';
 export function findOpenSlot(
   provider: ListedProvider | undefined,
   now: Date,
-  isMatch: (slot: Slot) => boolean,
+  startMs: number,
 ): Slot | undefined {
-  const slots = provider ? generateSlots(provider, now, 0) : [];
-  for (const slot of slots) {
-    if (isMatch(slot)) {
-      return slot.state === 'open' && new Date(slot.start) > now
-        ? slot
-        : undefined;
-    }
+  if (!provider || startMs <= now.getTime()) {
+    return undefined;
   }
-  return undefined;
+  const [slot] = generateSlots(provider, now, startMs);
+  return slot?.state === 'open' && Date.parse(slot.start) === startMs
+    ? slot
+    : undefined;
+}
+
+/** The id includes the duration, so a slot of a since changed length is not found. */
+export function findOpenSlotById(
+  provider: ListedProvider | undefined,
+  now: Date,
+  slotId: string,
+): Slot | undefined {
+  const slot = findOpenSlot(provider, now, parseSlotId(slotId).startMs);
+  return slot?.id === slotId ? slot : undefined;
 }
 
 /** Offers the provider's next open slot from `startMs`, or else their first. */
@@ -57,12 +66,12 @@ export async function reserveSlot(
   const heldUntil = heldBy && addMinutes(now, SLOT_HOLD_MINUTES);
   if (heldBy) {
     // Holds with different providers share no other lock.
-    await transaction.query(
+    await transaction.deferStatement(
       'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
       [`holds:${heldBy}`],
     );
   }
-  await transaction.query(
+  await transaction.deferStatement(
     'DELETE FROM slot_reservations WHERE booking_id = $1 OR (provider_id = $2 AND ends_at > $3 AND held_until <= $3)',
     [bookingId, slot.providerId, now],
   );

@@ -5,7 +5,7 @@ export async function lockFileContent(
   transaction: Transaction,
   sha256: string,
 ): Promise<void> {
-  await transaction.query(
+  await transaction.deferStatement(
     'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
     [sha256],
   );

@@ -56,7 +56,7 @@ export async function insertResults(
   if (results.length === 0) {
     return;
   }
-  await transaction.query(
+  await transaction.deferStatement(
     `INSERT INTO results (record_id, patient_id, record_sequence, provider_name, position, collected_on,
                           test, value, unit, range, section, analyte_code, flag, number,
                           range_low, range_high, factor, is_critical)
@@ -69,7 +69,7 @@ export async function insertResults(
     [
       recordId,
       JSON.stringify(
-        results.map((result, position) => ({...result, position})),
+        results.map((result, position) => ({position, ...result})),
       ),
     ],
   );
@@ -79,7 +79,7 @@ export async function deleteResults(
   transaction: Transaction,
   recordId: string,
 ): Promise<void> {
-  await transaction.query('DELETE FROM results WHERE record_id = $1', [
+  await transaction.deferStatement('DELETE FROM results WHERE record_id = $1', [
     recordId,
   ]);
 }

@@ -87,10 +87,10 @@ export function createRequestHandler(
         ? readIdempotencyKey(request, user.id, input)
         : undefined;
     const result = await endpoint.handle({
-      ...input,
       user,
       idempotencyKey,
       http: {request, response},
+      ...input,
     });
     await sendResult(response, route, result);
   };

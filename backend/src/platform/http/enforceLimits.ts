@@ -26,7 +26,7 @@ function consumeUploadQuota(
 ): Promise<void> {
   const factor = user.role === 'patient' ? 1 : PROVIDER_UPLOAD_FACTOR;
   return consumeRateLimit(
-    {...database, now: clock.now()},
+    {now: clock.now(), ...database},
     {
       key: `upload:${user.id}`,
       limit: settings.UPLOAD_DAILY_LIMIT * factor,

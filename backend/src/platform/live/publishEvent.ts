@@ -21,7 +21,7 @@ export async function publishEvents<Name extends LiveEventName>(
   if (events.length === 0) {
     return;
   }
-  await transaction.query(
+  await transaction.deferStatement(
     `INSERT INTO live_events (name, payload, patient_id, user_ids, expires_at)
      SELECT $1, payload, "patientId", coalesce("userIds", '{}'), $3
      FROM json_to_recordset($2) AS event (payload jsonb, "patientId" uuid, "userIds" uuid[])

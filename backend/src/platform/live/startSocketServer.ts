@@ -2,7 +2,7 @@ import type {Server as HttpServer} from 'node:http';
 import pLimit from 'p-limit';
 import {Server, type DefaultEventsMap, type Socket} from 'socket.io';
 import type {Context} from '../context';
-import type {Queryable} from '../database';
+import type {Database, Queryable} from '../database';
 import type {Feature} from '../feature';
 import type {AuthenticatedUser, Authenticator} from '../http/endpoint';
 import {ProblemError} from '../problemError';
@@ -32,7 +32,7 @@ export interface SocketServerOptions {
   authenticate: Authenticator;
   /** Throws the `unauthenticated` problem if the session has ended. */
   getSessionUser: (
-    database: Queryable,
+    database: Database,
     sessionId: string,
   ) => Promise<AuthenticatedUser>;
   /** Returns, in the order of `eventIds`, the events that have at least one recipient. */

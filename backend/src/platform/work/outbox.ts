@@ -38,7 +38,7 @@ export async function enqueueMessages<Payload>(
   if (payloads.length === 0) {
     return;
   }
-  await transaction.query(
+  await transaction.deferStatement(
     `INSERT INTO outbox (kind, payload, due_at, created_at)
      SELECT $1, payload, $3, $4 FROM jsonb_array_elements($2) AS payload`,
     [handler.kind, JSON.stringify(payloads), dueAt, transaction.now],

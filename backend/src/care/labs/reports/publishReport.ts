@@ -127,9 +127,11 @@ async function publishVersion(
   }
 
   const tests = markReportedTests(job, pendingTestIds);
-  await assertNotWithdrawn(transaction, job, upload.file.id);
+  const [alerts] = await Promise.all([
+    listAlerts(transaction, job.booking.id),
+    assertNotWithdrawn(transaction, job, upload.file.id),
+  ]);
   const file = await checkReportFile(transaction, job, upload, body);
-  const alerts = await listAlerts(transaction, job.booking.id);
   const oldResults = currentReport?.results ?? [];
   const addedResults = createReportResults(job, rows, oldResults).map(result =>
     findAlert(alerts, result) ? {...result, isCritical: true} : result,

@@ -82,7 +82,7 @@ export async function saveReportVersion(
     newVersion,
   );
   const version = (currentReport?.version ?? 0) + 1;
-  await transaction.query(
+  await transaction.deferStatement(
     `UPDATE records SET report_version = $2, report_status = $3, report_tests = $4,
        pending_row_names = $5, is_corrected = is_corrected OR $6
      WHERE id = $1`,
@@ -95,7 +95,7 @@ export async function saveReportVersion(
       correction !== null,
     ],
   );
-  await transaction.query(
+  await transaction.deferStatement(
     `INSERT INTO report_versions (record_id, version, status, file_id, results, reason, changes,
                                   printed_name, name_check, is_duplicate_file, request_hash, published_at)
      VALUES ($1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12)`,

@@ -1,0 +1,55 @@
+import DataLoader from 'dataloader';
+import type {Queryable} from './statements';
+
+type BatchValues = (string | Date | null)[];
+
+/**
+ * As `queryOptional`, for a frequent SELECT by key: the calls of one turn of the event loop share
+ * a statement, which starts after all of them. Nothing is cached.
+ *
+ * Every parameter needs a cast, such as `$1::uuid`, and a validated value, because a failed cast
+ * fails the whole batch. The row travels as JSON, so its timestamps end in `+00:00`.
+ */
+export type BatchedQuery = <Row>(
+  sql: string,
+  values: BatchValues,
+) => Promise<Row | undefined>;
+
+/** Runs `sql` once for each element of $1, a JSON array of value arrays. */
+function createBatchSql(sql: string): string {
+  const correlatedSql = sql.replace(
+    /\$(\d+)/g,
+    (_match, number: string) => `(batch_values ->> ${Number(number) - 1})`,
+  );
+  return `SELECT (SELECT to_json(batch_row) FROM (${correlatedSql}) batch_row) AS row
+          FROM jsonb_array_elements($1) WITH ORDINALITY AS batch (batch_values, batch_position)
+          ORDER BY batch_position`;
+}
+
+function createLoader(
+  database: Queryable,
+  sql: string,
+): DataLoader<BatchValues, unknown> {
+  const batchSql = createBatchSql(sql);
+  return new DataLoader(
+    async batch => {
+      const results = await database.query<{row: unknown}>(batchSql, [
+        JSON.stringify(batch),
+      ]);
+      return results.map(({row}) => row ?? undefined);
+    },
+    {cache: false, batchScheduleFn: setImmediate},
+  );
+}
+
+export function createBatchedQuery(database: Queryable): BatchedQuery {
+  const loadersBySql = new Map<string, DataLoader<BatchValues, unknown>>();
+  return <Row>(sql: string, values: BatchValues) => {
+    let loader = loadersBySql.get(sql);
+    if (!loader) {
+      loader = createLoader(database, sql);
+      loadersBySql.set(sql, loader);
+    }
+    return loader.load(values) as Promise<Row | undefined>;
+  };
+}
