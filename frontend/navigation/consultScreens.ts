@@ -1,4 +1,4 @@
-import type {Slot} from '@kushalam/domain/contract/providers';
+import type {Slot, Specialty} from '@kushalam/domain/contract/providers';
 import AvailabilityScreen from '../screens/consults/AvailabilityScreen';
 import ConsultCheckoutScreen from '../screens/consults/ConsultCheckoutScreen';
 import ConsultNoteScreen from '../screens/consults/ConsultNoteScreen';
@@ -10,7 +10,7 @@ import type {AreaScreens} from './routes';
 
 declare module './routes' {
   interface StackParams {
-    Doctors: ConsultDefaults | undefined;
+    Doctors: (ConsultDefaults & {specialty?: Specialty}) | undefined;
     Doctor: ConsultDefaults & {providerId: string};
     ConsultCheckout: ConsultDefaults & {slot: Slot};
     ConsultNow: ConsultDefaults | undefined;

@@ -1,4 +1,5 @@
 import type {PackageCredit} from '@kushalam/domain/contract/packages';
+import {specialtySchema} from '@kushalam/domain/contract/providers';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -23,7 +24,9 @@ export default function BalanceCard({
   function startBooking(): void {
     switch (credit.type) {
       case 'consult':
-        return navigation.navigate('Doctors');
+        return navigation.navigate('Doctors', {
+          specialty: specialtySchema.safeParse(itemId).data,
+        });
       case 'lab':
         return navigation.navigate('LabCheckout', {testIds: [itemId]});
       case 'home_care':

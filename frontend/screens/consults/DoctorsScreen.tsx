@@ -23,9 +23,10 @@ export default function DoctorsScreen({
   const {t} = useTranslation();
   const language = useLanguage();
   const isOffline = useIsOffline();
-  const [filter, setFilter] = useState<ProviderFilter>({});
+  const {specialty, ...defaults} = route.params ?? {};
+  const [filter, setFilter] = useState<ProviderFilter>({specialty});
   const query = useProviders(filter);
-  const record = route.params?.record;
+  const {record} = defaults;
 
   return (
     <ListScreen
@@ -49,7 +50,7 @@ export default function DoctorsScreen({
         </>
       }
       renderItem={provider => (
-        <ProviderCard provider={provider} defaults={route.params} />
+        <ProviderCard provider={provider} defaults={defaults} />
       )}
       empty={
         Object.values(filter).some(Boolean) ? (
@@ -75,7 +76,7 @@ export default function DoctorsScreen({
             variant="secondary"
             icon="bolt"
             label={t('consults.list.consultNow')}
-            onPress={() => navigation.navigate('ConsultNow', route.params)}
+            onPress={() => navigation.navigate('ConsultNow', defaults)}
           />
         )
       }
