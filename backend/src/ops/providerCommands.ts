@@ -8,6 +8,7 @@ import {PROVIDER_ROLES} from '@kushalam/domain/roles';
 import {normalizeDigits} from '@kushalam/domain/text';
 import {InvalidArgumentError, Option, type Command} from 'commander';
 import {z} from 'zod';
+import {purgeProvider} from '../account/purgeProvider';
 import type {BookingHooks} from '../bookings/journey/hooks';
 import {releaseProviderJobs} from '../bookings/journey/releaseProviderJobs';
 import {addProvider, newProviderSchema} from '../people/providers/addProvider';
@@ -101,7 +102,7 @@ export function addProviderCommands(
   const group = program
     .command('provider')
     .description(
-      'add, verify, reject and list providers, and set their PIN codes and fees',
+      'add, verify, reject, delete and list providers, and set their PIN codes and fees',
     );
 
   async function updateProvider(
@@ -175,6 +176,20 @@ export function addProviderCommands(
         await releaseProviderJobs({...transaction, bookingHooks}, providerId);
       }),
     );
+
+  group
+    .command('delete <phone>')
+    .description(
+      'reject a provider, and erase their account and number for good',
+    )
+    .action(async (phone: string) => {
+      const {name} = await runTransaction(async transaction => {
+        const provider = await requireProvider(transaction, phone);
+        await purgeProvider({...transaction, bookingHooks}, provider);
+        return provider;
+      });
+      console.log(`Deleted the account of ${name}.`);
+    });
 
   group
     .command('set-pin-codes <phone> <pinCodes...>')

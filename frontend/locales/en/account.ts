@@ -7,6 +7,8 @@ export const account = {
   },
   deletion: {
     title: 'Delete account',
+    providerMessage:
+      'Our team set up your account, so ask us to delete it. Your number is erased, and your open jobs go to others or are refunded. Your name stays on the records that you gave to patients.',
     undoTitle: 'You have 30 days to change your mind',
     undoMessage:
       'Sign in before {{date}} to keep your account, with its records and family.',

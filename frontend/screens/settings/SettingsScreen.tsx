@@ -2,6 +2,7 @@ import {formatPhone} from '@kushalam/domain/phone';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
+import OperatorContact from '../../components/auth/OperatorContact';
 import Avatar from '../../components/Avatar';
 import Card from '../../components/Card';
 import EasyHomeSetting from '../../components/home/EasyHomeSetting';
@@ -27,7 +28,9 @@ export default function SettingsScreen({
   const ownMember = useMembers().data?.items.find(
     member => member.relation === 'self',
   );
-  const [openSheet, setOpenSheet] = useState<'archive' | 'signOut'>();
+  const [openSheet, setOpenSheet] = useState<
+    'archive' | 'signOut' | 'providerDeletion'
+  >();
   const closeSheet = (): void => setOpenSheet(undefined);
   const isFamilyAccount = user?.role === 'patient';
 
@@ -81,13 +84,15 @@ export default function SettingsScreen({
           title={t('settings.signOut')}
           onPress={() => setOpenSheet('signOut')}
         />
-        {isFamilyAccount && (
-          <ListRow
-            icon="delete-outline"
-            title={t('account.deletion.title')}
-            onPress={() => navigation.navigate('DeleteAccount')}
-          />
-        )}
+        <ListRow
+          icon="delete-outline"
+          title={t('account.deletion.title')}
+          onPress={() =>
+            isFamilyAccount
+              ? navigation.navigate('DeleteAccount')
+              : setOpenSheet('providerDeletion')
+          }
+        />
       </ListGroup>
       <Sheet
         isVisible={openSheet === 'archive'}
@@ -95,6 +100,13 @@ export default function SettingsScreen({
         onClose={closeSheet}
         footer={<ArchiveButton label={t('account.archive.submit')} />}>
         <Text>{t('account.archive.message')}</Text>
+      </Sheet>
+      <Sheet
+        isVisible={openSheet === 'providerDeletion'}
+        title={t('account.deletion.title')}
+        onClose={closeSheet}>
+        <Text>{t('account.deletion.providerMessage')}</Text>
+        <OperatorContact />
       </Sheet>
       {openSheet === 'signOut' && <SignOutDialog onClose={closeSheet} />}
     </Screen>

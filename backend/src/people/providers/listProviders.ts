@@ -34,7 +34,7 @@ export function listProviders(
   return database.query<ProviderSummary>(
     `${SELECT_PROVIDERS}
      WHERE providers.user_id = ANY (ARRAY(
-       SELECT id FROM users WHERE role <> 'patient'
+       SELECT id FROM users WHERE role <> 'patient' AND phone IS NOT NULL
        ORDER BY role, name, id LIMIT ${PROVIDER_PAGE_SIZE} OFFSET $1))
      ORDER BY users.role, users.name, users.id`,
     [(pageNumber - 1) * PROVIDER_PAGE_SIZE],

@@ -55,6 +55,6 @@ export function createOrganization({
     meta: createMeta('Organization'),
     identifier: [createIdentifier(id, 'PRN', 'Provider number')],
     name,
-    telecom: [{system: 'phone', value: phone, use: 'work'}],
+    telecom: phone ? [{system: 'phone', value: phone, use: 'work'}] : undefined,
   };
 }

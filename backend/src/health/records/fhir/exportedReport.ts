@@ -8,7 +8,8 @@ import type {StoredResult} from '../../results/storeResults';
 export interface ExportedLab {
   id: string;
   name: string;
-  phone: string;
+  /** Null once the lab's account is deleted. */
+  phone: string | null;
 }
 
 export interface ExportedReport extends Pick<

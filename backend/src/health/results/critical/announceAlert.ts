@@ -28,7 +28,7 @@ export async function announceAlert(
   const alert = await transaction.queryOne<AlertParties>(
     `SELECT alert.id, booking_id AS "bookingId", patient_id AS "patientId", patients.name AS "patientName",
             provider_id AS "providerId", provider.name AS "providerName",
-            provider.phone AS "providerPhone", is_open AS "isOpen",
+            coalesce(provider.phone, alert.provider_phone) AS "providerPhone", is_open AS "isOpen",
             (SELECT verification = 'verified' FROM providers WHERE user_id = provider_id) AS "isProviderVerified"
      FROM critical_results alert
      JOIN patients ON patients.id = patient_id JOIN users provider ON provider.id = provider_id

@@ -14,7 +14,8 @@ const COLUMNS = `
   (SELECT name FROM users WHERE id = acknowledged_by) AS "acknowledgedByName",
   (SELECT id FROM records WHERE booking_id = alert.booking_id AND type = 'lab_report'
                             AND withdrawn_at IS NULL) AS "recordId",
-  provider.role AS "providerKind", provider.name AS "providerName", provider.phone AS "providerPhone"`;
+  provider.role AS "providerKind", provider.name AS "providerName",
+  coalesce(provider.phone, alert.provider_phone) AS "providerPhone"`;
 
 const VISIBLE_ALERTS = `
   critical_results alert

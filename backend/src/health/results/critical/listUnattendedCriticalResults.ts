@@ -21,7 +21,7 @@ export function listUnattendedCriticalResults(
   return transaction.query<UnattendedCriticalResult>(
     `SELECT alert.id, alert.booking_id AS "bookingId", bookings.reference AS "bookingReference",
        patients.name AS "patientName", ${PHONES_COLUMN}, lab.name AS "providerName",
-       lab.phone AS "providerPhone", raised_at AS "raisedAt",
+       coalesce(lab.phone, alert.provider_phone) AS "providerPhone", raised_at AS "raisedAt",
        (SELECT count(*) FROM critical_result_calls WHERE critical_result_id = alert.id) AS "callCount"
      FROM critical_results alert
      JOIN patients ON patients.id = alert.patient_id
