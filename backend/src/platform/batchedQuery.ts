@@ -21,9 +21,11 @@ function createBatchSql(sql: string): string {
     /\$(\d+)/g,
     (_match, number: string) => `(batch_values ->> ${Number(number) - 1})`,
   );
+  // The filter is always true. It lowers the planner's estimate from 100 elements to one; at 100,
+  // a small change of statistics makes PostgreSQL drop the cached plan and plan every execution.
   return `SELECT (SELECT to_json(batch_row) FROM (${correlatedSql}) batch_row) AS row
           FROM jsonb_array_elements($1) WITH ORDINALITY AS batch (batch_values, batch_position)
-          ORDER BY batch_position`;
+          WHERE jsonb_typeof(batch_values) = 'array' ORDER BY batch_position`;
 }
 
 function createLoader(

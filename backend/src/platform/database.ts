@@ -55,7 +55,9 @@ export function openDatabase({
     idle_in_transaction_session_timeout: STATEMENT_TIMEOUT_MS,
     keepAlive: true,
     pipeline: true,
-    options: '-c TimeZone=UTC -c DateStyle=ISO -c jit=off',
+    // The default random_page_cost assumes spinning disks, and prefers scans to index order.
+    options:
+      '-c TimeZone=UTC -c DateStyle=ISO -c jit=off -c random_page_cost=1.1',
     types: typeParsers,
   });
 
