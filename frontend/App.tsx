@@ -1,6 +1,4 @@
-import MaterialIcons from '@expo/vector-icons/MaterialIcons';
-import {QueryClientProvider} from '@tanstack/react-query';
-import {useFonts} from 'expo-font';
+import {IsRestoringProvider, QueryClientProvider} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {I18nextProvider} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -10,36 +8,42 @@ import {
   SafeAreaView,
 } from 'react-native-safe-area-context';
 import {removeStoredQueries, reportStorageError} from './api/queryPersistence';
+import type {Services} from './api/services';
 import ErrorBoundary from './components/ErrorBoundary';
 import ToastHost from './components/ToastHost';
 import type {Device} from './device/Device';
 import {DeviceContext} from './device/DeviceContext';
+import {useIsFirstFrame} from './hooks/useIsFirstFrame';
 import {ServicesContext} from './hooks/useServices';
 import {useStartup} from './hooks/useStartup';
 import {i18n} from './locales';
 import RootNavigator from './navigation/RootNavigator';
 import CrashScreen from './screens/system/CrashScreen';
 import StartupScreen from './screens/system/StartupScreen';
-import {FONT_FILES} from './theme/fonts';
 
 interface AppProps {
   device: Device;
   apiUrl: string;
 }
 
-function AppContent({device, apiUrl}: AppProps): ReactElement {
-  const services = useStartup(device, apiUrl);
-  if (!services) {
-    return <StartupScreen />;
-  }
+function StartedApp({services}: {services: Services}): ReactElement {
+  // No query fetches until the cached first screen is drawn.
+  const isFirstFrame = useIsFirstFrame();
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
-        <RootNavigator />
-        <ToastHost />
+        <IsRestoringProvider value={isFirstFrame}>
+          <RootNavigator />
+        </IsRestoringProvider>
+        {!isFirstFrame && <ToastHost />}
       </QueryClientProvider>
     </ServicesContext>
   );
+}
+
+function AppContent({device, apiUrl}: AppProps): ReactElement {
+  const services = useStartup(device, apiUrl);
+  return services ? <StartedApp services={services} /> : <StartupScreen />;
 }
 
 /** A stored response may be what crashed the app. Offline it is kept, being the only copy at hand. */
@@ -49,14 +53,7 @@ async function prepareRestart(device: Device): Promise<void> {
   }
 }
 
-export default function App({device, apiUrl}: AppProps): ReactElement | null {
-  const [areFontsLoaded, fontError] = useFonts({
-    ...FONT_FILES,
-    ...(MaterialIcons.font as Record<string, number>),
-  });
-  if (!areFontsLoaded && !fontError) {
-    return null;
-  }
+export default function App({device, apiUrl}: AppProps): ReactElement {
   return (
     <DeviceContext value={device}>
       <I18nextProvider i18n={i18n}>

@@ -5,6 +5,7 @@ import {
   withGradleProperties,
 } from 'expo/config-plugins';
 import englishPermissions from './assets/permissions/en.json';
+import fontFiles from './theme/fontFiles.json';
 
 const APP_ID = 'app.kushalam';
 const INK = '#111111';
@@ -124,7 +125,19 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', {faceIDPermission: false}],
-    'expo-font',
+    // Embedded fonts need no loading, so the first frame does not wait for them.
+    [
+      'expo-font',
+      {
+        ios: {fonts: Object.values(fontFiles).map(({path}) => path)},
+        android: {
+          fonts: Object.entries(fontFiles).map(([fontFamily, definition]) => ({
+            fontFamily,
+            fontDefinitions: [definition],
+          })),
+        },
+      },
+    ],
     // The app's languages run left to right, also on a phone that is set to Urdu or Arabic.
     ['expo-localization', {supportsRTL: false}],
     // Android draws only an icon's outline in the status bar, so the opaque app icon would be blank.

@@ -4,11 +4,15 @@ import './shared/base.css';
 import {registerRootComponent} from 'expo';
 import {startPhone} from './phone/startPhone';
 import {startClockSync} from './shared/clockSync';
-import {windowPhoneId} from './shared/launchOptions';
+import {installFonts} from './shared/installFonts';
+import {launchOptions, windowPhoneId} from './shared/launchOptions';
 import Workbench from './workbench/Workbench';
 
 async function startPreview(): Promise<void> {
-  await startClockSync();
+  installFonts();
+  if (launchOptions.syncClock) {
+    await startClockSync();
+  }
   if (windowPhoneId) {
     await startPhone(windowPhoneId);
   } else {

@@ -1,10 +1,6 @@
 // Hermes has no Intl.PluralRules.
 import 'intl-pluralrules';
-import {
-  LANGUAGES,
-  languageSchema,
-  type Language,
-} from '@kushalam/domain/language';
+import type {Language} from '@kushalam/domain/language';
 import {createInstance} from 'i18next';
 import {initReactI18next} from 'react-i18next';
 import type {Device} from '../device/Device';
@@ -27,6 +23,9 @@ export const LANGUAGE_NAMES: Record<Language, string> = {
   te: 'తెలుగు',
 };
 
+// Not the domain's list, whose module loads Zod: the emergency banner needs this one first.
+const LANGUAGES = Object.keys(LANGUAGE_NAMES) as Language[];
+
 export const LANGUAGE_OPTIONS = LANGUAGES.map(value => ({
   value,
   label: LANGUAGE_NAMES[value],
@@ -46,8 +45,12 @@ void i18n.use(initReactI18next).init({
   interpolation: {escapeValue: false},
 });
 
+function toLanguage(tag: string | undefined): Language {
+  return LANGUAGES.find(language => language === tag) ?? 'en';
+}
+
 export function getLanguage(): Language {
-  return languageSchema.parse(i18n.language);
+  return toLanguage(i18n.language);
 }
 
 export async function saveLanguage(
@@ -63,5 +66,5 @@ export async function restoreLanguage(device: Device): Promise<void> {
   const preferred =
     (await device.keyValueStore.getItem(LANGUAGE_KEY)) ??
     device.getLanguageTags()[0]?.split('-')[0];
-  await i18n.changeLanguage(languageSchema.catch('en').parse(preferred));
+  await i18n.changeLanguage(toLanguage(preferred));
 }

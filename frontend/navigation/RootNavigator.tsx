@@ -4,6 +4,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ComponentType, type ReactElement} from 'react';
 import MedicationSync from '../components/medications/MedicationSync';
 import NoticeListener from '../components/notices/NoticeListener';
+import {useIsFirstFrame} from '../hooks/useIsFirstFrame';
 import {useServerSync} from '../hooks/useServerSync';
 import {useUser} from '../hooks/useSession';
 import {colors} from '../theme';
@@ -45,11 +46,22 @@ function listScreens(audience: Audience): [RouteName, () => ComponentType][] {
   );
 }
 
+/** The socket, notices and reminders, none of which the first frame needs. */
+function BackgroundSync({audience}: {audience: Audience}): ReactElement {
+  const hasInbox = audience === 'family' || audience === 'provider';
+  useServerSync();
+  return (
+    <>
+      {hasInbox && <NoticeListener />}
+      <MedicationSync isFamily={audience === 'family'} />
+    </>
+  );
+}
+
 export default function RootNavigator(): ReactElement {
   const audience = getAudience(useUser());
   const [isReady, setIsReady] = useState(false);
-  const hasInbox = audience === 'family' || audience === 'provider';
-  useServerSync();
+  const isFirstFrame = useIsFirstFrame();
 
   return (
     <NavigationContainer
@@ -65,8 +77,7 @@ export default function RootNavigator(): ReactElement {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      {isReady && hasInbox && <NoticeListener />}
-      {isReady && <MedicationSync isFamily={audience === 'family'} />}
+      {isReady && !isFirstFrame && <BackgroundSync audience={audience} />}
     </NavigationContainer>
   );
 }

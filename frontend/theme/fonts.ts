@@ -1,20 +1,7 @@
-// Each package's root module would bundle all of its weights.
-import {NotoSansDevanagari_400Regular} from '@expo-google-fonts/noto-sans-devanagari/400Regular';
-import {NotoSansDevanagari_800ExtraBold} from '@expo-google-fonts/noto-sans-devanagari/800ExtraBold';
-import {NotoSansTelugu_400Regular} from '@expo-google-fonts/noto-sans-telugu/400Regular';
-import {NotoSansTelugu_800ExtraBold} from '@expo-google-fonts/noto-sans-telugu/800ExtraBold';
-import {NotoSans_400Regular} from '@expo-google-fonts/noto-sans/400Regular';
-import {NotoSans_800ExtraBold} from '@expo-google-fonts/noto-sans/800ExtraBold';
+import type fontFiles from './fontFiles.json';
 
-export const FONT_FILES = {
-  NotoSans_400Regular,
-  NotoSans_800ExtraBold,
-  NotoSansDevanagari_400Regular,
-  NotoSansDevanagari_800ExtraBold,
-  NotoSansTelugu_400Regular,
-  NotoSansTelugu_800ExtraBold,
-};
-export type FontFamily = keyof typeof FONT_FILES;
+/** A font's PostScript name, by which iOS knows it. `app.config.ts` embeds the files. */
+export type FontFamily = keyof typeof fontFiles;
 
 const DEVANAGARI = /[\u0900-\u097F]/;
 const TELUGU = /[\u0C00-\u0C7F]/;
@@ -33,11 +20,11 @@ export function splitScriptRuns(text: string): string[] {
 }
 
 export function getFontFamily(text: string, isBold: boolean): FontFamily {
-  const weight = isBold ? '800ExtraBold' : '400Regular';
+  const weight = isBold ? 'ExtraBold' : 'Regular';
   if (TELUGU.test(text)) {
-    return `NotoSansTelugu_${weight}`;
+    return `NotoSansTelugu-${weight}`;
   }
   return DEVANAGARI.test(text)
-    ? `NotoSansDevanagari_${weight}`
-    : `NotoSans_${weight}`;
+    ? `NotoSansDevanagari-${weight}`
+    : `NotoSans-${weight}`;
 }

@@ -15,12 +15,16 @@ function getUtcOffsetMinutes(timeZone: string, instant: Date): number {
 
 export function createClock({timeZone}: PhoneSettings): Clock {
   const now = (): Date => new Date(Date.now() + clockOffsetMs.get());
-  const getTimeZone = (): string =>
-    timeZone.get() ?? Intl.DateTimeFormat().resolvedOptions().timeZone;
+  const browserTimeZone = Intl.DateTimeFormat().resolvedOptions().timeZone;
   return {
     now,
-    getTimeZone,
-    getUtcOffsetMinutes: () => getUtcOffsetMinutes(getTimeZone(), now()),
+    getTimeZone: () => timeZone.get() ?? browserTimeZone,
+    getUtcOffsetMinutes: () => {
+      const chosenTimeZone = timeZone.get();
+      return chosenTimeZone
+        ? getUtcOffsetMinutes(chosenTimeZone, now())
+        : -now().getTimezoneOffset();
+    },
     subscribe: listener => {
       const unsubscribeFromOffset = clockOffsetMs.subscribe(listener);
       const unsubscribeFromTimeZone = timeZone.subscribe(listener);

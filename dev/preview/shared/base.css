@@ -10,9 +10,9 @@
   --red: #c62828;
   --red-tint: #ffeaea;
   --regular-font:
-    NotoSans_400Regular, NotoSansDevanagari_400Regular,
-    NotoSansTelugu_400Regular, sans-serif;
+    NotoSans-Regular, NotoSansDevanagari-Regular, NotoSansTelugu-Regular,
+    sans-serif;
   --bold-font:
-    NotoSans_800ExtraBold, NotoSansDevanagari_800ExtraBold,
-    NotoSansTelugu_800ExtraBold, sans-serif;
+    NotoSans-ExtraBold, NotoSansDevanagari-ExtraBold, NotoSansTelugu-ExtraBold,
+    sans-serif;
 }

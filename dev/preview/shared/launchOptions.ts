@@ -15,6 +15,8 @@ const launchOptionsSchema = z.object({
   language: languageSchema.optional(),
   /** Browsers enlarge text only while they emulate a mobile device. */
   fontScale: z.coerce.number().positive().default(1),
+  /** `false` keeps the stored clock offset, and never asks the dev server for its time. */
+  syncClock: z.stringbool().default(true),
 });
 
 /** The page's query parameters. */

@@ -1,6 +1,4 @@
-import {FONT_FILES} from '@kushalam/frontend/theme/fonts';
 import {QueryClient, QueryClientProvider} from '@tanstack/react-query';
-import {useFonts} from 'expo-font';
 import type {ReactElement} from 'react';
 import {launchOptions} from '../shared/launchOptions';
 import AppIcon from './AppIcon';
@@ -24,7 +22,6 @@ const queryClient = new QueryClient({
 });
 
 function WorkbenchPage(): ReactElement {
-  useFonts(FONT_FILES);
   const {data: state, isError} = useWorkbenchState();
   return (
     <main className="workbench">

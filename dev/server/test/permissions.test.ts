@@ -96,3 +96,18 @@ test.each(['en', 'hi', 'te'])(
     expect(Object.keys(reasons.ios).sort()).toEqual(usageKeys);
   },
 );
+
+test('an iPhone knows each embedded font by the name that the app uses', async () => {
+  const requireModule = createRequire(FRONTEND_URL);
+  const fontFiles: Record<string, {path: string}> = requireModule(
+    './theme/fontFiles.json',
+  );
+
+  expect(ios.infoPlist.UIAppFonts).toHaveLength(Object.keys(fontFiles).length);
+  for (const [family, {path}] of Object.entries(fontFiles)) {
+    const font = await readFile(requireModule.resolve(path));
+    // A font's name table is big-endian UTF-16.
+    const encodedName = Buffer.from(family, 'utf16le').swap16();
+    expect(font.includes(encodedName), family).toBe(true);
+  }
+});

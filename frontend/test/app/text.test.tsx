@@ -30,13 +30,13 @@ function mapPlaceholders(translations: object) {
 test('a name in three scripts is drawn with the font of each', () => {
   render(<Text variant="title">K. లక్ష్మి देवी</Text>);
   expect(screen.getByText('K. లక్ష్మి देवी')).toHaveStyle({
-    fontFamily: 'NotoSans_800ExtraBold',
+    fontFamily: 'NotoSans-ExtraBold',
   });
   expect(screen.getByText('లక్ష్మి')).toHaveStyle({
-    fontFamily: 'NotoSansTelugu_800ExtraBold',
+    fontFamily: 'NotoSansTelugu-ExtraBold',
   });
   expect(screen.getByText('देवी')).toHaveStyle({
-    fontFamily: 'NotoSansDevanagari_800ExtraBold',
+    fontFamily: 'NotoSansDevanagari-ExtraBold',
   });
 });
 

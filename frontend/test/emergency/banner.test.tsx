@@ -2,7 +2,7 @@ import {emergencyRoutes} from '@kushalam/domain/contract/emergency';
 import {act, render, screen} from '@testing-library/react-native';
 import App from '../../App';
 import {SELF} from '../support/people';
-import {pressControl, renderApp} from '../support/renderApp';
+import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
 import {API_URL} from '../support/testApi';
 import {createTestPhone} from '../support/testPhone';
 
@@ -30,6 +30,17 @@ test('a user can dial while start-up waits for storage that never answers', asyn
   await pressControl('button', 'Emergency: call 112 now');
 
   expect(device.launcher.openDialler).toHaveBeenCalledWith('112');
+});
+
+test('the first render has the banner, before any font or stored value is read', async () => {
+  const {device} = await createTestPhone();
+
+  render(<App device={device} apiUrl={API_URL} />);
+
+  expect(
+    screen.getByRole('button', {name: 'Emergency: call 112 now'}),
+  ).toBeVisible();
+  await flushUpdates();
 });
 
 test('a user in India whose phone is set to US English is offered 112', async () => {

@@ -1,0 +1,3 @@
+const {createMetroConfig} = require('@kushalam/frontend/createMetroConfig');
+
+module.exports = createMetroConfig(__dirname);
