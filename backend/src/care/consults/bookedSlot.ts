@@ -10,18 +10,9 @@ import type {Rescheduling} from '../../bookings/journey/hooks';
 import {lockVerification} from '../../bookings/journey/lockBooking';
 import type {StoredBooking} from '../../bookings/journey/storedBooking';
 import type {Queryable, Transaction} from '../../platform/database';
-import {
-  findListedProvider,
-  lockListedProvider,
-  type CalendarKey,
-  type ListedProvider,
-} from './calendar';
-import {
-  createSlotProblem,
-  findOpenSlot,
-  findOpenSlotById,
-  reserveSlot,
-} from './reserveSlot';
+import {findListedProvider, type CalendarKey} from './calendar';
+import {lockOpenSlot, requireOpenSlot, type SlotKey} from './openSlot';
+import {reserveSlot} from './reserveSlot';
 
 // How a scheduled consult keeps its slot through payment and rescheduling.
 
@@ -46,15 +37,16 @@ export function getSlotId(
   return toSlot(providerId, window, 'booked').id;
 }
 
-function findBookingSlot(
-  provider: ListedProvider | undefined,
-  now: Date,
+async function getSlotKey(
+  transaction: Transaction,
   booking: StoredBooking,
-): Slot | undefined {
-  return (
-    provider &&
-    findOpenSlotById(provider, now, getSlotId(provider.userId, booking))
-  );
+): Promise<SlotKey> {
+  const key = await getCalendarKey(transaction, booking);
+  return {
+    startMs: booking.startsAt.getTime(),
+    slotId: getSlotId(key.providerId, booking),
+    ...key,
+  };
 }
 
 /** Each payment attempt starts a new hold. */
@@ -62,18 +54,10 @@ export async function holdSlot(
   transaction: Transaction,
   booking: StoredBooking,
 ): Promise<void> {
-  const provider = await lockListedProvider(
+  const {slot} = await requireOpenSlot(
     transaction,
-    await getCalendarKey(transaction, booking),
+    await getSlotKey(transaction, booking),
   );
-  const slot = findBookingSlot(provider, transaction.now, booking);
-  if (!slot) {
-    throw createSlotProblem(
-      provider,
-      booking.startsAt.getTime(),
-      transaction.now,
-    );
-  }
   await reserveSlot(transaction, booking, slot, 'held');
 }
 
@@ -82,14 +66,14 @@ export async function bookSlot(
   transaction: Transaction,
   booking: StoredBooking,
 ): Promise<string | undefined> {
-  const key = await getCalendarKey(transaction, booking);
+  const key = await getSlotKey(transaction, booking);
   await lockVerification(transaction, key.providerId);
-  const provider = await lockListedProvider(transaction, key);
-  const slot = findBookingSlot(provider, transaction.now, booking);
-  if (slot) {
-    await reserveSlot(transaction, booking, slot, 'booked');
+  const openSlot = await lockOpenSlot(transaction, key);
+  if (!openSlot) {
+    return undefined;
   }
-  return slot?.providerId;
+  await reserveSlot(transaction, booking, openSlot.slot, 'booked');
+  return key.providerId;
 }
 
 function groupByDate(slots: Slot[]): Availability['days'] {
@@ -117,15 +101,10 @@ export const SLOT_RESCHEDULING: Rescheduling = {
     };
   },
   async reserveWindow(transaction, booking, {startsAt}) {
-    const startMs = Date.parse(startsAt);
-    const provider = await lockListedProvider(
-      transaction,
-      await getCalendarKey(transaction, booking),
-    );
-    const slot = findOpenSlot(provider, transaction.now, startMs);
-    if (!slot) {
-      throw createSlotProblem(provider, startMs, transaction.now);
-    }
+    const {slot} = await requireOpenSlot(transaction, {
+      startMs: Date.parse(startsAt),
+      ...(await getCalendarKey(transaction, booking)),
+    });
     await reserveSlot(
       transaction,
       booking,

@@ -17,9 +17,9 @@ import {
   type Patient,
 } from '../../people/access/requirePatientAccess';
 import type {Transaction} from '../../platform/database';
-import {lockListedProvider} from './calendar';
 import {ADULT_PRESENT} from './messages';
-import {createSlotProblem, findOpenSlotById, reserveSlot} from './reserveSlot';
+import {createSlotProblem, requireOpenSlot} from './openSlot';
+import {reserveSlot} from './reserveSlot';
 
 interface ConsultOrder extends Pick<BookingOrder, 'startsAt' | 'endsAt'> {
   patient: Patient;
@@ -61,16 +61,13 @@ export async function createConsult(
   body: NewConsult,
 ): Promise<{id: string}> {
   const {providerId, startMs} = parseSlotId(body.slotId);
-  const [provider, patient] = await Promise.all([
-    idSchema.safeParse(providerId).success
-      ? lockListedProvider(transaction, {providerId})
-      : undefined,
+  if (!idSchema.safeParse(providerId).success) {
+    throw createSlotProblem(null);
+  }
+  const [{slot, provider}, patient] = await Promise.all([
+    requireOpenSlot(transaction, {providerId, startMs, slotId: body.slotId}),
     requirePatientAccess(transaction, userId, body.memberId),
   ]);
-  const slot = findOpenSlotById(provider, transaction.now, body.slotId);
-  if (!provider || !slot) {
-    throw createSlotProblem(provider, startMs, transaction.now);
-  }
   const {specialty, feePaise} = provider;
   const booking = await insertConsult(transaction, userId, body, {
     patient,
