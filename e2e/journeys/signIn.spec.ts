@@ -61,13 +61,13 @@ test('acceptance 1: a new user who signs in with a code in Hindi sees Home in Hi
   await phone.expectAccessible();
   await enterSentCode(page, server, '6 अंकों का कोड');
 
-  await expect(page.getByRole('heading', {name: 'आपकी निजता'})).toBeVisible();
+  await expect(page.getByRole('heading', {name: 'आपकी प्राइवेसी'})).toBeVisible();
   await phone.expectAccessible();
   await page.getByRole('button', {name: 'सहमत हूँ'}).click();
 
   await page.getByRole('textbox', {name: 'पूरा नाम'}).fill('आशा शर्मा');
   await phone.pickDate(
-    page.getByRole('button', {name: 'जन्म की तारीख़'}),
+    page.getByRole('button', {name: 'जन्म की तारीख'}),
     '1986-04-12',
   );
   await page.getByRole('radio', {name: 'महिला'}).click();

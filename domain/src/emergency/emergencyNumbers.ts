@@ -39,7 +39,7 @@ export const COUNTRIES = {
   NL: {number: '112', name: {en: 'Netherlands', hi: 'नीदरलैंड', te: 'నెదర్లాండ్స్'}},
   NZ: {number: '111', name: {en: 'New Zealand', hi: 'न्यूज़ीलैंड', te: 'న్యూజిలాండ్'}},
   OM: {number: '9999', name: {en: 'Oman', hi: 'ओमान', te: 'ఒమన్'}},
-  QA: {number: '999', name: {en: 'Qatar', hi: 'क़तर', te: 'ఖతార్'}},
+  QA: {number: '999', name: {en: 'Qatar', hi: 'कतर', te: 'ఖతార్'}},
   SA: {
     number: '997',
     name: {en: 'Saudi Arabia', hi: 'सऊदी अरब', te: 'సౌదీ అరేబియా'},

@@ -30,7 +30,7 @@ export const calls = {
       title: 'The camera did not start',
       message: 'Close any other app that uses the camera, then try again.',
     },
-    alternative: 'You can still have this consultation by voice or by chat.',
+    alternative: 'You can still have this consult by voice or by chat.',
   },
   microphone: {
     denied: {
@@ -52,8 +52,7 @@ export const calls = {
   backToBooking: 'Back to the booking',
   leave: {
     title: 'Leave the call?',
-    message:
-      'You can join again from the booking until the consultation is over.',
+    message: 'You can join again from the booking until the consult is over.',
     unsentMessage: 'The message that you have not sent will be lost.',
     confirm: 'Leave',
     cancel: 'Stay',

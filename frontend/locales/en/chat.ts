@@ -8,7 +8,8 @@ export const chat = {
     'Each booking has its own chat. Open a booking to write the first message.',
   emptyThread: 'No messages yet. Write the first one below.',
   participantsTitle: 'Who is in this chat',
-  participantsPending: '{{names}}. No provider is in this chat at present.',
+  participantsPending:
+    '{{names}}. No doctor, lab, assistant or pharmacy is in this chat at present.',
   showOlder: 'Show earlier messages',
   you: 'You',
   deletedAccount: 'Deleted account',

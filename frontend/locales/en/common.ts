@@ -13,7 +13,6 @@ export const common = {
   share: 'Share',
   call: 'Call',
   seeAll: 'See all',
-  optional: 'optional',
   everyone: 'Everyone',
   me: 'Me',
   showMore: 'Show more',

@@ -20,7 +20,7 @@ export const emergency = {
   },
   diallerFailed: {
     title: 'Dial this from any phone',
-    message: 'The dialler did not open. No call has been made.',
+    message: 'The phone app did not open. No call has been made.',
   },
   screen: {
     title: 'Emergency help',

@@ -10,11 +10,11 @@ export const abha: typeof english = {
   linkBy: 'किससे जोड़ें',
   number: 'ABHA नंबर',
   address: 'ABHA पता',
-  checkNumber: 'इस नंबर को कार्ड से मिला लें। कोई अंक ग़लत हो सकता है।',
+  checkNumber: 'इस नंबर को कार्ड से मिला लें। कोई अंक गलत हो सकता है।',
   sendOtp: 'OTP भेजें',
   otpHeading: 'OTP डालें',
   otpMessage:
-    'ABHA ने इसे {{mobileEnding}} पर ख़त्म होने वाले नंबर पर SMS से भेजा है। यह 10 मिनट तक चलेगा।',
+    'ABHA ने इसे {{mobileEnding}} पर खत्म होने वाले नंबर पर SMS से भेजा है। यह 10 मिनट तक चलेगा।',
   link: 'ABHA जोड़ें',
   startAgain: 'दूसरा ABHA डालें',
   linked: 'जुड़ा है',

@@ -6,7 +6,7 @@ const VISIT_REFUND_RULE =
 export const bookings: typeof english = {
   deadline: '{{day}} {{time}} तक',
   dueLabel: '{{title}}:',
-  firstPromised: 'पहला वादा: {{time}}',
+  firstPromised: 'पहले बताया समय: {{time}}',
   progress: '{{total}} में से {{completed}} चरण पूरे',
   types: {
     all: 'सभी सेवाएँ',
@@ -14,7 +14,7 @@ export const bookings: typeof english = {
     consult: 'परामर्श',
     consult_now: 'अभी परामर्श',
     home_care: 'घर पर देखभाल',
-    medicine: 'दवाइयाँ',
+    medicine: 'दवाएँ',
   },
   byType: {
     consult: {
@@ -55,7 +55,7 @@ export const bookings: typeof english = {
     seeMore_one: '{{count}} और बुकिंग देखें',
     seeMore_other: '{{count}} और बुकिंग देखें',
     emptyTitle: 'अभी कोई बुकिंग नहीं',
-    emptyMessage: 'परामर्श, जाँच, घर पर देखभाल या दवाइयाँ बुक करें और हर चरण यहाँ देखें।',
+    emptyMessage: 'परामर्श, जाँच, घर पर देखभाल या दवाएँ बुक करें और हर चरण यहाँ देखें।',
     emptyAction: 'सेवा चुनें',
   },
   detail: {
@@ -115,9 +115,9 @@ export const bookings: typeof english = {
     current: 'अभी का समय: {{window}}',
     confirm: 'नया समय पक्का करें',
     done: 'नया समय बुक हुआ',
-    slot: 'कीमत वही रहेगी और नया समय तुरंत आपका हो जाएगा।',
+    slot: 'दाम वही रहेगा और नया समय तुरंत आपका हो जाएगा।',
     tooLate: 'समय सिर्फ़ शुरू होने से 4 घंटे पहले तक बदला जा सकता है।',
-    reschedule: 'कीमत वही रहेगी। नया समय पक्का होते ही हम बताएँगे।',
+    reschedule: 'दाम वही रहेगा। नया समय पक्का होते ही हम बताएँगे।',
     new_window: 'नई विज़िट के लिए और पैसे नहीं लगेंगे।',
     recollect: 'लैब नया सैंपल लेने मुफ़्त में दोबारा आएगी।',
     change_provider:
@@ -149,7 +149,7 @@ export const bookings: typeof english = {
     save: 'पता सेव करें',
     delete: 'पता {{line}} हटाएँ',
     deleteTitle: 'यह पता हटाएँ?',
-    deleteMessage: '{{address}}। यहाँ पहले से बुक विज़िट होती रहेंगी।',
+    deleteMessage: '{{address}}। यहाँ पहले से बुक विज़िट रद्द नहीं होंगी।',
   },
   window: {
     day: 'दिन',

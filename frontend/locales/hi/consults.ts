@@ -7,12 +7,12 @@ export const consults: typeof english = {
   callOpens: 'आप यहाँ {{time}} से जुड़ सकेंगे।',
   list: {
     title: 'वीडियो परामर्श',
-    subtitle: 'सत्यापित डॉक्टर और डाइटीशियन',
-    withRecord: '{{title}} डॉक्टर के लिए साथ जोड़ी जाएगी।',
+    subtitle: 'वेरिफ़ाइड डॉक्टर और डाइटीशियन',
+    withRecord: 'डॉक्टर को यह रिकॉर्ड भी दिखेगा: {{title}}',
     consultNow: 'अभी परामर्श लें',
     noMatch: 'इन फ़िल्टर से कोई नहीं मिला',
     emptyTitle: 'अभी कोई डॉक्टर नहीं है',
-    emptyMessage: 'सत्यापन होते ही डॉक्टर यहाँ दिखेंगे।',
+    emptyMessage: 'वेरिफ़ाई होते ही डॉक्टर यहाँ दिखेंगे।',
   },
   filters: {
     specialty: 'विशेषज्ञता',
@@ -53,7 +53,7 @@ export const consults: typeof english = {
   hold: {
     active: 'आपका समय ({{slot}}) {{time}} तक आपके नाम है।',
     ended:
-      'आपका समय ({{slot}}) अब आपके नाम नहीं है। खाली हुआ तो भुगतान से बुक हो जाएगा।',
+      'आपका समय ({{slot}}) अब आपके नाम नहीं है। अब भी खाली हो तो भुगतान करते ही बुक हो जाएगा।',
   },
   now: {
     title: 'अभी परामर्श',
@@ -63,7 +63,7 @@ export const consults: typeof english = {
     canStillWait:
       'आप फिर भी लाइन में लग सकते हैं। 10 मिनट में कोई न मिले तो पूरे पैसे वापस मिलेंगे।',
     nobodyAhead: 'आपसे पहले कोई इंतज़ार में नहीं है।',
-    ahead_one: 'आपसे पहले {{count}} मरीज़ इंतज़ार में है।',
+    ahead_one: 'आपसे पहले {{count}} मरीज़ इंतज़ार में हैं।',
     ahead_other: 'आपसे पहले {{count}} मरीज़ इंतज़ार में हैं।',
     next: 'लाइन में आपका नंबर पहला है',
     position: 'लाइन में आपका नंबर {{position}} है',
@@ -111,8 +111,8 @@ export const consults: typeof english = {
       title: 'डाइट प्लान',
       advice: 'खान-पान और सलाह',
     },
-    complaints: 'शिकायतें',
-    diagnosis: 'निदान',
+    complaints: 'तकलीफ़',
+    diagnosis: 'डायग्नोसिस',
     testsAdvised: 'सुझाई गई जाँचें',
     adviceHint: 'दवा न लिखें तो सलाह लिखना ज़रूरी है।',
     declaration: 'मेरी पुष्टि',

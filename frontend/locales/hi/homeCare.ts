@@ -1,7 +1,7 @@
 import type {homeCare as english} from '../en/homeCare';
 
 export const homeCare: typeof english = {
-  subtitle: 'प्रशिक्षित देखभाल सहायक',
+  subtitle: 'ट्रेनिंग पाए हुए सहायक',
   choose: 'किस मदद की ज़रूरत है?',
   duration_one: '{{count}} घंटा',
   duration_other: '{{count}} घंटे',

@@ -4,7 +4,7 @@ export const labs: typeof english = {
   title: 'लैब जाँच',
   subtitle: 'सैंपल घर से लिया जाएगा',
   choose: 'जाँच चुनें',
-  search: 'खोजें: शुगर, थायराइड, CBC',
+  search: 'खोजें: शुगर, थायरॉइड, CBC',
   fasting: '{{hours}} घंटे खाली पेट',
   noFasting: 'खाली पेट ज़रूरी नहीं',
   afterMeal: 'खाने के बाद',
@@ -30,7 +30,7 @@ export const labs: typeof english = {
     continue: 'फिर भी बुक करें',
   },
   collect: {
-    identity: 'मैंने नाम और जन्मतिथि मिला ली है',
+    identity: 'मैंने नाम और जन्म की तारीख मिला ली है',
     sampleNumber: 'सैंपल नंबर',
     hint: 'जैसा ट्यूब के लेबल पर छपा है।',
     confirm: 'सैंपल ले लिया',

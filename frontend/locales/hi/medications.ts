@@ -4,7 +4,7 @@ export const medications: typeof english = {
   add: 'दवा जोड़ें',
   edit: 'दवा में बदलाव',
   whose: 'किसकी दवाएँ',
-  unavailable: 'ये दवाएँ अब आपके साथ साझा नहीं हैं',
+  unavailable: 'ये दवाएँ अब आप नहीं देख सकते',
   empty: {
     title: 'अभी कोई दवा नहीं',
     message: 'दवा जोड़ें, यह फ़ोन हर खुराक की याद दिलाएगा। इंटरनेट के बिना भी।',
@@ -31,7 +31,7 @@ export const medications: typeof english = {
     take: 'ले ली',
     takeAll: 'सब ले लीं',
     skip: 'छोड़ें',
-    undo: 'वापस लें',
+    undo: 'सुधारें',
     wasTaken: 'ले ली थी',
     wasSkipped: 'नहीं ली थी',
     saved: 'दर्ज हो गई',
@@ -69,8 +69,8 @@ export const medications: typeof english = {
     timesHint: 'हर चुने हुए समय पर रिमाइंडर बजेगा।',
     otherTime: 'कोई और समय',
     startDate: 'पहला दिन',
-    endDate: 'आख़िरी दिन',
-    ongoing: 'कोई आख़िरी तारीख़ नहीं',
+    endDate: 'आखिरी दिन',
+    ongoing: 'कोई आखिरी तारीख नहीं',
     editNote: 'बदलाव अगली खुराक से लागू होंगे। पिछली खुराकें वैसी ही रहेंगी।',
     stoppedNote: 'यह दवा बंद है, इसलिए इसकी कोई खुराक या रिमाइंडर नहीं है।',
   },
@@ -108,7 +108,7 @@ export const medications: typeof english = {
     title: '{{name}} की दवा का समय',
     body: '{{time}} की खुराक देखने के लिए टैप करें।',
     endDateBody:
-      '{{time}} की खुराक देखने के लिए टैप करें। इस कोर्स का आख़िरी दिन: {{date}}।',
+      '{{time}} की खुराक देखने के लिए टैप करें। इस कोर्स का आखिरी दिन: {{date}}।',
     renewalBody:
       '{{time}} की खुराक देखने के लिए टैप करें। रिमाइंडर जारी रखने के लिए कुशलम खोलें।',
   },

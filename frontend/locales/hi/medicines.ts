@@ -2,15 +2,15 @@ import type {medicines as english} from '../en/medicines';
 
 export const medicines: typeof english = {
   order: {
-    title: 'दवाइयाँ मँगाएँ',
-    which: 'कौन-सी दवाइयाँ?',
+    title: 'दवाएँ मँगाएँ',
+    which: 'कौन-सी दवाएँ?',
     orType: 'या खुद लिखें',
     where: 'कहाँ पहुँचानी हैं?',
     notes: 'फ़ार्मेसी के लिए नोट (ज़रूरी नहीं)',
     terms:
       'इलाके की फ़ार्मेसियाँ 24 घंटे में दाम भेज सकती हैं। किसी को चुनने तक आपको कुछ नहीं देना है, और पूरा पता सिर्फ़ उसी को मिलता है।',
     submit: 'दाम पूछें',
-    missingPatient: 'चुनें कि दवाइयाँ किसके लिए हैं।',
+    missingPatient: 'चुनें कि दवाएँ किसके लिए हैं।',
     missingAddress: 'डिलीवरी के लिए पता सेव करें।',
   },
   line: {
@@ -30,14 +30,14 @@ export const medicines: typeof english = {
     days_one: '{{count}} दिन',
     days_other: '{{count}} दिन',
     show: 'इसे फ़ार्मेसियों को दिखाएँ',
-    showHint: 'उन्हें नाम समेत पूरा पर्चा दिखेगा। या इसे न दिखाएँ और दवाइयाँ खुद लिखें।',
+    showHint: 'उन्हें नाम समेत पूरा पर्चा दिखेगा। या इसे न दिखाएँ और दवाएँ खुद लिखें।',
     required: '{{names}} के लिए पर्चा ज़रूरी है। पर्चा जोड़ें, फिर भुगतान करें।',
     attach: 'पर्चा जोड़ें',
   },
   quote: {
-    complete: 'सब दवाइयाँ हैं',
+    complete: 'सब दवाएँ हैं',
     missingCount_one: '{{count}} दवा नहीं है',
-    missingCount_other: '{{count}} दवाइयाँ नहीं हैं',
+    missingCount_other: '{{count}} दवाएँ नहीं हैं',
     cheapest: 'सबसे कम दाम',
     chosen: 'आपने चुना',
     expired: 'समय निकल गया',
@@ -71,7 +71,7 @@ export const medicines: typeof english = {
   },
   form: {
     title: 'आपके दाम',
-    prescriptionHint: 'पर्चा पढ़ें और उसकी जो दवाइयाँ नीचे नहीं हैं, उन्हें जोड़ें।',
+    prescriptionHint: 'पर्चा पढ़ें और उसकी जो दवाएँ नीचे नहीं हैं, उन्हें जोड़ें।',
     openPrescription: 'पर्चा खोलें',
     price: 'पूरी मात्रा का दाम (₹)',
     deliveryFee: 'डिलीवरी का खर्च (₹)',

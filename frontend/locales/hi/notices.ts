@@ -6,5 +6,5 @@ export const notices: typeof english = {
   unread: 'नई',
   markAllRead: 'सब पढ़ ली गईं',
   emptyTitle: 'अभी कोई सूचना नहीं',
-  emptyMessage: 'बुकिंग, रिपोर्ट और सहमति की ख़बरें यहाँ आएँगी।',
+  emptyMessage: 'बुकिंग, रिपोर्ट और सहमति की खबरें यहाँ आएँगी।',
 };

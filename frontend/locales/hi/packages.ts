@@ -8,7 +8,7 @@ export const packages: typeof english = {
   finished: 'पुराने पैकेज',
   none: 'अभी कोई पैकेज उपलब्ध नहीं है',
   credits: '{{credits}} × {{name}}',
-  consultCredits: '{{credits}} × {{name}} से सलाह',
+  consultCredits: '{{credits}} × {{name}} से परामर्श',
   validity_one: '{{count}} दिन तक मान्य',
   validity_other: '{{count}} दिन तक मान्य',
   saving: '{{amount}} की बचत',

@@ -6,7 +6,7 @@ export const settings: typeof english = {
   signOutTitle: 'साइन आउट करें?',
   signOutMessage:
     'इस फ़ोन में सेव सब कुछ हट जाएगा। वह आपके खाते में रहेगा और दोबारा साइन इन करने पर मिल जाएगा।',
-  signOutEverywhere: 'बाक़ी सभी फ़ोन से भी',
+  signOutEverywhere: 'बाकी सभी फ़ोन से भी',
   signOutEverywhereHint: 'अगर कोई फ़ोन खो गया हो या किसी को दे दिया हो।',
   languageHint: 'ऐप के लिए, और आपको भेजे जाने वाले SMS के लिए।',
   privacyHint: 'हम क्या रखते हैं, और हमसे संपर्क',
@@ -15,11 +15,11 @@ export const settings: typeof english = {
     message:
       'चुनें कि किन बातों पर फ़ोन में अलर्ट या SMS आए। होम की घंटी में सब कुछ दिखता रहेगा।',
     categories: {
-      bookings: 'बुकिंग की ख़बरें',
+      bookings: 'बुकिंग की खबरें',
       reminders: 'विज़िट से पहले याद दिलाना',
       reports: 'नई लैब रिपोर्ट',
       refunds: 'रिफ़ंड',
-      messages: 'चैट के संदेश',
+      messages: 'चैट के मैसेज',
     },
     alwaysOn: 'आपकी सुरक्षा के लिए ये हमेशा आएँगी',
     critical: 'गंभीर नतीजे',

@@ -13,7 +13,7 @@ export const bookings: typeof english = {
     lab: 'ల్యాబ్ పరీక్షలు',
     consult: 'కన్సల్టేషన్',
     consult_now: 'ఇప్పుడే డాక్టర్',
-    home_care: 'ఇంటి వద్ద సేవ',
+    home_care: 'హోమ్ కేర్',
     medicine: 'మందులు',
   },
   byType: {
@@ -55,14 +55,13 @@ export const bookings: typeof english = {
     seeMore_one: 'మరో {{count}} బుకింగ్ చూడండి',
     seeMore_other: 'మరో {{count}} బుకింగ్‌లు చూడండి',
     emptyTitle: 'ఇంకా బుకింగ్‌లు లేవు',
-    emptyMessage:
-      'కన్సల్టేషన్, పరీక్ష, ఇంటి వద్ద సేవ లేదా మందులు బుక్ చేసి, ప్రతి దశను ఇక్కడ చూడండి.',
+    emptyMessage: 'కన్సల్టేషన్, పరీక్ష, హోమ్ కేర్ లేదా మందులు బుక్ చేసి, ప్రతి దశను ఇక్కడ చూడండి.',
     emptyAction: 'సేవను ఎంచుకోండి',
   },
   detail: {
     title: 'బుకింగ్',
     reference: '{{reference}}',
-    call: '{{name}}కి కాల్ చేయండి',
+    call: '{{name}}‌కి కాల్ చేయండి',
     preparation: 'విజిట్‌కు ముందు',
     receipt: 'రసీదు',
   },
@@ -125,7 +124,7 @@ export const bookings: typeof english = {
     where: 'ఎక్కడికి రావాలి?',
     when: 'ఎప్పుడు రావాలి?',
     getConsent: '{{name}} అనుమతి తీసుకోండి',
-    notes: 'విజిట్ కోసం గమనిక (తప్పనిసరి కాదు)',
+    notes: 'విజిట్ కోసం నోట్ (తప్పనిసరి కాదు)',
     notesHint: 'ఉదా: “రెండో అంతస్తు”, “సరిగా వినపడదు”.',
     review: 'చూసి చెల్లించండి',
     forPatient: '{{name}} కోసం',
@@ -146,7 +145,7 @@ export const bookings: typeof english = {
     save: 'చిరునామా సేవ్ చేయండి',
     delete: '{{line}} చిరునామా తొలగించండి',
     deleteTitle: 'ఈ చిరునామా తొలగించాలా?',
-    deleteMessage: '{{address}}. ఇక్కడికి ఇప్పటికే బుక్ చేసిన విజిట్‌లు యథావిధిగా జరుగుతాయి.',
+    deleteMessage: '{{address}}. ఇక్కడికి ఇప్పటికే బుక్ చేసిన విజిట్‌లు మామూలుగానే జరుగుతాయి.',
   },
   window: {
     day: 'రోజు',

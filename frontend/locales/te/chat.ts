@@ -10,7 +10,7 @@ export const chat: typeof english = {
   emptyThread: 'ఇంకా మెసేజ్‌లు లేవు. మొదటిది కింద రాయండి.',
   participantsTitle: 'ఈ చాట్‌లో ఉన్నవారు',
   participantsPending: '{{names}}. ప్రస్తుతం ఈ చాట్‌లో సేవ అందించేవారు ఎవరూ లేరు.',
-  showOlder: 'పాత మెసేజ్‌లు చూపించు',
+  showOlder: 'పాత మెసేజ్‌లు చూడండి',
   you: 'మీరు',
   deletedAccount: 'తొలగించిన ఖాతా',
   message: 'మెసేజ్',

@@ -62,7 +62,7 @@ export const emergency: typeof english = {
     title: 'ఫోన్‌లో ఇది చెప్పండి',
     memberLabel: 'సహాయం ఎవరికి కావాలి?',
     languageLabel: 'కార్డు భాష',
-    patient: 'రోగి',
+    patient: 'పేషెంట్',
     ageYears_one: '{{count}} సంవత్సరం',
     ageYears_other: '{{count}} సంవత్సరాలు',
     ageMonths_one: '{{count}} నెల',
@@ -90,7 +90,7 @@ export const emergency: typeof english = {
     prompts: {
       where: 'మీరు ఎక్కడ ఉన్నారు, దగ్గరి గుర్తు ఏమిటి',
       what: 'ఏం జరిగింది, ఎప్పుడు జరిగింది',
-      who: 'రోగి వయసు, స్పృహలో ఉన్నారా, ఊపిరి ఆడుతోందా',
+      who: 'పేషెంట్ వయసు, స్పృహలో ఉన్నారా, ఊపిరి ఆడుతోందా',
       callback: 'మీకు తిరిగి కాల్ చేయడానికి ఒక నంబర్',
     },
   },
@@ -100,8 +100,8 @@ export const emergency: typeof english = {
     elsewhereMessage:
       '{{number}} కాల్ మీరున్న ప్రాంతానికే వెళ్తుంది. వారి దగ్గర ఉన్నవారిని కాల్ చేయమనండి.',
     title: 'దగ్గరలో ఉన్నవారు, ఆసుపత్రి',
-    call: '{{name}}కి కాల్ చేయండి',
-    text: '{{name}}కి కార్డును SMS చేయండి',
+    call: '{{name}}‌కి కాల్ చేయండి',
+    text: '{{name}}‌కి కార్డును SMS చేయండి',
     add: 'వారి దగ్గరలో ఉండేవారిని చేర్చండి',
   },
   invitation: {

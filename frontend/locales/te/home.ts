@@ -1,7 +1,7 @@
 import type {home as english} from '../en/home';
 
 export const home: typeof english = {
-  switchTo: '{{name}}ని ఎంచుకోండి',
+  switchTo: '{{name}}‌ని ఎంచుకోండి',
   switchProfile: 'ప్రొఫైల్ మార్చండి',
   emptyFamily: {
     title: 'మీరు ఎవరిని చూసుకుంటారు?',
@@ -27,23 +27,23 @@ export const home: typeof english = {
     noVisit: 'ఏదీ బుక్ కాలేదు',
     everythingElse: 'మిగతావన్నీ',
   },
-  reviewRequest: 'అభ్యర్థన చూడండి',
+  reviewRequest: 'రిక్వెస్ట్ చూడండి',
   provider: {
     roles: {
       doctor: 'డాక్టర్',
-      nutritionist: 'పోషకాహార నిపుణులు',
-      lab: 'ల్యాబ్ భాగస్వామి',
-      care_assistant: 'సంరక్షణ సహాయకులు',
-      pharmacy: 'ఫార్మసీ భాగస్వామి',
+      nutritionist: 'డైటీషియన్',
+      lab: 'ల్యాబ్ పార్ట్‌నర్',
+      care_assistant: 'హోమ్ కేర్ సహాయకులు',
+      pharmacy: 'ఫార్మసీ పార్ట్‌నర్',
     },
     pending: {
       title: 'మీ రిజిస్ట్రేషన్‌ను పరిశీలిస్తున్నాం',
-      message: 'కుశలం బృందం ధృవీకరించగానే మీ పనులు ఇక్కడ కనిపిస్తాయి.',
+      message: 'కుశలం బృందం వెరిఫై చేయగానే మీ పనులు ఇక్కడ కనిపిస్తాయి.',
     },
     rejected: {
-      title: 'ఈ ఖాతా ధృవీకరణ పొందలేదు',
+      title: 'ఈ ఖాతా వెరిఫై కాలేదు',
       message:
-        'మీరు పనులు తీసుకోలేరు, రోగుల వివరాలు చూడలేరు. మళ్లీ పరిశీలన కోసం కుశలం ప్రతినిధితో మాట్లాడండి.',
+        'మీరు పనులు తీసుకోలేరు, పేషెంట్ల వివరాలు చూడలేరు. మళ్లీ పరిశీలన కోసం కుశలం ప్రతినిధితో మాట్లాడండి.',
     },
   },
 };

@@ -11,7 +11,7 @@ export const jobs: typeof english = {
     lab: {
       search: 'పేరు లేదా శాంపిల్ నంబర్',
       visitsToday: 'నేటి విజిట్‌లు',
-      reportsDue: 'ఇవ్వాల్సిన రిపోర్ట్‌లు',
+      reportsDue: 'ఇవ్వాల్సిన రిపోర్టులు',
       emptyMessage: 'మీ ప్రాంతంలో కొత్త పనులు బుక్ కాగానే ఇక్కడ కనిపిస్తాయి.',
     },
     home_care: {
@@ -35,7 +35,7 @@ export const jobs: typeof english = {
   overdueCount: '{{overdueCount}} ఆలస్యం',
   emptyTitle: 'పనులేవీ బాకీ లేవు',
   noMatchTitle: 'అలాంటి పని దొరకలేదు',
-  noMatchMessage: 'రోగి పేరులో కొంత భాగం, శాంపిల్ నంబర్ లేదా బుకింగ్ నంబర్‌తో వెతకండి.',
+  noMatchMessage: 'పేషెంట్ పేరులో కొంత భాగం, శాంపిల్ నంబర్ లేదా బుకింగ్ నంబర్‌తో వెతకండి.',
   actionFailed: 'ఇది పూర్తి కాలేదు',
   offer: {
     accept: 'అంగీకరించండి',
@@ -60,10 +60,10 @@ export const jobs: typeof english = {
     publish_report: 'రిపోర్ట్ పంపండి',
     delay: 'కొత్త సమయం చెప్పండి',
     nobody_home: 'ఇంట్లో ఎవరూ లేరు',
-    not_fasting: 'రోగి పరగడుపున లేరు',
+    not_fasting: 'పరగడుపున లేరు',
     reject_sample: 'శాంపిల్ తిరస్కరించండి',
     drop: 'ఈ పని వదులుకోండి',
-    raise_critical: 'ప్రమాదకర ఫలితం తెలపండి',
+    raise_critical: 'తీవ్రమైన ఫలితం తెలపండి',
     correct_report: 'రిపోర్ట్ సరిచేయండి',
     withdraw_report: 'రిపోర్ట్ వెనక్కి తీసుకోండి',
   },

@@ -13,7 +13,7 @@ export const labs: typeof english = {
   selected_one: '{{count}} పరీక్ష',
   selected_other: '{{count}} పరీక్షలు',
   blocked: {
-    included: '{{name}}లో ఇది ఉంది',
+    included: '{{name}}‌లో ఇది ఉంది',
     separateVisit: 'విడిగా బుక్ చేయండి: పరగడుపు, భోజనం తర్వాతి పరీక్షలకు రెండు విజిట్‌లు కావాలి',
     limit: 'ఒక విజిట్‌లో {{limit}} పరీక్షల వరకే వీలవుతుంది',
   },
@@ -35,14 +35,14 @@ export const labs: typeof english = {
     confirm: 'శాంపిల్ తీసుకున్నాం',
   },
   reject: {
-    note: 'కుటుంబానికి గమనిక (తప్పనిసరి కాదు)',
+    note: 'కుటుంబానికి నోట్ (తప్పనిసరి కాదు)',
     hint: 'కుటుంబం ఉచితంగా కొత్త శాంపిల్ లేదా రీఫండ్ ఎంచుకుంటుంది.',
     reasons: {
       wrong_identity: 'లేబుల్ సరిపోలలేదు',
       haemolysed: 'హీమోలైజ్ అయింది',
       late_transport: 'ల్యాబ్‌కు ఆలస్యంగా చేరింది',
       wrong_container: 'తప్పు ట్యూబ్ లేదా డబ్బా',
-      insufficient: 'శాంపిల్ సరిపోలేదు',
+      insufficient: 'శాంపిల్ తక్కువైంది',
     },
   },
 };

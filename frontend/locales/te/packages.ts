@@ -23,5 +23,5 @@ export const packages: typeof english = {
   useBy: '{{date}} లోగా వాడండి',
   book: 'బుక్ చేయండి',
   spent: 'క్రెడిట్‌లన్నీ వాడారు',
-  expired: '{{date}}న ముగిసింది, {{remaining}} వాడలేదు',
+  expired: '{{date}} నాడు ముగిసింది, {{remaining}} వాడలేదు',
 };

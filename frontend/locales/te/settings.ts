@@ -1,7 +1,7 @@
 import type {settings as english} from '../en/settings';
 
 export const settings: typeof english = {
-  title: 'సెట్టింగ్‌లు',
+  title: 'సెట్టింగ్స్',
   signOut: 'సైన్ అవుట్',
   signOutTitle: 'సైన్ అవుట్ చేస్తారా?',
   signOutMessage:
@@ -17,13 +17,13 @@ export const settings: typeof english = {
     categories: {
       bookings: 'బుకింగ్ సమాచారం',
       reminders: 'విజిట్‌కు ముందు గుర్తుచేయడం',
-      reports: 'కొత్త ల్యాబ్ రిపోర్ట్‌లు',
+      reports: 'కొత్త ల్యాబ్ రిపోర్టులు',
       refunds: 'రీఫండ్‌లు',
       messages: 'చాట్ మెసేజ్‌లు',
     },
     alwaysOn: 'మీ భద్రత కోసం ఇవి ఎప్పుడూ వస్తాయి',
     critical: 'తీవ్రమైన ఫలితాలు',
     corrections: 'సరిచేసిన లేదా వెనక్కి తీసుకున్న రిపోర్ట్',
-    consent: 'అనుమతి అభ్యర్థనలు, మార్పులు',
+    consent: 'అనుమతి రిక్వెస్ట్‌లు, మార్పులు',
   },
 };

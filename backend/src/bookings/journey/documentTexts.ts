@@ -2,7 +2,7 @@ import type {Language, LocalizedText} from '@kushalam/domain/language';
 
 export const DOCUMENT_TEXTS = {
   date: {en: 'Date', hi: 'तारीख', te: 'తేదీ'},
-  patient: {en: 'Patient', hi: 'मरीज़', te: 'రోగి'},
+  patient: {en: 'Patient', hi: 'मरीज़', te: 'పేషెంట్'},
   booking: {en: 'Booking', hi: 'बुकिंग', te: 'బుకింగ్'},
   age: {en: 'Age', hi: 'उम्र', te: 'వయసు'},
   sex: {en: 'Sex', hi: 'लिंग', te: 'లింగం'},

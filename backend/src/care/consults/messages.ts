@@ -10,7 +10,7 @@ export const ADULT_PRESENT: LocalizedText = {
 export const PATIENT_WAITING_TITLE: LocalizedText = {
   en: 'A patient is waiting',
   hi: 'एक मरीज़ इंतज़ार कर रहे हैं',
-  te: 'ఒక రోగి వేచి ఉన్నారు',
+  te: 'ఒక పేషెంట్ వేచి ఉన్నారు',
 };
 
 /** `subject` is the patient's name, or the booking's reference for the provider. */
@@ -22,7 +22,7 @@ export const callOpenNotice: NoticeTemplate<'subject' | 'time'> = {
   }),
   hi: ({subject, time}) => ({
     title: `${subject} की कॉल खुल गई है`,
-    body: `परामर्श ${time} बजे शुरू है। कुशलम ऐप में जुड़ें।`,
+    body: `परामर्श ${time} बजे शुरू होगा। कुशलम ऐप में जुड़ें।`,
   }),
   te: ({subject, time}) => ({
     title: `${subject} కాల్ తెరుచుకుంది`,

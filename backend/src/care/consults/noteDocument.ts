@@ -17,11 +17,11 @@ export const NOTE_TEXTS = {
   dietPlan: {en: 'Diet plan', hi: 'डाइट प्लान', te: 'డైట్ ప్లాన్'},
   mode: {en: 'Consulted by', hi: 'माध्यम', te: 'మాధ్యమం'},
   complaints: {en: 'Complaints', hi: 'तकलीफ़', te: 'సమస్యలు'},
-  diagnosis: {en: 'Diagnosis', hi: 'निदान', te: 'నిర్ధారణ'},
+  diagnosis: {en: 'Diagnosis', hi: 'डायग्नोसिस', te: 'వ్యాధి నిర్ధారణ'},
   testsAdvised: {en: 'Tests advised', hi: 'जाँचें', te: 'పరీక్షలు'},
   advice: {en: 'Advice', hi: 'सलाह', te: 'సలహా'},
   medicine: {en: 'Medicine', hi: 'दवा', te: 'మందు'},
-  dose: {en: 'Dose', hi: 'खुराक', te: 'మోతాదు'},
+  dose: {en: 'Dose', hi: 'खुराक', te: 'డోసు'},
   frequency: {en: 'When', hi: 'कब', te: 'ఎప్పుడు'},
   days: {en: 'Days', hi: 'दिन', te: 'రోజులు'},
 } satisfies Record<string, LocalizedText>;

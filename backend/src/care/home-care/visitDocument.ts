@@ -9,7 +9,7 @@ const TEXTS = {
   title: {
     en: 'Home care visit',
     hi: 'घर पर देखभाल की विज़िट',
-    te: 'ఇంటి వద్ద సంరక్షణ విజిట్',
+    te: 'హోమ్ కేర్ విజిట్',
   },
   time: {en: 'Time', hi: 'समय', te: 'సమయం'},
   sign: {en: 'Measured', hi: 'क्या मापा', te: 'కొలిచినది'},

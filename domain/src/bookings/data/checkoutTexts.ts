@@ -76,22 +76,22 @@ export const REFUND_EXPLANATIONS: Record<RefundBasis | 'payer', LocalizedText> =
     unpaid: {
       en: 'Nothing has been paid. If a payment still goes through, all of it comes back.',
       hi: 'अभी कोई भुगतान नहीं हुआ है। अगर बाद में पैसे कटते हैं, तो पूरे वापस मिलेंगे।',
-      te: 'ఇంకా ఏమీ చెల్లించలేదు. తర్వాత డబ్బు కట్ అయితే మొత్తం వెనక్కి వస్తుంది.',
+      te: 'ఇంకా ఏమీ చెల్లించలేదు. తర్వాత డబ్బు కట్ అయితే మొత్తం తిరిగి వస్తుంది.',
     },
     early: {
       en: 'It is 4 hours or more before the start, so all your money comes back.',
       hi: 'शुरू होने में 4 घंटे या ज़्यादा बाकी हैं, इसलिए पूरे पैसे वापस मिलेंगे।',
-      te: 'మొదలవడానికి 4 గంటలు లేదా అంతకంటే ఎక్కువ ఉంది, కాబట్టి మొత్తం డబ్బు వెనక్కి వస్తుంది.',
+      te: 'మొదలవడానికి 4 గంటలు లేదా అంతకంటే ఎక్కువ ఉంది, కాబట్టి మొత్తం డబ్బు తిరిగి వస్తుంది.',
     },
     unstarted: {
       en: 'The call or delivery has not started, so all your money comes back.',
       hi: 'कॉल या डिलीवरी अभी शुरू नहीं हुई है, इसलिए पूरे पैसे वापस मिलेंगे।',
-      te: 'కాల్ లేదా డెలివరీ ఇంకా మొదలవలేదు, కాబట్టి మొత్తం డబ్బు వెనక్కి వస్తుంది.',
+      te: 'కాల్ లేదా డెలివరీ ఇంకా మొదలవలేదు, కాబట్టి మొత్తం డబ్బు తిరిగి వస్తుంది.',
     },
     late: {
       en: 'It is less than 4 hours before the start, so half your money comes back.',
       hi: 'शुरू होने में 4 घंटे से कम बाकी हैं, इसलिए आधे पैसे वापस मिलेंगे।',
-      te: 'మొదలవడానికి 4 గంటల కంటే తక్కువ ఉంది, కాబట్టి సగం డబ్బు వెనక్కి వస్తుంది.',
+      te: 'మొదలవడానికి 4 గంటల కంటే తక్కువ ఉంది, కాబట్టి సగం డబ్బు తిరిగి వస్తుంది.',
     },
     started: {
       en: 'There is no refund after the start.',
@@ -101,22 +101,22 @@ export const REFUND_EXPLANATIONS: Record<RefundBasis | 'payer', LocalizedText> =
     missed_visit: {
       en: 'There is no refund after a missed visit.',
       hi: 'विज़िट छूट जाने के बाद रिफ़ंड नहीं मिलता।',
-      te: 'విజిట్ తప్పిపోయిన తర్వాత రీఫండ్ ఉండదు.',
+      te: 'విజిట్ మిస్ అయిన తర్వాత రీఫండ్ ఉండదు.',
     },
     provider_fault: {
       en: 'This was not your fault, so all your money comes back.',
       hi: 'इसमें आपकी गलती नहीं है, इसलिए पूरे पैसे वापस मिलेंगे।',
-      te: 'ఇందులో మీ తప్పు లేదు, కాబట్టి మొత్తం డబ్బు వెనక్కి వస్తుంది.',
+      te: 'ఇందులో మీ తప్పు లేదు, కాబట్టి మొత్తం డబ్బు తిరిగి వస్తుంది.',
     },
     undelivered_items: {
       en: 'You get back the full price of everything you have not received.',
       hi: 'जो आपको नहीं मिला, उसके पूरे पैसे वापस मिलेंगे।',
-      te: 'మీకు అందని వాటి పూర్తి డబ్బు వెనక్కి వస్తుంది.',
+      te: 'మీకు అందని వాటి పూర్తి డబ్బు తిరిగి వస్తుంది.',
     },
     payer: {
       en: 'This is what comes back to you if you cancel now.',
       hi: 'अभी रद्द करने पर आपको इतने पैसे वापस मिलेंगे।',
-      te: 'ఇప్పుడు రద్దు చేస్తే మీకు ఇంత వెనక్కి వస్తుంది.',
+      te: 'ఇప్పుడు రద్దు చేస్తే మీకు ఇంత తిరిగి వస్తుంది.',
     },
   };
 
@@ -352,7 +352,7 @@ export const CHECKOUT_TEXTS = {
     payment_timeout: {
       en: 'The bank did not confirm it in 15 minutes. If money was taken, all of it comes back.',
       hi: 'बैंक ने 15 मिनट में पुष्टि नहीं की। पैसे कटे हों तो पूरे वापस मिलेंगे।',
-      te: 'బ్యాంకు 15 నిమిషాల్లో నిర్ధారించలేదు. డబ్బు కట్ అయితే మొత్తం వెనక్కి వస్తుంది.',
+      te: 'బ్యాంకు 15 నిమిషాల్లో నిర్ధారించలేదు. డబ్బు కట్ అయితే మొత్తం తిరిగి వస్తుంది.',
     },
   },
 } satisfies Omit<JourneyTexts, 'typeName'>;

@@ -25,7 +25,7 @@ export const CONSULT_TEXTS = {
       label: {
         en: 'Waiting for a doctor',
         hi: 'डॉक्टर का इंतज़ार',
-        te: 'డాక్టర్ కోసం నిరీక్షణ',
+        te: 'డాక్టర్ రావాలి',
       },
       headline: {
         en: 'We are finding a doctor for you',
@@ -42,7 +42,7 @@ export const CONSULT_TEXTS = {
       },
     },
     patient_waiting: {
-      label: {en: 'Patient joined', hi: 'मरीज़ जुड़े', te: 'రోగి చేరారు'},
+      label: {en: 'Patient joined', hi: 'मरीज़ जुड़े', te: 'పేషెంట్ చేరారు'},
       headline: {
         en: 'Waiting for the consultant to join',
         hi: 'डॉक्टर के जुड़ने का इंतज़ार है',
@@ -53,7 +53,7 @@ export const CONSULT_TEXTS = {
       label: {
         en: 'Waiting for the patient',
         hi: 'मरीज़ का इंतज़ार',
-        te: 'రోగి కోసం నిరీక్షణ',
+        te: 'పేషెంట్ చేరాలి',
       },
       headline: {
         en: 'The consultant is waiting. Join the call now.',
@@ -113,12 +113,12 @@ export const CONSULT_TEXTS = {
       title: {
         en: 'Patient joined the call',
         hi: 'मरीज़ कॉल से जुड़े',
-        te: 'రోగి కాల్‌లో చేరారు',
+        te: 'పేషెంట్ కాల్‌లో చేరారు',
       },
       upcomingTitle: {
         en: 'Patient joins the call',
         hi: 'मरीज़ कॉल से जुड़ेंगे',
-        te: 'రోగి కాల్‌లో చేరాలి',
+        te: 'పేషెంట్ కాల్‌లో చేరాలి',
       },
     },
     provider_joined: {
@@ -133,7 +133,7 @@ export const CONSULT_TEXTS = {
       title: {
         en: 'Cancelled without a refund because the patient did not join',
         hi: 'मरीज़ के न जुड़ने से बुकिंग बिना रिफ़ंड रद्द हुई',
-        te: 'రోగి చేరనందున రీఫండ్ లేకుండా రద్దయింది',
+        te: 'పేషెంట్ చేరనందున రీఫండ్ లేకుండా రద్దయింది',
       },
     },
     provider_absent: {

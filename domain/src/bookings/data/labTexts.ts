@@ -15,7 +15,7 @@ const SAMPLE_REJECTION_TEXTS: Record<SampleRejectionReason, LocalizedText> = {
   wrong_identity: {
     en: 'The label did not match the patient',
     hi: 'लेबल मरीज़ से मेल नहीं खाया',
-    te: 'లేబుల్ రోగి వివరాలతో సరిపోలలేదు',
+    te: 'లేబుల్ పేషెంట్ వివరాలతో సరిపోలలేదు',
   },
   haemolysed: {
     en: 'The blood cells broke down in the tube',
@@ -205,7 +205,7 @@ export const LAB_TEXTS = {
       title: {
         en: 'The patient had not fasted',
         hi: 'मरीज़ खाली पेट नहीं थे',
-        te: 'రోగి పరగడుపున లేరు',
+        te: 'పేషెంట్ పరగడుపున లేరు',
       },
     },
     provider_changed: {
@@ -230,7 +230,7 @@ export const LAB_TEXTS = {
     },
     recollection_booked: {
       title: {
-        en: 'Free recollection booked',
+        en: 'Free visit for a new sample booked',
         hi: 'दोबारा मुफ़्त सैंपल लेना तय हुआ',
         te: 'ఉచితంగా మళ్లీ శాంపిల్ బుక్ అయింది',
       },

@@ -134,7 +134,7 @@ export const BOOKING_FIELD_ERRORS = {
   },
   identity_not_checked: {
     en: 'Check the patient’s name and date of birth first.',
-    hi: 'पहले मरीज़ का नाम और जन्म तारीख मिला लें।',
-    te: 'ముందుగా రోగి పేరు, పుట్టిన తేదీ సరిచూడండి.',
+    hi: 'पहले मरीज़ का नाम और जन्म की तारीख मिला लें।',
+    te: 'ముందుగా పేషెంట్ పేరు, పుట్టిన తేదీ సరిచూడండి.',
   },
 } satisfies FieldErrorTable;

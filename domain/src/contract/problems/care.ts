@@ -23,13 +23,13 @@ export const CARE_PROBLEMS = {
     status: 409,
     en: 'Turn on Consult Now before you accept a patient.',
     hi: 'मरीज़ लेने से पहले “अभी परामर्श” चालू करें।',
-    te: 'రోగిని తీసుకునే ముందు “ఇప్పుడే డాక్టర్” ఆన్ చేయండి.',
+    te: 'పేషెంట్‌ను తీసుకునే ముందు “ఇప్పుడే డాక్టర్” ఆన్ చేయండి.',
   },
   doctor_busy: {
     status: 409,
     en: 'Finish your present consult before you accept another patient.',
     hi: 'अगला मरीज़ लेने से पहले अभी का परामर्श पूरा करें।',
-    te: 'మరో రోగిని తీసుకునే ముందు ప్రస్తుత కన్సల్టేషన్ పూర్తి చేయండి.',
+    te: 'మరో పేషెంట్‌ను తీసుకునే ముందు ప్రస్తుత కన్సల్టేషన్ పూర్తి చేయండి.',
   },
   only_doctors_prescribe: {
     status: 403,
@@ -77,7 +77,7 @@ export const CARE_PROBLEMS = {
     status: 409,
     en: 'You already sent this bill to another patient. Choose this order’s bill.',
     hi: 'यह बिल आप किसी दूसरे मरीज़ को भेज चुके हैं। इस ऑर्डर का बिल चुनें।',
-    te: 'ఈ బిల్లును ఇప్పటికే మరో రోగికి పంపారు. ఈ ఆర్డర్ బిల్లును ఎంచుకోండి.',
+    te: 'ఈ బిల్లును ఇప్పటికే మరో పేషెంట్‌కు పంపారు. ఈ ఆర్డర్ బిల్లును ఎంచుకోండి.',
   },
   quote_expired: {
     status: 409,

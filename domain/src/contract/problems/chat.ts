@@ -4,7 +4,7 @@ export const CHAT_PROBLEMS = {
   call_ended: {
     status: 409,
     en: 'This call has ended. The booking shows what happens next.',
-    hi: 'यह कॉल ख़त्म हो गई है। आगे क्या होगा, यह बुकिंग में देखें।',
+    hi: 'यह कॉल खत्म हो गई है। आगे क्या होगा, यह बुकिंग में देखें।',
     te: 'ఈ కాల్ ముగిసింది. తర్వాత ఏం జరుగుతుందో బుకింగ్‌లో చూడండి.',
   },
   call_joined_elsewhere: {

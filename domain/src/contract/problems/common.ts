@@ -35,7 +35,7 @@ export const COMMON_PROBLEMS = {
     status: 422,
     en: 'This was already sent with other details. Check whether it was saved before sending it again.',
     hi: 'यह दूसरी जानकारी के साथ पहले ही भेजा जा चुका है। दोबारा भेजने से पहले देख लें कि वह सेव हुआ या नहीं।',
-    te: 'ఇది ఇప్పటికే వేరే వివరాలతో పంపబడింది. మళ్లీ పంపే ముందు అది సేవ్ అయిందో లేదో చూడండి.',
+    te: 'దీన్ని ఇప్పటికే వేరే వివరాలతో పంపారు. మళ్లీ పంపే ముందు అది సేవ్ అయిందో లేదో చూడండి.',
   },
   rate_limited: {
     status: 429,
@@ -91,12 +91,12 @@ export const COMMON_FIELD_ERRORS = {
   },
   invalid_date: {
     en: 'Choose a real date.',
-    hi: 'सही तारीख़ चुनें।',
+    hi: 'सही तारीख चुनें।',
     te: 'సరైన తేదీని ఎంచుకోండి.',
   },
   future_date: {
     en: 'This date is in the future.',
-    hi: 'यह तारीख़ अभी आई नहीं है।',
+    hi: 'यह तारीख अभी आई नहीं है।',
     te: 'ఈ తేదీ ఇంకా రాలేదు.',
   },
 } satisfies FieldErrorTable;

@@ -41,25 +41,25 @@ export const HEALTH_PROBLEMS = {
     status: 409,
     en: 'The name on this report does not match the patient. Check the report, then confirm it or choose another file.',
     hi: 'इस रिपोर्ट पर लिखा नाम मरीज़ के नाम से नहीं मिलता। रिपोर्ट देखकर पुष्टि करें या दूसरी फ़ाइल चुनें।',
-    te: 'ఈ రిపోర్ట్‌లోని పేరు రోగి పేరుతో సరిపోలడం లేదు. రిపోర్ట్ చూసి నిర్ధారించండి లేదా వేరే ఫైల్ ఎంచుకోండి.',
+    te: 'ఈ రిపోర్ట్‌లోని పేరు పేషెంట్ పేరుతో సరిపోలడం లేదు. రిపోర్ట్ చూసి నిర్ధారించండి లేదా వేరే ఫైల్ ఎంచుకోండి.',
   },
   report_file_duplicate: {
     status: 409,
     en: 'This file is already published for another patient. Check the report, then confirm it or choose another file.',
     hi: 'यह फ़ाइल किसी दूसरे मरीज़ को पहले ही भेजी जा चुकी है। रिपोर्ट देखकर पुष्टि करें या दूसरी फ़ाइल चुनें।',
-    te: 'ఈ ఫైల్ ఇప్పటికే మరో రోగికి పంపబడింది. రిపోర్ట్ చూసి నిర్ధారించండి లేదా వేరే ఫైల్ ఎంచుకోండి.',
+    te: 'ఈ ఫైల్‌ను ఇప్పటికే మరో పేషెంట్‌కు పంపారు. రిపోర్ట్ చూసి నిర్ధారించండి లేదా వేరే ఫైల్ ఎంచుకోండి.',
   },
   report_replaced_file_unconfirmed: {
     status: 409,
     en: "The family keeps the earlier file after a correction. Confirm that it is this patient's, or withdraw the report instead.",
     hi: 'सुधार के बाद भी पुरानी फ़ाइल परिवार के पास रहती है। पुष्टि करें कि वह इसी मरीज़ की है, नहीं तो रिपोर्ट वापस लें।',
-    te: 'సవరణ తర్వాత కూడా పాత ఫైల్ కుటుంబం దగ్గర ఉంటుంది. అది ఈ రోగిదే అని నిర్ధారించండి, లేకపోతే రిపోర్ట్‌ను వెనక్కి తీసుకోండి.',
+    te: 'సవరణ తర్వాత కూడా పాత ఫైల్ కుటుంబం దగ్గర ఉంటుంది. అది ఈ పేషెంట్‌దే అని నిర్ధారించండి, లేకపోతే రిపోర్ట్‌ను వెనక్కి తీసుకోండి.',
   },
   report_already_final: {
     status: 409,
     en: 'The final report is already published. To change it, publish a correction.',
     hi: 'पूरी रिपोर्ट पहले ही भेजी जा चुकी है। इसे बदलने के लिए सुधार भेजें।',
-    te: 'పూర్తి రిపోర్ట్ ఇప్పటికే పంపబడింది. మార్చాలంటే సవరణ పంపండి.',
+    te: 'పూర్తి రిపోర్ట్ ఇప్పటికే పంపారు. మార్చాలంటే సవరణ పంపండి.',
   },
   report_needs_reason: {
     status: 409,
@@ -71,7 +71,7 @@ export const HEALTH_PROBLEMS = {
     status: 409,
     en: 'Nothing has changed. Change a value or choose the corrected file.',
     hi: 'कुछ भी नहीं बदला है। कोई नतीजा बदलें या सुधारी हुई फ़ाइल चुनें।',
-    te: 'ఏమీ మారలేదు. ఏదైనా ఫలితం మార్చండి లేదా సవరించిన ఫైల్ ఎంచుకోండి.',
+    te: 'ఏమీ మారలేదు. ఏదైనా ఫలితం మార్చండి లేదా సరిచేసిన ఫైల్ ఎంచుకోండి.',
   },
   report_outdated: {
     status: 409,
@@ -83,7 +83,7 @@ export const HEALTH_PROBLEMS = {
     status: 404,
     en: 'The lab withdrew this report. Please disregard it.',
     hi: 'लैब ने यह रिपोर्ट वापस ले ली है। कृपया इसे न मानें।',
-    te: 'ల్యాబ్ ఈ రిపోర్ట్‌ను వెనక్కి తీసుకుంది. దయచేసి దీన్ని పరిగణించవద్దు.',
+    te: 'ల్యాబ్ ఈ రిపోర్ట్‌ను వెనక్కి తీసుకుంది. దయచేసి దీన్ని పట్టించుకోవద్దు.',
   },
   critical_result_withdrawn: {
     status: 404,
@@ -95,7 +95,7 @@ export const HEALTH_PROBLEMS = {
     status: 409,
     en: 'The published report marks this value as critical. Correct the report instead.',
     hi: 'भेजी गई रिपोर्ट में यह नतीजा गंभीर बताया गया है। इसके लिए रिपोर्ट में सुधार करें।',
-    te: 'పంపిన రిపోర్ట్‌లో ఈ ఫలితం తీవ్రమైనదిగా ఉంది. దీని కోసం రిపోర్ట్‌ను సవరించండి.',
+    te: 'పంపిన రిపోర్ట్‌లో ఈ ఫలితం తీవ్రమైనదిగా ఉంది. దీని కోసం రిపోర్ట్‌ను సరిచేయండి.',
   },
 } satisfies ProblemTable;
 
@@ -103,7 +103,7 @@ export const HEALTH_FIELD_ERRORS = {
   too_many_rows: {
     en: 'A report can have up to 500 results. Remove some; the file keeps them all.',
     hi: 'एक रिपोर्ट में ज़्यादा से ज़्यादा 500 नतीजे हो सकते हैं। कुछ हटा दें; फ़ाइल में सब रहेंगे।',
-    te: 'ఒక రిపోర్ట్‌లో గరిష్ఠంగా 500 ఫలితాలు ఉండవచ్చు. కొన్ని తీసేయండి; ఫైల్‌లో అన్నీ ఉంటాయి.',
+    te: 'ఒక రిపోర్ట్‌లో 500 ఫలితాల వరకే ఉండవచ్చు. కొన్ని తీసేయండి; ఫైల్‌లో అన్నీ ఉంటాయి.',
   },
   rows_need_lab_report: {
     en: 'Only a lab report can have results.',

@@ -32,7 +32,7 @@ export const MEDICATION_FIELD_ERRORS = {
   },
   course_ends_before_start: {
     en: 'The last day cannot be before the first day.',
-    hi: 'आख़िरी दिन पहले दिन से पहले नहीं हो सकता।',
+    hi: 'आखिरी दिन पहले दिन से पहले नहीं हो सकता।',
     te: 'చివరి రోజు మొదటి రోజు కంటే ముందు ఉండకూడదు.',
   },
   duplicate_medication: {

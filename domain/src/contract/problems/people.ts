@@ -10,13 +10,13 @@ export const PEOPLE_PROBLEMS = {
   otp_expired: {
     status: 401,
     en: 'That code has expired. Ask for a new one.',
-    hi: 'इस कोड का समय ख़त्म हो गया। नया कोड मँगाएँ।',
+    hi: 'इस कोड का समय खत्म हो गया। नया कोड मँगाएँ।',
     te: 'ఈ కోడ్ గడువు ముగిసింది. కొత్త కోడ్ అడగండి.',
   },
   code_locked: {
     status: 429,
     en: 'Too many wrong codes. Wait up to 15 minutes, then ask for a new one.',
-    hi: 'बहुत बार ग़लत कोड डाला गया। 15 मिनट तक रुकें, फिर नया कोड मँगाएँ।',
+    hi: 'बहुत बार गलत कोड डाला गया। 15 मिनट तक रुकें, फिर नया कोड मँगाएँ।',
     te: 'చాలాసార్లు తప్పు కోడ్ ఇచ్చారు. 15 నిమిషాల వరకు ఆగి, కొత్త కోడ్ అడగండి.',
   },
   sms_unavailable: {
@@ -28,7 +28,7 @@ export const PEOPLE_PROBLEMS = {
   profile_required: {
     status: 403,
     en: 'Tell us your name and date of birth first.',
-    hi: 'पहले अपना नाम और जन्म की तारीख़ बताएँ।',
+    hi: 'पहले अपना नाम और जन्म की तारीख बताएँ।',
     te: 'ముందుగా మీ పేరు, పుట్టిన తేదీ చెప్పండి.',
   },
   profile_exists: {
@@ -40,12 +40,12 @@ export const PEOPLE_PROBLEMS = {
   patient_match_found: {
     status: 409,
     en: 'Somebody with this number and date of birth is already on Kushalam. Is this you?',
-    hi: 'इस नंबर और जन्म की तारीख़ से कोई पहले से कुशलम पर है। क्या ये आप हैं?',
+    hi: 'इस नंबर और जन्म की तारीख से कोई पहले से कुशलम पर है। क्या ये आप हैं?',
     te: 'ఈ నంబర్, పుట్టిన తేదీతో ఒకరు ఇప్పటికే కుశలంలో ఉన్నారు. అది మీరేనా?',
   },
   provider_not_verified: {
     status: 403,
-    en: 'Your account is not verified. Contact Kushalam operations.',
+    en: 'Your account is not verified. Contact the Kushalam team.',
     hi: 'आपका खाता वेरिफ़ाई नहीं है। कुशलम की टीम से संपर्क करें।',
     te: 'మీ ఖాతా వెరిఫై కాలేదు. కుశలం బృందాన్ని సంప్రదించండి.',
   },
@@ -70,7 +70,7 @@ export const PEOPLE_PROBLEMS = {
   consent_code_expired: {
     status: 422,
     en: 'That code has expired. Ask for consent again to send a new one.',
-    hi: 'इस कोड का समय ख़त्म हो गया। नया कोड भेजने के लिए फिर से सहमति माँगें।',
+    hi: 'इस कोड का समय खत्म हो गया। नया कोड भेजने के लिए फिर से सहमति माँगें।',
     te: 'ఈ కోడ్ గడువు ముగిసింది. కొత్తది పంపడానికి మళ్లీ అనుమతి అడగండి.',
   },
   consent_needs_phone: {
@@ -82,8 +82,8 @@ export const PEOPLE_PROBLEMS = {
   consent_dob_mismatch: {
     status: 409,
     en: 'This request is for somebody with another date of birth, so it cannot be approved as your own.',
-    hi: 'यह अनुरोध किसी दूसरी जन्म तारीख़ वाले व्यक्ति के लिए है, इसलिए इसे अपने लिए मंज़ूर नहीं कर सकते।',
-    te: 'ఈ అభ్యర్థన వేరే పుట్టిన తేదీ ఉన్నవారి కోసం, కాబట్టి దీన్ని మీదిగా ఆమోదించలేరు.',
+    hi: 'यह अनुरोध किसी दूसरी जन्म तारीख वाले व्यक्ति के लिए है, इसलिए इसे अपने लिए मंज़ूर नहीं कर सकते।',
+    te: 'ఈ రిక్వెస్ట్ వేరే పుట్టిన తేదీ ఉన్నవారి కోసం, కాబట్టి దీన్ని మీదిగా ఆమోదించలేరు.',
   },
   member_exists: {
     status: 409,
@@ -95,30 +95,30 @@ export const PEOPLE_PROBLEMS = {
     status: 409,
     en: 'A family can have up to 20 people.',
     hi: 'एक परिवार में ज़्यादा से ज़्यादा 20 लोग हो सकते हैं।',
-    te: 'ఒక కుటుంబంలో గరిష్ఠంగా 20 మంది ఉండవచ్చు.',
+    te: 'ఒక కుటుంబంలో 20 మంది వరకే ఉండవచ్చు.',
   },
   address_limit_reached: {
     status: 409,
     en: 'You can save up to 20 addresses. Delete one first.',
     hi: 'ज़्यादा से ज़्यादा 20 पते सेव कर सकते हैं। पहले एक हटाएँ।',
-    te: 'గరిష్ఠంగా 20 చిరునామాలు సేవ్ చేయవచ్చు. ముందుగా ఒకటి తొలగించండి.',
+    te: '20 చిరునామాల వరకే సేవ్ చేయవచ్చు. ముందుగా ఒకటి తొలగించండి.',
   },
   dob_required: {
     status: 403,
     en: 'This account has not been used for a while. Give your date of birth to sign in.',
-    hi: 'यह खाता काफ़ी समय से इस्तेमाल नहीं हुआ। साइन इन के लिए अपनी जन्म की तारीख़ बताएँ।',
+    hi: 'यह खाता काफ़ी समय से इस्तेमाल नहीं हुआ। साइन इन के लिए अपनी जन्म की तारीख बताएँ।',
     te: 'ఈ ఖాతాను చాలా కాలంగా వాడలేదు. సైన్ ఇన్ చేయడానికి మీ పుట్టిన తేదీ చెప్పండి.',
   },
   dob_wrong: {
     status: 403,
     en: 'That is not the date of birth on this account. If this number is new to you, contact us.',
-    hi: 'इस खाते में जन्म की तारीख़ यह नहीं है। अगर यह नंबर आपको नया मिला है, तो हमसे संपर्क करें।',
+    hi: 'इस खाते में जन्म की तारीख यह नहीं है। अगर यह नंबर आपको नया मिला है, तो हमसे संपर्क करें।',
     te: 'ఈ ఖాతాలోని పుట్టిన తేదీ ఇది కాదు. ఈ నంబర్ మీకు కొత్తగా వచ్చి ఉంటే మమ్మల్ని సంప్రదించండి.',
   },
   dob_attempts_exhausted: {
     status: 429,
     en: 'Too many dates of birth were tried with this number. Contact us, and we will help.',
-    hi: 'इस नंबर के साथ बहुत सारी जन्म तारीख़ें आज़माई जा चुकी हैं। हमसे संपर्क करें, हम मदद करेंगे।',
+    hi: 'इस नंबर के साथ बहुत सारी जन्म तारीखें आज़माई जा चुकी हैं। हमसे संपर्क करें, हम मदद करेंगे।',
     te: 'ఈ నంబర్‌తో చాలా పుట్టిన తేదీలు ప్రయత్నించారు. మమ్మల్ని సంప్రదించండి, సాయం చేస్తాం.',
   },
   member_has_live_booking: {
@@ -130,8 +130,8 @@ export const PEOPLE_PROBLEMS = {
   member_is_self: {
     status: 409,
     en: 'You cannot remove yourself. To leave Kushalam, delete your account in Settings.',
-    hi: 'आप ख़ुद को नहीं हटा सकते। कुशलम छोड़ने के लिए सेटिंग में जाकर खाता मिटाएँ।',
-    te: 'మిమ్మల్ని మీరు తీసివేయలేరు. కుశలం వదిలేయాలంటే సెట్టింగ్స్‌లో ఖాతాను తొలగించండి.',
+    hi: 'आप खुद को नहीं हटा सकते। कुशलम छोड़ने के लिए सेटिंग में जाकर खाता मिटाएँ।',
+    te: 'మిమ్మల్ని మీరు తీసేయలేరు. కుశలం వదిలేయాలంటే సెట్టింగ్స్‌లో ఖాతాను తొలగించండి.',
   },
   abha_unknown: {
     status: 422,
@@ -148,13 +148,13 @@ export const PEOPLE_PROBLEMS = {
   abha_otp_expired: {
     status: 422,
     en: 'That OTP has expired. Ask for a new one.',
-    hi: 'इस OTP का समय ख़त्म हो गया। नया OTP मँगाएँ।',
+    hi: 'इस OTP का समय खत्म हो गया। नया OTP मँगाएँ।',
     te: 'ఈ OTP గడువు ముగిసింది. కొత్తది అడగండి.',
   },
   abha_locked: {
     status: 429,
     en: 'This ABHA is locked after too many wrong OTPs. Try again in 30 minutes.',
-    hi: 'कई बार ग़लत OTP डालने से यह ABHA लॉक हो गया है। 30 मिनट बाद फिर से कोशिश करें।',
+    hi: 'कई बार गलत OTP डालने से यह ABHA लॉक हो गया है। 30 मिनट बाद फिर से कोशिश करें।',
     te: 'చాలాసార్లు తప్పు OTP ఇవ్వడంతో ఈ ABHA లాక్ అయింది. 30 నిమిషాల తర్వాత ప్రయత్నించండి.',
   },
   abha_unavailable: {
@@ -173,7 +173,7 @@ export const PEOPLE_FIELD_ERRORS = {
   },
   own_phone: {
     en: 'That is your own number. If they share your phone, leave this empty and they can agree in person.',
-    hi: 'यह आपका ही नंबर है। अगर वे आपका फ़ोन इस्तेमाल करते हैं तो इसे ख़ाली छोड़ें, वे आपके सामने सहमति दे सकते हैं।',
+    hi: 'यह आपका ही नंबर है। अगर वे आपका फ़ोन इस्तेमाल करते हैं तो इसे खाली छोड़ें, वे आपके सामने सहमति दे सकते हैं।',
     te: 'ఇది మీ నంబరే. వారు మీ ఫోనే వాడితే దీన్ని ఖాళీగా వదిలేయండి, వారు స్వయంగా అనుమతి ఇవ్వవచ్చు.',
   },
   phone_locked: {
@@ -193,7 +193,7 @@ export const PEOPLE_FIELD_ERRORS = {
   },
   detail_locked: {
     en: 'Only they, or the Kushalam team, can change this now.',
-    hi: 'अब इसे सिर्फ़ वे ख़ुद या कुशलम की टीम बदल सकती है।',
+    hi: 'अब इसे सिर्फ़ वे खुद या कुशलम की टीम बदल सकती है।',
     te: 'ఇప్పుడు దీన్ని వారు లేదా కుశలం బృందం మాత్రమే మార్చగలరు.',
   },
   invalid_abha_number: {
@@ -203,7 +203,7 @@ export const PEOPLE_FIELD_ERRORS = {
   },
   invalid_abha_address: {
     en: 'An ABHA address has 4 to 32 letters, digits, dots or underscores, then @abdm.',
-    hi: 'ABHA पते में 4 से 32 अंग्रेज़ी अक्षर, अंक, बिंदु या _ होते हैं, और आख़िर में @abdm।',
+    hi: 'ABHA पते में 4 से 32 अंग्रेज़ी अक्षर, अंक, बिंदु या _ होते हैं, और आखिर में @abdm।',
     te: 'ABHA చిరునామాలో 4 నుంచి 32 ఇంగ్లీష్ అక్షరాలు, అంకెలు, చుక్కలు లేదా _ ఉండి, చివర @abdm ఉంటుంది.',
   },
 } satisfies FieldErrorTable;

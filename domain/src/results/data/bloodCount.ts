@@ -10,7 +10,7 @@ export const BLOOD_COUNT_ANALYTES: Analyte[] = [
     description: {
       en: 'The protein in red blood cells that carries oxygen around the body.',
       hi: 'लाल रक्त कोशिकाओं का वह प्रोटीन जो पूरे शरीर में ऑक्सीजन पहुँचाता है।',
-      te: 'శరీరమంతా ఆక్సిజన్‌ను చేరవేసే ఎర్ర రక్త కణాల్లోని ప్రోటీన్.',
+      te: 'శరీరమంతా ఆక్సిజన్‌ను చేరవేసే ఎర్ర రక్త కణాల్లోని ప్రొటీన్.',
     },
     unit: 'g/dL',
     ucum: 'g/dL',
@@ -317,7 +317,7 @@ export const BLOOD_COUNT_ANALYTES: Analyte[] = [
     name: {en: 'ESR', hi: 'ESR', te: 'ESR'},
     description: {
       en: 'How fast red cells settle in a tube, a general marker of inflammation.',
-      hi: 'लाल कोशिकाएँ नली में कितनी जल्दी नीचे बैठती हैं, जो सूजन का एक आम संकेतक है।',
+      hi: 'लाल कोशिकाएँ नली में कितनी जल्दी नीचे बैठती हैं, जो सूजन का एक आम संकेत है।',
       te: 'ఎర్ర కణాలు గొట్టంలో ఎంత వేగంగా కిందకు చేరతాయో చూపే, వాపుకు సంబంధించిన సూచిక.',
     },
     unit: 'mm/h',

@@ -30,7 +30,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'Sugar in the blood after 8 to 12 hours without food.',
       hi: '8 से 12 घंटे कुछ न खाने के बाद खून में शुगर की मात्रा।',
-      te: '8 నుంచి 12 గంటలు ఏమీ తినకుండా ఉన్నాక రక్తంలో ఉండే చక్కెర.',
+      te: '8 నుంచి 12 గంటలు ఏమీ తినకుండా ఉన్నాక రక్తంలో ఉండే షుగర్.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -56,7 +56,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'Sugar in the blood two hours after starting a meal.',
       hi: 'खाना शुरू करने के दो घंटे बाद खून में शुगर की मात्रा।',
-      te: 'భోజనం మొదలుపెట్టిన రెండు గంటల తర్వాత రక్తంలో ఉండే చక్కెర.',
+      te: 'భోజనం మొదలుపెట్టిన రెండు గంటల తర్వాత రక్తంలో ఉండే షుగర్.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -84,7 +84,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'Sugar in the blood at the time of the sample, whenever the last meal was.',
       hi: 'सैंपल के समय खून में शुगर की मात्रा, चाहे खाना कभी भी खाया हो।',
-      te: 'ఎప్పుడు తిన్నా సరే, శాంపిల్ తీసిన సమయంలో రక్తంలో ఉన్న చక్కెర.',
+      te: 'ఎప్పుడు తిన్నా సరే, శాంపిల్ తీసిన సమయంలో రక్తంలో ఉన్న షుగర్.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -102,7 +102,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     },
     description: {
       en: 'The HbA1c result restated in the units of an everyday sugar test.',
-      hi: 'HbA1c का नतीजा, रोज़ की शुगर जाँच की इकाई में।',
+      hi: 'HbA1c का नतीजा, रोज़ की शुगर जाँच की यूनिट में।',
       te: 'HbA1c ఫలితాన్ని రోజువారీ షుగర్ పరీక్ష కొలతలో చూపుతుంది.',
     },
     unit: 'mg/dL',
@@ -153,7 +153,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'Cholesterol that is being carried from the body back to the liver.',
       hi: 'शरीर से वापस लिवर की ओर जाने वाला कोलेस्ट्रॉल।',
-      te: 'శరీరం నుంచి తిరిగి కాలేయానికి వెళ్లే కొలెస్ట్రాల్.',
+      te: 'శరీరం నుంచి తిరిగి లివర్‌కు వెళ్లే కొలెస్ట్రాల్.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -175,7 +175,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'Cholesterol that is being carried from the liver to the body; a doctor may set a personal target.',
       hi: 'लिवर से शरीर की ओर जाने वाला कोलेस्ट्रॉल; डॉक्टर आपके लिए अलग लक्ष्य तय कर सकते हैं।',
-      te: 'కాలేయం నుంచి శరీరానికి వెళ్లే కొలెస్ట్రాల్; డాక్టర్ మీకు ప్రత్యేక లక్ష్యం చెప్పవచ్చు.',
+      te: 'లివర్ నుంచి శరీరానికి వెళ్లే కొలెస్ట్రాల్; డాక్టర్ మీకు ప్రత్యేక లక్ష్యం చెప్పవచ్చు.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -252,7 +252,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The yellow substance left when old red cells break down, which the liver clears.',
       hi: 'पुरानी लाल कोशिकाओं के टूटने से बना पीला पदार्थ, जिसे लिवर साफ़ करता है।',
-      te: 'పాత ఎర్ర కణాలు విడిపోయినప్పుడు ఏర్పడి, కాలేయం తొలగించే పసుపు పదార్థం.',
+      te: 'పాత ఎర్ర కణాలు విడిపోయినప్పుడు ఏర్పడి, లివర్ తొలగించే పసుపు పదార్థం.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -267,7 +267,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The part of bilirubin that the liver has already processed.',
       hi: 'बिलीरुबिन का वह हिस्सा जिस पर लिवर काम कर चुका है।',
-      te: 'బిలిరుబిన్‌లో కాలేయం ఇప్పటికే శుద్ధి చేసిన భాగం.',
+      te: 'బిలిరుబిన్‌లో లివర్ ఇప్పటికే శుద్ధి చేసిన భాగం.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -290,7 +290,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The part of bilirubin that the liver has yet to process.',
       hi: 'बिलीरुबिन का वह हिस्सा जिस पर लिवर को अभी काम करना है।',
-      te: 'బిలిరుబిన్‌లో కాలేయం ఇంకా శుద్ధి చేయని భాగం.',
+      te: 'బిలిరుబిన్‌లో లివర్ ఇంకా శుద్ధి చేయని భాగం.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -305,7 +305,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The blood level of an enzyme that is found mostly in the liver.',
       hi: 'मुख्य रूप से लिवर में पाए जाने वाले एक एंज़ाइम की खून में मात्रा।',
-      te: 'ఎక్కువగా కాలేయంలో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
+      te: 'ఎక్కువగా లివర్‌లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
     },
     unit: 'U/L',
     ucum: 'U/L',
@@ -324,7 +324,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The blood level of an enzyme that is found in the liver, heart and muscles.',
       hi: 'लिवर, दिल और मांसपेशियों में पाए जाने वाले एक एंज़ाइम की खून में मात्रा।',
-      te: 'కాలేయం, గుండె, కండరాల్లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
+      te: 'లివర్, గుండె, కండరాల్లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
     },
     unit: 'U/L',
     ucum: 'U/L',
@@ -347,7 +347,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The blood level of an enzyme that is found in the liver and bones.',
       hi: 'लिवर और हड्डियों में पाए जाने वाले एक एंज़ाइम की खून में मात्रा।',
-      te: 'కాలేయం, ఎముకల్లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
+      te: 'లివర్, ఎముకల్లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
     },
     unit: 'U/L',
     ucum: 'U/L',
@@ -361,7 +361,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The blood level of an enzyme that is found in the liver and bile ducts.',
       hi: 'लिवर और पित्त की नलियों में पाए जाने वाले एक एंज़ाइम की खून में मात्रा।',
-      te: 'కాలేయం, పిత్త నాళాల్లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
+      te: 'లివర్, పిత్త నాళాల్లో ఉండే ఒక ఎంజైమ్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
     },
     unit: 'U/L',
     ucum: 'U/L',
@@ -376,11 +376,11 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     code: '2885-2',
     panel: 'liver',
     specimen: 'blood',
-    name: {en: 'Total protein', hi: 'कुल प्रोटीन', te: 'మొత్తం ప్రోటీన్'},
+    name: {en: 'Total protein', hi: 'कुल प्रोटीन', te: 'మొత్తం ప్రొటీన్'},
     description: {
       en: 'All the protein in the liquid part of the blood: albumin and globulin together.',
       hi: 'खून के तरल हिस्से का पूरा प्रोटीन: एल्ब्यूमिन और ग्लोब्युलिन मिलाकर।',
-      te: 'రక్తంలోని ద్రవ భాగంలో ఉన్న ప్రోటీన్ అంతా: ఆల్బుమిన్, గ్లోబ్యులిన్ కలిపి.',
+      te: 'రక్తంలోని ద్రవ భాగంలో ఉన్న ప్రొటీన్ అంతా: ఆల్బుమిన్, గ్లోబ్యులిన్ కలిపి.',
     },
     unit: 'g/dL',
     ucum: 'g/dL',
@@ -394,7 +394,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The main protein in the blood, which the liver makes.',
       hi: 'खून का मुख्य प्रोटीन, जिसे लिवर बनाता है।',
-      te: 'కాలేయం తయారుచేసే, రక్తంలోని ప్రధాన ప్రోటీన్.',
+      te: 'లివర్ తయారుచేసే, రక్తంలోని ప్రధాన ప్రొటీన్.',
     },
     unit: 'g/dL',
     ucum: 'g/dL',
@@ -408,7 +408,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'A group of blood proteins that includes the antibodies.',
       hi: 'खून के प्रोटीनों का एक समूह, जिसमें एंटीबॉडी भी शामिल हैं।',
-      te: 'యాంటీబాడీలతో సహా రక్తంలో ఉండే ప్రోటీన్ల సమూహం.',
+      te: 'యాంటీబాడీలతో సహా రక్తంలో ఉండే ప్రొటీన్ల సమూహం.',
     },
     unit: 'g/dL',
     ucum: 'g/dL',
@@ -451,7 +451,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'A waste product of protein that the kidneys filter from the blood.',
       hi: 'प्रोटीन से बना बेकार पदार्थ, जिसे किडनी खून से छानती है।',
-      te: 'ప్రోటీన్ నుంచి వచ్చి, కిడ్నీలు రక్తం నుంచి వడపోసే వ్యర్థ పదార్థం.',
+      te: 'ప్రొటీన్ నుంచి వచ్చి, కిడ్నీలు రక్తం నుంచి వడపోసే వ్యర్థ పదార్థం.',
     },
     unit: 'mg/dL',
     ucum: 'mg/dL',
@@ -518,7 +518,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     name: {en: 'Sodium', hi: 'सोडियम', te: 'సోడియం'},
     description: {
       en: "A salt in the blood that controls the body's balance of water.",
-      hi: 'खून का एक लवण, जो शरीर में पानी का संतुलन रखता है।',
+      hi: 'खून में घुला एक तरह का नमक, जो शरीर में पानी का संतुलन रखता है।',
       te: 'శరీరంలో నీటి సమతుల్యతను నియంత్రించే రక్తంలోని లవణం.',
     },
     unit: 'mmol/L',
@@ -533,7 +533,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     name: {en: 'Potassium', hi: 'पोटैशियम', te: 'పొటాషియం'},
     description: {
       en: 'A salt in the blood that the heart, muscles and nerves need to work.',
-      hi: 'खून का एक लवण, जो दिल, मांसपेशियों और नसों के काम के लिए ज़रूरी है।',
+      hi: 'खून में घुला एक तरह का नमक, जो दिल, मांसपेशियों और नसों के काम के लिए ज़रूरी है।',
       te: 'గుండె, కండరాలు, నరాలు పనిచేయడానికి అవసరమైన రక్తంలోని లవణం.',
     },
     unit: 'mmol/L',
@@ -548,7 +548,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     name: {en: 'Chloride', hi: 'क्लोराइड', te: 'క్లోరైడ్'},
     description: {
       en: 'A salt in the blood that helps to balance fluids and acidity.',
-      hi: 'खून का एक लवण, जो तरल और अम्ल का संतुलन रखने में मदद करता है।',
+      hi: 'खून में घुला एक तरह का नमक, जो पानी और एसिड का संतुलन रखने में मदद करता है।',
       te: 'ద్రవాలు, ఆమ్లత సమతుల్యతకు సాయపడే రక్తంలోని లవణం.',
     },
     unit: 'mmol/L',
@@ -609,7 +609,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'The iron moving through the blood, from which haemoglobin is made.',
       hi: 'खून में मौजूद आयरन, जिससे हीमोग्लोबिन बनता है।',
-      te: 'హిమోగ్లోబిన్ తయారీకి ఉపయోగపడే, రక్తంలో ఉన్న ఇనుము.',
+      te: 'హిమోగ్లోబిన్ తయారీకి ఉపయోగపడే, రక్తంలో ఉన్న ఐరన్.',
     },
     unit: 'µg/dL',
     ucum: 'ug/dL',
@@ -624,7 +624,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: 'How much iron the blood is able to carry.',
       hi: 'खून कुल कितना आयरन ले जा सकता है।',
-      te: 'రక్తం మొత్తం ఎంత ఇనుమును మోయగలదో చూపుతుంది.',
+      te: 'రక్తం మొత్తం ఎంత ఐరన్‌ను మోయగలదో చూపుతుంది.',
     },
     unit: 'µg/dL',
     ucum: 'ug/dL',
@@ -643,7 +643,7 @@ export const CHEMISTRY_ANALYTES: Analyte[] = [
     description: {
       en: "The share of the blood's capacity to carry iron that is in use.",
       hi: 'खून की आयरन ले जाने की क्षमता का कितना हिस्सा काम में है।',
-      te: 'రక్తం ఇనుమును మోసే సామర్థ్యంలో ఎంత భాగం వాడుకలో ఉందో చూపుతుంది.',
+      te: 'రక్తం ఐరన్‌ను మోసే సామర్థ్యంలో ఎంత భాగం వాడుకలో ఉందో చూపుతుంది.',
     },
     unit: '%',
     ucum: '%',

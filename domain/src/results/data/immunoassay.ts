@@ -9,7 +9,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     description: {
       en: 'The blood level of the protein in which the body stores iron.',
       hi: 'शरीर में आयरन जमा रखने वाले प्रोटीन की खून में मात्रा।',
-      te: 'శరీరంలో ఇనుమును నిల్వచేసే ప్రోటీన్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
+      te: 'శరీరంలో ఐరన్‌ను నిల్వచేసే ప్రొటీన్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
     },
     unit: 'ng/mL',
     ucum: 'ng/mL',
@@ -23,7 +23,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     description: {
       en: 'A protein that the liver releases in response to inflammation.',
       hi: 'सूजन होने पर लिवर से निकलने वाला एक प्रोटीन।',
-      te: 'శరీరంలో వాపుకు స్పందనగా కాలేయం విడుదల చేసే ప్రోటీన్.',
+      te: 'శరీరంలో వాపుకు స్పందనగా లివర్ విడుదల చేసే ప్రొటీన్.',
     },
     unit: 'mg/L',
     ucum: 'mg/L',
@@ -37,7 +37,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     description: {
       en: 'Very small amounts of CRP, a protein released in response to inflammation.',
       hi: 'सूजन होने पर निकलने वाले प्रोटीन CRP की बहुत छोटी मात्रा की माप।',
-      te: 'వాపుకు స్పందనగా విడుదలయ్యే CRP ప్రోటీన్‌ను అతి తక్కువ మోతాదులోనూ కొలుస్తుంది.',
+      te: 'వాపుకు స్పందనగా విడుదలయ్యే CRP ప్రొటీన్‌ను అతి తక్కువ మోతాదులోనూ కొలుస్తుంది.',
     },
     unit: 'mg/L',
     ucum: 'mg/L',
@@ -57,7 +57,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     name: {en: 'TSH', hi: 'TSH', te: 'TSH'},
     description: {
       en: 'The hormone that tells the thyroid gland how much to work.',
-      hi: 'वह हार्मोन जो थायरॉइड ग्रंथि को बताता है कि कितना काम करना है।',
+      hi: 'वह हॉर्मोन जो थायरॉइड ग्रंथि को बताता है कि कितना काम करना है।',
       te: 'థైరాయిడ్ గ్రంథి ఎంత పనిచేయాలో చెప్పే హార్మోన్.',
     },
     unit: 'mIU/L',
@@ -77,7 +77,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     name: {en: 'Total T3', hi: 'कुल T3', te: 'మొత్తం T3'},
     description: {
       en: 'All the T3, the active thyroid hormone, in the blood.',
-      hi: 'खून में सक्रिय थायरॉइड हार्मोन T3 की कुल मात्रा।',
+      hi: 'खून में सक्रिय थायरॉइड हॉर्मोन T3 की कुल मात्रा।',
       te: 'రక్తంలో ఉన్న చురుకైన థైరాయిడ్ హార్మోన్ T3 మొత్తం.',
     },
     unit: 'ng/dL',
@@ -92,7 +92,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     name: {en: 'Total T4', hi: 'कुल T4', te: 'మొత్తం T4'},
     description: {
       en: 'All the T4, the main hormone of the thyroid, in the blood.',
-      hi: 'खून में थायरॉइड के मुख्य हार्मोन T4 की कुल मात्रा।',
+      hi: 'खून में थायरॉइड के मुख्य हॉर्मोन T4 की कुल मात्रा।',
       te: 'రక్తంలో ఉన్న ప్రధాన థైరాయిడ్ హార్మోన్ T4 మొత్తం.',
     },
     unit: 'µg/dL',
@@ -107,7 +107,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     name: {en: 'Free T3', hi: 'फ़्री T3', te: 'ఫ్రీ T3'},
     description: {
       en: 'The part of the thyroid hormone T3 that is free for the body to use.',
-      hi: 'थायरॉइड हार्मोन T3 का वह हिस्सा जिसे शरीर सीधे इस्तेमाल कर सकता है।',
+      hi: 'थायरॉइड हॉर्मोन T3 का वह हिस्सा जिसे शरीर सीधे इस्तेमाल कर सकता है।',
       te: 'థైరాయిడ్ హార్మోన్ T3లో శరీరం నేరుగా వాడుకోగల భాగం.',
     },
     unit: 'pg/mL',
@@ -122,7 +122,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     name: {en: 'Free T4', hi: 'फ़्री T4', te: 'ఫ్రీ T4'},
     description: {
       en: 'The part of the thyroid hormone T4 that is free for the body to use.',
-      hi: 'थायरॉइड हार्मोन T4 का वह हिस्सा जिसे शरीर सीधे इस्तेमाल कर सकता है।',
+      hi: 'थायरॉइड हॉर्मोन T4 का वह हिस्सा जिसे शरीर सीधे इस्तेमाल कर सकता है।',
       te: 'థైరాయిడ్ హార్మోన్ T4లో శరీరం నేరుగా వాడుకోగల భాగం.',
     },
     unit: 'ng/dL',
@@ -197,7 +197,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     description: {
       en: 'The blood level of a protein that the prostate gland makes.',
       hi: 'प्रोस्टेट ग्रंथि में बनने वाले एक प्रोटीन की खून में मात्रा।',
-      te: 'ప్రోస్టేట్ గ్రంథి తయారుచేసే ప్రోటీన్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
+      te: 'ప్రోస్టేట్ గ్రంథి తయారుచేసే ప్రొటీన్ రక్తంలో ఎంత ఉందో చూపుతుంది.',
     },
     unit: 'ng/mL',
     ucum: 'ng/mL',
@@ -215,7 +215,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     description: {
       en: 'Looks in the blood for a protein of the dengue virus.',
       hi: 'खून में डेंगू वायरस के एक प्रोटीन की जाँच।',
-      te: 'రక్తంలో డెంగ్యూ వైరస్ ప్రోటీన్ కోసం చేసే పరీక్ష.',
+      te: 'రక్తంలో డెంగ్యూ వైరస్ ప్రొటీన్ కోసం చేసే పరీక్ష.',
     },
     unit: '',
     ucum: '',
@@ -235,7 +235,7 @@ export const IMMUNOASSAY_ANALYTES: Analyte[] = [
     description: {
       en: 'Looks in the blood for a protein of the hepatitis B virus.',
       hi: 'खून में हेपेटाइटिस B वायरस के एक प्रोटीन की जाँच।',
-      te: 'రక్తంలో హెపటైటిస్ B వైరస్ ప్రోటీన్ కోసం చేసే పరీక్ష.',
+      te: 'రక్తంలో హెపటైటిస్ B వైరస్ ప్రొటీన్ కోసం చేసే పరీక్ష.',
     },
     unit: '',
     ucum: '',

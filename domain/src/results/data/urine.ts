@@ -8,7 +8,7 @@ export const URINE_ANALYTES: Analyte[] = [
     name: {en: 'Urine pH', hi: 'पेशाब का pH', te: 'మూత్రం pH'},
     description: {
       en: 'How acidic or alkaline the urine is.',
-      hi: 'पेशाब कितना अम्लीय या क्षारीय है।',
+      hi: 'पेशाब में एसिड कितना कम या ज़्यादा है।',
       te: 'మూత్రం ఎంత ఆమ్లంగా లేదా క్షారంగా ఉందో చూపుతుంది.',
     },
     unit: '',
@@ -37,11 +37,11 @@ export const URINE_ANALYTES: Analyte[] = [
     code: '2887-8',
     panel: 'urine',
     specimen: 'urine',
-    name: {en: 'Urine protein', hi: 'पेशाब में प्रोटीन', te: 'మూత్రంలో ప్రోటీన్'},
+    name: {en: 'Urine protein', hi: 'पेशाब में प्रोटीन', te: 'మూత్రంలో ప్రొటీన్'},
     description: {
       en: 'Looks for protein in the urine with a test strip.',
       hi: 'स्ट्रिप से पेशाब में प्रोटीन की जाँच।',
-      te: 'స్ట్రిప్‌తో మూత్రంలో ప్రోటీన్ కోసం చేసే పరీక్ష.',
+      te: 'స్ట్రిప్‌తో మూత్రంలో ప్రొటీన్ కోసం చేసే పరీక్ష.',
     },
     unit: '',
     ucum: '',
@@ -55,7 +55,7 @@ export const URINE_ANALYTES: Analyte[] = [
     description: {
       en: 'Looks for sugar in the urine with a test strip.',
       hi: 'स्ट्रिप से पेशाब में शुगर की जाँच।',
-      te: 'స్ట్రిప్‌తో మూత్రంలో చక్కెర కోసం చేసే పరీక్ష.',
+      te: 'స్ట్రిప్‌తో మూత్రంలో షుగర్ కోసం చేసే పరీక్ష.',
     },
     unit: '',
     ucum: '',
@@ -119,7 +119,7 @@ export const URINE_ANALYTES: Analyte[] = [
     description: {
       en: 'How much of the protein albumin the kidneys let into the urine.',
       hi: 'किडनी कितना एल्ब्यूमिन प्रोटीन पेशाब में जाने देती है।',
-      te: 'కిడ్నీలు ఎంత ఆల్బుమిన్ ప్రోటీన్‌ను మూత్రంలోకి వదులుతున్నాయో చూపుతుంది.',
+      te: 'కిడ్నీలు ఎంత ఆల్బుమిన్ ప్రొటీన్‌ను మూత్రంలోకి వదులుతున్నాయో చూపుతుంది.',
     },
     unit: 'mg/g',
     ucum: 'mg/g',

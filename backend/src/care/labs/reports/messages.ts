@@ -58,8 +58,8 @@ export const reportCorrectedNotice: NoticeTemplate<Variables> = {
     body: `${labName} ने ${testNames} की रिपोर्ट सुधारी है। बदलाव देखें, और पुरानी रिपोर्ट देख चुके डॉक्टर को बताएँ।`,
   }),
   te: ({patientName, testNames, labName}) => ({
-    title: `${patientName} రిపోర్ట్ సవరించారు`,
-    body: `${testNames} రిపోర్ట్‌ను ${labName} సవరించింది. ఏం మారిందో చూసి, పాత రిపోర్ట్ చూసిన డాక్టర్‌కు చెప్పండి.`,
+    title: `${patientName} రిపోర్ట్ సరిచేశారు`,
+    body: `${testNames} రిపోర్ట్‌ను ${labName} సరిచేసింది. ఏం మారిందో చూసి, పాత రిపోర్ట్ చూసిన డాక్టర్‌కు చెప్పండి.`,
   }),
 };
 
@@ -70,7 +70,7 @@ export const reportCorrectedSms: SmsTemplate<'patientName'> = {
   hi: ({patientName}) =>
     `कुशलम: लैब ने ${patientName} की एक रिपोर्ट सुधारी है। कुशलम ऐप में नई रिपोर्ट देखें, और पुरानी रिपोर्ट देख चुके डॉक्टर को बताएँ।`,
   te: ({patientName}) =>
-    `కుశలం: ${patientName} రిపోర్ట్‌ను ల్యాబ్ సవరించింది. కుశలం యాప్‌లో కొత్తది చూసి, పాత రిపోర్ట్ చూసిన డాక్టర్‌కు చెప్పండి.`,
+    `కుశలం: ${patientName} రిపోర్ట్‌ను ల్యాబ్ సరిచేసింది. కుశలం యాప్‌లో కొత్తది చూసి, పాత రిపోర్ట్ చూసిన డాక్టర్‌కు చెప్పండి.`,
 };
 
 export const reportWithdrawnNotice: NoticeTemplate<Variables> = {
@@ -85,7 +85,7 @@ export const reportWithdrawnNotice: NoticeTemplate<Variables> = {
   }),
   te: ({patientName, testNames, labName}) => ({
     title: `${patientName} రిపోర్ట్‌ను వెనక్కి తీసుకున్నారు`,
-    body: `${testNames} రిపోర్ట్‌ను ${labName} వెనక్కి తీసుకుంది. దాన్ని పరిగణించవద్దు; ఎవరికైనా పంపి ఉంటే వారికీ చెప్పండి.`,
+    body: `${testNames} రిపోర్ట్‌ను ${labName} వెనక్కి తీసుకుంది. దాన్ని పట్టించుకోవద్దు; ఎవరికైనా పంపి ఉంటే వారికీ చెప్పండి.`,
   }),
 };
 
@@ -96,5 +96,5 @@ export const reportWithdrawnSms: SmsTemplate<'patientName'> = {
   hi: ({patientName}) =>
     `कुशलम: लैब ने ${patientName} की एक रिपोर्ट वापस ले ली है। उसे न मानें, और जिन्हें वह भेजी हो उन्हें भी बताएँ। जानकारी कुशलम ऐप में है।`,
   te: ({patientName}) =>
-    `కుశలం: ${patientName} రిపోర్ట్ ఒకటి ల్యాబ్ వెనక్కి తీసుకుంది. దాన్ని పరిగణించవద్దు; ఎవరికైనా పంపి ఉంటే వారికీ చెప్పండి. వివరాలు కుశలం యాప్‌లో ఉన్నాయి.`,
+    `కుశలం: ${patientName} రిపోర్ట్ ఒకటి ల్యాబ్ వెనక్కి తీసుకుంది. దాన్ని పట్టించుకోవద్దు; ఎవరికైనా పంపి ఉంటే వారికీ చెప్పండి. వివరాలు కుశలం యాప్‌లో ఉన్నాయి.`,
 };

@@ -12,11 +12,11 @@ export const criticalResultNotice: NoticeTemplate<AlertVariables> = {
   }),
   hi: ({patientName, providerName, providerPhone}) => ({
     title: `ज़रूरी: ${patientName} का एक नतीजा अभी डॉक्टर को दिखाएँ`,
-    body: `${providerName} को ${providerPhone} पर फ़ोन करें। तबीयत ख़राब हो तो 112 पर फ़ोन करें। नतीजा कुशलम ऐप में है।`,
+    body: `${providerName} को ${providerPhone} पर फ़ोन करें। तबीयत खराब हो तो 112 पर फ़ोन करें। नतीजा कुशलम ऐप में है।`,
   }),
   te: ({patientName, providerName, providerPhone}) => ({
     title: `అత్యవసరం: ${patientName} ఫలితం ఒకటి వెంటనే డాక్టర్‌కు చూపించాలి`,
-    body: `${providerPhone} నంబర్‌లో ${providerName}కు ఫోన్ చేయండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి. ఫలితం కుశలం యాప్‌లో ఉంది.`,
+    body: `${providerPhone} నంబర్‌లో ${providerName}‌కు ఫోన్ చేయండి. ఒంట్లో బాగోలేకపోతే 112కు ఫోన్ చేయండి. ఫలితం కుశలం యాప్‌లో ఉంది.`,
   }),
 };
 
@@ -44,11 +44,11 @@ export const criticalWithdrawnNotice: NoticeTemplate<AlertVariables> = {
   }),
   hi: ({patientName, providerName, providerPhone}) => ({
     title: `${providerName} ने ${patientName} के बारे में एक चेतावनी वापस ले ली`,
-    body: `वह ग़लती से भेजी गई थी। सवाल हो तो ${providerName} को ${providerPhone} पर फ़ोन करें।`,
+    body: `वह गलती से भेजी गई थी। सवाल हो तो ${providerName} को ${providerPhone} पर फ़ोन करें।`,
   }),
   te: ({patientName, providerName, providerPhone}) => ({
     title: `${patientName} గురించి పంపిన ఒక హెచ్చరికను ${providerName} వెనక్కి తీసుకున్నారు`,
-    body: `అది పొరపాటున వచ్చింది. సందేహాలుంటే ${providerPhone} నంబర్‌లో ${providerName}కు ఫోన్ చేయండి.`,
+    body: `అది పొరపాటున వచ్చింది. సందేహాలుంటే ${providerPhone} నంబర్‌లో ${providerName}‌కు ఫోన్ చేయండి.`,
   }),
 };
 
@@ -60,10 +60,10 @@ export const criticalCallNotice: NoticeTemplate<'patientName'> = {
   }),
   hi: ({patientName}) => ({
     title: `${patientName} के परिवार को अभी फ़ोन करें`,
-    body: 'किसी ने ज़रूरी नतीजा देखने की पुष्टि नहीं की है। फ़ोन की जानकारी ऐप में दर्ज करें।',
+    body: 'किसी ने गंभीर नतीजा देखने की पुष्टि नहीं की है। फ़ोन की जानकारी ऐप में दर्ज करें।',
   }),
   te: ({patientName}) => ({
     title: `${patientName} కుటుంబానికి వెంటనే ఫోన్ చేయండి`,
-    body: 'అత్యవసర ఫలితం చూసినట్లు ఎవరూ నిర్ధారించలేదు. కాల్ వివరాలు యాప్‌లో నమోదు చేయండి.',
+    body: 'తీవ్రమైన ఫలితం చూసినట్లు ఎవరూ నిర్ధారించలేదు. కాల్ వివరాలు యాప్‌లో నమోదు చేయండి.',
   }),
 };

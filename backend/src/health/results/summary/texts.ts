@@ -54,14 +54,14 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
       test: 'जाँच',
       result: 'नतीजा',
       flag: 'स्तर',
-      range: 'लैब की सीमा',
-      date: 'तारीख़',
+      range: 'लैब की रेंज',
+      date: 'तारीख',
       previous: 'पिछला',
     },
     flags: {
       high: 'ज़्यादा',
       low: 'कम',
-      in_range: 'सीमा में',
+      in_range: 'रेंज में',
       differs: 'अलग',
       not_judged: '–',
     },
@@ -70,11 +70,11 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
     noResults: 'रिकॉर्ड में अभी कोई नतीजा नहीं है।',
     addedByFamily: 'परिवार ने जोड़ा।',
     disclaimer:
-      'तारीख़ें दिन/महीना/साल में हैं। हर नतीजे की तुलना सिर्फ़ उसी लैब की छापी हुई सीमा से की गई है; डैश का मतलब है कि तुलना नहीं हो सकी। यह बीमारी की पहचान नहीं है।',
+      'तारीखें दिन/महीना/साल में हैं। हर नतीजे की तुलना सिर्फ़ उसी लैब की छापी हुई रेंज से की गई है; डैश का मतलब है कि तुलना नहीं हो सकी। यह बीमारी की पहचान नहीं है।',
     formatAge: age => `उम्र ${age}`,
     formatLabs: labNames => `लैब: ${labNames}।`,
     formatOmitted: (resultCount, outsideRangeCount) =>
-      `हाल के बाकी नतीजे, जो ऐप में हैं पर इस पन्ने पर नहीं: ${resultCount} (सीमा से बाहर: ${outsideRangeCount})।`,
+      `हाल के बाकी नतीजे, जो ऐप में हैं पर इस पन्ने पर नहीं: ${resultCount} (रेंज से बाहर: ${outsideRangeCount})।`,
   },
   te: {
     title: 'ఇటీవలి ల్యాబ్ ఫలితాలు',
@@ -82,14 +82,14 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
       test: 'పరీక్ష',
       result: 'ఫలితం',
       flag: 'స్థాయి',
-      range: 'ల్యాబ్ పరిధి',
+      range: 'ల్యాబ్ రేంజ్',
       date: 'తేదీ',
       previous: 'గతంలో',
     },
     flags: {
       high: 'ఎక్కువ',
       low: 'తక్కువ',
-      in_range: 'పరిధిలో',
+      in_range: 'రేంజ్‌లో',
       differs: 'వేరుగా',
       not_judged: '–',
     },
@@ -98,10 +98,10 @@ export const SUMMARY_TEXTS: Record<Language, SummaryTexts> = {
     noResults: 'రికార్డుల్లో ఇంకా ఫలితాలు లేవు.',
     addedByFamily: 'కుటుంబం చేర్చినది.',
     disclaimer:
-      'తేదీలు రోజు/నెల/సంవత్సరం క్రమంలో ఉన్నాయి. ప్రతి ఫలితాన్ని ఆ ల్యాబ్ ముద్రించిన పరిధితో మాత్రమే పోల్చాం; గీత ఉంటే పోల్చలేకపోయామని అర్థం. ఇది వ్యాధి నిర్ధారణ కాదు.',
+      'తేదీలు రోజు/నెల/సంవత్సరం క్రమంలో ఉన్నాయి. ప్రతి ఫలితాన్ని ఆ ల్యాబ్ ముద్రించిన రేంజ్‌తో మాత్రమే పోల్చాం; గీత ఉంటే పోల్చలేకపోయామని అర్థం. ఇది వ్యాధి నిర్ధారణ కాదు.',
     formatAge: age => `వయసు ${age}`,
     formatLabs: labNames => `ల్యాబ్: ${labNames}.`,
     formatOmitted: (resultCount, outsideRangeCount) =>
-      `యాప్‌లో ఉండి ఈ పేజీలో లేని మిగతా ఇటీవలి ఫలితాలు: ${resultCount} (పరిధి దాటినవి: ${outsideRangeCount}).`,
+      `యాప్‌లో ఉండి ఈ పేజీలో లేని మిగతా ఇటీవలి ఫలితాలు: ${resultCount} (రేంజ్ బయట ఉన్నవి: ${outsideRangeCount}).`,
   },
 };
