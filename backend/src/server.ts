@@ -1,5 +1,6 @@
 import {Router} from 'express';
 import type {Adapters} from './adapters';
+import type {ReportReader} from './health/results/reader/reportReader';
 import type {Context} from './platform/context';
 import {createHttpApp} from './platform/http/createHttpApp';
 import {
@@ -31,6 +32,7 @@ export interface RunningServer {
 export async function startServer(
   settings: Settings,
   adapters: Adapters,
+  reportReader?: ReportReader,
 ): Promise<RunningServer> {
   const context = await openContext(settings, adapters);
   const {database, logger} = context;
@@ -38,7 +40,7 @@ export async function startServer(
 
   let monitoring: Monitoring | undefined;
   let isDraining = false;
-  const services = createServices(context);
+  const services = createServices(context, reportReader);
   const router = Router();
   const httpServer = createHttpServer(
     createHttpApp(context, {

@@ -47,8 +47,10 @@ export interface Services extends SocketServerOptions {
   close(): void;
 }
 
-export function createServices(context: Context): Services {
-  const reportReader = createReportReader();
+export function createServices(
+  context: Context,
+  reportReader = createReportReader(),
+): Services {
   const readerContext = {...context, reportReader};
   const bookingContext = {...context, bookingHooks: BOOKING_HOOKS};
   const features = [

@@ -6,6 +6,7 @@ import {
 } from '@kushalam/dev-server/actions/people';
 import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import {expect, test} from 'vitest';
+import {runOpsCommand} from '../bookings/runOpsCommand';
 import {runOps} from '../support/runOps';
 import {setUpServer} from '../support/setUpServer';
 
@@ -65,14 +66,14 @@ test("a family's number cannot become a provider", async () => {
 
 test('a verified provider gains access', async () => {
   const lab = await createProvider(server, {verification: 'pending'});
-  await runProviderCommand('verify', lab.phone);
+  await runOpsCommand(server, 'provider', 'verify', lab.phone);
   expect((await lab.send(noticeRoutes.listNotices)).status).toBe(200);
 });
 
 test('a rejected provider loses access with an unexpired token', async () => {
   const lab = await createProvider(server);
   await lab.getToken();
-  await runProviderCommand('reject', lab.phone);
+  await runOpsCommand(server, 'provider', 'reject', lab.phone);
   await expect(lab.call(noticeRoutes.listNotices)).rejects.toMatchObject({
     code: 'provider_not_verified',
   });
@@ -80,7 +81,14 @@ test('a rejected provider loses access with an unexpired token', async () => {
 
 test('PIN codes and prefixes replace the earlier ones', async () => {
   const lab = await createProvider(server);
-  await runProviderCommand('set-pin-codes', lab.phone, '522002,', '560*');
+  await runOpsCommand(
+    server,
+    'provider',
+    'set-pin-codes',
+    lab.phone,
+    '522002,',
+    '560*',
+  );
   expect((await runProviderCommand('list')).stdout).toContain("'522002 560*'");
 });
 

@@ -1,3 +1,4 @@
+import type {ReportReader} from '@kushalam/backend/health/results/reader/reportReader';
 import {startServer} from '@kushalam/backend/server';
 import {readSettings, type Environment} from '@kushalam/backend/settings';
 import express, {type RequestHandler} from 'express';
@@ -40,12 +41,14 @@ export interface DevServerOptions {
   environment: Environment;
   startTime?: Date;
   isClockFrozen?: boolean;
+  reportReader?: ReportReader;
 }
 
 export async function startDevServer({
   environment,
   startTime,
   isClockFrozen = false,
+  reportReader,
 }: DevServerOptions): Promise<DevServer> {
   const settings = {
     ...readSettings({...DEFAULT_ENVIRONMENT, ...environment}),
@@ -59,13 +62,18 @@ export async function startDevServer({
   const smsSender = createLocalSmsSender();
   const notifier = createLocalNotifier();
 
-  const {router, ...runningServer} = await startServer(settings, {
+  const adapters = {
     clock,
     paymentGateway: gateway,
     abhaGateway: createLocalAbhaGateway(clock, smsSender),
     smsSender,
     notifier,
-  });
+  };
+  const {router, ...runningServer} = await startServer(
+    settings,
+    adapters,
+    reportReader,
+  );
   const {database} = runningServer.context;
   await restoreClockOffset(database, clock);
 

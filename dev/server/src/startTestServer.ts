@@ -1,6 +1,7 @@
 import {mkdtemp, rm} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
+import {createReportReader} from '@kushalam/backend/health/results/reader/reportReader';
 import {fromIndiaTime} from '@kushalam/domain/time';
 import {
   createThrowawayDatabase,
@@ -13,6 +14,9 @@ import {startDevServer, type DevServerOptions} from './startDevServer';
 
 /** A Monday, 10:00 in India. */
 export const TEST_START_TIME = fromIndiaTime('2027-01-11', '10:00');
+
+/** A reader process takes seconds to start, so it outlives each server and ends with this process. */
+const sharedReportReader = {...createReportReader(), close: () => undefined};
 
 /** Only a test run has a template. A benchmark gets PostgreSQL's default durability. */
 async function createTestDatabase(): Promise<ThrowawayDatabase> {
@@ -51,6 +55,7 @@ export async function startTestServer({
       },
       startTime,
       isClockFrozen,
+      reportReader: sharedReportReader,
     });
     return {...server, close: () => server.close().finally(deleteData)};
   } catch (error) {
