@@ -9,6 +9,7 @@ import {
   openCheckout,
   openReview,
 } from '../support/bookings';
+import {expectAccessible} from '../support/pageChecks';
 import type {Phone} from '../support/Phone';
 import {expect, test as base} from '../support/test';
 
@@ -33,6 +34,7 @@ test('a daughter whose UPI payment fails pays the same booking by card', async (
   server.gateway.nextOutcome = 'fail';
   await getButton(page, PAY_BY_UPI).click();
   await expect(page.getByRole('alert')).toContainText('did not go through');
+  await expectAccessible(page);
 
   await page.getByRole('radio', {name: 'Card'}).click();
   await getButton(page, 'Pay ₹749 by card').click();
@@ -74,6 +76,7 @@ test('a daughter can pay again after 15 minutes without an answer from the bank'
   server.gateway.nextOutcome = 'pending';
   await getButton(page, PAY_BY_UPI).click();
   await expectHeading(page, 'Waiting for your bank');
+  await expectAccessible(page);
 
   await server.advanceClock(16);
   await expect(getTimeline(page)).toContainText(

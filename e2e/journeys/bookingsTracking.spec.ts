@@ -18,6 +18,7 @@ import {
   openBooking,
   openJob,
 } from '../support/bookings';
+import {expectAccessible} from '../support/pageChecks';
 import {expect, test} from '../support/test';
 
 test('a father whose sample is rejected gives a free new one and gets his report', async ({
@@ -89,6 +90,7 @@ test('a daughter gets another lab when nobody comes', async ({
   const {page} = await openPhone({person: daughter});
   await openBooking(page);
   await expectHeading(page, 'The collector is late');
+  await expectAccessible(page);
 
   await getButton(page, 'Send someone else').click();
   await page.getByRole('radio', {name: '7:00 am – 9:00 am'}).click();

@@ -76,7 +76,6 @@ test("acceptance 4: a daughter books a verified doctor's slot and pays by UPI", 
   const {page} = phone;
   await getButton(page, 'Consult').click();
   await expect(page.getByTestId('provider')).toHaveCount(2);
-  await checkScreen(phone);
   await getButton(page, 'Specialty').click();
   await checkScreen(phone);
   await getRadio(page, 'General physician').click();
@@ -86,16 +85,13 @@ test("acceptance 4: a daughter books a verified doctor's slot and pays by UPI", 
 
   await getButton(page, /^Dr. Meera Iyer/).click();
   await getRadio(page, '4:00 pm').click();
-  await checkScreen(phone);
   await getButton(page, 'Continue').click();
-  await checkScreen(phone);
   await reviewConsult(page, /^Ramarao/, 'Tired and thirsty');
   await checkScreen(phone);
   await getButton(page, 'Pay ₹499 by UPI').click();
 
   await expectHeading(page, CONFIRMED);
   await expect(getTimeline(page)).toContainText('Paid ₹499 by UPI');
-  await checkScreen(phone);
   expect(
     (await daughter.call(bookingRoutes.listBookings, {query: {}})).items,
   ).toMatchObject([{status: 'confirmed'}]);

@@ -25,7 +25,6 @@ test('acceptance 5: with no doctor online, a daughter is refunded and told after
   await getButton(page, /^Pay .* by UPI/).click();
   await expect(getText(page, 'You are first in the queue')).toBeVisible();
   await expect(page.getByRole('timer')).toHaveText(/^9:\d\d/);
-  await checkScreen(phone);
 
   await server.advanceClock(10);
 

@@ -77,7 +77,6 @@ test("a doctor's day runs from her availability to a prescription in Records", a
   await test.step('she reads the report, and the call opens', async () => {
     const {page} = doctorPhone;
     await openJob(page);
-    await checkScreen(doctorPhone);
     await getButton(page, /^HbA1c/).click();
     await expectPdfDrawn(page);
     await getButton(page, 'Close').click();

@@ -59,7 +59,6 @@ test("a daughter's home visit for her father ends in his vitals record", async (
   const {page} = phone;
   await getButton(page, 'Switch to Ramarao').click();
   await getButton(page, 'Home care').click();
-  await checkScreen(phone);
   await getButton(page, /^Vitals check/).click();
   await getRadio(page, '3:00 pm – 5:00 pm').click();
   await page.getByLabel('Notes for the visit').fill('He has chest pain');
@@ -85,7 +84,6 @@ test("a daughter's home visit for her father ends in his vitals record", async (
   await expect(getVitals(assistantPage)).toHaveCount(2);
   await getButton(assistantPage, 'Check out').click();
   await getField(assistantPage, 'Note for the family').fill(NOTE);
-  await checkScreen(assistantPhone);
   await getButton(assistantPage, 'Save note and check out').click();
 
   await expectHeading(page, 'The visit is complete');
@@ -96,7 +94,6 @@ test("a daughter's home visit for her father ends in his vitals record", async (
     'Pulse74 /min',
   ]);
   await expect(page.getByRole('main')).toContainText(NOTE);
-  await checkScreen(phone);
   await getButton(page, 'Back').click();
   await getButton(page, 'Back').click();
   await expect(getButton(page, /132\/84/)).toBeVisible();

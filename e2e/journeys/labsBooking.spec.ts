@@ -12,6 +12,7 @@ import {
   openCheckout,
   openReview,
 } from '../support/bookings';
+import {expectAccessible} from '../support/pageChecks';
 import {expect, test} from '../support/test';
 
 async function enterAddress(page: Page, pinCode: string) {
@@ -179,6 +180,9 @@ test('a daughter learns before paying that no lab serves her new address', async
   await createProvider(server, {pinPrefixes: ['522']});
   const {page} = await openPhone({person: await signUp(server)});
   await openCheckout(page);
+  await getButton(page, 'Save address').click();
+  await expect(page.getByRole('alert').first()).toBeVisible();
+  await expectAccessible(page);
   await enterAddress(page, '110 001');
   await expect(page.getByText('We do not visit this PIN code')).toBeVisible();
   await getButton(page, 'Review and pay').click();
@@ -209,6 +213,7 @@ test('a daughter is warned that her father has already booked the test', async (
   await openReview(page);
   await getButton(page, 'Pay ₹749 by UPI').click();
   await expect(page.getByRole('dialog')).toContainText('booked by Ramarao');
+  await expectAccessible(page);
   expect(server.gateway.charges.size).toBe(1);
 
   await getButton(page, 'Book it again anyway').click();
@@ -230,6 +235,7 @@ test('a daughter who notes chest pain sees the emergency card before paying', as
     page.getByRole('dialog').getByTestId('danger-card'),
   ).toBeInViewport();
   await expect(getButton(page, 'Pay ₹749 by UPI')).toBeEnabled();
+  await expectAccessible(page);
 });
 
 test('a daughter is offered the address last used for each patient', async ({

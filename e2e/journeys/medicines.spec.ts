@@ -105,7 +105,6 @@ test("a daughter's order with two competing quotes ends in the pharmacy's bill",
     'Calcium 500 mg, Glucose strips',
   );
   await expect(pharmacyPage.getByRole('main')).not.toContainText('Ramarao');
-  await checkScreen(pharmacyPhone);
   await getButton(pharmacyPage, 'Give prices: Brodipet').click();
   await getGroup(pharmacyPage, 'Calcium 500 mg')
     .getByLabel(PRICE)
@@ -125,7 +124,6 @@ test("a daughter's order with two competing quotes ends in the pharmacy's bill",
     /^Sri Sai Medicals₹1,240.50.*Has everything.*DeliveryFree/,
     /^Balaji Pharmacy₹210.*Glucose stripsNot in stockDelivery₹30/,
   ]);
-  await checkScreen(phone);
   await getButton(page, 'Choose this quote: Balaji Pharmacy').click();
   await expect(getText(page, 'Not included: Glucose strips')).toBeInViewport();
   await getButton(page, 'Choose this quote: Sri Sai Medicals').click();
@@ -135,7 +133,6 @@ test("a daughter's order with two competing quotes ends in the pharmacy's bill",
   await openJob(pharmacyPage);
   await getButton(pharmacyPage, 'Mark packed').click();
   await expectHeading(page, 'The medicines are packed');
-  await checkScreen(pharmacyPhone);
   await getButton(pharmacyPage, 'Mark dispatched').click();
   await getButton(pharmacyPage, 'Mark delivered').click();
   await choosePdf(pharmacyPhone, await createBillPdf(pharmacy, id));
@@ -197,7 +194,6 @@ test('a pharmacy quotes from an uploaded prescription that the family shows', as
   const {page} = phone;
   await getButton(page, 'Medicines').click();
   await getButton(page, 'Choose a prescription').click();
-  await checkScreen(phone);
   await getButton(page, /^Eye clinic/).click();
   await page.getByRole('checkbox', {name: /^Show it/}).click();
   await getButton(page, 'Get prices').click();

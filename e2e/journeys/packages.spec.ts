@@ -45,7 +45,6 @@ test('acceptance 6: a daughter cancels a consult 6 hours ahead and her package c
     /^Family doctor₹1,299.*4 × .*180 days.*You save ₹697₹1,996 without/,
   );
   await getButton(page, 'Buy: Family doctor').click();
-  await checkScreen(phone);
   await getButton(page, 'Pay ₹1,299 by UPI').click();
   await expect(page.getByTestId('balance')).toContainText('4 of 4 left');
   await checkScreen(phone);

@@ -33,6 +33,7 @@ test('a critical result stays on Home until the family acknowledges it', async (
 
   const card = phone.page.getByTestId('critical-result');
   await expect(card).toContainText(/Potassium.*6\.8/);
+  await phone.expectAccessible();
   await phone.restart();
   await getButton(card, 'Call the lab').click();
   await phone.expectDialled(lab.phone);
@@ -68,10 +69,12 @@ test('a lab raises a critical result before the report, and phones when nobody r
   await getButton(page, 'Back').click();
   await server.advanceClock(15);
   await expect(getText(page, 'Phone the family now')).toBeVisible();
+  await expectAccessible(page);
   await getButton(page, 'Record the call').click();
   await page.getByLabel('Who phoned?').fill('Suresh');
   await page.getByLabel('Whom did you phone?').fill('Asha');
   await page.getByRole('radio', {name: 'Told them'}).click();
+  await expectAccessible(page);
   await getButton(page, 'Save').click();
   await expect(getText(page, 'Phone the family now')).toBeHidden();
 });

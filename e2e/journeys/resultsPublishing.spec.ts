@@ -73,6 +73,7 @@ test('a family reads a partial report, and the rest joins it', async ({
   );
   await getButton(labPhone.page, 'More to follow').click();
   await labPhone.page.getByRole('checkbox', {name: /Creatinine/i}).click();
+  await labPhone.expectAccessible();
   await getButton(labPhone.page, 'Confirm and publish').click();
 
   await openLabReport(page);
@@ -191,6 +192,7 @@ test('a lab pastes the rows of a file that cannot be read, and is told of an amb
   await expect(page.getByRole('dialog').getByRole('alert')).toContainText(
     'Line 2',
   );
+  await expectAccessible(page);
   await field.fill('S. Creatinine;1.0;mg/dL;0.7-1.3\nHbA1c;7.2;%;4-5.6');
   await getButton(page, 'Add these rows').click();
   await getButton(page, 'Publish report').click();
@@ -213,6 +215,7 @@ test('a lab whose reply was lost keeps its edits and publishes once', async ({
   await uploadReport(labPhone, await createBookingReportPdf(lab, bookingId));
   await page.getByLabel(/Value of .*HbA1c/).fill('6.1');
   await getButton(page, /Creatinine/).click();
+  await expectAccessible(page);
   await getButton(page, 'Remove row').click();
 
   await dropNextResponse(page, '**/report');

@@ -17,9 +17,10 @@ test('a phone-sized window shows the app alone', async ({openPreview}) => {
 
 test('airplane mode closes the open socket', async ({server, openPhone}) => {
   const phone = await openPhone({person: await signUp(server)});
+  await phone.restartOffline();
   const [socket] = await Promise.all([
     phone.page.waitForEvent('websocket'),
-    phone.restart(),
+    phone.setAirplaneMode(false),
   ]);
   expect(socket.isClosed()).toBe(false);
 
