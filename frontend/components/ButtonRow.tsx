@@ -9,16 +9,20 @@ import {spacing} from '../theme';
 import Row from './Row';
 
 /** Buttons side by side, which stack when their labels do not fit. */
-export default function ButtonRow({children}: PropsWithChildren): ReactElement {
+export default function ButtonRow({
+  children,
+}: PropsWithChildren): ReactElement | null {
+  const buttons = Children.toArray(children).filter(isValidElement);
+  if (buttons.length === 0) {
+    return null;
+  }
   return (
     <Row wrap gap={spacing.sm}>
-      {Children.toArray(children)
-        .filter(isValidElement)
-        .map(child => (
-          <View key={child.key} style={styles.cell}>
-            {child}
-          </View>
-        ))}
+      {buttons.map(child => (
+        <View key={child.key} style={styles.cell}>
+          {child}
+        </View>
+      ))}
     </Row>
   );
 }

@@ -2,6 +2,7 @@ import type {PropsWithChildren, ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {spacing, tones, type IconName, type Tone} from '../theme';
 import Card from './Card';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -24,7 +25,9 @@ export default function Callout({
   return (
     <Card tone={tone} style={styles.card}>
       <Row align="flex-start">
-        {icon && <Icon name={icon} color={foreground} />}
+        <Decoration>
+          {icon && <Icon name={icon} color={foreground} />}
+        </Decoration>
         <View style={styles.text}>
           {title ? (
             <Text variant="bodyStrong" color={foreground}>

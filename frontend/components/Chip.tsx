@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet, View, type ViewProps} from 'react-native';
 import {colors, spacing, TOUCH_TARGET, type IconName} from '../theme';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
 
-interface ChipProps {
+interface ChipProps extends Pick<ViewProps, 'onLayout'> {
   label: string;
   description?: string;
   isSelected?: boolean;
@@ -23,6 +23,7 @@ export default function Chip({
   icon,
   disabled,
   role = 'checkbox',
+  onLayout,
 }: ChipProps): ReactElement {
   const color = isSelected ? 'white' : 'ink';
   return (
@@ -30,6 +31,7 @@ export default function Chip({
       role={role}
       aria-checked={role === 'button' ? undefined : isSelected}
       disabled={disabled}
+      onLayout={onLayout}
       onPress={() => onPress()}
       style={[styles.chip, isSelected && styles.selected]}>
       {icon && <Icon name={icon} size={18} color={color} />}

@@ -1,5 +1,11 @@
-import type {ReactElement} from 'react';
-import {ScrollView, StyleSheet, View} from 'react-native';
+import {useRef, type ReactElement} from 'react';
+import {
+  ScrollView,
+  StyleSheet,
+  useWindowDimensions,
+  View,
+  type LayoutChangeEvent,
+} from 'react-native';
 import {useDevice} from '../device/DeviceContext';
 import {spacing} from '../theme';
 import Chip from './Chip';
@@ -29,6 +35,16 @@ export default function ChoiceGroup<Value>({
   layout = 'wrap',
 }: ChoiceGroupProps<Value>): ReactElement {
   const {haptics} = useDevice();
+  const windowWidth = useWindowDimensions().width;
+  const scrollRef = useRef<ScrollView>(null);
+
+  /** A screen can open with a chip selected that lies beyond the window's edge. */
+  function revealChip({nativeEvent: {layout}}: LayoutChangeEvent): void {
+    const hiddenWidth = layout.x + layout.width + spacing.lg - windowWidth;
+    if (hiddenWidth > 0) {
+      scrollRef.current?.scrollTo({x: hiddenWidth, animated: false});
+    }
+  }
 
   function selectValue(value: Value): void {
     haptics.playFeedback('selection');
@@ -52,6 +68,7 @@ export default function ChoiceGroup<Value>({
             {...option}
             role="radio"
             isSelected={value === selectedValue}
+            onLayout={event => value === selectedValue && revealChip(event)}
             onPress={() => selectValue(value)}
           />
         ),
@@ -61,6 +78,7 @@ export default function ChoiceGroup<Value>({
 
   return layout === 'scroll' ? (
     <ScrollView
+      ref={scrollRef}
       horizontal
       showsHorizontalScrollIndicator={false}
       keyboardShouldPersistTaps="handled"

@@ -46,5 +46,6 @@ export const fieldStyles = StyleSheet.create({
 });
 
 const styles = StyleSheet.create({
-  field: {gap: 6},
+  // The padding keeps a hint nearer to its own control than to the next label.
+  field: {gap: 6, paddingBottom: spacing.xs},
 });

@@ -1,19 +1,23 @@
 import type {ReactElement} from 'react';
-import {useDevice} from '../device/DeviceContext';
-import {LARGE_FONT_SCALE, textVariants} from '../theme';
+import {useIsLargeText} from '../hooks/useIsLargeText';
+import type {TextVariant} from '../theme';
 import Text, {type TextProps} from './Text';
 
-/** Very large text that does not compound with a large system size, which would split words. */
+const SMALLER_VARIANTS: Partial<Record<TextVariant, TextVariant>> = {
+  easyTitle: 'heading',
+  easyBody: 'body',
+  headline: 'heading',
+  title: 'heading',
+  heading: 'bodyStrong',
+};
+
+/** Large text that does not compound with a large system size, which would split words. */
 export default function LargeText({
   variant = 'easyBody',
   ...props
 }: TextProps): ReactElement {
-  const {useFontScale} = useDevice();
-  const bodyVariant = textVariants[variant].isBold ? 'heading' : 'body';
+  const smallerVariant = SMALLER_VARIANTS[variant] ?? variant;
   return (
-    <Text
-      {...props}
-      variant={useFontScale() >= LARGE_FONT_SCALE ? bodyVariant : variant}
-    />
+    <Text {...props} variant={useIsLargeText() ? smallerVariant : variant} />
   );
 }

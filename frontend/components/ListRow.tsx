@@ -1,6 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {StyleSheet, View} from 'react-native';
+import {useIsLargeText} from '../hooks/useIsLargeText';
 import {spacing, TOUCH_TARGET, type IconName} from '../theme';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Text from './Text';
 import Touchable from './Touchable';
@@ -24,9 +26,10 @@ export default function ListRow({
   onPress,
   'aria-label': ariaLabel,
 }: ListRowProps): ReactElement {
+  const isStacked = useIsLargeText();
   const content = (
     <>
-      {icon ? <Icon name={icon} /> : leading}
+      <Decoration>{icon ? <Icon name={icon} /> : leading}</Decoration>
       <View style={styles.text}>
         <Text variant="bodyStrong">{title}</Text>
         {subtitle ? (
@@ -34,8 +37,11 @@ export default function ListRow({
             {subtitle}
           </Text>
         ) : null}
+        {isStacked && trailing ? (
+          <View style={styles.stacked}>{trailing}</View>
+        ) : null}
       </View>
-      {trailing}
+      {!isStacked && trailing}
     </>
   );
   return onPress ? (
@@ -60,4 +66,5 @@ const styles = StyleSheet.create({
     paddingVertical: 10,
   },
   text: {flex: 1},
+  stacked: {alignItems: 'flex-start', paddingTop: spacing.xs},
 });

@@ -22,12 +22,19 @@ export default function SectionTitle({
         {title}
       </Text>
       {actionLabel && onAction ? (
-        <Button variant="link" label={actionLabel} onPress={onAction} />
+        <Button
+          variant="link"
+          label={actionLabel}
+          onPress={onAction}
+          style={styles.action}
+        />
       ) : null}
     </Row>
   );
 }
 
 const styles = StyleSheet.create({
-  row: {paddingTop: spacing.xs, paddingHorizontal: spacing.xs},
+  row: {paddingTop: spacing.sm},
+  // The link's touch target overlaps the gaps around the row, so every title has the same spacing.
+  action: {marginVertical: -spacing.md},
 });

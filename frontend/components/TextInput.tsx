@@ -4,9 +4,13 @@ import {
   StyleSheet,
   type TextInputProps as NativeTextInputProps,
 } from 'react-native';
+import {useDevice} from '../device/DeviceContext';
 import {colors, textVariants} from '../theme';
 import {getFontFamily} from '../theme/fonts';
 import FieldFrame, {fieldStyles} from './FieldFrame';
+
+/** Three lines at the default text size. */
+const MULTILINE_HEIGHT = 96;
 
 export interface TextInputProps extends NativeTextInputProps {
   label: string;
@@ -27,6 +31,8 @@ export default function TextInput({
   ...props
 }: TextInputProps): ReactElement {
   const [isFocused, setIsFocused] = useState(false);
+  const {useFontScale} = useDevice();
+  const minHeight = MULTILINE_HEIGHT * useFontScale();
   const visibleText = props.value || props.placeholder || '';
   return (
     <FieldFrame
@@ -51,7 +57,7 @@ export default function TextInput({
           fieldStyles.box,
           styles.input,
           {fontFamily: getFontFamily(visibleText, false)},
-          props.multiline && styles.multiline,
+          props.multiline && [styles.multiline, {minHeight}],
           isFocused && fieldStyles.focused,
           !!error && fieldStyles.invalid,
           style,
@@ -69,5 +75,5 @@ const styles = StyleSheet.create({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
-  multiline: {minHeight: 96, textAlignVertical: 'top'},
+  multiline: {textAlignVertical: 'top'},
 });

@@ -46,6 +46,12 @@ export function useSelectedMember(): Member | undefined {
   return members.find(member => member.id === selectedMemberId) ?? members[0];
 }
 
+/** Returns the member that a screen was opened for, or else the one chosen on Home. */
+export function useMemberOrSelected(memberId?: string): Member | undefined {
+  const selectedMember = useSelectedMember();
+  return useMember(memberId) ?? selectedMember;
+}
+
 export function useSelectMember(): (memberId: string) => void {
   return useStore(useServices().sessionStore, state => state.selectMember);
 }

@@ -10,6 +10,9 @@ import QueryView from '../QueryView';
 import SectionTitle from '../SectionTitle';
 import Text from '../Text';
 
+/** Lets a long address wrap before its @, rather than inside a word. */
+const ZERO_WIDTH_SPACE = '\u200B';
+
 export default function OperatorContact(): ReactElement {
   const {t} = useTranslation();
   const {launcher} = useDevice();
@@ -26,7 +29,7 @@ export default function OperatorContact(): ReactElement {
               <ListRow
                 icon="mail-outline"
                 title={t('auth.contact.email')}
-                subtitle={email}
+                subtitle={email.replace('@', `${ZERO_WIDTH_SPACE}@`)}
                 onPress={() => void launcher.openUrl(`mailto:${email}`)}
               />
               {phone ? (

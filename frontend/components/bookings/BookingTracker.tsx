@@ -51,6 +51,7 @@ export default function BookingTracker({
   const [cancelAction, setCancelAction] = useState<CancelAction | null>(null);
   const {actions, payment, recordId, type, isPayerView} = booking;
   const {
+    AlertSection,
     StatusSection,
     isPaymentBlocked,
     BookingSection,
@@ -88,6 +89,7 @@ export default function BookingTracker({
 
   return (
     <>
+      {AlertSection && !isPayerView && <AlertSection details={booking} />}
       <StatusCard
         tracking={booking}
         headline={format.localize(booking.headline)}>

@@ -11,7 +11,9 @@ import {
   needsAttention,
 } from '../../utils/bookings';
 import Card from '../Card';
+import Decoration from '../Decoration';
 import Icon from '../Icon';
+import LargeText from '../LargeText';
 import Row from '../Row';
 import Text from '../Text';
 import FirstPromise from './FirstPromise';
@@ -42,13 +44,18 @@ export default function StatusCard({
 
   return (
     <Card tone={tone} style={styles.card}>
-      <Text variant="title" headingLevel={2} color={tones[tone].foreground}>
+      <LargeText
+        variant="title"
+        headingLevel={2}
+        color={tones[tone].foreground}>
         {headline}
-      </Text>
+      </LargeText>
       {nextStep && (
         <Card isInner tone={tone === 'sage' ? 'mint' : 'white'}>
           <Row>
-            <Icon name={nextStep.isOverdue ? 'alarm' : 'schedule'} />
+            <Decoration>
+              <Icon name={nextStep.isOverdue ? 'alarm' : 'schedule'} />
+            </Decoration>
             <View style={styles.text}>
               {isAwaitingSlot(tracking) ? (
                 <Text variant="bodyStrong">{format.window(tracking)}</Text>

@@ -23,6 +23,8 @@ export interface BookingParts {
   bookAgain: (navigation: Navigation, booking: Booking) => void;
   /** True if a reschedule chooses one of the provider's slots, rather than a visit window. */
   hasSlots?: boolean;
+  /** Above the status card, for the family and the provider: what cannot wait. */
+  AlertSection?: ComponentType<{details: Booking | Job}>;
   /** Inside the status card: the family's actions that only this type has. */
   StatusSection?: ComponentType<{booking: Booking}>;
   /** Hides the payment form while `StatusSection` asks for something first. */

@@ -10,6 +10,7 @@ import {spacing} from '../../theme';
 import Avatar from '../Avatar';
 import Badge from '../Badge';
 import Card from '../Card';
+import Decoration from '../Decoration';
 import Row from '../Row';
 import Text from '../Text';
 
@@ -33,7 +34,9 @@ export default function ThreadCard({
       tone={count > 0 ? 'cream' : 'white'}
       onPress={() => navigation.navigate('Chat', {bookingId})}>
       <Row align="flex-start">
-        <Avatar name={title} />
+        <Decoration>
+          <Avatar name={title} />
+        </Decoration>
         <View style={styles.text}>
           <Text variant="bodyStrong">{title}</Text>
           <Text variant="small" color="forest">

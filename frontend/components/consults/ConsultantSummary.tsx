@@ -6,7 +6,9 @@ import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing} from '../../theme';
 import Avatar from '../Avatar';
+import Decoration from '../Decoration';
 import Icon from '../Icon';
+import LargeText from '../LargeText';
 import Row from '../Row';
 import Text from '../Text';
 
@@ -20,9 +22,11 @@ export default function ConsultantSummary({
   const {name, specialty, qualifications, registrationNo} = consultant;
   return (
     <Row align="flex-start">
-      <Avatar name={name} />
+      <Decoration>
+        <Avatar name={name} />
+      </Decoration>
       <View style={styles.text}>
-        <Text variant="heading">{name}</Text>
+        <LargeText variant="heading">{name}</LargeText>
         <Text variant="smallStrong" color="forest">
           {SPECIALTY_NAMES[specialty][language]}
         </Text>

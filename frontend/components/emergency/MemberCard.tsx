@@ -18,6 +18,7 @@ import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Callout from '../Callout';
 import Card from '../Card';
+import LargeText from '../LargeText';
 import Text from '../Text';
 import LanguageSwitch from './LanguageSwitch';
 import NearbyContacts from './NearbyContacts';
@@ -82,7 +83,7 @@ export default function MemberCard({
               {label}
             </Text>
             {value ? (
-              <Text variant="title">{value}</Text>
+              <LargeText variant="title">{value}</LargeText>
             ) : (
               <Text color="muted">
                 {translateCard('emergency.card.notFilledIn')}

@@ -11,6 +11,7 @@ import Button from '../Button';
 import ButtonRow from '../ButtonRow';
 import Card from '../Card';
 import ConfirmDialog from '../ConfirmDialog';
+import Decoration from '../Decoration';
 import ErrorText from '../ErrorText';
 import Row from '../Row';
 import Sheet from '../Sheet';
@@ -46,7 +47,9 @@ export default function ConsentCard({
   return (
     <Card tone={isPending ? 'cream' : 'white'} style={styles.card}>
       <Row>
-        <Avatar name={consent.managerName} />
+        <Decoration>
+          <Avatar name={consent.managerName} />
+        </Decoration>
         <View style={styles.identity}>
           <Text variant="bodyStrong" headingLevel={2}>
             {describeConsent(consent, t)}

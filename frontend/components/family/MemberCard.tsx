@@ -11,7 +11,9 @@ import {
 } from '../../utils/consentStatus';
 import Avatar from '../Avatar';
 import Card from '../Card';
+import Decoration from '../Decoration';
 import Icon from '../Icon';
+import LargeText from '../LargeText';
 import Row from '../Row';
 import Text from '../Text';
 
@@ -29,9 +31,11 @@ export default function MemberCard({member}: {member: Member}): ReactElement {
       }
       style={styles.card}>
       <Row>
-        <Avatar name={member.name} tone={isConsented ? 'sage' : 'amber'} />
+        <Decoration>
+          <Avatar name={member.name} tone={isConsented ? 'sage' : 'amber'} />
+        </Decoration>
         <View style={styles.identity}>
-          <Text variant="heading">{member.name}</Text>
+          <LargeText variant="heading">{member.name}</LargeText>
           <Text variant="small" color="muted">
             {format.memberSummary(member)}
           </Text>

@@ -26,15 +26,12 @@ export const HOME_CARE_PARTS: BookingParts = {
       memberId: memberId ?? undefined,
       addressId: addressId ?? undefined,
     }),
-  BookingSection: ({booking}) => (
-    <>
-      <AlarmCard vitals={listCurrentVitals(booking)} />
-      <VisitFindings visit={booking} />
-    </>
+  AlertSection: ({details}) => (
+    <AlarmCard vitals={listCurrentVitals(details)} />
   ),
+  BookingSection: ({booking}) => <VisitFindings visit={booking} />,
   JobSection: ({job}) => (
     <>
-      <AlarmCard vitals={listCurrentVitals(job)} />
       <CriticalCallList bookingId={job.id} />
       <VisitFindings visit={job} />
       <RecordVitalsButton job={job} />

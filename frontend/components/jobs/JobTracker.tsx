@@ -27,11 +27,16 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
     step => step.action === job.nextAction || step.isProminent,
   );
   const otherSteps = steps.filter(step => !mainSteps.includes(step));
-  const {JobSection, DetailsCard = VisitDetailsCard} = PARTS_BY_TYPE[job.type];
+  const {
+    AlertSection,
+    JobSection,
+    DetailsCard = VisitDetailsCard,
+  } = PARTS_BY_TYPE[job.type];
   const {patientPhone, callbackPhone, sampleNumber} = job;
 
   return (
     <>
+      {AlertSection && <AlertSection details={job} />}
       <StatusCard
         tracking={job}
         headline={joinDetails([

@@ -3,6 +3,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {colors, radii, spacing, tones} from '../../theme';
 import {needsAttention} from '../../utils/bookings';
 import type {WorklistSection} from '../../utils/worklistRows';
@@ -30,6 +31,7 @@ export default function WorklistCounts({
   const {t} = useTranslation();
   const {useFontScale} = useDevice();
   const flexBasis = 80 * useFontScale();
+  const isLargeText = useIsLargeText();
   return (
     <Row wrap gap={spacing.sm} align="stretch">
       {sections.map(section => {
@@ -49,6 +51,7 @@ export default function WorklistCounts({
             onPress={() => onChange(isSelected ? null : section)}
             style={[
               styles.figure,
+              isLargeText && styles.inline,
               {flexBasis, backgroundColor: colors[background]},
             ]}>
             <Text variant="headline" color={foreground}>
@@ -76,5 +79,12 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     paddingHorizontal: spacing.xs,
     borderRadius: radii.box,
+  },
+  // Large figures each fill a line, so the label sits beside the count.
+  inline: {
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    justifyContent: 'center',
+    columnGap: spacing.md,
   },
 });

@@ -3,11 +3,10 @@ import {getDoseStatus} from '@kushalam/domain/medications/doses';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
-import {useDevice} from '../../device/DeviceContext';
 import {useOpenDose} from '../../hooks/medications/useOpenDose';
 import {useFormat} from '../../hooks/useFormat';
 import {useNow} from '../../hooks/useNow';
-import {LARGE_FONT_SCALE, spacing} from '../../theme';
+import {spacing} from '../../theme';
 import {DOSE_STATUS_STYLES} from '../../utils/doseStatus';
 import IconBox from '../IconBox';
 import ListRow from '../ListRow';
@@ -23,8 +22,6 @@ export default function DoseRow({memberId, dose}: DoseRowProps): ReactElement {
   const format = useFormat();
   const openDose = useOpenDose(memberId);
   const now = useNow();
-  const {useFontScale} = useDevice();
-  const hasIcon = useFontScale() < LARGE_FONT_SCALE;
   const status = getDoseStatus(dose, now);
   // A logged dose keeps its buttons' space, so that the next dose does not slide under the finger.
   const hasActions = getDoseStatus({...dose, state: null}, now) === 'due';
@@ -37,7 +34,7 @@ export default function DoseRow({memberId, dose}: DoseRowProps): ReactElement {
   return (
     <>
       <ListRow
-        leading={hasIcon && <IconBox {...DOSE_STATUS_STYLES[status]} />}
+        leading={<IconBox {...DOSE_STATUS_STYLES[status]} />}
         title={dose.name}
         subtitle={details.filter(Boolean).join(' · ')}
         onPress={() => openDose(dose)}

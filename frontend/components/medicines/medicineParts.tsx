@@ -33,5 +33,5 @@ export const MEDICINE_PARTS: BookingParts = {
     deliver_order: {icon: 'task-alt', screen: 'DeliverOrder'},
   },
   HomeSection: QuoteRequestList,
-  countedSections: ['visitsToday', 'finished'],
+  countedSections: ['visitsToday', 'reportsDue', 'finished'],
 };

@@ -6,13 +6,17 @@ import {useFormat} from '../../hooks/useFormat';
 import {spacing, type IconName} from '../../theme';
 import Badge from '../Badge';
 import Card from '../Card';
+import Decoration from '../Decoration';
 import IconBox from '../IconBox';
 import Row from '../Row';
 import Text from '../Text';
 
-const TARGET_ICONS: Partial<Record<NoticeTarget['type'], IconName>> = {
+const TARGET_ICONS: Record<NoticeTarget['type'], IconName> = {
   booking: 'event-note',
-  job: 'science',
+  job: 'assignment',
+  worklist: 'assignment',
+  thread: 'chat',
+  packages: 'loyalty',
   record: 'description',
   critical_result: 'priority-high',
   family: 'groups',
@@ -37,10 +41,12 @@ export default function NoticeCard({
   return (
     <Card tone={isUnread ? 'cream' : 'white'} onPress={onPress}>
       <Row align="flex-start">
-        <IconBox
-          icon={TARGET_ICONS[type] ?? 'notifications'}
-          tone={type === 'critical_result' ? 'solidRed' : iconTone}
-        />
+        <Decoration>
+          <IconBox
+            icon={TARGET_ICONS[type]}
+            tone={type === 'critical_result' ? 'solidRed' : iconTone}
+          />
+        </Decoration>
         <View style={styles.text}>
           <Text variant="bodyStrong">{format.localize(notice.title)}</Text>
           <Text variant="small">{format.localize(notice.body)}</Text>

@@ -8,6 +8,7 @@ import {colors, spacing} from '../../theme';
 import {joinDetails} from '../../utils/resultText';
 import Button from '../Button';
 import Callout from '../Callout';
+import LargeText from '../LargeText';
 import CriticalValues from '../results/CriticalValues';
 import PhoneButton from '../results/PhoneButton';
 import Text from '../Text';
@@ -61,9 +62,9 @@ export default function CriticalCallCard({
       title={t(`publishing.calls.${status}`)}
       message={t('publishing.calls.raised', {time: format.dateTime(raisedAt)})}>
       <View style={styles.body}>
-        <Text variant="heading" headingLevel={2}>
+        <LargeText variant="heading" headingLevel={2}>
           {t('results.critical.heading', {name: patientName})}
-        </Text>
+        </LargeText>
         <CriticalValues values={criticalResult.values} />
         {calls.map(({callerName, calleeName, outcome, calledAt}, index) => (
           <Text key={index} variant="small">

@@ -56,7 +56,7 @@ export default function FileSources({
           onPress={() => pickFile('pickDocument')}
         />
       </Row>
-      <Row align="stretch">
+      <Row wrap align="stretch">
         <Tile
           icon="photo-camera"
           label={t('records.file.takePhoto')}

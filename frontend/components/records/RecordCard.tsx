@@ -9,11 +9,12 @@ import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
-import {colors, radii, spacing, TOUCH_TARGET, type IconName} from '../../theme';
+import {spacing, TOUCH_TARGET, type IconName} from '../../theme';
 import {joinDetails} from '../../utils/resultText';
 import Badge from '../Badge';
 import Card from '../Card';
-import Icon from '../Icon';
+import Decoration from '../Decoration';
+import IconBox from '../IconBox';
 import Row from '../Row';
 import Text from '../Text';
 import Touchable from '../Touchable';
@@ -56,9 +57,12 @@ export default function RecordCard({
         }
         style={styles.content}>
         <Row align="flex-start">
-          <View style={styles.icon}>
-            <Icon name={TYPE_ICONS[type]} />
-          </View>
+          <Decoration>
+            <IconBox
+              icon={TYPE_ICONS[type]}
+              tone={type === 'lab_report' ? 'sage' : 'mint'}
+            />
+          </Decoration>
           <View style={styles.text}>
             <View style={action ? styles.besideAction : undefined}>
               <Text variant="bodyStrong">
@@ -76,46 +80,39 @@ export default function RecordCard({
                   : record.providerName,
               )}
             </Text>
+            {(isUnread ||
+              isCorrected ||
+              isPartial ||
+              outsideRangeCount > 0) && (
+              <Row wrap gap={spacing.xs} style={styles.badges}>
+                {isUnread && (
+                  <Badge tone="ink" label={t('records.badges.unread')} />
+                )}
+                {outsideRangeCount > 0 && (
+                  <Badge
+                    tone="amber"
+                    label={t('records.badges.outsideRange', {
+                      count: outsideRangeCount,
+                    })}
+                  />
+                )}
+                {isPartial && <Badge label={t('records.badges.partial')} />}
+                {isCorrected && <Badge label={t('records.badges.corrected')} />}
+              </Row>
+            )}
           </View>
         </Row>
-        {(isUnread || isCorrected || isPartial || outsideRangeCount > 0) && (
-          <Row wrap gap={spacing.xs} style={styles.badges}>
-            {isUnread && (
-              <Badge tone="ink" label={t('records.badges.unread')} />
-            )}
-            {outsideRangeCount > 0 && (
-              <Badge
-                tone="amber"
-                label={t('records.badges.outsideRange', {
-                  count: outsideRangeCount,
-                })}
-              />
-            )}
-            {isPartial && <Badge label={t('records.badges.partial')} />}
-            {isCorrected && <Badge label={t('records.badges.corrected')} />}
-          </Row>
-        )}
       </Touchable>
       <View style={styles.action}>{action}</View>
     </Card>
   );
 }
 
-const ICON_BOX_SIZE = 40;
-
 const styles = StyleSheet.create({
   card: {padding: 0},
   content: {gap: spacing.sm, padding: spacing.md},
   besideAction: {paddingRight: TOUCH_TARGET - spacing.xs},
-  icon: {
-    width: ICON_BOX_SIZE,
-    height: ICON_BOX_SIZE,
-    alignItems: 'center',
-    justifyContent: 'center',
-    borderRadius: radii.box,
-    backgroundColor: colors.mint,
-  },
   text: {flex: 1},
-  badges: {paddingLeft: ICON_BOX_SIZE + spacing.md},
+  badges: {paddingTop: spacing.sm},
   action: {position: 'absolute', top: spacing.sm, right: spacing.sm},
 });

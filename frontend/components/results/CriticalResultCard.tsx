@@ -10,9 +10,11 @@ import {useFormat} from '../../hooks/useFormat';
 import {colors, spacing} from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
+import Decoration from '../Decoration';
 import EmergencyCallButtons from '../emergency/EmergencyCallButtons';
 import ErrorText from '../ErrorText';
 import Icon from '../Icon';
+import LargeText from '../LargeText';
 import Row from '../Row';
 import Text from '../Text';
 import CriticalValues from './CriticalValues';
@@ -41,11 +43,13 @@ export default function CriticalResultCard({
   return (
     <Card testID="critical-result" tone="red" style={styles.card}>
       <Row align="flex-start" gap={spacing.sm}>
-        <Icon name="warning" color="red" />
+        <Decoration>
+          <Icon name="warning" color="red" />
+        </Decoration>
         <View style={styles.heading}>
-          <Text variant="heading" color="red" headingLevel={2}>
+          <LargeText variant="heading" color="red" headingLevel={2}>
             {t('results.critical.heading', {name})}
-          </Text>
+          </LargeText>
           <Text variant="small" color="muted">
             {format.dateTime(criticalResult.raisedAt)}
           </Text>

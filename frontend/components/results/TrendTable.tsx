@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
+import {useIsLargeText} from '../../hooks/useIsLargeText';
 import {formatMeasurement, formatNumber} from '../../utils/resultText';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
@@ -21,6 +22,8 @@ export default function TrendTable({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const isStacked = useIsLargeText();
+  const align = isStacked ? 'left' : 'right';
   const conversions = new Map(
     buildTrendSeries(results).flatMap(({unit, points}) =>
       points
@@ -46,11 +49,11 @@ export default function TrendTable({
             navigation.navigate('RecordDetail', {recordId: result.recordId})
           }
           trailing={
-            <View style={styles.value}>
-              <Measurement result={result} variant="bodyStrong" align="right" />
-              <FlagText result={result} variant="small" align="right" />
+            <View style={!isStacked && styles.value}>
+              <Measurement result={result} variant="bodyStrong" align={align} />
+              <FlagText result={result} variant="small" align={align} />
               {conversions.has(result) && (
-                <Text variant="small" align="right" color="muted">
+                <Text variant="small" align={align} color="muted">
                   {t('results.trend.converted', {
                     value: conversions.get(result),
                   })}

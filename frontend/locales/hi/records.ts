@@ -5,7 +5,7 @@ export const records: typeof english = {
     title: 'रिकॉर्ड',
     add: 'रिकॉर्ड जोड़ें',
     search: 'नाम या जाँच से खोजें',
-    allTypes: 'सभी',
+    allTypes: 'सभी रिकॉर्ड',
     pinned: 'पिन किए हुए',
     emptyTitle: 'अभी कोई रिकॉर्ड नहीं है',
     emptyMessage:

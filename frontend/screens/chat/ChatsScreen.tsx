@@ -17,7 +17,7 @@ export default function ChatsScreen(): ReactElement {
       renderItem={thread => <ThreadCard thread={thread} />}
       empty={
         <EmptyState
-          picture="bookings"
+          picture="chat"
           title={t('chat.emptyTitle')}
           message={t('chat.emptyMessage')}
         />

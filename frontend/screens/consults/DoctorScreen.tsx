@@ -7,13 +7,16 @@ import SlotPicker from '../../components/consults/SlotPicker';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useProvider} from '../../hooks/consults/useProviders';
+import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
+import {joinDetails} from '../../utils/bookings';
 
 export default function DoctorScreen({
   route,
   navigation,
 }: ScreenProps<'Doctor'>): ReactElement {
   const {providerId, ...defaults} = route.params;
+  const member = useMemberOrSelected(defaults.memberId);
   const {t} = useTranslation();
   const query = useProvider(providerId);
   const [slotId, setSlotId] = useState<string>();
@@ -23,10 +26,11 @@ export default function DoctorScreen({
   return (
     <Screen
       title={t('bookings.window.chooseSlot')}
-      subtitle={
+      subtitle={joinDetails([
+        member?.name,
         slots[0] &&
-        t('consults.provider.duration', {minutes: slots[0].durationMin})
-      }
+          t('consults.provider.duration', {minutes: slots[0].durationMin}),
+      ])}
       query={query}
       footer={
         <Button

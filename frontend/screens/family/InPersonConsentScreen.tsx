@@ -6,6 +6,7 @@ import Card from '../../components/Card';
 import ChoiceGroup from '../../components/ChoiceGroup';
 import ErrorMessage from '../../components/ErrorMessage';
 import PermissionList from '../../components/family/PermissionList';
+import LargeText from '../../components/LargeText';
 import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import {useApiMutation} from '../../hooks/useApiMutation';
@@ -45,12 +46,12 @@ export default function InPersonConsentScreen({
         onChange={setLanguage}
       />
       <Card tone="sage">
-        <Text variant="headline" headingLevel={2}>
+        <LargeText variant="headline" headingLevel={2}>
           {t(
             `family.inPerson.${isWithdrawal ? 'withdrawQuestion' : 'question'}`,
             names,
           )}
-        </Text>
+        </LargeText>
         <PermissionList language={language} />
       </Card>
       <Text>{t('family.inPerson.note')}</Text>

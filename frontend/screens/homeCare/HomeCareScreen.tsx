@@ -7,13 +7,16 @@ import ServiceCard from '../../components/homeCare/ServiceCard';
 import {usePackages} from '../../hooks/bookings/usePackages';
 import {useVisitDraft} from '../../hooks/bookings/useVisitDraft';
 import {useHomeCareServices} from '../../hooks/homeCare/useHomeCareServices';
+import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
+import {joinDetails} from '../../utils/bookings';
 
 export default function HomeCareScreen({
   route,
   navigation,
 }: ScreenProps<'HomeCare'>): ReactElement {
   const {t} = useTranslation();
+  const member = useMemberOrSelected(route.params?.memberId);
   const query = useHomeCareServices();
   // Loads the cards' credits, and the address that checkout needs to ask for visit times.
   usePackages();
@@ -21,7 +24,7 @@ export default function HomeCareScreen({
   return (
     <ListScreen
       title={t('bookings.types.home_care')}
-      subtitle={t('homeCare.subtitle')}
+      subtitle={joinDetails([member?.name, t('homeCare.subtitle')])}
       query={query}
       items={query.data?.items ?? []}
       getKey={service => service.id}

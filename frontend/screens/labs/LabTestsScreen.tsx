@@ -11,13 +11,16 @@ import {useVisitDraft} from '../../hooks/bookings/useVisitDraft';
 import {useLabTests} from '../../hooks/labs/useLabTests';
 import {useTestSelection} from '../../hooks/labs/useTestSelection';
 import {useIsOffline} from '../../hooks/useIsOffline';
+import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
+import {joinDetails} from '../../utils/bookings';
 
 export default function LabTestsScreen({
   route,
   navigation,
 }: ScreenProps<'LabTests'>): ReactElement {
   const {t} = useTranslation();
+  const member = useMemberOrSelected(route.params?.memberId);
   const isOffline = useIsOffline();
   const query = useLabTests();
   const catalogue = query.data?.items ?? [];
@@ -37,7 +40,7 @@ export default function LabTestsScreen({
   return (
     <ListScreen
       title={t('labs.title')}
-      subtitle={t('labs.subtitle')}
+      subtitle={joinDetails([member?.name, t('labs.subtitle')])}
       query={query}
       items={searchLabTests(catalogue, search)}
       getKey={test => test.id}

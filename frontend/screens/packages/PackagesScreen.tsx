@@ -73,6 +73,7 @@ export default function PackagesScreen(): ReactElement {
           <Card key={item.id} testID="package">
             <PackageSummary item={item} />
             <Button
+              variant="sage"
               label={t('packages.buy')}
               aria-label={`${t('packages.buy')}: ${item.name[language]}`}
               disabled={Boolean(pendingPayment)}

@@ -13,7 +13,6 @@ import ListScreen from '../../components/ListScreen';
 import MemberFilter from '../../components/MemberFilter';
 import PinButton from '../../components/records/PinButton';
 import RecordCard from '../../components/records/RecordCard';
-import Row from '../../components/Row';
 import SearchField from '../../components/SearchField';
 import SectionTitle from '../../components/SectionTitle';
 import {useRecords} from '../../hooks/records/useRecords';
@@ -77,7 +76,7 @@ export default function RecordsScreen({
         members.find(({id}) => id === memberId)?.name ?? t('common.everyone')
       }
       actions={
-        <Row gap={spacing.sm} style={styles.actions}>
+        <>
           <IconButton
             variant="onDark"
             icon="insights"
@@ -85,11 +84,12 @@ export default function RecordsScreen({
             onPress={() => openForMember('LatestResults')}
           />
           <IconButton
+            variant="onDark"
             icon="add"
             label={t('records.list.add')}
             onPress={() => openForMember('UploadRecord')}
           />
-        </Row>
+        </>
       }
       query={query}
       header={
@@ -145,6 +145,5 @@ export default function RecordsScreen({
 }
 
 const styles = StyleSheet.create({
-  actions: {paddingRight: spacing.sm},
   filters: {gap: spacing.sm},
 });

@@ -38,7 +38,10 @@ export default function LatestResultsScreen({
           <ChoiceGroup
             layout="scroll"
             label={t('family.filterLabel')}
-            options={members.map(({id, name}) => ({value: id, label: name}))}
+            options={members.map(({id, name, relation}) => ({
+              value: id,
+              label: relation === 'self' ? t('common.me') : name,
+            }))}
             value={memberId}
             onChange={id => navigation.setParams({memberId: id})}
           />

@@ -1,5 +1,4 @@
 import type {JourneyTexts} from '../journey';
-import {NOTHING_TO_DO} from './checkoutTexts';
 import {
   CONFIRMATION_DUE,
   ON_THE_WAY,
@@ -206,7 +205,11 @@ export const HOME_CARE_TEXTS = {
         hi: 'विज़िट के नोट का समय',
         te: 'విజిట్ నోట్ గడువు',
       },
-      hint: NOTHING_TO_DO,
+      hint: {
+        en: 'It will appear here and in Records',
+        hi: 'यह यहाँ और रिकॉर्ड में दिखेगा',
+        te: 'ఇది ఇక్కడ, రికార్డుల్లో కనిపిస్తుంది',
+      },
       overdue: {
         label: {en: 'Note overdue', hi: 'नोट में देर', te: 'నోట్ ఆలస్యం'},
         headline: {
