@@ -25,7 +25,7 @@ export const records: typeof english = {
     unread: 'नई',
     partial: 'बाकी आना है',
     corrected: 'सुधारी गई',
-    outsideRange: '{{count}} सीमा से बाहर',
+    outsideRange: '{{count}} रेंज से बाहर',
   },
   addedByFamily: 'परिवार ने जोड़ा',
   pin: '{{title}} पिन करें',
@@ -56,7 +56,7 @@ export const records: typeof english = {
     done: 'रिकॉर्ड मिटा दिया गया',
   },
   share: {
-    file: 'मूल फ़ाइल',
+    file: 'असली फ़ाइल',
     summary: 'डॉक्टर के लिए सारांश',
     summaryHint: 'हाल के नतीजे एक पेज पर, अंग्रेज़ी में',
     fhir: 'दूसरे हेल्थ ऐप के लिए फ़ाइल',
@@ -69,7 +69,8 @@ export const records: typeof english = {
     zoomIn: 'बड़ा करें',
     zoomOut: 'छोटा करें',
     lockedTitle: 'इस PDF के लिए पासवर्ड चाहिए',
-    lockedMessage: 'फ़ाइल के साथ आए मैसेज में देखें। अक्सर यह जन्मतिथि या फ़ोन नंबर होता है।',
+    lockedMessage:
+      'फ़ाइल के साथ आए मैसेज में देखें। अक्सर यह जन्म की तारीख या फ़ोन नंबर होता है।',
     password: 'पासवर्ड',
     wrongPassword: 'इस पासवर्ड से फ़ाइल नहीं खुली। जाँचकर फिर कोशिश करें।',
     unlock: 'PDF खोलें',
@@ -98,7 +99,7 @@ export const records: typeof english = {
   },
   unread: {
     no_text: 'यह फ़ोटो या स्कैन है, इसलिए नतीजे नहीं पढ़े गए।',
-    no_rows: 'इस फ़ाइल में नतीजों की तालिका नहीं मिली।',
+    no_rows: 'इस फ़ाइल में नतीजों की टेबल नहीं मिली।',
     password_protected: 'इस PDF पर पासवर्ड है, इसलिए नतीजे नहीं पढ़े गए।',
     damaged: 'यह PDF खराब है, इसलिए नतीजे नहीं पढ़े गए। देख लें कि यह खुलती है।',
     too_many_pages: 'इस PDF में बहुत ज़्यादा पेज हैं, इसलिए नतीजे नहीं पढ़े गए।',

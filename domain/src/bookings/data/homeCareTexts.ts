@@ -8,7 +8,7 @@ import {
 } from './visitTexts';
 
 export const HOME_CARE_TEXTS = {
-  typeName: {en: 'Home care', hi: 'घर पर देखभाल', te: 'ఇంటి వద్ద సంరక్షణ'},
+  typeName: {en: 'Home care', hi: 'घर पर देखभाल', te: 'హోమ్ కేర్'},
   stages: {
     ...VISIT_TEXTS.stages,
     awaiting_provider: {
