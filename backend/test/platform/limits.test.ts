@@ -1,5 +1,10 @@
-import {createProvider, signUp} from '@kushalam/dev-server/actions/people';
+import {
+  createPhoneNumber,
+  createProvider,
+  signUp,
+} from '@kushalam/dev-server/actions/people';
 import {uploadFile} from '@kushalam/dev-server/actions/reports';
+import {authRoutes} from '@kushalam/domain/contract/auth';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {systemRoutes} from '@kushalam/domain/contract/system';
 import {DAY_MINUTES} from '@kushalam/domain/time';
@@ -7,9 +12,11 @@ import {expect, test} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
 
 const REQUEST_LIMIT = 30;
+const OTP_LIMIT = 20;
 const PDF = '%PDF-1.7\n';
 const environment = {
   REQUEST_LIMIT_PER_MINUTE: String(REQUEST_LIMIT),
+  OTP_HOURLY_LIMIT_PER_IP: String(OTP_LIMIT),
   UPLOAD_DAILY_LIMIT: '1',
   DATABASE_POOL_SIZE: '2',
 };
@@ -64,6 +71,18 @@ test('without a trusted proxy X-Forwarded-For is ignored', async () => {
     sendForwardedRequest(serverWithoutProxy, `192.0.2.${index}`),
   );
   expect(response.status).toBe(429);
+});
+
+test('one address cannot request sign-in codes for any number of phones', async () => {
+  const statuses: number[] = [];
+  for (let index = 0; index <= OTP_LIMIT; index++) {
+    const response = await server.api.send(authRoutes.requestOtp, {
+      body: {phone: createPhoneNumber()},
+      headers: {'X-Forwarded-For': '192.0.2.77'},
+    });
+    statuses.push(response.status);
+  }
+  expect(statuses.indexOf(429)).toBe(OTP_LIMIT);
 });
 
 test('a family past the upload limit must wait a day', async () => {
