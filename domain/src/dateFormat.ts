@@ -56,6 +56,17 @@ export function formatDate(date: PlainDate, language: Language): string {
   return dayjs(date).locale(language).format(`D ${MONTH_TOKEN[language]} YYYY`);
 }
 
+/** "6 Jan", or "8 Oct 2026" in another year than that of `now`. */
+export function formatShortDate(
+  date: PlainDate,
+  now: Instant,
+  language: Language,
+): string {
+  return dayjs(date).isSame(toIndiaDate(now), 'year')
+    ? dayjs(date).locale(language).format(`D ${MONTH_TOKEN[language]}`)
+    : formatDate(date, language);
+}
+
 /** "Wed 6 Jan". */
 export function formatWeekdayDate(date: PlainDate, language: Language): string {
   return dayjs(date).locale(language).format(`ddd D ${MONTH_TOKEN[language]}`);

@@ -1,4 +1,4 @@
-import {createTap} from '../interactions';
+import {createTap, tapButton} from '../interactions';
 import type {Scene} from '../Scene';
 import {createBookingScene, createBookingScenes} from './createBookingScene';
 
@@ -23,6 +23,16 @@ export const BOOKING_SCENES: Scene[] = [
     variant: 'empty',
     viewer: 'emptyAccount',
     getParams: () => ({testIds: ['hba1c']}),
+  },
+  {
+    route: 'LabCheckout',
+    variant: 'review',
+    viewer: 'daughter',
+    getParams: () => ({testIds: ['diabetes_panel']}),
+    async interact({page, labels}) {
+      await page.getByRole('radio', {name: '7:00'}).click();
+      await tapButton(page, labels.bookings.checkout.review);
+    },
   },
   {route: 'Doctors', viewer: 'daughter'},
   {

@@ -46,6 +46,26 @@ export const PROVIDER_SCENES: Scene[] = [
     getBooking: ({labs}) => labs.reported,
   }),
   createBookingScene({
+    route: 'CorrectReport',
+    variant: 'row',
+    viewer: 'lab',
+    getBooking: ({labs}) => labs.reported,
+    interact: createTap(labels => labels.publishing.rows.add),
+  }),
+  createBookingScene({
+    route: 'CorrectReport',
+    variant: 'paste',
+    viewer: 'lab',
+    getBooking: ({labs}) => labs.reported,
+    interact: createTap(labels => labels.publishing.paste.title),
+  }),
+  {
+    route: 'ProviderHome',
+    variant: 'call-record',
+    viewer: 'lab',
+    interact: createTap(labels => labels.publishing.calls.record),
+  },
+  createBookingScene({
     route: 'WithdrawReport',
     viewer: 'lab',
     getBooking: ({labs}) => labs.reported,

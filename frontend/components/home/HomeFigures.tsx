@@ -1,12 +1,14 @@
 import type {Member} from '@kushalam/domain/contract/family';
 import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
+import {formatShortDate} from '@kushalam/domain/dateFormat';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAdherence} from '../../hooks/medications/useMedications';
 import {useApiQuery} from '../../hooks/useApiQuery';
-import {useFormat} from '../../hooks/useFormat';
+import {useLanguage} from '../../hooks/useLanguage';
+import {useNow} from '../../hooks/useNow';
 import Figure from '../Figure';
 import AdherenceFigure from '../medications/AdherenceFigure';
 import LatestFigures from '../results/LatestFigures';
@@ -14,7 +16,8 @@ import Text from '../Text';
 
 export default function HomeFigures({member}: {member: Member}): ReactElement {
   const {t} = useTranslation();
-  const format = useFormat();
+  const language = useLanguage();
+  const now = useNow();
   const navigation = useNavigation();
   const adherence = useAdherence(member.id);
   const vitals = useApiQuery(
@@ -28,7 +31,11 @@ export default function HomeFigures({member}: {member: Member}): ReactElement {
       {vitals && (
         <Figure
           label={t('home.bloodPressure')}
-          caption={format.date(toIndiaDate(vitals.measuredAt))}
+          caption={formatShortDate(
+            toIndiaDate(vitals.measuredAt),
+            now,
+            language,
+          )}
           onPress={() =>
             navigation.navigate('BookingDetail', {bookingId: vitals.bookingId})
           }>

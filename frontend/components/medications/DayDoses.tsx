@@ -69,5 +69,5 @@ export default function DayDoses({memberId}: {memberId: string}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  title: {flex: 1, paddingLeft: spacing.xs},
+  title: {flex: 1},
 });

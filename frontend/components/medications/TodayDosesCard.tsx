@@ -79,6 +79,7 @@ export default function TodayDosesCard({
             label={t('medications.dose.take')}
             aria-label={`${t('medications.dose.take')}: ${dose.name}`}
             onPress={() => markTaken([dose])}
+            style={styles.action}
           />
         )}
       </Card>
@@ -97,8 +98,10 @@ const styles = StyleSheet.create({
     columnGap: spacing.sm,
   },
   header: {minHeight: TOUCH_TARGET, paddingVertical: spacing.xs},
+  // The dose takes the spare width; the button fills a line only when it wraps.
+  action: {flexGrow: 1},
   dose: {
-    flexGrow: 1,
+    flexGrow: 1000,
     flexBasis: 120,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',

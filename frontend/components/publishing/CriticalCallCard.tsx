@@ -85,10 +85,11 @@ export default function CriticalCallCard({
         ) : null}
         {status !== 'informed' && (
           <>
-            {phones.map(phone => (
+            {phones.map((phone, index) => (
               <PhoneButton
                 key={phone}
                 phone={phone}
+                tone={index === 0 ? 'ink' : 'white'}
                 label={t('publishing.calls.call', {phone: formatPhone(phone)})}
               />
             ))}

@@ -41,7 +41,7 @@ export default function ChosenFile({
   return (
     <>
       <Card style={styles.card}>
-        <Row wrap gap={spacing.xs} justify="flex-end">
+        <Row wrap gap={spacing.xs}>
           <Row style={[styles.file, {flexBasis}]}>
             <Icon
               name={
@@ -58,8 +58,9 @@ export default function ChosenFile({
               ) : null}
             </View>
           </Row>
-          <Row gap={0}>
+          <Row gap={0} style={styles.action}>
             <Button
+              style={styles.action}
               variant="secondary"
               label={t('records.file.view')}
               onPress={() =>
@@ -88,6 +89,8 @@ export default function ChosenFile({
 
 const styles = StyleSheet.create({
   card: {paddingVertical: spacing.md, paddingRight: spacing.xs},
-  file: {flexGrow: 1, flexShrink: 1},
+  // The file takes the spare width; the buttons fill a line only when they wrap.
+  file: {flexGrow: 1000, flexShrink: 1},
+  action: {flexGrow: 1},
   text: {flex: 1},
 });

@@ -111,7 +111,7 @@ export default function RecordCard({
 const styles = StyleSheet.create({
   card: {padding: 0},
   content: {gap: spacing.sm, padding: spacing.md},
-  besideAction: {paddingRight: TOUCH_TARGET - spacing.xs},
+  besideAction: {paddingRight: TOUCH_TARGET + spacing.xs},
   text: {flex: 1},
   badges: {paddingTop: spacing.sm},
   action: {position: 'absolute', top: spacing.sm, right: spacing.sm},

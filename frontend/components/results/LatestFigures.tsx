@@ -1,11 +1,12 @@
 import type {Member} from '@kushalam/domain/contract/family';
-import {formatDate} from '@kushalam/domain/dateFormat';
+import {formatShortDate} from '@kushalam/domain/dateFormat';
 import {selectKeyResults} from '@kushalam/domain/results/resultOrder';
 import {useNavigation} from '@react-navigation/native';
 import {Children, type PropsWithChildren, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useLatestResults} from '../../hooks/results/useResultQueries';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useNow} from '../../hooks/useNow';
 import {spacing} from '../../theme';
 import {getResultName} from '../../utils/resultText';
 import Figure from '../Figure';
@@ -24,6 +25,7 @@ export default function LatestFigures({
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
+  const now = useNow();
   const memberId = member.id;
   const results = useLatestResults(memberId).data?.items ?? [];
   const childCount = Children.toArray(children).length;
@@ -45,7 +47,7 @@ export default function LatestFigures({
           <Figure
             key={result.analyteCode}
             label={getResultName(result, language)}
-            caption={formatDate(result.collectedOn, language)}
+            caption={formatShortDate(result.collectedOn, now, language)}
             onPress={() =>
               navigation.navigate('Trend', {
                 memberId,

@@ -1,22 +1,28 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {colors, spacing, TOUCH_TARGET} from '../../theme';
+import {colors, spacing, tones, TOUCH_TARGET, type Tone} from '../../theme';
 import CallButton from '../emergency/CallButton';
 import Icon from '../Icon';
 import Text from '../Text';
 
-/** A main button that dials `phone`. */
+/** A button that dials `phone`. */
 export default function PhoneButton({
   phone,
   label,
+  tone = 'ink',
 }: {
   phone: string;
   label: string;
+  tone?: Tone;
 }): ReactElement {
+  const {background, foreground} = tones[tone];
   return (
-    <CallButton number={phone} label={label} style={styles.button}>
-      <Icon name="call" size={22} color="white" />
-      <Text variant="bodyStrong" color="white" align="center">
+    <CallButton
+      number={phone}
+      label={label}
+      style={[styles.button, {backgroundColor: colors[background]}]}>
+      <Icon name="call" size={22} color={foreground} />
+      <Text variant="bodyStrong" color={foreground} align="center">
         {label}
       </Text>
     </CallButton>
@@ -33,6 +39,5 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.lg,
     paddingVertical: spacing.sm,
     borderRadius: TOUCH_TARGET / 2,
-    backgroundColor: colors.ink,
   },
 });

@@ -74,7 +74,8 @@ export const bookings = {
   items: {
     total: 'Total',
     delivered: 'Done',
-    refunded: 'Refunded',
+    // The refund may be partial; the timeline gives its amount.
+    refunded: 'Cancelled',
   },
   actions: {
     reschedule: 'Reschedule',

@@ -75,7 +75,7 @@ export const bookings: typeof english = {
   items: {
     total: 'कुल',
     delivered: 'पूरा हुआ',
-    refunded: 'रिफ़ंड हुआ',
+    refunded: 'रद्द हुआ',
   },
   actions: {
     reschedule: 'समय बदलें',

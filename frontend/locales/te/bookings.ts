@@ -75,7 +75,7 @@ export const bookings: typeof english = {
   items: {
     total: 'మొత్తం',
     delivered: 'పూర్తయింది',
-    refunded: 'రీఫండ్ అయింది',
+    refunded: 'రద్దయింది',
   },
   actions: {
     reschedule: 'సమయం మార్చండి',

@@ -14,7 +14,9 @@ import {
 } from '../../hooks/consults/useProviders';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
+import {joinDetails} from '../../utils/bookings';
 
 export default function DoctorsScreen({
   route,
@@ -26,12 +28,13 @@ export default function DoctorsScreen({
   const {specialty, ...defaults} = route.params ?? {};
   const [filter, setFilter] = useState<ProviderFilter>({specialty});
   const query = useProviders(filter);
+  const member = useMemberOrSelected(defaults.memberId);
   const {record} = defaults;
 
   return (
     <ListScreen
       title={t('consults.list.title')}
-      subtitle={t('consults.list.subtitle')}
+      subtitle={joinDetails([member?.name, t('consults.list.subtitle')])}
       query={query}
       items={query.items}
       getKey={provider => provider.userId}
