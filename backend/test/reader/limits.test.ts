@@ -8,10 +8,6 @@ import {
 } from '../../src/health/results/reader/reportReader';
 import {drawPrintout} from './printout';
 
-const PAGE = `
-  Test     Result    Unit     Normal Range
-  Urea     28        mg/dL    13 - 43`;
-
 const sharedReader = createReportReader();
 afterAll(sharedReader.close);
 
@@ -22,7 +18,13 @@ function createReader(limits: Partial<ReaderLimits>) {
 }
 
 function createReport(pageCount = 1) {
-  return drawPrintout(...Array<string>(pageCount).fill(PAGE)).toBuffer();
+  const pages = Array.from(
+    {length: pageCount},
+    (_, pageIndex) => `
+  Test     Unit     Normal Range     Result
+  Urea     mg/dL    13 - 43          ${28 + pageIndex}`,
+  );
+  return drawPrintout(...pages).toBuffer();
 }
 
 /** Returns a small PDF whose page decompresses to `sizeMb` of whitespace. */

@@ -1,5 +1,10 @@
 import {expect, test} from 'vitest';
-import {readPrintout} from './printout';
+import {readPdf} from '../../src/health/results/reader/readPdf';
+import {groupIntoLines} from '../../src/health/results/reader/layout/lines';
+import {findPatientNames} from '../../src/health/results/reader/patient/patientNames';
+import {getFont} from '../../src/platform/pdf/fonts';
+import {MARGIN} from './generator/canvas';
+import {drawPrintout, readPrintout} from './printout';
 
 const TABLE = `
 Test     Result    Unit     Normal Range
@@ -85,4 +90,34 @@ test("the pathologist's name on the last page is not a second patient", async ()
     'Signed by\nName : Meena Iyer',
   );
   expect(reading).toMatchObject({patientName: 'Asha Rao', unreadReason: null});
+});
+
+test.each([
+  ['devanagari', 'श्रीमती सुनिता शर्मा'],
+  ['devanagari', 'कीर्ति त्रिपाठी'],
+  ['devanagari', 'अर्जुन सिंह'],
+  ['telugu', 'శ్రీమతి లక్ష్మి రెడ్డి'],
+] as const)('the %s name %s is read in Unicode order', async (script, name) => {
+  const canvas = drawPrintout(`Patient Name :\n${TABLE}`);
+  canvas.drawText(name, MARGIN + 90, MARGIN, {
+    font: getFont(script, 'regular'),
+  });
+  expect((await readPdf(await canvas.toBuffer())).patientName).toBe(name);
+});
+
+test.each([
+  ['रोगी का नाम : रमेश कुमार', ['रमेश कुमार']],
+  ['Patient Name / పేరు : Asha Rao', ['Asha Rao']],
+  ['Name : Asha Rao (आशा राव)', ['Asha Rao']],
+  ['Name : सु\0नता शमा\0', []],
+])('the text layer %j names %j', (text, expected) => {
+  const box = {
+    text,
+    left: 0,
+    right: 200,
+    baseline: 50,
+    fontSize: 9,
+    fontName: 'text',
+  };
+  expect(findPatientNames([groupIntoLines([box])])).toEqual(expected);
 });

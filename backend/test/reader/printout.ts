@@ -29,3 +29,8 @@ export async function readPrintoutRows(...pages: string[]) {
   const {rows} = await readPrintout(...pages);
   return rows.map(({test, value, unit, range}) => [test, value, unit, range]);
 }
+
+export const UREA_TABLE = `
+  Test                Result      Unit      Reference Range
+  Urea                28          mg/dL     13 - 43`;
+export const UREA_ROW = ['Urea', '28', 'mg/dL', '13 - 43'];

@@ -2,12 +2,13 @@ import {expect, test} from 'vitest';
 import {decodeSymbolFonts} from '../../src/health/results/reader/layout/symbolFonts';
 import {readPdf} from '../../src/health/results/reader/readPdf';
 import {LINE_HEIGHT, MARGIN} from './generator/canvas';
-import {drawPrintout, readPrintout, readPrintoutRows} from './printout';
-
-const UREA_TABLE = `
-  Test                Result      Unit      Reference Range
-  Urea                28          mg/dL     13 - 43`;
-const UREA_ROW = ['Urea', '28', 'mg/dL', '13 - 43'];
+import {
+  drawPrintout,
+  readPrintout,
+  readPrintoutRows,
+  UREA_ROW,
+  UREA_TABLE,
+} from './printout';
 
 test("a pending test's limit is not taken for its value", async () => {
   const rows = await readPrintoutRows(`${UREA_TABLE}

@@ -37,6 +37,8 @@ export const NOTE_BLOCKS = [
     '1.\tValues <0.03 uIU/mL need clinical correlation',
     '2. Levels peak between 2 - 4 a.m. and vary by 50 %',
   ],
+  ['Previous results', 'Test\tResult\tUnit\tRange', 'Urea\t31\tmg/dL\t13 - 43'],
+  ['Parameter\tValue\tSignificance', 'Fasting glucose\t126 mg/dL\tDiabetes'],
   ['Comments:', 'HbA1c\tMean glucose', '6\t126\tmg/dL', '7\t154\tmg/dL'],
 ];
 

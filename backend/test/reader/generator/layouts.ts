@@ -67,6 +67,10 @@ export const VARIANT_GROUPS: Variants[] = [
       columns: ['test', 'value', 'flag', 'range', 'unit'],
       flags: ['High', 'Low'],
     },
+    'an unheaded flag column before the name': {
+      columns: ['flag', 'test', 'value', 'unit', 'range'],
+      flags: ['H', 'L'],
+    },
     'columns for normal and abnormal results': {
       columns: ['test', 'normal', 'abnormal', 'unit', 'range'],
     },

@@ -1,11 +1,14 @@
 // Types only: loading the schemas would slow the start of the child process.
 import type {Reading, ReadingRow} from '@kushalam/domain/results/reading';
+import {readForms} from './form/readForms';
 import {extractText} from './layout/extractText';
 import {groupIntoLines, type Line} from './layout/lines';
 import {findCollectionDate} from './patient/collectionDate';
 import {findPatientNames} from './patient/patientNames';
+import {removeRepeatedRows} from './removeRepeatedRows';
 import {findTables} from './table/findTables';
 import {readTable} from './table/readTable';
+import {tokenizeLine} from './table/tokens';
 
 // A scanner app adds a line of its own, such as its name or a page number.
 const MAX_LINES_ON_SCANNED_PAGE = 2;
@@ -29,7 +32,14 @@ function readPages(pages: Line[][]): Reading {
   if (patientNames.length > 1) {
     return {...details, rows: [], unreadReason: 'multiple_patients'};
   }
-  const rows = carrySectionsForward(findTables(pages).flatMap(readTable));
+  const tableRows = findTables(pages, details.collectedOn).flatMap(readTable);
+  const formRows = pages.flatMap(lines =>
+    readForms(lines.map(tokenizeLine), tableRows),
+  );
+  const rows = removeRepeatedRows([
+    ...carrySectionsForward(tableRows),
+    ...formRows,
+  ]);
   if (rows.length > 0) {
     return {...details, rows, unreadReason: null};
   }

@@ -1,4 +1,5 @@
 import {getMedian, sliceBox, type TextBox} from './geometry';
+import {markMissingGlyphs} from './indicText';
 import {decodeSymbolFonts} from './symbolFonts';
 
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
@@ -55,5 +56,7 @@ export function cleanText(boxes: TextBox[]): TextBox[] {
   const content = boxes.filter(
     box => box.fontSize < MIN_WATERMARK_SIZE_RATIO * medianFontSize,
   );
-  return inlineScripts(decodeSymbolFonts(content)).flatMap(splitAtSeparators);
+  return inlineScripts(decodeSymbolFonts(markMissingGlyphs(content))).flatMap(
+    splitAtSeparators,
+  );
 }

@@ -14,6 +14,7 @@ export interface TextBox extends Span {
 
 // Constants ending in _EM are multiples of the font size.
 const MIN_SPACE_WIDTH_EM = 0.15;
+const FONT_SIZE_TOLERANCE = 0.1;
 
 /** Returns the distance between two spans, or minus the length of their overlap. */
 export function getGap(first: Span, second: Span): number {
@@ -66,4 +67,11 @@ export function mergeBoxes(first: TextBox, second: TextBox): TextBox {
     text: joinText([first, second]),
     right: Math.max(first.right, second.right),
   };
+}
+
+export function hasSameStyle(first: TextBox, second: TextBox): boolean {
+  return (
+    first.fontName === second.fontName &&
+    Math.abs(first.fontSize - second.fontSize) < FONT_SIZE_TOLERANCE
+  );
 }

@@ -11,6 +11,7 @@ const MAX_WORD_GAP_EM = 0.65;
 const MAX_KERNING_OVERLAP_EM = 0.3;
 const MAX_OVERPRINT_OFFSET_EM = 0.12;
 const MAX_SIZE_RATIO_IN_CELL = 1.35;
+const PAGE_NUMBER = /^page\s?(?:no\.?)?[\s:]*\d+(?:\s?(?:of|\/)\s?\d+)?$/i;
 
 /** Some printers make bold text by drawing it twice. */
 function isOverprint(box: TextBox, previous: TextBox | undefined): boolean {
@@ -69,5 +70,10 @@ export function groupIntoLines(boxes: TextBox[]): Line[] {
       groups.push([box]);
     }
   }
-  return groups.map(mergeIntoCells);
+  // A page number just below the last row would be taken for a line of its cells.
+  return groups
+    .map(group =>
+      mergeIntoCells(group).filter(cell => !PAGE_NUMBER.test(cell.text)),
+    )
+    .filter(line => line.length > 0);
 }

@@ -1,13 +1,26 @@
 import {matchPatientName} from '@kushalam/domain/results/patientName';
+import {INDIC_LETTER, toLogicalOrder} from '../layout/indicText';
 import type {Line} from '../layout/lines';
 import {isHeaderLabel} from '../syntax/headings';
 import {createAlternation} from '../syntax/patterns';
 import {findLabelledValue, findStackedCell} from './labelledValues';
 
-const PATIENT_LABEL =
-  /^(?:(?:patient|pt)\W{0,2}s?\s?(?:full )?name|name of (?:the )?patient)\b|^patient(?=\s?(?::|$))/i;
-const NAME_LABEL =
-  /^(?:(?:full|customer|employee|member|candidate) )?name(?=\s?(?::|-|$))/i;
+// "Name" or "patient's name" in Hindi and Telugu. Extraction may add spaces between glyphs.
+const INDIC_LABEL = String.raw`(?:(?:(?:रोगी|मरीज\u093C?) ?का ?)?नाम|(?:రో ?గి ?)?పే ?రు)`;
+
+function createLabel(english: string): RegExp {
+  return new RegExp(
+    String.raw`^(?:${INDIC_LABEL} ?/ ?)?(?:${english})(?: ?/ ?${INDIC_LABEL})?`,
+    'i',
+  );
+}
+
+const PATIENT_LABEL = createLabel(
+  String.raw`(?:(?:patient|pt)\W{0,2}s?\s?(?:full )?name|name of (?:the )?patient)\b|patient(?=\s?(?::|$))`,
+);
+const NAME_LABEL = createLabel(
+  String.raw`(?:(?:full|customer|employee|member|candidate) )?name(?=\s?(?:[:/-]|$))|${INDIC_LABEL}`,
+);
 
 const TITLE =
   /^(?:mr|mrs|ms|miss|master|mast|baby|smt|shri|sri|kum|kumari)\b\.?/i;
@@ -23,13 +36,23 @@ const TRAILING_DETAILS = new RegExp(
   String.raw`[\s,/(-]*(?:\d|\b${NEXT_LABEL}\b|\([mf]\)).*$`,
   'i',
 );
-// A text layer holds Indic letters in drawing order, which misspells names, so only Latin names are read.
-const PERSON_NAME = /^\p{sc=Latn}[\p{sc=Latn} .,'’/()-]{1,79}$/u;
+const PERSON_NAME = new RegExp(
+  String.raw`^(?=\p{L})(?:[\p{sc=Latn} .,'’/()-]|${INDIC_LETTER}|\p{Join_C}){2,80}$`,
+  'u',
+);
+// The second spelling in "Asha Rao (आशा राव)".
+const TRANSLITERATION = new RegExp(
+  String.raw`(?<=[a-z]) ?[(/] ?(?:${INDIC_LETTER}|\uFFFD).*`,
+  'iu',
+);
 const NOT_A_PATIENT =
   /^dr\b|\b(?:labs?|laborator\w+|diagnostics?|patholog\w+|hospitals?|clinic|cent(?:re|er)|report|patient|details|information|self)\b/i;
 
 function parseName(text: string): string | null {
-  const name = text.replace(TRAILING_DETAILS, '').trim();
+  const name = toLogicalOrder(text)
+    .replace(TRAILING_DETAILS, '')
+    .replace(TRANSLITERATION, '')
+    .trim();
   return PERSON_NAME.test(name) ? name : null;
 }
 

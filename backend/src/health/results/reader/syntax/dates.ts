@@ -32,3 +32,8 @@ export function parseDate(text: string): PlainDate | null {
     ? date.toISOString().slice(0, 10)
     : null;
 }
+
+/** Stricter than `parseDate`, which also finds a date in the interval "3.5-10.5". */
+export function startsWithDate(text: string): boolean {
+  return /^\(?\d+([-/. ])\w+\1\d/.test(text) && parseDate(text) !== null;
+}

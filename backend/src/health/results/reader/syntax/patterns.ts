@@ -27,3 +27,7 @@ export function createVocabularyMatcher(
     return words.length > 0 && words.every(isKnownWord);
   };
 }
+
+export function removeBrackets(text: string): string {
+  return text.replace(/^[([]\s?([^()]*?)\s?[)\]]$/, '$1');
+}

@@ -1,18 +1,30 @@
-import {createAlternation, createVocabularyMatcher, getWords} from './patterns';
+import {
+  createAlternation,
+  createMatcher,
+  createVocabularyMatcher,
+  getWords,
+} from './patterns';
 import {UNIT} from './units';
 import {COMPARATOR, DASH, NUMBER, TITRE} from './values';
 
 const LIMIT = `(?:${TITRE}|${NUMBER})`;
 const BOUND_WORD = createAlternation(String.raw`
-  up\s?to (?:less|more|greater)\sthan(?:\sor\sequal\sto)? below above under over max\.? min\.?
+  up\s?to (?:less|more|greater)\sthan(?:\sor\sequal\sto)? below above under over within max\.? min\.?
 `);
 
 /** Two limits or one: 13.0 - 17.0, 0.7 to 1.3, <= 2, Up to 200, 60 and above. */
-export const INTERVAL = String.raw`(?:${LIMIT}\s?(?:${DASH}{1,2}|to)\s?<?${LIMIT}|(?:${COMPARATOR}|${BOUND_WORD})\s?${LIMIT}|${LIMIT}\s(?:and|or|&)\s(?:above|below|more|less))`;
+export const INTERVAL = String.raw`(?:${LIMIT}\s?(?:${DASH}{1,2}|to|±)\s?<?${LIMIT}|(?:${COMPARATOR}|${BOUND_WORD})\s?${LIMIT}|${LIMIT}\s(?:and|or|&)\s(?:above|below|more|less))`;
 
 const INTERVAL_WITH_UNIT = new RegExp(
   String.raw`${INTERVAL}(?:\s?(?<unit>${UNIT})(?![a-z\d/]))?`,
   'gi',
+);
+
+/** Precedes a range that has no column of its own: "Ref:", "Normal range :-". */
+export const RANGE_CAPTION = String.raw`(?:(?:bio(?:logical|\.)?\s?)?ref(?:erence|\.)?(?:\s?(?:range|interval|value)s?)?|normal\s(?:range|value)s?|range)\.?\s?:-?\s?`;
+
+export const isInterval = createMatcher(
+  String.raw`[(\[]?${INTERVAL}(?:\s?${UNIT})?[)\]]?`,
 );
 
 /** Matches whom a range applies to, or the name of a tier: "Adult male", "Borderline high". */
@@ -47,22 +59,20 @@ export function isIntervalSequence(text: string): boolean {
   );
 }
 
-/** Separates the unit from a range that includes it. A range of several intervals stays as printed. */
+/** Separates the unit from a range that includes it. A range in several units stays as printed. */
 export function extractUnit(range: string): {unit: string; range: string} {
-  const matches = [...range.matchAll(INTERVAL_WITH_UNIT)];
   const [unit, ...otherUnits] = new Set(
-    matches.flatMap(match => match.groups?.unit ?? []),
+    [...range.matchAll(INTERVAL_WITH_UNIT)].flatMap(
+      match => match.groups?.unit ?? [],
+    ),
   );
   if (!unit || otherUnits.length > 0) {
     return {unit: '', range};
   }
-  if (matches.length > 1) {
-    return {unit, range};
-  }
   return {
     unit,
     range: range.replace(INTERVAL_WITH_UNIT, match =>
-      match.slice(0, -unit.length).trim(),
+      match.endsWith(unit) ? match.slice(0, -unit.length).trim() : match,
     ),
   };
 }

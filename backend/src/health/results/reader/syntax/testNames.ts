@@ -1,3 +1,4 @@
+import {startsWithDate} from './dates';
 import {createAlternation, createVocabularyMatcher, getWords} from './patterns';
 import {isLabelledRange, isRangeLabel} from './ranges';
 import {isQualitativeValue} from './values';
@@ -22,10 +23,10 @@ const DETAIL_TERM = createAlternation(String.raw`
   name age sex gender dob id uhid mrn barcode phone mobile tel pin page date dr doctor referred ref
   (?:lab|reg|bill|visit|order|bed|room|lot|serial|op|ip)\.?\s?(?:no|number|code) accession ward client address
   (?:primary\s)?sample specimen container collected collection received reported registered printed report
-  tat turn\s?around instruments? analy[sz]er equipment machine linearity analytical detection\slimit model method(?:ology)?
+  tat turn\s?around instruments? analy[sz]er equipment machine linearity analytical sensitivity specificity limit\sof prev(?:ious)? prior last delta detection\slimit model method(?:ology)?
 `);
 const REPORT_DETAIL = new RegExp(
-  String.raw`^(?:patient\W{0,2}s?\s)?${DETAIL_TERM}\b(?! hormone)`,
+  String.raw`^(?:patient\W{0,2}s?\s)?${DETAIL_TERM}\b(?! hormone| adjusted)`,
   'i',
 );
 
@@ -49,7 +50,10 @@ export function isOnlyMethod(text: string): boolean {
 /** Removes a serial number or bullet before the name, and a colon after it. */
 export function cleanTestName(text: string): string {
   return text
-    .replace(/^(?:\d{1,3}[.)]\s|[-•·*#>]+\s?)/, '')
+    .replace(
+      /^(?:\(?(?:\d{1,3}|[a-h]|[ivx]{1,4})[.)]\s|\(?[A-H]\)\s|\d+\.\d\s|[-•·*#>]+\s?)/,
+      '',
+    )
     .replace(/\s?(?::\s?-?|=|\s-)$/, '');
 }
 
@@ -62,6 +66,9 @@ export function isTestName(text: string): boolean {
     (!isRangeLabel(text) || /^control$/i.test(text)) &&
     !isLabelledRange(text) &&
     !isQualitativeValue(text) &&
-    !/^tests?$/i.test(text)
+    !startsWithDate(text) &&
+    !/^(?:test|result|value|serum|plasma)s?$/i.test(text) &&
+    // The start of such a name is on a line that was not found.
+    !/^[^(]{4,}\)/.test(text)
   );
 }

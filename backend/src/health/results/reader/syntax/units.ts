@@ -12,7 +12,7 @@ const DENOMINATOR = createAlternation(String.raw`
   1\.73\s?(?:m\^?[2²]|sq\.?\s?m\.?) 100\s?(?:ml|wbcs?)
 `);
 const STANDALONE_UNIT = createAlternation(String.raw`
-  (?:[mµu]?gm?s?|mcg|vol)?\s?% fl pg sec(?:ond)?s?\.? min(?:ute)?s?\.? ratio index ml mm\s?hg
+  (?:[mµu]?gm?s?|mcg|vol)?\s?% fl pg picograms? femtolit(?:re|er)s? percent sec(?:ond)?s?\.? min(?:ute)?s?\.? ratio index ml mm\s?hg
   c(?:u)?\.?\s?mm mm(?:\s(?:at|in))?\s(?:1st|first|1)\s?h(?:ou)?r\.? mm l/l s/co coi tit(?:re|er) [hl]pf [µu]m[3³]
 `);
 const POWER_OF_TEN = String.raw`(?:[x×*]\s?)?(?:10\s?(?:[\^*e~]\s?\d{1,2}|[⁰¹²³⁴-⁹]{1,2})|10[369](?=\s?/)|1000(?=\s?/))`;
@@ -28,6 +28,7 @@ export const isKnownUnit = createMatcher(UNIT);
 export function isPlausibleUnit(text: string): boolean {
   return (
     isKnownUnit(text) ||
-    (/^\S{1,20}(?: \S{1,10}){0,2}$/.test(text) && /[\p{L}%]/u.test(text))
+    (/^\S{1,20}(?: \S{1,10}){0,2}$/.test(text) &&
+      /[/%^]|^\p{L}{1,5}\.?$/u.test(text))
   );
 }

@@ -15,7 +15,8 @@ const FINDING = createAlternation(String.raw`
   few occasional rare scanty moderate many plenty numerous sterile growth immune
   yellow(?:ish)? straw amber red(?:dish)? brown(?:ish)? green(?:ish)? whit(?:e|ish) gr[ae]y(?:ish)? colou?rless colou?red
   clear hazy turbid cloudy acidic alkaline neutral solid formed soft loose watery
-  normocytic normochromic microcytic macrocytic hypochromic
+  normocytic normochromic microcytic macrocytic hypochromic aromatic viscous opalescent opaque milky
+  calcium\soxalates? triple\sphosphates? amorphous(?:\s(?:urate|phosphate)s?)? hyaline granular
 `);
 const GRADE = String.raw`(?:[1-4]\s?\+|\+{1,4})`;
 const FINDING_PHRASE = String.raw`(?:${MODIFIER}\s?[-\s]\s?)?${FINDING}`;
@@ -34,6 +35,7 @@ export const isValue = createMatcher(
   String.raw`(?:(?:${COMPARATOR}|(?:less|more|greater) than)\s?)?(?:${TITRE}|${NUMBER})|\d+\s?(?:${DASH}|to)\s?\d+|${QUALITATIVE_VALUE}`,
 );
 export const isNumber = createMatcher(NUMBER);
+export const isTitre = createMatcher(String.raw`(?:${COMPARATOR}\s?)?${TITRE}`);
 export const isQualitativeValue = createMatcher(QUALITATIVE_VALUE);
 
 export const isModifier = createMatcher(`(?!a$)${MODIFIER}-?`);

@@ -1,18 +1,28 @@
-import {findNearest, getMedian} from '../layout/geometry';
+import {findNearest, getGap, getMedian} from '../layout/geometry';
 import type {ColumnRole} from '../syntax/headings';
 import {isMethod, isTestName} from '../syntax/testNames';
 import {findColumnEdges} from './columnEdges';
 import type {Column} from './columns';
 import type {Table} from './table';
-import type {Token, TokenKind} from './tokens';
+import {isRangeToken, type Token, type TokenKind} from './tokens';
 
 const ROLES_BY_KIND: Partial<Record<TokenKind, ColumnRole[]>> = {
-  number: ['value', 'unknown'],
+  number: ['value', 'previous', 'unknown'],
   unit: ['unit'],
   interval: ['range'],
   labelledRange: ['range'],
   text: ['test', 'remark', 'unknown'],
 };
+
+/** An earlier result or a critical limit can have the form of a range or a unit. */
+function isInUnreadColumn(token: Token, columns: Column[]): boolean {
+  const column = findNearest(token.cell, columns);
+  return (
+    (isRangeToken(token) || token.kind === 'unit') &&
+    (column?.role === 'previous' || column?.role === 'unknown') &&
+    getGap(token.cell, column) < 0
+  );
+}
 
 /**
  * Matches tokens to columns by their form, which holds even when cells are not under their header.
@@ -25,7 +35,7 @@ export function matchByForm(
 ): Map<Token, Column> | undefined {
   const matches = new Map<Token, Column>();
   let remainingColumns = columns;
-  for (const token of line) {
+  for (const token of line.filter(token => !isInUnreadColumn(token, columns))) {
     const isCompatible = ({role}: Column): boolean =>
       ROLES_BY_KIND[token.kind]?.includes(role) ?? false;
     // Free text fits any column, so it counts only where it is printed.
@@ -75,6 +85,7 @@ export function calibrateColumns({columns, sections}: Table): Column[] {
     return {
       role: column.role,
       headerSpan: column,
+      cellFontSize: getMedian(tokens.map(token => token.fontSize)),
       edges: findColumnEdges(tokens),
       left: getMedian(tokens.map(token => token.left)) ?? defaultLeft,
       right: getMedian(tokens.map(token => token.right)) ?? column.right,

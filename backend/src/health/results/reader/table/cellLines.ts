@@ -44,23 +44,49 @@ function getLeading(upper: TextBox, lower: TextBox): number {
   );
 }
 
-/** Returns the space between the lines of one cell, taken to be the smallest in the column. */
-export function getCellLeading(columnLines: TextBox[]): number {
+/**
+ * Returns the space between the lines of one cell, taken to be the smallest next to any of `rowBaselines`.
+ * Notes and footers are set tighter than the table.
+ */
+export function getCellLeading(
+  columnLines: TextBox[],
+  rowBaselines: number[],
+): number {
+  const isBesideRow = ({baseline, fontSize}: TextBox): boolean =>
+    rowBaselines.some(
+      rowBaseline => Math.abs(rowBaseline - baseline) < fontSize,
+    );
   return Math.min(
-    ...columnLines
-      .slice(1)
-      .map((line, index) => getLeading(columnLines[index] ?? line, line)),
+    ...columnLines.flatMap((upper, index) => {
+      const lower = columnLines[index + 1];
+      return lower && (isBesideRow(upper) || isBesideRow(lower))
+        ? getLeading(upper, lower)
+        : [];
+    }),
   );
 }
 
 /** Matches what usually separates two rows: extra space, larger type, or a name after a method. */
-function isBreak(upper: TextBox, lower: TextBox, cellLeading: number): boolean {
+export function isBreak(
+  upper: TextBox,
+  lower: TextBox,
+  cellLeading: number,
+): boolean {
+  if (lower.fontSize < upper.fontSize) {
+    return false;
+  }
   return (
-    (lower.fontSize >= upper.fontSize &&
-      getLeading(upper, lower) > cellLeading + LEADING_TOLERANCE) ||
+    getLeading(upper, lower) > cellLeading + LEADING_TOLERANCE ||
     lower.fontSize > MIN_LARGER_SIZE_RATIO * upper.fontSize ||
     (isMethod(upper.text) && !isMethod(lower.text))
   );
+}
+
+export function countBreaks(lines: TextBox[], cellLeading: number): number {
+  return lines
+    .slice(1)
+    .filter((line, index) => isBreak(lines[index] ?? line, line, cellLeading))
+    .length;
 }
 
 /** Returns the longest run of consecutive `candidates` that is aligned with `baseline`. */

@@ -44,3 +44,10 @@ export function isAligned(token: Token, edges: ColumnEdges = {}): boolean {
     EDGES.some(edge => isAtEdge(token, edge, edges[edge]))
   );
 }
+
+export function sharesEdge(first: Span, second: Span): boolean {
+  return EDGES.some(
+    edge =>
+      Math.abs(getEdge(first, edge) - getEdge(second, edge)) <= EDGE_TOLERANCE,
+  );
+}

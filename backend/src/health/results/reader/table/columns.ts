@@ -9,7 +9,8 @@ import type {ColumnEdges} from './columnEdges';
 
 export interface Column extends Span {
   role: ColumnRole;
-  /** This and `headerSpan` are set by calibration, which moves the column to its cells. */
+  /** The remaining fields are set by calibration, which moves the column to its cells. */
+  cellFontSize?: number;
   edges?: ColumnEdges;
   headerSpan?: Span;
 }
@@ -19,6 +20,7 @@ type LabelledColumn = Column & {text: string};
 const NORMAL_RESULT_LABEL = /^(?:results? )?\W?normal\W?(?: results?)?$/i;
 const ABNORMAL_RESULT_LABEL =
   /^(?:results? )?\W?abnormal\W?(?: results?| values?)?$/i;
+const UPPER_LIMIT_LABEL = /\b(?:max|high|upper)/i;
 // Labels that mean the test only in the first column.
 const LEADING_TEST_LABEL = /^(?:observations?$|tests?\W+method)/i;
 
@@ -46,8 +48,42 @@ function assignGuessedRoles(columns: LabelledColumn[]): LabelledColumn[] {
   );
   return columns.map((column, index) => {
     const role = roles[index] ?? column.role;
-    return roles.indexOf(role) === roles.lastIndexOf(role)
+    return role === 'previous' ||
+      roles.indexOf(role) === roles.lastIndexOf(role)
       ? {...column, role}
+      : column;
+  });
+}
+
+/** In "Test | Parameter | Result" the first column names the panel. In "Test | Description" it names the test. */
+function selectTestColumn(columns: LabelledColumn[]): LabelledColumn[] {
+  const index = columns.findIndex(
+    ({role}, columnIndex) =>
+      role === 'test' && columns[columnIndex + 1]?.role === 'test',
+  );
+  const otherColumn =
+    columns[
+      /^description/i.test(columns[index + 1]?.text ?? '') ? index + 1 : index
+    ];
+  return index < 0
+    ? columns
+    : columns.map(column =>
+        column === otherColumn ? {...column, role: 'remark'} : column,
+      );
+}
+
+/** Of several range columns only the first is read, with its upper limit. None is if each is for one sex. */
+function selectRangeColumn(columns: LabelledColumn[]): LabelledColumn[] {
+  const isBySex = columns.filter(({text}) => /male\b/i.test(text)).length > 1;
+  return columns.map((column, index) => {
+    const testIndex = columns.findLastIndex(
+      ({role}, otherIndex) => role === 'test' && otherIndex < index,
+    );
+    const isFurtherRange =
+      hasRole(columns.slice(testIndex + 1, index), 'range') &&
+      !UPPER_LIMIT_LABEL.test(column.text);
+    return column.role === 'range' && (isFurtherRange || isBySex)
+      ? {...column, role: 'unknown'}
       : column;
   });
 }
@@ -74,5 +110,6 @@ function ensureTestColumn(columns: LabelledColumn[]): Column[] {
 
 /** Returns the columns that a header's labels describe, from left to right. */
 export function createColumns(labels: TextBox[]): Column[] {
-  return ensureTestColumn(assignGuessedRoles(assignKnownRoles(labels)));
+  const columns = assignGuessedRoles(assignKnownRoles(labels));
+  return ensureTestColumn(selectRangeColumn(selectTestColumn(columns)));
 }

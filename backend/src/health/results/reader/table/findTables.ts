@@ -1,7 +1,11 @@
+import type {PlainDate} from '@kushalam/domain/time';
 import type {Line} from '../layout/lines';
 import type {Column} from './columns';
+import {labelDateColumns} from './dateColumns';
+import {isForeignHeader} from './foreignHeaders';
 import {readHeader, type Header} from './header';
 import {findHeaderlessTable} from './headerlessTable';
+import {removeLetterhead} from './letterhead';
 import {splitSideBySide} from './sideBySide';
 import type {Section, Table} from './table';
 import {tokenizeLine} from './tokens';
@@ -35,8 +39,13 @@ function hasSameColumns(table: Table, columns: Column[]): boolean {
   );
 }
 
-function createSection(lines: Line[], linesAboveHeader?: Line[]): Section {
+function createSection(
+  pageIndex: number,
+  lines: Line[],
+  linesAboveHeader?: Line[],
+): Section {
   return {
+    pageIndex,
     lines: lines.map(tokenizeLine),
     followsHeader: linesAboveHeader !== undefined,
     linesAboveHeader: linesAboveHeader?.map(tokenizeLine) ?? [],
@@ -44,16 +53,41 @@ function createSection(lines: Line[], linesAboveHeader?: Line[]): Section {
 }
 
 /** Divides a report into tables. A table runs on, across pages, until a different header. */
-export function findTables(pages: Line[][]): Table[] {
+export function findTables(
+  printedPages: Line[][],
+  collectedOn: PlainDate | null,
+): Table[] {
+  const pages = printedPages.map(lines => ({
+    lines,
+    allHeaders: findHeaders(
+      lines.map(line => labelDateColumns(line, collectedOn)),
+    ),
+  }));
+  const firstPage = pages.find(({allHeaders}) => allHeaders.length > 0);
+  const firstHeader = firstPage?.allHeaders[0];
+  if (!firstPage || !firstHeader) {
+    const table = findHeaderlessTable(
+      pages.map(({lines}, pageIndex) => createSection(pageIndex, lines)),
+    );
+    return table ? [table] : [];
+  }
+  const letterhead = firstPage.lines.slice(0, firstHeader.start);
+
   const tables: Table[] = [];
-  for (const lines of pages) {
-    const headers = findHeaders(lines);
+  for (const [pageIndex, {lines, allHeaders}] of pages.entries()) {
+    const headers = allHeaders.filter(
+      header => !isForeignHeader(header, lines, firstHeader, letterhead),
+    );
+    const leadingLines = lines.slice(0, headers[0]?.start);
     tables
       .at(-1)
-      ?.sections.push(createSection(lines.slice(0, headers[0]?.start)));
+      ?.sections.push(
+        createSection(pageIndex, removeLetterhead(leadingLines, letterhead)),
+      );
 
     headers.forEach(({columns, start, end}, headerIndex) => {
       const section = createSection(
+        pageIndex,
         lines.slice(end, headers[headerIndex + 1]?.start),
         lines.slice(0, start).slice(-TITLE_LINE_COUNT),
       );
@@ -65,9 +99,5 @@ export function findTables(pages: Line[][]): Table[] {
       }
     });
   }
-  if (tables.length > 0) {
-    return tables.flatMap(splitSideBySide);
-  }
-  const table = findHeaderlessTable(pages.map(lines => createSection(lines)));
-  return table ? [table] : [];
+  return tables.flatMap(splitSideBySide);
 }

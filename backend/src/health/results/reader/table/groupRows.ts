@@ -1,18 +1,28 @@
 import type {TextBox} from '../layout/geometry';
+import {containsInterval} from '../syntax/ranges';
 import {isWrappedValue} from '../syntax/values';
 import {
   BASELINE_TOLERANCE_EM,
+  countBreaks,
   findCellLines,
   getAlignedBaseline,
   getCellLeading,
+  isBreak,
   isNextLine,
   type Alignment,
 } from './cellLines';
+import {sharesEdge} from './columnEdges';
 import {isMainLine, startsLegend, startsNotes} from './lineKinds';
+import {isUnfinishedRange} from './readRange';
 import type {Field, TableLine} from './table';
 
 /** A row of the table, with the printed lines of each of its cells. */
-export type TableRow = RowAnchor & Record<Field, TextBox[]>;
+export interface TableRow extends RowAnchor, Record<Field, TextBox[]> {
+  /** True when a line that belongs to no row adjoins the range, so that the range may be incomplete. */
+  hasStrayRangeLine: boolean;
+  /** The number of gaps in the range cell that look like gaps between rows. */
+  rangeBreakCount: number;
+}
 
 interface RowAnchor {
   mainLine: TableLine;
@@ -22,12 +32,31 @@ interface RowAnchor {
 
 const MIN_ROW_SPACING_EM = 0.9;
 
+/** Matches a line that would be a pending test, if its range did not finish the one above. */
+function continuesRange(
+  {value, range}: TableLine,
+  linesAbove: TableLine[],
+): boolean {
+  if (value || !range) {
+    return false;
+  }
+  const upper = linesAbove.findLast(line => line.range)?.range;
+  return (
+    upper !== undefined &&
+    isNextLine(upper, range) &&
+    isUnfinishedRange(upper.text)
+  );
+}
+
 function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
   const anchors: RowAnchor[] = [];
   // Headings are anchors too, so that the row above cannot extend past them.
   for (const line of lines.filter(
-    line =>
-      isMainLine(line, alignment) || startsNotes(line) || startsLegend(line),
+    (line, index) =>
+      (isMainLine(line, alignment) &&
+        !continuesRange(line, lines.slice(0, index))) ||
+      startsNotes(line) ||
+      startsLegend(line),
   )) {
     const previous = anchors.at(-1);
     const previousValue = previous?.value.at(-1);
@@ -63,6 +92,15 @@ function findAnchors(lines: TableLine[], alignment: Alignment): RowAnchor[] {
   );
 }
 
+/** Prefers rows with a unit or a range, because a name and a number alone may be a footer. */
+function getRowBaselines(lines: TableLine[]): number[] {
+  const rows = lines.filter(({value, isMisaligned}) => value && !isMisaligned);
+  const fullRows = rows.filter(({unit, range}) => unit ?? range);
+  return (fullRows.length > 0 ? fullRows : rows).flatMap(
+    ({value}) => value?.baseline ?? [],
+  );
+}
+
 /** Returns the lines of `field` that belong to each of `anchors`. */
 function groupColumn(
   lines: TableLine[],
@@ -71,7 +109,7 @@ function groupColumn(
   alignment: Alignment,
 ): TextBox[][] {
   let unassigned = lines.flatMap(line => line[field] ?? []);
-  const cellLeading = getCellLeading(unassigned);
+  const cellLeading = getCellLeading(unassigned, getRowBaselines(lines));
 
   return anchors.map(({baseline}, index) => {
     const upperLimit = anchors[index - 1]?.baseline ?? -Infinity;
@@ -92,6 +130,29 @@ function groupColumn(
   });
 }
 
+/** Returns the lines of the range column that adjoin an interval which is in none of `cells`. */
+function findLinesBesideStrays(
+  columnLines: TextBox[],
+  cells: TextBox[][],
+  cellLeading: number,
+): Set<TextBox> {
+  const assigned = new Set(cells.flat());
+  const isStray = (line: TextBox): boolean =>
+    !assigned.has(line) && containsInterval(line.text);
+  return new Set(
+    columnLines.flatMap((upper, index) => {
+      const lower = columnLines[index + 1];
+      return lower &&
+        (isStray(upper) || isStray(lower)) &&
+        isNextLine(upper, lower) &&
+        sharesEdge(upper, lower) &&
+        !isBreak(upper, lower, cellLeading)
+        ? [upper, lower]
+        : [];
+    }),
+  );
+}
+
 /** Groups the lines of a section into rows, assuming that cells are aligned vertically by `alignment`. */
 export function groupRows(
   lines: TableLine[],
@@ -101,10 +162,20 @@ export function groupRows(
   const tests = groupColumn(lines, 'test', anchors, alignment);
   const units = groupColumn(lines, 'unit', anchors, alignment);
   const ranges = groupColumn(lines, 'range', anchors, alignment);
+  const rangeLines = lines.flatMap(line => line.range ?? []);
+  const cellLeading = getCellLeading(rangeLines, getRowBaselines(lines));
+  const linesBesideStrays = findLinesBesideStrays(
+    rangeLines,
+    ranges,
+    cellLeading,
+  );
   return anchors.map((anchor, index) => ({
     ...anchor,
     test: tests[index] ?? [],
     unit: units[index] ?? [],
     range: ranges[index] ?? [],
+    rangeBreakCount: countBreaks(ranges[index] ?? [], cellLeading),
+    hasStrayRangeLine:
+      ranges[index]?.some(line => linesBesideStrays.has(line)) ?? false,
   }));
 }

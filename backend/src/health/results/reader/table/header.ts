@@ -1,4 +1,4 @@
-import {getGap, sliceBox, type TextBox} from '../layout/geometry';
+import {getGap, hasSameStyle, sliceBox, type TextBox} from '../layout/geometry';
 import type {Line} from '../layout/lines';
 import {isBillLabel, isHeaderLabel, isNotesHeading} from '../syntax/headings';
 import {isLabelledRange} from '../syntax/ranges';
@@ -6,6 +6,7 @@ import {createColumns, type Column} from './columns';
 
 export interface Header {
   columns: Column[];
+  labels: string[];
   /** Indexes of the header's first line and of the line after its last. */
   start: number;
   end: number;
@@ -35,7 +36,8 @@ function isWrappedLabel(cell: TextBox, labels: TextBox[]): boolean {
     labels.some(
       label =>
         Math.abs(cell.baseline - label.baseline) <=
-        MAX_WRAP_DISTANCE_EM * label.fontSize,
+          MAX_WRAP_DISTANCE_EM * label.fontSize &&
+        (getGap(cell, label) < 0 || hasSameStyle(cell, label)),
     )
   );
 }
@@ -108,7 +110,8 @@ export function readHeader(
     line,
     lines.slice(lineIndex + 1, lineIndex + 1 + MAX_WRAP_LINE_COUNT),
   );
-  const columns = createColumns(stackLabels([...above, line, ...below]));
+  const labels = stackLabels([...above, line, ...below]);
+  const columns = createColumns(labels);
 
   const testIndex = columns.findIndex(column => column.role === 'test');
   const valueIndex = columns.findIndex(column => column.role === 'value');
@@ -117,6 +120,7 @@ export function readHeader(
   }
   return {
     columns,
+    labels: labels.map(label => label.text),
     start: lineIndex - above.length,
     end: lineIndex + 1 + below.length,
   };

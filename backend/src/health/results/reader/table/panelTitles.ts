@@ -16,7 +16,7 @@ const NOT_A_PANEL =
   /^(?:physical|chemical|m[ia]croscop\w+|gross|general)(?: exam\w*| findings)?\W*$|^(?:(?:lab\w*|test|final) )+report$/i;
 const LOWER_CASE_WORD = /(?<!\S)\p{Ll}{4,}/gu;
 
-function isTitle(text: string, followsNotes: boolean): boolean {
+export function isTitle(text: string, followsNotes: boolean): boolean {
   const lowerCaseWordCount = text.match(LOWER_CASE_WORD)?.length ?? 0;
   const isSentence =
     text.endsWith('.') || lowerCaseWordCount > (followsNotes ? 0 : 2);

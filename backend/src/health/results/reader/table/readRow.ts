@@ -1,10 +1,13 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
 import type {TextBox} from '../layout/geometry';
-import {containsInterval, extractUnit, isRangeLabel} from '../syntax/ranges';
+import {removeBrackets} from '../syntax/patterns';
+import {extractUnit} from '../syntax/ranges';
 import {cleanTestName, isTestName} from '../syntax/testNames';
 import {isKnownUnit, isPlausibleUnit} from '../syntax/units';
 import {isPendingNotice, isPlaceholder, isValue} from '../syntax/values';
 import type {TableRow} from './groupRows';
+import type {NameFormat} from './nameFormat';
+import {readRange} from './readRange';
 import {readTestName} from './readTestName';
 
 /** A row as it is reported, and the printed cells that it was read from. */
@@ -13,12 +16,10 @@ export interface Result {
   cells: TableRow;
 }
 
+const UNIT_IN_NAME = /[([]([^([]*[/%][^([]*|fl|pg)[)\]]$/i;
+
 function getTexts(lines: TextBox[]): string[] {
   return lines.map(line => line.text).filter(text => !isPlaceholder(text));
-}
-
-function removeBrackets(text: string): string {
-  return text.replace(/^[([]\s?([^()]*?)\s?[)\]]$/, '$1');
 }
 
 function readUnit(lines: TextBox[]): string {
@@ -31,32 +32,32 @@ function readUnit(lines: TextBox[]): string {
   );
 }
 
-function isRangeText(text: string): boolean {
-  return containsInterval(text) || isValue(removeBrackets(text));
-}
-
-function readRange(lines: TextBox[]): string {
-  const texts = getTexts(lines);
-  const lastIndex = texts.findLastIndex(
-    text => isRangeText(text) || isRangeLabel(text) || isKnownUnit(text),
-  );
-  const range = texts
-    .slice(0, lastIndex + 1)
-    .join(' ')
-    .replace(/^[:=-] /, '');
-  return isRangeText(range) ? range : '';
+/** Moves the unit out of the range, unless it differs from the value's. A name such as "Haemoglobin (g/dL)" can also give it. */
+function resolveUnit(row: ReadingRow): ReadingRow {
+  const {unit, range} = extractUnit(row.range);
+  if (row.unit !== '') {
+    return unit.toLowerCase() === row.unit.toLowerCase()
+      ? {...row, range}
+      : row;
+  }
+  const nameEnding = UNIT_IN_NAME.exec(row.test)?.[1] ?? '';
+  return {
+    ...row,
+    range,
+    unit: unit || (isKnownUnit(nameEnding) ? nameEnding : ''),
+  };
 }
 
 /** Returns the text of a row, or undefined if a cell does not have the form of its column. */
 export function readRow(
   cells: TableRow,
-  nameWrapEdge: number,
+  nameFormat: NameFormat,
 ): Result | undefined {
-  const test = readTestName(cells, nameWrapEdge);
+  const test = readTestName(cells, nameFormat);
   const printedValue = getTexts(cells.value).join(' ');
   const value = isPendingNotice(printedValue) ? '' : printedValue;
   const unit = readUnit(cells.unit);
-  const range = readRange(cells.range);
+  const range = cells.hasStrayRangeLine ? '' : readRange(cells.range);
 
   const hasValidValue =
     value === '' ? unit !== '' || range !== '' : isValue(value);
@@ -69,7 +70,7 @@ export function readRow(
   }
   return {
     cells,
-    row: {test, value, ...(unit === '' ? extractUnit(range) : {unit, range})},
+    row: resolveUnit({test, value, unit, range}),
   };
 }
 

@@ -1,5 +1,7 @@
 import type {ReadingRow} from '@kushalam/domain/results/reading';
+import {findNearest} from '../layout/geometry';
 import {cleanTestName, isMethod, isTestName} from '../syntax/testNames';
+import type {Column} from './columns';
 import {isContent, type Token} from './tokens';
 
 interface SplitLine {
@@ -12,7 +14,10 @@ interface SplitLine {
  * Separates a second result that has no header of its own, as in
  * "Neutrophils 60 % 40-80 4200 /cumm 2000-7000" or "Sodium 140 mEq/L Potassium 4.2 mEq/L".
  */
-export function splitSecondResult(line: Token[]): SplitLine {
+export function splitSecondResult(
+  line: Token[],
+  columns: Column[] = [],
+): SplitLine {
   const content = line.filter(isContent);
   const [firstIndex, secondIndex, ...otherIndexes] = content.flatMap(
     (token, index) =>
@@ -34,7 +39,11 @@ export function splitSecondResult(line: Token[]): SplitLine {
   const hasOwnName =
     before.kind === 'text' && isTestName(before.text) && !isMethod(before.text);
   // The same name with the same unit is an earlier result, printed for comparison.
-  if (!hasOwnName && unit.text === content[firstIndex + 1]?.text) {
+  if (
+    !hasOwnName &&
+    (unit.text === content[firstIndex + 1]?.text ||
+      findNearest(value, columns)?.role === 'previous')
+  ) {
     return {tokens: line};
   }
   return {

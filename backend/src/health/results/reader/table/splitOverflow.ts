@@ -29,7 +29,7 @@ function splitFlagFromRange(token: Token, columns: Column[]): Token[] {
 
 function splitText(token: Token, columns: Column[]): Token[] {
   const [, nextColumn] = columns.filter(column => getGap(token, column) < 0);
-  if (token.kind !== 'text' || !nextColumn) {
+  if (token.kind !== 'text' || !nextColumn || token.right < token.cell.right) {
     return [token];
   }
   const splits = Array.from(token.text.matchAll(/ /g), ({index}) => {

@@ -6,7 +6,13 @@ import {
 } from '../layout/geometry';
 import type {Line} from '../layout/lines';
 import {createMatcher} from '../syntax/patterns';
-import {INTERVAL, isLabelledRange, isRangeLabel} from '../syntax/ranges';
+import {
+  INTERVAL,
+  isInterval,
+  isLabelledRange,
+  isRangeLabel,
+  RANGE_CAPTION,
+} from '../syntax/ranges';
 import {isKnownUnit, UNIT} from '../syntax/units';
 import {
   DASH,
@@ -38,12 +44,18 @@ const WORD_END = String.raw`(?=$|\s|${FLAG_SYMBOL})`;
 // A unit or a flag may touch its number: 5.4%, 12.5H.
 const NUMBER_END = String.raw`(?![\d.,:+]|${DASH})`;
 
+const NAME_END = new RegExp(
+  String.raw`(?<=\D:(?!- |-$)|:- |\d: | = )(?=(?:(?!\D:).)*(?:$|${RANGE_CAPTION}))`,
+  'i',
+);
+
 // The first match decides.
 const TOKEN_SOURCES: [TokenKind, string][] = [
   [
     'interval',
     String.raw`[(\[]\s?${INTERVAL}(?:\s?${UNIT})?\s?[)\]]|${INTERVAL}${NUMBER_END}`,
   ],
+  ['labelledRange', String.raw`\(?${RANGE_CAPTION}.*\d.*`],
   ['unit', String.raw`(?:${UNIT}|[(\[]${UNIT}[)\]])${WORD_END}`],
   ['qualitative', `${QUALITATIVE_VALUE}${WORD_END}`],
   ['number', `(?:${TITRE}|${NUMBER})${NUMBER_END}`],
@@ -55,7 +67,6 @@ const TOKEN_PATTERNS = TOKEN_SOURCES.map(([kind, source]) => ({
   pattern: new RegExp(`^(?:${source})`, 'i'),
 }));
 
-const isInterval = createMatcher(String.raw`${INTERVAL}(?:\s?${UNIT})?`);
 const isSignedNumber = createMatcher(String.raw`[-−]\d.*`);
 
 /** Splits `cell` from `start` into tokens, or returns undefined if any part of it is free text. */
@@ -95,15 +106,16 @@ function tokenizeCell(cell: TextBox, cellIndex: number): Token[] {
     return tokens;
   }
   // "Haemoglobin : 12.5 g/dL" is one cell when only spaces separate its parts.
-  const nameEnd = cell.text.search(/(?<=\D:|\d: )(?!.*\D:)/);
+  const nameEnd = cell.text.search(NAME_END);
   const result =
-    cellIndex === 0 && nameEnd > 0 && !isRangeLabel(cell.text.slice(0, nameEnd))
+    nameEnd > 0 && !isRangeLabel(cell.text.slice(0, nameEnd))
       ? scanTokens(cell, nameEnd)
       : undefined;
-  return result
+  // Beyond the first cell, a label and an interval are a tier of a range.
+  return result && (cellIndex === 0 || !result.some(isRangeToken))
     ? [
         {
-          ...sliceBox(cell, 0, cell.text.lastIndexOf(':', nameEnd) + 1),
+          ...sliceBox(cell, 0, cell.text.slice(0, nameEnd).trimEnd().length),
           kind: 'text',
           cell,
         },
@@ -133,11 +145,25 @@ function joinIntervalCells(line: Line): Line {
   return cells;
 }
 
+// Tables and forms are read from the same lines.
+const tokensByLine = new WeakMap<Line, Token[]>();
+
 /** Classifies the text of a line by its form alone. */
 export function tokenizeLine(line: Line): Token[] {
-  return joinIntervalCells(line).flatMap(tokenizeCell);
+  const tokens =
+    tokensByLine.get(line) ?? joinIntervalCells(line).flatMap(tokenizeCell);
+  tokensByLine.set(line, tokens);
+  return tokens;
 }
 
 export function isContent(token: Token): boolean {
   return token.kind !== 'flag' && token.kind !== 'punctuation';
+}
+
+export function isValueToken({kind}: Token): boolean {
+  return kind === 'number' || kind === 'qualitative' || kind === 'interval';
+}
+
+export function isRangeToken({kind}: Token): boolean {
+  return kind === 'interval' || kind === 'labelledRange';
 }
