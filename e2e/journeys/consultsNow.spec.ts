@@ -35,7 +35,7 @@ test('acceptance 5: with no doctor online, a daughter is refunded and told after
     (await daughter.call(bookingRoutes.listBookings, {query: {}})).items,
   ).toMatchObject([{status: 'refunded'}]);
   await getButton(page, 'Back').click();
-  await getButton(page, /^Notices/).click();
+  await getButton(page, /^Notifications/).click();
   await expect(
     page.getByRole('main').getByText(/No doctor was free in 10 minutes/),
   ).toBeVisible();

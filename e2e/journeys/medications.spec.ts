@@ -66,7 +66,7 @@ test('acceptance 9: a dose at 08:00 with no log by 10:00 is missed, and adherenc
   await page.getByRole('textbox', {name: 'Dose'}).fill('2 tablets');
   await getButton(page, 'Save').click();
   await getButton(page, /2 tablets/).click();
-  await getButton(page, 'Stop this medicine').click();
+  await getButton(page, 'Stop this medication').click();
   await getButton(page, 'Stop').click();
   await expect(getButton(page, /2 tablets\s+Stopped/)).toBeVisible();
 });

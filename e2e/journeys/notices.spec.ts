@@ -7,8 +7,8 @@ test('a new user sees what the empty inbox is for', async ({
   openPhone,
 }) => {
   const phone = await openPhone({person: await signUp(server)});
-  await phone.page.getByRole('button', {name: 'Notices'}).click();
-  await expect(phone.page.getByText('No notices yet')).toBeVisible();
+  await phone.page.getByRole('button', {name: 'Notifications'}).click();
+  await expect(phone.page.getByText('No notifications yet')).toBeVisible();
   await phone.expectAccessible();
 });
 
@@ -40,7 +40,7 @@ test('a notice that a daughter opens stops counting as unread', async ({
   await revokeConsent(father, fatherMemberId);
   const phone = await openPhone({person: daughter});
   const {page} = phone;
-  await page.getByRole('button', {name: 'Notices, 2 unread'}).click();
+  await page.getByRole('button', {name: 'Notifications, 2 unread'}).click();
   const notice = page.getByRole('button', {name: 'Ramarao has agreed'});
   await expect(notice).toContainText('New');
   await phone.expectAccessible();
@@ -48,7 +48,7 @@ test('a notice that a daughter opens stops counting as unread', async ({
   await notice.click();
   await page.getByRole('tab', {name: 'Home'}).click();
   await expect(
-    page.getByRole('button', {name: 'Notices, 1 unread'}),
+    page.getByRole('button', {name: 'Notifications, 1 unread'}),
   ).toBeVisible();
 });
 
@@ -58,11 +58,11 @@ test('a daughter marks every notice as read at once', async ({
 }) => {
   const {daughter} = await createFamily(server);
   const {page} = await openPhone({person: daughter});
-  await page.getByRole('button', {name: 'Notices, 1 unread'}).click();
+  await page.getByRole('button', {name: 'Notifications, 1 unread'}).click();
   await page.getByRole('button', {name: 'Mark all as read'}).click();
   await page.getByRole('button', {name: 'Back'}).click();
   await expect(
-    page.getByRole('button', {name: 'Notices', exact: true}),
+    page.getByRole('button', {name: 'Notifications', exact: true}),
   ).toBeVisible();
 });
 
@@ -72,13 +72,15 @@ test('a daughter who was offline finds the notice when she reconnects', async ({
 }) => {
   const {daughter, father, fatherMemberId} = await createFamily(server);
   const phone = await openPhone({person: daughter});
-  await phone.page.getByRole('button', {name: 'Notices, 1 unread'}).waitFor();
+  await phone.page
+    .getByRole('button', {name: 'Notifications, 1 unread'})
+    .waitFor();
   await phone.setAirplaneMode(true);
   await expect(phone.page.getByText("You're offline")).toBeVisible();
 
   await revokeConsent(father, fatherMemberId);
   await phone.setAirplaneMode(false);
   await expect(
-    phone.page.getByRole('button', {name: 'Notices, 2 unread'}),
+    phone.page.getByRole('button', {name: 'Notifications, 2 unread'}),
   ).toBeVisible();
 });

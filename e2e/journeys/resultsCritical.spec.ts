@@ -57,7 +57,7 @@ test('a lab raises a critical result before the report, and phones when nobody r
   await page.getByLabel('Value', {exact: true}).fill('6.8');
   await getButton(page, 'Alert the family').click();
   await getButton(page.getByRole('dialog'), 'Alert the family').click();
-  await getButton(familyPage, /^Notices/).click();
+  await getButton(familyPage, /^Notifications/).click();
   await getButton(familyPage.getByRole('main'), /critical|urgent/i)
     .first()
     .click();

@@ -101,7 +101,7 @@ test('moving the clock moves it on the phones', async ({
   workbench: {page, demo, left},
 }) => {
   await confirmNewBooking(server, demo);
-  await left.app.getByRole('button', {name: /^Notices/}).click();
+  await left.app.getByRole('button', {name: /^Notifications/}).click();
   await expect(left.app.getByText(/Today, 10:0\d/).first()).toBeVisible();
 
   await page.getByRole('button', {name: '+1 day'}).click();

@@ -79,7 +79,7 @@ export const family = {
   permissions: {
     book: 'Book tests and visits',
     read: 'See all reports and records',
-    notify: 'Get notices about bookings and results',
+    notify: 'Get notifications about bookings and results',
     title: 'With consent, they can',
   },
   inPerson: {

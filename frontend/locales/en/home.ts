@@ -21,7 +21,7 @@ export const home = {
     accept: 'Yes, simpler',
     decline: 'No, thanks',
     nextDose: 'Next dose',
-    noDose: 'None. Tap to add a medicine.',
+    noDose: 'None. Tap to add a medication.',
     nextVisit: 'Next visit',
     noVisit: 'None booked',
     everythingElse: 'Everything else',

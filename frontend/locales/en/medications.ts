@@ -6,7 +6,7 @@ export const medications = {
   empty: {
     title: 'No medications yet',
     message:
-      'Add a medicine and this phone will remind you at each dose, even without the internet.',
+      'Add a medication and this phone will remind you at each dose, even without the internet.',
   },
   today: {
     title: "Today's doses",
@@ -41,7 +41,7 @@ export const medications = {
     notSaved: 'This phone could not save the dose. Try again.',
     refused: 'A dose that you marked could not be saved. Check Medications.',
     emptyTitle: 'Nothing to take at this time',
-    emptyMessage: 'The medicine may have been changed or stopped.',
+    emptyMessage: 'The medication may have been changed or stopped.',
   },
   adherence: {
     title: 'Doses taken',
@@ -53,8 +53,8 @@ export const medications = {
     untaken: 'Missed or skipped',
   },
   list: {
-    current: 'Current medicines',
-    past: 'Past medicines',
+    current: 'Current medications',
+    past: 'Past medications',
     stopped: 'Stopped',
     ended: 'Ended on {{date}}',
     from: 'from {{date}}',
@@ -72,17 +72,17 @@ export const medications = {
     endDate: 'Last day',
     ongoing: 'No end date',
     editNote: 'Changes apply from the next dose. Past doses stay as they are.',
-    stoppedNote: 'This medicine is stopped, so it has no doses or reminders.',
+    stoppedNote: 'This medication is stopped, so it has no doses or reminders.',
   },
   stop: {
-    action: 'Stop this medicine',
+    action: 'Stop this medication',
     title: 'Stop {{name}}?',
     message:
       'Its doses and reminders end for the whole family. Past doses are kept.',
     confirm: 'Stop',
   },
   resume: {
-    action: 'Resume this medicine',
+    action: 'Resume this medication',
     title: 'Resume {{name}}?',
     message: 'Its doses and reminders start again from the next dose time.',
     confirm: 'Resume',

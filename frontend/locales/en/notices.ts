@@ -1,8 +1,8 @@
 export const notices = {
-  title: 'Notices',
+  title: 'Notifications',
   unreadCount: '{{count}} unread',
   unread: 'New',
   markAllRead: 'Mark all as read',
-  emptyTitle: 'No notices yet',
+  emptyTitle: 'No notifications yet',
   emptyMessage: 'News of bookings, reports and consent arrives here.',
 };

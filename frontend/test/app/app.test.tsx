@@ -69,7 +69,7 @@ test('a daughter abroad reads times as India time', async () => {
     unreadCount: 1,
   }));
   await renderApp(device);
-  await pressControl('button', 'Notices, 1 unread');
+  await pressControl('button', 'Notifications, 1 unread');
   expect(await screen.findByText('Today, 10:00 am IST')).toBeVisible();
 });
 

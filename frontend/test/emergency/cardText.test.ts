@@ -49,6 +49,6 @@ test('a crew reads the current medicines with their doses', () => {
     {name: 'Warfarin', dose: '2 mg'},
   ];
   expect(formatMessage({medications})).toContain(
-    'Current medicines: Metformin (500 mg), Warfarin (2 mg)',
+    'Current medications: Metformin (500 mg), Warfarin (2 mg)',
   );
 });
