@@ -1,19 +1,23 @@
 import DataLoader from 'dataloader';
 import type {Queryable} from './statements';
+import type {ScalarValue} from './transaction';
 
-type BatchValues = (string | Date | null)[];
+/** Several small batches run on several connections, and overlap with this process's own work. */
+const MAX_BATCH_SIZE = 8;
+
+type Loader = DataLoader<ScalarValue[], unknown[]>;
 
 /**
- * As `queryOptional`, for a frequent SELECT by key: the calls of one turn of the event loop share
+ * As `query`, for a frequent and quick SELECT: the calls of one turn of the event loop share
  * a statement, which starts after all of them. Nothing is cached.
  *
  * Every parameter needs a cast, such as `$1::uuid`, and a validated value, because a failed cast
- * fails the whole batch. The row travels as JSON, so its timestamps end in `+00:00`.
+ * fails the whole batch. Rows travel as JSON, so their timestamps end in `+00:00`.
  */
 export type BatchedQuery = <Row>(
   sql: string,
-  values: BatchValues,
-) => Promise<Row | undefined>;
+  values: ScalarValue[],
+) => Promise<Row[]>;
 
 /** Runs `sql` once for each element of $1, a JSON array of value arrays. */
 function createBatchSql(sql: string): string {
@@ -23,35 +27,32 @@ function createBatchSql(sql: string): string {
   );
   // The filter is always true. It lowers the planner's estimate from 100 elements to one; at 100,
   // a small change of statistics makes PostgreSQL drop the cached plan and plan every execution.
-  return `SELECT (SELECT to_json(batch_row) FROM (${correlatedSql}) batch_row) AS row
+  return `SELECT (SELECT json_agg(batch_row) FROM (${correlatedSql}) batch_row) AS rows
           FROM jsonb_array_elements($1) WITH ORDINALITY AS batch (batch_values, batch_position)
           WHERE jsonb_typeof(batch_values) = 'array' ORDER BY batch_position`;
 }
 
-function createLoader(
-  database: Queryable,
-  sql: string,
-): DataLoader<BatchValues, unknown> {
+function createLoader(database: Queryable, sql: string): Loader {
   const batchSql = createBatchSql(sql);
   return new DataLoader(
     async batch => {
-      const results = await database.query<{row: unknown}>(batchSql, [
+      const results = await database.query<{rows: unknown[] | null}>(batchSql, [
         JSON.stringify(batch),
       ]);
-      return results.map(({row}) => row ?? undefined);
+      return results.map(({rows}) => rows ?? []);
     },
     {cache: false, batchScheduleFn: setImmediate},
   );
 }
 
 export function createBatchedQuery(database: Queryable): BatchedQuery {
-  const loadersBySql = new Map<string, DataLoader<BatchValues, unknown>>();
-  return <Row>(sql: string, values: BatchValues) => {
+  const loadersBySql = new Map<string, Loader>();
+  return <Row>(sql: string, values: ScalarValue[]) => {
     let loader = loadersBySql.get(sql);
     if (!loader) {
       loader = createLoader(database, sql);
       loadersBySql.set(sql, loader);
     }
-    return loader.load(values) as Promise<Row | undefined>;
+    return loader.load(values) as Promise<Row[]>;
   };
 }

@@ -83,19 +83,19 @@ test.each(['query', 'deferStatement'] as const)(
   },
 );
 
-test('each call of a batch gets the row for its own values, or none', async () => {
+test('each call of a batch gets the rows for its own values', async () => {
   const sql = `SELECT $2::text AS name WHERE $1::integer > 0`;
   const rows = await Promise.all([
     database.queryBatched(sql, ['1', 'first']),
     database.queryBatched(sql, ['0', 'second']),
     database.queryBatched(sql, ['1', null]),
   ]);
-  expect(rows).toEqual([{name: 'first'}, undefined, {name: null}]);
+  expect(rows).toEqual([[{name: 'first'}], [], [{name: null}]]);
 });
 
 test('a batched query sees a write made since the same call', async () => {
   const sql = 'SELECT key FROM rate_limits WHERE key = $1::text';
   await database.queryBatched(sql, ['fresh']);
   await database.query(INSERT_KEY, ['fresh']);
-  expect(await database.queryBatched(sql, ['fresh'])).toEqual({key: 'fresh'});
+  expect(await database.queryBatched(sql, ['fresh'])).toEqual([{key: 'fresh'}]);
 });

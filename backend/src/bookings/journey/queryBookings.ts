@@ -51,10 +51,8 @@ export async function queryBooking<Extra>(
   sql: string,
   ids: string[],
 ): Promise<ParsedBooking<Extra>> {
-  const [booking] = await readCurrentBookings<Extra>(context, async () => [
-    requireFound(
-      await context.database.queryBatched<BookingRow & Extra>(sql, ids),
-    ),
-  ]);
+  const [booking] = await readCurrentBookings<Extra>(context, () =>
+    context.database.queryBatched(sql, ids),
+  );
   return requireFound(booking);
 }

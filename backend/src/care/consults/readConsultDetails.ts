@@ -44,6 +44,11 @@ export async function readConsultDetails(
   booking: StoredBooking,
   {party, now}: DetailsReader,
 ): Promise<TypeDetails> {
+  const [row] = await database.queryBatched<ConsultRow>(SELECT_CONSULT, [
+    now,
+    booking.providerId,
+    booking.id,
+  ]);
   const {
     slotProviderId,
     consultant,
@@ -52,13 +57,7 @@ export async function readConsultDetails(
     attachments,
     rating,
     queue,
-  } = requireFound(
-    await database.queryBatched<ConsultRow>(SELECT_CONSULT, [
-      now,
-      booking.providerId,
-      booking.id,
-    ]),
-  );
+  } = requireFound(row);
   const remainingMs = (booking.dueAt ?? now).getTime() - now.getTime();
   return {
     slotId: slotProviderId ? getSlotId(slotProviderId, booking) : undefined,

@@ -12,6 +12,8 @@ import {createPage, decodeCursor} from '../../platform/pagination';
 import {RECORD_COLUMNS} from './recordColumns';
 import {MATCHES_SEARCH, parseSearch} from './recordSearch';
 
+type ListedRecord = HealthRecord & {sequence: number};
+
 const sortKeySchema = z.tuple([z.boolean(), plainDateSchema, z.int()]);
 const FIRST_SORT_KEY = [true, 'infinity', 0];
 const ORDER = 'pinned DESC, date DESC, sequence DESC';
@@ -27,11 +29,11 @@ function createStatement(
       SELECT records.*, access.user_id, access.member_id FROM records
       WHERE patient_id = access.patient_id AND withdrawn_at IS NULL AND ${typeCondition}
         AND ${searchCondition}
-        AND (pinned, date, sequence) < ($7, $8, $9)
-      ORDER BY ${ORDER} LIMIT $6
+        AND (pinned, date, sequence) < ($5::boolean, $6::date, $7::bigint)
+      ORDER BY ${ORDER} LIMIT $4::integer
     ) records
-    WHERE access.user_id = $1 AND access.member_id = coalesce($2, access.member_id)
-    ORDER BY ${ORDER} LIMIT $6`;
+    WHERE access.user_id = $1::uuid AND access.member_id = coalesce($2::uuid, access.member_id)
+    ORDER BY ${ORDER} LIMIT $4::integer`;
 }
 
 // Separate statements, because a type has its own index and a search its own setup cost.
@@ -41,13 +43,11 @@ function createStatements(searchCondition: string): {
 } {
   return {
     anyType: createStatement('$3::text IS NULL', searchCondition),
-    oneType: createStatement('type = $3', searchCondition),
+    oneType: createStatement('type = $3::text', searchCondition),
   };
 }
 
-const LIST_STATEMENTS = createStatements(
-  'cardinality($4::text[] || $5::text[]) = 0',
-);
+const LIST_STATEMENTS = createStatements('true');
 const SEARCH_STATEMENTS = createStatements(MATCHES_SEARCH);
 
 export async function listRecords(
@@ -56,12 +56,17 @@ export async function listRecords(
 ): Promise<Page<HealthRecord>> {
   const {memberId, type, search = '', cursor, limit} = query;
   const sortKey = decodeCursor(cursor, sortKeySchema) ?? FIRST_SORT_KEY;
-  const {words, analyteCodes} = parseSearch(search);
-  const statements = search ? SEARCH_STATEMENTS : LIST_STATEMENTS;
-  const rows = await database.query<HealthRecord & {sequence: number}>(
-    type ? statements.oneType : statements.anyType,
-    [user.id, memberId, type, words, analyteCodes, limit + 1, ...sortKey],
-  );
+  const values = [user.id, memberId, type, limit + 1, ...sortKey];
+  const variant = type ? 'oneType' : 'anyType';
+  const rows = search
+    ? await database.query<ListedRecord>(SEARCH_STATEMENTS[variant], [
+        ...values,
+        ...parseSearch(search),
+      ])
+    : await database.queryBatched<ListedRecord>(
+        LIST_STATEMENTS[variant],
+        values,
+      );
   if (rows.length === 0 && memberId) {
     await requirePatientAccess(database, user.id, memberId);
   }

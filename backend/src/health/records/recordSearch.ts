@@ -6,20 +6,19 @@ export function createSearchText(texts: string[]): string {
 }
 
 /**
- * SQL condition on `records`, for the values of `parseSearch` as $4 and $5. The signatures reject most
+ * SQL condition on `records`, for the values of `parseSearch` as $8 and $9. The signatures reject most
  * rows cheaply. Words hold only letters and digits, so the LIKE patterns need no escaping.
  */
 export const MATCHES_SEARCH = `(
-  (search_signature | (SELECT create_search_signature(array_to_string($4::text[], ' '), '{}')) = search_signature
-   AND search_text LIKE ALL (ARRAY(SELECT '% ' || unnest($4) || '%')))
-  OR (search_signature & (SELECT create_search_signature('', $5)) <> 0::bit(1024) AND analyte_codes && $5))`;
+  (search_signature | (SELECT create_search_signature(array_to_string($8::text[], ' '), '{}')) = search_signature
+   AND search_text LIKE ALL (ARRAY(SELECT '% ' || unnest($8) || '%')))
+  OR (search_signature & (SELECT create_search_signature('', $9)) <> 0::bit(1024) AND analyte_codes && $9))`;
 
-export function parseSearch(search: string): {
-  words: string[];
-  analyteCodes: string[];
-} {
-  return {
-    words: splitWords(search),
-    analyteCodes: searchAnalytes(search).map(analyte => analyte.code),
-  };
+export function parseSearch(
+  search: string,
+): [words: string[], analyteCodes: string[]] {
+  return [
+    splitWords(search),
+    searchAnalytes(search).map(analyte => analyte.code),
+  ];
 }

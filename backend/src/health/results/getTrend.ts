@@ -19,14 +19,15 @@ export async function getTrend(
   {user, params, query}: RouteRequest<typeof resultRoutes.getTrend>,
 ): Promise<Page<DatedResult>> {
   const sortKey = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
-  const rows = await database.query<
+  const rows = await database.queryBatched<
     DatedResult & {sequence: number; position: number}
   >(
     `SELECT ${DATED_RESULT_COLUMNS}, record_sequence AS sequence, position
      FROM distinct_results results
-     WHERE patient_id = (SELECT patient_id FROM patient_access WHERE user_id = $1 AND member_id = $2)
-       AND analyte_code = $3 AND (collected_on, record_sequence, position) < ($5, $6, $7)
-     ORDER BY ${NEWEST_RESULT_FIRST} LIMIT $4`,
+     WHERE patient_id = (SELECT patient_id FROM patient_access WHERE user_id = $1::uuid AND member_id = $2::uuid)
+       AND analyte_code = $3::text
+       AND (collected_on, record_sequence, position) < ($5::date, $6::bigint, $7::integer)
+     ORDER BY ${NEWEST_RESULT_FIRST} LIMIT $4::integer`,
     [user.id, query.memberId, params.analyteCode, query.limit + 1, ...sortKey],
   );
   if (rows.length === 0) {

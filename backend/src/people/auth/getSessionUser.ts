@@ -7,7 +7,7 @@ export async function getSessionUser(
   database: Database,
   sessionId: string,
 ): Promise<AuthenticatedUser> {
-  const user = await database.queryBatched<AuthenticatedUser>(
+  const [user] = await database.queryBatched<AuthenticatedUser>(
     `SELECT users.id, sessions.id AS "sessionId", users.role,
             CASE WHEN users.role = 'patient' THEN users.name IS NOT NULL AND users.deletion_due_at IS NULL
                  ELSE (SELECT verification = 'verified' FROM providers WHERE user_id = users.id)
