@@ -36,9 +36,13 @@ export async function listProviders(
 ): Promise<Page<Provider>> {
   const now = clock.now();
   const sortKey = decodeCursor(query.cursor, sortKeySchema) ?? FIRST_SORT_KEY;
+  const specialty =
+    query.specialty ?? (query.kind === 'nutritionist' ? 'nutrition' : null);
+  // Separate statements, because a specialty has its own index.
+  const specialtyCondition = specialty ? 'specialty = $4' : '$4::text IS NULL';
   const providers = await database.query<ListedProvider>(
     `${SELECT_LISTED_PROVIDERS}
-       AND ($3::text IS NULL OR kind = $3) AND ($4::text IS NULL OR specialty = $4)
+       AND ($3::text IS NULL OR kind = $3) AND ${specialtyCondition}
        AND ($5::text IS NULL OR $5 = ANY (languages))
        AND (rating_tenths, consultants.provider_id) < ($7, $8)
      ORDER BY rating_tenths DESC, consultants.provider_id DESC LIMIT $6`,
@@ -46,7 +50,7 @@ export async function listProviders(
       now,
       null,
       query.kind,
-      query.specialty,
+      specialty,
       query.language,
       query.limit + 1,
       ...sortKey,

@@ -24,8 +24,9 @@ const FROM_ON_DEMAND_DOCTORS = `
   FROM consultants JOIN providers ON providers.user_id = consultants.provider_id
   WHERE on_demand AND verification = 'verified'`;
 
-/** $1 is the time now. */
-export const COUNT_ONLINE_DOCTORS = `SELECT count(*) ${FROM_ON_DEMAND_DOCTORS} AND online_until > $1::timestamptz`;
+/** $1 is the time now. Losing verification clears `online_until`. */
+export const COUNT_ONLINE_DOCTORS =
+  'SELECT count(*) FROM consultants WHERE on_demand AND online_until > $1::timestamptz';
 
 export function getConsultNow({database, clock}: Context): Promise<ConsultNow> {
   return database.queryOne(

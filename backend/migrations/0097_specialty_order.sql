@@ -1,0 +1,3 @@
+-- Up Migration
+
+CREATE INDEX ON consultants (specialty, rating_tenths, provider_id);
