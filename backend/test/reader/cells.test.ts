@@ -5,6 +5,9 @@ const UREA_LAYOUTS = {
   'a flag in the margin': `
       Test      Result    Unit     Range
   H   Urea      28        mg/dL    13 - 43`,
+  'a serial number under the test label': `
+  S.No Test     Result    Unit     Range
+  1    Urea     28        mg/dL    13 - 43`,
   'a list letter before the name': `
   Test          Result    Unit     Range
   a) Urea       28        mg/dL    13 - 43`,

@@ -35,7 +35,14 @@ export function matchByForm(
 ): Map<Token, Column> | undefined {
   const matches = new Map<Token, Column>();
   let remainingColumns = columns;
-  for (const token of line.filter(token => !isInUnreadColumn(token, columns))) {
+  const hasSerialNumber =
+    line[0]?.kind === 'number' &&
+    line[1]?.kind === 'text' &&
+    findNearest(line[1], columns)?.role === 'test';
+  const tokens = line.slice(hasSerialNumber ? 1 : 0);
+  for (const token of tokens.filter(
+    token => !isInUnreadColumn(token, columns),
+  )) {
     const isCompatible = ({role}: Column): boolean =>
       ROLES_BY_KIND[token.kind]?.includes(role) ?? false;
     // Free text fits any column, so it counts only where it is printed.
