@@ -9,11 +9,30 @@ const REPOSITORY_DIRECTORY = resolve(import.meta.dirname, '../..');
 
 const WORKSPACES = {backend: backendPackage, domain: domainPackage};
 
-/** The packages that a release installs. The bundle holds only this repository's own code. */
+/** The packages that a release installs. */
 export const PRODUCTION_DEPENDENCIES = Object.keys({
   ...backendPackage.dependencies,
   ...domainPackage.dependencies,
 }).filter(name => name !== domainPackage.name);
+
+/** As separate ES modules, their hundreds of files take a third of the start-up time. */
+const BUNDLED_DEPENDENCIES = [
+  'flydrive',
+  'libphonenumber-js',
+  'zod',
+  // It must use the bundled zod.
+  '@asteasolutions/zod-to-openapi',
+];
+
+/** flydrive's CommonJS dependencies call `require`, which an ES module lacks. */
+const DEFINE_REQUIRE =
+  "const require = process.getBuiltinModule('node:module').createRequire(import.meta.url);";
+
+/**
+ * With a heap limit of 2 GB or more, Node's default on a large machine, V8 lets the heap grow to four
+ * times its live size between collections. The live size stays far below this limit.
+ */
+export const SERVER_NODE_ARGUMENTS = ['--max-old-space-size=1024'];
 
 async function writePackageFile(
   directory: string,
@@ -27,7 +46,7 @@ async function writePackageFile(
 }
 
 /**
- * Writes the server, the ops commands and the migrations to `outputDirectory`, and returns the bundled source paths.
+ * Writes the server, the ops commands and the migrations to `outputDirectory`, and returns the paths of this repository's bundled sources.
  * The workspaces keep their paths, so that `npm ci` there installs the versions of the repository's lock file.
  */
 export async function buildRelease(outputDirectory: string): Promise<string[]> {
@@ -42,7 +61,10 @@ export async function buildRelease(outputDirectory: string): Promise<string[]> {
     bundle: true,
     // Without it, the packages of a dynamically imported module load at start-up.
     splitting: true,
-    external: PRODUCTION_DEPENDENCIES,
+    external: PRODUCTION_DEPENDENCIES.filter(
+      name => !BUNDLED_DEPENDENCIES.includes(name),
+    ),
+    banner: {js: DEFINE_REQUIRE},
     platform: 'node',
     target: 'node20',
     format: 'esm',
@@ -62,9 +84,11 @@ export async function buildRelease(outputDirectory: string): Promise<string[]> {
     workspaces: Object.keys(WORKSPACES),
     scripts: {
       // `exec` replaces npm's shell, which would not pass SIGTERM on.
-      start: 'exec node backend/bundle/main.js',
+      start: `exec node ${SERVER_NODE_ARGUMENTS.join(' ')} backend/bundle/main.js`,
       ops: 'node backend/bundle/ops.js',
     },
   });
-  return Object.keys(metafile.inputs);
+  return Object.keys(metafile.inputs).filter(
+    path => !path.includes('node_modules/'),
+  );
 }

@@ -2,7 +2,7 @@ import pg from 'pg';
 import {ConfigurationError} from '../settings';
 import {CONNECTION_TIMEOUT_MS} from './database';
 
-async function connectClient(databaseUrl: string): Promise<pg.Client> {
+export async function connectClient(databaseUrl: string): Promise<pg.Client> {
   const client = new pg.Client({
     connectionString: databaseUrl,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,

@@ -69,6 +69,21 @@ test('a PDF in Telugu embeds its font', async () => {
   expect(await response.text()).toContain('NotoSansTelugu');
 });
 
+test('the release describes its routes', async () => {
+  expect(await (await fetch(`${url}/openapi.json`)).json()).toHaveProperty([
+    'paths',
+    '/bookings/{id}',
+    'get',
+    'responses',
+    '200',
+    'content',
+    'application/json',
+    'schema',
+    'properties',
+    'timeline',
+  ]);
+});
+
 test('operations staff run their commands from the release', async () => {
   const {stdout} = await promisify(execFile)(
     process.execPath,

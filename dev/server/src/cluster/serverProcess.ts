@@ -4,6 +4,7 @@ import {readFile} from 'node:fs/promises';
 import {dirname} from 'node:path';
 import {setTimeout} from 'node:timers/promises';
 import type {Environment} from '@kushalam/backend/settings';
+import {SERVER_NODE_ARGUMENTS} from '../../../../backend/scripts/buildRelease';
 import type {AdapterMethods} from './adapterMethods';
 import {connectRpc, type CallRemote} from './rpc';
 
@@ -47,7 +48,9 @@ export async function startServerProcess({
   const logDescriptor = openSync(logPath, 'a');
   const child = fork(entryPath, {
     cwd: dirname(entryPath),
-    execArgv: entryPath.endsWith('.ts') ? ['--import', 'tsx'] : [],
+    execArgv: entryPath.endsWith('.ts')
+      ? ['--import', 'tsx']
+      : SERVER_NODE_ARGUMENTS,
     env: {
       PGPASSWORD: process.env.PGPASSWORD,
       ...environment,
