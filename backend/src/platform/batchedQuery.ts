@@ -41,7 +41,7 @@ function createLoader(database: Queryable, sql: string): Loader {
       ]);
       return results.map(({rows}) => rows ?? []);
     },
-    {cache: false, batchScheduleFn: setImmediate},
+    {cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate},
   );
 }
 

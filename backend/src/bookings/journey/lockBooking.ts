@@ -92,8 +92,12 @@ export async function lockJob(
   bookingId: string,
   providerId: string,
 ): Promise<StoredBooking> {
-  await lockVerifiedProvider(transaction, providerId);
-  const booking = await lockBooking(transaction, bookingId);
+  // One round trip. The statements run in this order.
+  const [, lockedBooking] = await Promise.all([
+    lockVerifiedProvider(transaction, providerId),
+    lockBookingRow(transaction, bookingId),
+  ]);
+  const booking = await takeDueStep(transaction, lockedBooking);
   if (booking.providerId !== providerId) {
     throw new ProblemError('not_found');
   }

@@ -22,7 +22,7 @@ export function createReportResults(
   const collectedOn = toIndiaDate(job.collectedAt);
   const results = rows
     .filter(hasValue)
-    .map(row => ({...createResult(row, job.patient.gender), collectedOn}));
+    .map(row => ({collectedOn, ...createResult(row, job.patient.gender)}));
   if (publishedResults.length === 0) {
     return results;
   }
