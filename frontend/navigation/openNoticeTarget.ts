@@ -27,16 +27,30 @@ export function openNoticeTarget(target: NoticeTarget): void {
 }
 
 /** True if the focused screen already shows `target` live. */
-export function isTargetShown(target: NoticeTarget): boolean {
+export function isTargetShown(
+  target: NoticeTarget,
+  getBookingRecordId: (bookingId: string) => string | null | undefined,
+): boolean {
   const route = navigationRef.getCurrentRoute();
-  if (target.type === 'critical_result') {
-    return route?.name === 'CriticalResult'
-      ? route.params.criticalResultId === target.id
-      : String(route?.name) === 'Home';
+  switch (target.type) {
+    case 'critical_result':
+      return route?.name === 'CriticalResult'
+        ? route.params.criticalResultId === target.id
+        : String(route?.name) === 'Home';
+    case 'booking':
+    case 'job':
+      return (
+        (route?.name === 'BookingDetail' || route?.name === 'JobDetail') &&
+        route.params.bookingId === target.id
+      );
+    case 'record':
+      return (
+        route?.name === 'BookingDetail' &&
+        getBookingRecordId(route.params.bookingId) === target.id
+      );
+    case 'consents':
+      return route?.name === 'Consents';
+    default:
+      return false;
   }
-  return (
-    (target.type === 'booking' || target.type === 'job') &&
-    (route?.name === 'BookingDetail' || route?.name === 'JobDetail') &&
-    route.params.bookingId === target.id
-  );
 }

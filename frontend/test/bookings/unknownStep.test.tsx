@@ -1,7 +1,7 @@
 import {bookingRoutes, type Booking} from '@kushalam/domain/contract/bookings';
 import {createLocalizedText} from '@kushalam/domain/language';
 import {screen} from '@testing-library/react-native';
-import {FATHER} from '../support/people';
+import {LAB_BOOKING} from '../support/bookings';
 import {pressControl, renderApp} from '../support/renderApp';
 import {START_TIME} from '../support/testDevice';
 import {createTestPhone} from '../support/testPhone';
@@ -10,23 +10,9 @@ const createText = (text: string) => createLocalizedText(() => text);
 
 /** A booking from a newer server, with a step and an action that this version lacks. */
 const BOOKING: Booking = {
-  id: '00000000-0000-4000-8000-000000000021',
-  reference: 'K7M4-92QD',
-  type: 'lab',
-  status: 'sample_collected',
-  group: 'upcoming',
-  title: createText('Diabetes panel'),
+  ...LAB_BOOKING,
   statusLabel: createText('Referred'),
   headline: createText('A specialist lab is testing the sample'),
-  patientName: FATHER.name,
-  memberId: FATHER.id,
-  isPayerView: false,
-  amountPaise: 74900,
-  createdAt: START_TIME,
-  startsAt: null,
-  endsAt: null,
-  window: null,
-  progress: {completed: 5, total: 7},
   nextStep: {
     step: 'second_reading',
     title: createText('Second reading due'),
@@ -51,18 +37,6 @@ const BOOKING: Booking = {
     },
   ],
   actions: ['track_courier', 'cancel'],
-  items: [],
-  preparation: [],
-  address: null,
-  addressId: null,
-  landmark: null,
-  notes: null,
-  provider: null,
-  providerId: null,
-  payment: null,
-  receipt: null,
-  recordId: null,
-  refundQuote: null,
 };
 
 async function openBooking() {
