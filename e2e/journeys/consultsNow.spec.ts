@@ -37,7 +37,7 @@ test('acceptance 5: with no doctor online, a daughter is refunded and told after
   await getButton(page, 'Back').click();
   await getButton(page, /^Notifications/).click();
   await expect(
-    page.getByRole('main').getByText(/No doctor was free in 10 minutes/),
+    page.getByRole('main').getByText(/Nobody was free in 10 minutes/),
   ).toBeVisible();
 });
 

@@ -1,4 +1,8 @@
-import type {Slot, Specialty} from '@kushalam/domain/contract/providers';
+import type {
+  ConsultantKind,
+  Slot,
+  Specialty,
+} from '@kushalam/domain/contract/providers';
 import AvailabilityScreen from '../screens/consults/AvailabilityScreen';
 import ConsultCheckoutScreen from '../screens/consults/ConsultCheckoutScreen';
 import ConsultNoteScreen from '../screens/consults/ConsultNoteScreen';
@@ -10,10 +14,12 @@ import type {AreaScreens} from './routes';
 
 declare module './routes' {
   interface StackParams {
-    Doctors: (ConsultDefaults & {specialty?: Specialty}) | undefined;
+    Doctors:
+      | (ConsultDefaults & {specialty?: Specialty; kind?: ConsultantKind})
+      | undefined;
     Doctor: ConsultDefaults & {providerId: string};
     ConsultCheckout: ConsultDefaults & {slot: Slot};
-    ConsultNow: ConsultDefaults | undefined;
+    ConsultNow: (ConsultDefaults & {kind?: ConsultantKind}) | undefined;
     Availability: undefined;
     ConsultNote: {bookingId: string};
   }

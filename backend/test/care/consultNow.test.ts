@@ -1,4 +1,8 @@
-import {cancelBooking, payBooking} from '@kushalam/dev-server/actions/bookings';
+import {
+  cancelBooking,
+  getBooking,
+  payBooking,
+} from '@kushalam/dev-server/actions/bookings';
 import {
   acceptConsultNow,
   bookConsultNow,
@@ -7,6 +11,7 @@ import {
   createQueuedConsult,
   recordJoins,
   setOnDemand,
+  type DoctorDetails,
 } from '@kushalam/dev-server/actions/consults';
 import {signUp} from '@kushalam/dev-server/actions/people';
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
@@ -22,8 +27,8 @@ const FEE_PAISE = 39900;
 
 const server = await setUpServer();
 
-async function createOnlineDoctor() {
-  const doctor = await createDoctor(server);
+async function createOnlineDoctor(details?: DoctorDetails) {
+  const doctor = await createDoctor(server, details);
   await setOnDemand(doctor);
   onTestFinished(async () => {
     await runOpsCommand(server, 'provider', 'reject', doctor.phone);
@@ -47,7 +52,7 @@ test('a family can queue with no doctor online, and is told so', async () => {
   expect(await readBooking(id)).toMatchObject({
     status: 'paid',
     consult: {
-      queue: {position: 1, onlineDoctorCount: 0, remainingSeconds: 360},
+      queue: {position: 1, onlineCount: 0, remainingSeconds: 360},
     },
   });
 });
@@ -56,7 +61,8 @@ test('a doctor who leaves the toggle on is online only while their app reads the
   const {daughter, advanceTo} = await createScenario(server);
   const doctor = await createOnlineDoctor();
   const countOnlineDoctors = async () =>
-    (await daughter.call(consultRoutes.getConsultNow)).onlineDoctorCount;
+    (await daughter.call(consultRoutes.getConsultNow)).queues.doctor
+      .onlineCount;
   await advanceTo(0, '10:09');
   expect(await countOnlineDoctors()).toBe(1);
   await advanceTo(0, '10:10');
@@ -101,6 +107,56 @@ test('a doctor with the toggle off neither sees nor accepts patients', async () 
   const doctor = await createDoctor(server);
   expect((await doctor.call(consultRoutes.getQueue)).items).toEqual([]);
   expect(await getOutcome(acceptConsultNow(doctor, id))).toBe('on_demand_off');
+});
+
+/** The father waits for a doctor, and after him the daughter for a nutritionist. */
+async function createTwoQueueScenario() {
+  const {id: doctorBookingId, daughter} = await createQueueScenario();
+  const nutritionBooking = await createQueuedConsult(daughter, {
+    memberId: daughter.memberId,
+    requestedKind: 'nutritionist',
+  });
+  return {daughter, doctorBookingId, nutritionBooking};
+}
+
+test('a doctor and a nutritionist each see only the patients who asked for their kind', async () => {
+  const {doctorBookingId, nutritionBooking} = await createTwoQueueScenario();
+  const doctor = await createOnlineDoctor();
+  const nutritionist = await createOnlineDoctor({kind: 'nutritionist'});
+  expect((await doctor.call(consultRoutes.getQueue)).items).toMatchObject([
+    {id: doctorBookingId},
+  ]);
+  expect((await nutritionist.call(consultRoutes.getQueue)).items).toMatchObject(
+    [{id: nutritionBooking.id}],
+  );
+});
+
+test('only the requested kind of provider can accept a patient', async () => {
+  const {doctorBookingId, nutritionBooking} = await createTwoQueueScenario();
+  const doctor = await createOnlineDoctor();
+  const nutritionist = await createOnlineDoctor({kind: 'nutritionist'});
+  expect([
+    await getOutcome(acceptConsultNow(nutritionist, doctorBookingId)),
+    await getOutcome(acceptConsultNow(doctor, nutritionBooking.id)),
+    await getOutcome(acceptConsultNow(nutritionist, nutritionBooking.id)),
+  ]).toEqual(['not_found', 'not_found', 'ok']);
+});
+
+test('each kind has its own positions and counts', async () => {
+  const {daughter, nutritionBooking} = await createTwoQueueScenario();
+  await createOnlineDoctor();
+  const {consult} = await getBooking(daughter, nutritionBooking.id);
+  expect(consult?.queue).toMatchObject({position: 1, onlineCount: 0});
+  expect((await daughter.call(consultRoutes.getConsultNow)).queues).toEqual({
+    doctor: {onlineCount: 1, waitingCount: 1},
+    nutritionist: {onlineCount: 0, waitingCount: 1},
+  });
+});
+
+test('a nutritionist is notified only of the patient who asked for one', async () => {
+  const nutritionist = await createOnlineDoctor({kind: 'nutritionist'});
+  await createTwoQueueScenario();
+  expect(await listNotices(nutritionist, 'patient_waiting')).toHaveLength(1);
 });
 
 test('a patient moves up live when the one ahead is accepted', async () => {
@@ -182,9 +238,10 @@ test("a family's receipt has the accepting doctor's registration number", async 
 test('a family that cancels leaves the queue', async () => {
   const {id, daughter} = await createQueueScenario();
   await cancelBooking(daughter, id);
-  expect((await daughter.call(consultRoutes.getConsultNow)).waitingCount).toBe(
-    0,
-  );
+  expect(
+    (await daughter.call(consultRoutes.getConsultNow)).queues.doctor
+      .waitingCount,
+  ).toBe(0);
 });
 
 test('a patient who never joins the accepting doctor gets no refund', async () => {

@@ -1,6 +1,6 @@
 import type {ConsultMode} from '../contract/consults';
 import type {Frequency} from '../contract/prescriptions';
-import type {Specialty} from '../contract/providers';
+import type {ConsultantKind, Specialty} from '../contract/providers';
 import type {LocalizedText} from '../language';
 
 export const SPECIALTY_NAMES: Record<Specialty, LocalizedText> = {
@@ -17,6 +17,16 @@ export const SPECIALTY_NAMES: Record<Specialty, LocalizedText> = {
   orthopaedics: {en: 'Bone specialist', hi: 'हड्डी के डॉक्टर', te: 'ఎముకల డాక్టర్'},
   psychiatry: {en: 'Psychiatrist', hi: 'मनोचिकित्सक', te: 'మానసిక వైద్యులు'},
   nutrition: {en: 'Nutritionist', hi: 'डाइटीशियन', te: 'డైటీషియన్'},
+};
+
+/** The priced item of a Consult Now. */
+export const CONSULT_NOW_NAMES: Record<ConsultantKind, LocalizedText> = {
+  doctor: {en: 'Consult now', hi: 'अभी परामर्श', te: 'ఇప్పుడే డాక్టర్'},
+  nutritionist: {
+    en: 'Consult a nutritionist now',
+    hi: 'डाइटीशियन से अभी परामर्श',
+    te: 'ఇప్పుడే డైటీషియన్',
+  },
 };
 
 export const CONSULT_MODE_NAMES: Record<ConsultMode, LocalizedText> = {

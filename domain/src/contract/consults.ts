@@ -9,7 +9,13 @@ import {
   timestampSchema,
 } from './fields';
 import {MAX_NOTES_LENGTH} from './labs';
-import {consultantSchema, slotIdSchema, slotSchema} from './providers';
+import {
+  CONSULTANT_KINDS,
+  consultantKindSchema,
+  consultantSchema,
+  slotIdSchema,
+  slotSchema,
+} from './providers';
 import {defineRoute} from './route';
 
 export const MAX_ATTACHMENT_COUNT = 10;
@@ -39,6 +45,7 @@ export type NewConsult = z.infer<typeof newConsultSchema>;
 
 export const newConsultNowSchema = consultFieldsSchema.extend({
   type: z.literal('consult_now'),
+  requestedKind: consultantKindSchema.default('doctor'),
 });
 export type NewConsultNow = z.infer<typeof newConsultNowSchema>;
 
@@ -48,8 +55,10 @@ export const slotUnavailableSchema = z.object({
 });
 
 export const consultDetailsSchema = z.object({
-  /** Null until a doctor accepts a Consult Now. */
+  /** Null until a provider accepts a Consult Now. */
   consultant: consultantSchema.nullable(),
+  /** Who may accept a Consult Now. Null for a consult with a slot. */
+  requestedKind: consultantKindSchema.nullable(),
   /** Present while an unpaid consult holds its slot. */
   heldUntil: timestampSchema.nullable(),
   /** When the `join_call` action appears. Null until the booking is confirmed. */
@@ -59,12 +68,12 @@ export const consultDetailsSchema = z.object({
   attachments: z.array(attachmentSchema),
   /** The family's stars. Always null for the provider. */
   rating: z.int().nullable(),
-  /** Present while a paid Consult Now waits for a doctor. */
+  /** Present while a paid Consult Now waits for a provider. */
   queue: z
     .object({
       /** 1 is next. */
       position: z.int(),
-      onlineDoctorCount: z.int(),
+      onlineCount: z.int(),
       remainingSeconds: z.int(),
     })
     .nullable(),
@@ -73,14 +82,16 @@ export type ConsultDetails = z.infer<typeof consultDetailsSchema>;
 
 export const consultNowSchema = z.object({
   feePaise: paiseSchema,
-  onlineDoctorCount: z.int(),
-  waitingCount: z.int(),
+  queues: z.record(
+    consultantKindSchema,
+    z.object({onlineCount: z.int(), waitingCount: z.int()}),
+  ),
 });
 export type ConsultNow = z.infer<typeof consultNowSchema>;
 
 export const queueSchema = z.object({
   onDemand: z.boolean(),
-  /** The doctor's unfinished Consult Now, which must end before the next is accepted. */
+  /** The provider's unfinished Consult Now, which must end before the next is accepted. */
   currentJobId: idSchema.nullable(),
   /** Longest wait first, without names. Empty while `onDemand` is false. */
   items: z.array(
@@ -100,7 +111,8 @@ export const consultRoutes = {
   getConsultNow: defineRoute({
     method: 'GET',
     path: '/consult-now',
-    summary: "Get Consult Now's fee, online doctors and queue length",
+    summary:
+      "Get Consult Now's fee, and each queue's length and online providers",
     access: ['patient'],
     response: consultNowSchema,
   }),
@@ -108,14 +120,14 @@ export const consultRoutes = {
     method: 'GET',
     path: '/provider/queue',
     summary: 'Get the on-demand toggle and the patients who are waiting',
-    access: ['doctor'],
+    access: CONSULTANT_KINDS,
     response: queueSchema,
   }),
   setOnDemand: defineRoute({
     method: 'PUT',
     path: '/provider/on-demand',
     summary: 'Start or stop taking Consult Now patients',
-    access: ['doctor'],
+    access: CONSULTANT_KINDS,
     body: z.object({onDemand: z.boolean()}),
     response: queueSchema,
   }),

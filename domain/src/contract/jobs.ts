@@ -229,9 +229,9 @@ export const jobRoutes = {
   }),
   acceptConsultNow: defineRoute({
     ...stepRoute,
-    access: ['doctor'],
+    access: CONSULTANT_KINDS,
     path: '/provider/queue/:id/accept',
-    summary: 'Accept a waiting patient; the first doctor to accept has them',
+    summary: 'Accept a waiting patient; the first provider to accept has them',
   }),
   completeConsult: defineRoute({
     ...stepRoute,

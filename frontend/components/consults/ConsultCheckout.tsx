@@ -3,7 +3,7 @@ import {
   consultFieldsSchema,
   type ConsultFields,
 } from '@kushalam/domain/contract/consults';
-import type {Slot} from '@kushalam/domain/contract/providers';
+import type {ConsultantKind, Slot} from '@kushalam/domain/contract/providers';
 import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {isAdult} from '@kushalam/domain/time';
 import {
@@ -41,6 +41,8 @@ interface ConsultCheckoutProps extends PropsWithChildren {
   item: PricedItem;
   /** Absent for Consult Now. */
   appointment?: {slot: Slot; providerName: string};
+  /** Present for Consult Now. */
+  requestedKind?: ConsultantKind;
   checkout: Checkout;
   /** Replaces the review while the user has to answer it. */
   warning?: ReactNode;
@@ -52,6 +54,7 @@ export default function ConsultCheckout({
   defaults = {},
   item,
   appointment,
+  requestedKind,
   checkout,
   warning,
   children,
@@ -80,7 +83,7 @@ export default function ConsultCheckout({
   function buildBooking(fields: ConsultFields): NewBooking {
     return appointment
       ? {...fields, type: 'consult', slotId: appointment.slot.id}
-      : {...fields, type: 'consult_now'};
+      : {...fields, type: 'consult_now', requestedKind};
   }
 
   return (

@@ -44,7 +44,10 @@ export default function ConsultOutcome({
           icon="event"
           label={t('consults.now.bookSlot')}
           onPress={() =>
-            navigation.navigate('Doctors', {memberId: memberId ?? undefined})
+            navigation.navigate('Doctors', {
+              memberId: memberId ?? undefined,
+              kind: consult?.requestedKind ?? undefined,
+            })
           }
         />
       </>

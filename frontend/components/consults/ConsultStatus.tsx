@@ -33,9 +33,11 @@ export default function ConsultStatus({
       />
     );
   }
-  if (consult?.queue) {
+  if (consult?.queue && consult.requestedKind) {
     // A stored position and remaining time would be wrong.
-    return isOffline ? null : <QueueCountdown {...consult.queue} />;
+    return isOffline ? null : (
+      <QueueCountdown {...consult.queue} kind={consult.requestedKind} />
+    );
   }
   if (status === 'confirmed' && consult?.callOpensAt) {
     return (

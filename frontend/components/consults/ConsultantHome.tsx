@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useSchedule} from '../../hooks/consults/useSchedule';
-import {useUser} from '../../hooks/useSession';
 import Callout from '../Callout';
 import IconBox from '../IconBox';
 import ListGroup from '../ListGroup';
@@ -13,7 +12,6 @@ import OnDemandQueue from './OnDemandQueue';
 export default function ConsultantHome(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
-  const isDoctor = useUser()?.role === 'doctor';
   const schedule = useSchedule().data;
   return (
     <>
@@ -23,7 +21,7 @@ export default function ConsultantHome(): ReactElement {
           message={t('consults.availability.unlisted')}
         />
       )}
-      {isDoctor && <OnDemandQueue />}
+      <OnDemandQueue />
       <ListGroup>
         <ListRow
           leading={<IconBox icon="edit-calendar" />}

@@ -17,7 +17,7 @@ import QueueCard from './QueueCard';
 /** Keeps the day's own consults in reach when the queue is long. */
 const MAX_CARD_COUNT = 3;
 
-/** A doctor's Consult Now toggle and the patients who have waited longest. */
+/** The Consult Now toggle and the patients who have waited longest. */
 export default function OnDemandQueue(): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();

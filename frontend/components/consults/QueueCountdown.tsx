@@ -1,5 +1,6 @@
 import {QUEUE_TIMEOUT_MINUTES} from '@kushalam/domain/bookings/consultJourney';
 import type {ConsultDetails} from '@kushalam/domain/contract/consults';
+import type {ConsultantKind} from '@kushalam/domain/contract/providers';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -16,12 +17,17 @@ function formatSeconds(seconds: number): string {
   return `${minutes}:${String(seconds % MINUTE_SECONDS).padStart(2, '0')}`;
 }
 
+interface QueueCountdownProps extends NonNullable<ConsultDetails['queue']> {
+  kind: ConsultantKind;
+}
+
 /** The countdown only informs: the server ends the wait and refunds. */
 export default function QueueCountdown({
   position,
-  onlineDoctorCount,
+  onlineCount,
   remainingSeconds,
-}: NonNullable<ConsultDetails['queue']>): ReactElement {
+  kind,
+}: QueueCountdownProps): ReactElement {
   const {t} = useTranslation();
   const positionLabel =
     position === 1
@@ -60,11 +66,11 @@ export default function QueueCountdown({
       </Text>
       <Text
         variant="small"
-        color={onlineDoctorCount > 0 ? 'muted' : 'amber'}
+        color={onlineCount > 0 ? 'muted' : 'amber'}
         align="center">
-        {onlineDoctorCount > 0
-          ? t('consults.now.online', {count: onlineDoctorCount})
-          : t('consults.now.nobodyOnline')}
+        {onlineCount > 0
+          ? t(`consults.now.${kind}.online`, {count: onlineCount})
+          : t(`consults.now.${kind}.nobodyOnline`)}
       </Text>
     </Card>
   );

@@ -40,6 +40,9 @@ export const CONSULT_NOW_PARTS: BookingParts = {
   icon: 'bolt',
   startBooking: (navigation, memberId) =>
     navigation.navigate('ConsultNow', {memberId}),
-  bookAgain: (navigation, {memberId}) =>
-    navigation.navigate('ConsultNow', {memberId: memberId ?? undefined}),
+  bookAgain: (navigation, {memberId, consult}) =>
+    navigation.navigate('ConsultNow', {
+      memberId: memberId ?? undefined,
+      kind: consult?.requestedKind ?? undefined,
+    }),
 };

@@ -25,7 +25,7 @@ export const bookings = {
       details: 'Consult details',
       openRecord: 'Open prescription or note',
       refundRule:
-        'If no doctor accepts within 10 minutes, you get all your money back. You can cancel for free until the call starts.',
+        'If nobody accepts within 10 minutes, you get all your money back. You can cancel for free until the call starts.',
     },
     lab: {
       details: 'Visit details',

@@ -55,9 +55,16 @@ export const consults = {
   },
   now: {
     title: 'Consult now',
-    online_one: '{{count}} doctor is online',
-    online_other: '{{count}} doctors are online',
-    nobodyOnline: 'No doctor is online right now',
+    doctor: {
+      online_one: '{{count}} doctor is online',
+      online_other: '{{count}} doctors are online',
+      nobodyOnline: 'No doctor is online right now',
+    },
+    nutritionist: {
+      online_one: '{{count}} nutritionist is online',
+      online_other: '{{count}} nutritionists are online',
+      nobodyOnline: 'No nutritionist is online right now',
+    },
     canStillWait:
       'You can still join the queue. If nobody accepts within 10 minutes, you get all your money back.',
     nobodyAhead: 'Nobody is waiting ahead of you.',

@@ -57,9 +57,16 @@ export const consults: typeof english = {
   },
   now: {
     title: 'अभी परामर्श',
-    online_one: '{{count}} डॉक्टर ऑनलाइन हैं',
-    online_other: '{{count}} डॉक्टर ऑनलाइन हैं',
-    nobodyOnline: 'अभी कोई डॉक्टर ऑनलाइन नहीं है',
+    doctor: {
+      online_one: '{{count}} डॉक्टर ऑनलाइन हैं',
+      online_other: '{{count}} डॉक्टर ऑनलाइन हैं',
+      nobodyOnline: 'अभी कोई डॉक्टर ऑनलाइन नहीं है',
+    },
+    nutritionist: {
+      online_one: '{{count}} डाइटीशियन ऑनलाइन हैं',
+      online_other: '{{count}} डाइटीशियन ऑनलाइन हैं',
+      nobodyOnline: 'अभी कोई डाइटीशियन ऑनलाइन नहीं है',
+    },
     canStillWait:
       'आप फिर भी लाइन में लग सकते हैं। 10 मिनट में कोई न मिले तो पूरे पैसे वापस मिलेंगे।',
     nobodyAhead: 'आपसे पहले कोई इंतज़ार में नहीं है।',

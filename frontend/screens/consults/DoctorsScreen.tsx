@@ -25,8 +25,8 @@ export default function DoctorsScreen({
   const {t} = useTranslation();
   const language = useLanguage();
   const isOffline = useIsOffline();
-  const {specialty, ...defaults} = route.params ?? {};
-  const [filter, setFilter] = useState<ProviderFilter>({specialty});
+  const {specialty, kind, ...defaults} = route.params ?? {};
+  const [filter, setFilter] = useState<ProviderFilter>({specialty, kind});
   const query = useProviders(filter);
   const member = useMemberOrSelected(defaults.memberId);
   const {record} = defaults;
@@ -79,7 +79,15 @@ export default function DoctorsScreen({
             variant="secondary"
             icon="bolt"
             label={t('consults.list.consultNow')}
-            onPress={() => navigation.navigate('ConsultNow', defaults)}
+            onPress={() =>
+              navigation.navigate('ConsultNow', {
+                ...defaults,
+                kind:
+                  filter.specialty === 'nutrition'
+                    ? 'nutritionist'
+                    : filter.kind,
+              })
+            }
           />
         )
       }

@@ -19,8 +19,10 @@ async function bookFromReport(patientName: RegExp) {
   const {api, device} = await createTestPhone();
   api.handleRoute(consultRoutes.getConsultNow, () => ({
     feePaise: 39900,
-    onlineDoctorCount: 1,
-    waitingCount: 0,
+    queues: {
+      doctor: {onlineCount: 1, waitingCount: 0},
+      nutritionist: {onlineCount: 0, waitingCount: 0},
+    },
   }));
   await renderApp(device);
   act(() =>

@@ -15,16 +15,31 @@ import {isOffered} from '../../bookings/visits/updateVisit';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
 import {lockConsultant} from './calendar';
-import {SELECT_DOCTOR_STATE} from './queue';
+import {SELECT_ON_DEMAND_STATE} from './queue';
 
-async function assignDoctor(
+async function isRequestedKind(
+  transaction: BookingTransaction,
+  bookingId: string,
+  providerId: string,
+): Promise<boolean> {
+  const rows = await transaction.query(
+    'SELECT FROM consults, providers WHERE id = $1 AND user_id = $2 AND kind = requested_kind',
+    [bookingId, providerId],
+  );
+  return rows.length > 0;
+}
+
+async function assignProvider(
   transaction: BookingTransaction,
   bookingId: string,
   providerId: string,
 ): Promise<void> {
   await lockVerifiedProvider(transaction, providerId);
   const booking = await lockBooking(transaction, bookingId);
-  if (booking.type !== 'consult_now' || !booking.isPaid) {
+  if (
+    !booking.isPaid ||
+    !(await isRequestedKind(transaction, bookingId, providerId))
+  ) {
     throw new ProblemError('not_found');
   }
   if (!isOffered(booking)) {
@@ -35,7 +50,7 @@ async function assignDoctor(
   await lockConsultant(transaction, providerId);
   const {onDemand, currentJobId} = await transaction.queryOne<
     Omit<Queue, 'items'>
-  >(SELECT_DOCTOR_STATE, [providerId]);
+  >(SELECT_ON_DEMAND_STATE, [providerId]);
   if (!onDemand || currentJobId) {
     throw new ProblemError(onDemand ? 'doctor_busy' : 'on_demand_off');
   }
@@ -54,7 +69,7 @@ export async function acceptConsultNow(
   await runBookingTransaction(
     context,
     transaction =>
-      assignDoctor(transaction, request.params.id, request.user.id),
+      assignProvider(transaction, request.params.id, request.user.id),
     request.idempotencyKey,
   );
   return getJob(context, request);

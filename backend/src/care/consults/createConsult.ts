@@ -1,5 +1,7 @@
-import {CONSULT_NOW_TEXTS} from '@kushalam/domain/bookings/data/consultTexts';
-import {SPECIALTY_NAMES} from '@kushalam/domain/care/consultTexts';
+import {
+  CONSULT_NOW_NAMES,
+  SPECIALTY_NAMES,
+} from '@kushalam/domain/care/consultTexts';
 import {parseSlotId} from '@kushalam/domain/care/slots';
 import type {
   NewConsult,
@@ -46,8 +48,12 @@ async function insertConsult(
     notes: body.symptoms,
   });
   await transaction.deferStatement(
-    'INSERT INTO consults (id, slot_provider_id) VALUES ($1, $2)',
-    [booking.id, slotProviderId],
+    'INSERT INTO consults (id, slot_provider_id, requested_kind) VALUES ($1, $2, $3)',
+    [
+      booking.id,
+      slotProviderId,
+      body.type === 'consult_now' ? body.requestedKind : null,
+    ],
   );
   if (body.recordIds.length > 0) {
     await setAttachments(transaction, booking.id, body.recordIds);
@@ -99,7 +105,11 @@ export async function createConsultNow(
   );
   return insertConsult(transaction, userId, body, {
     patient: await requirePatientAccess(transaction, userId, body.memberId),
-    item: {id: body.type, name: CONSULT_NOW_TEXTS.typeName, pricePaise},
+    item: {
+      id: body.type,
+      name: CONSULT_NOW_NAMES[body.requestedKind],
+      pricePaise,
+    },
     slotProviderId: null,
     startsAt: transaction.now,
     endsAt: transaction.now,

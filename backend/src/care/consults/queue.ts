@@ -4,6 +4,10 @@ import type {
   consultRoutes,
   Queue,
 } from '@kushalam/domain/contract/consults';
+import {
+  CONSULTANT_KINDS,
+  type ConsultantKind,
+} from '@kushalam/domain/contract/providers';
 import {addMinutes, getAge} from '@kushalam/domain/time';
 import type {StepChange} from '../../bookings/journey/hooks';
 import {createBookingNotice} from '../../bookings/journey/messages';
@@ -16,31 +20,38 @@ import {publishEvent, publishEvents} from '../../platform/live/publishEvent';
 import {PATIENT_WAITING_TITLE} from './messages';
 
 const MAX_LISTED_PATIENT_COUNT = 50;
-const MAX_NOTIFIED_DOCTOR_COUNT = 10;
-/** A doctor whose app has not read the queue for this long is offline. */
+const MAX_NOTIFIED_PROVIDER_COUNT = 10;
+/** A provider whose app has not read the queue for this long is offline. */
 const PRESENCE_TIMEOUT_MINUTES = 10;
 
-const FROM_ON_DEMAND_DOCTORS = `
+/** $1 is the kind. */
+const FROM_ON_DEMAND_PROVIDERS = `
   FROM consultants JOIN providers ON providers.user_id = consultants.provider_id
-  WHERE on_demand AND verification = 'verified'`;
+  WHERE on_demand AND verification = 'verified' AND kind = $1`;
 
-/** $1 is the time now. Losing verification clears `online_until`. */
-export const COUNT_ONLINE_DOCTORS =
-  'SELECT count(*) FROM consultants WHERE on_demand AND online_until > $1::timestamptz';
+/** $1 is the time now. It needs no join, because losing verification clears `online_until`. */
+export function buildOnlineCountQuery(kindColumn: string): string {
+  return `SELECT count(*) FROM consultants
+          WHERE on_demand AND online_until > $1::timestamptz
+            AND (specialty = 'nutrition') = (${kindColumn} = 'nutritionist')`;
+}
 
 export function getConsultNow({database, clock}: Context): Promise<ConsultNow> {
   return database.queryOne(
-    `SELECT fee_paise AS "feePaise", (${COUNT_ONLINE_DOCTORS}) AS "onlineDoctorCount",
-            (SELECT count(*) FROM consults WHERE queue_number IS NOT NULL) AS "waitingCount"
+    `SELECT fee_paise AS "feePaise",
+            (SELECT json_object_agg(kind, json_build_object(
+               'onlineCount', (${buildOnlineCountQuery('kind')}),
+               'waitingCount', (SELECT count(*) FROM consults WHERE queue_number IS NOT NULL AND requested_kind = kind)))
+             FROM unnest($2::text[]) AS kind) AS queues
      FROM consult_now_fee`,
-    [clock.now()],
+    [clock.now(), CONSULTANT_KINDS],
   );
 }
 
-async function listWaitingPatients({
-  database,
-  clock,
-}: Context): Promise<Queue['items']> {
+async function listWaitingPatients(
+  {database, clock}: Context,
+  providerId: string,
+): Promise<Queue['items']> {
   const now = clock.now();
   const rows = await database.query<
     Omit<Queue['items'][number], 'patientAge'> & {dob: string}
@@ -48,31 +59,32 @@ async function listWaitingPatients({
     `SELECT bookings.id, notes AS symptoms, dob, gender AS "patientGender", language, due_at AS "acceptBy"
      FROM consults JOIN bookings USING (id) JOIN patients ON patients.id = bookings.patient_id
      WHERE queue_number IS NOT NULL AND due_at > $1
+       AND requested_kind = (SELECT kind FROM providers WHERE user_id = $2)
      ORDER BY queue_number LIMIT ${MAX_LISTED_PATIENT_COUNT}`,
-    [now],
+    [now, providerId],
   );
   return rows.map(({dob, ...row}) => ({...row, patientAge: getAge(dob, now)}));
 }
 
-export const SELECT_DOCTOR_STATE = `
+export const SELECT_ON_DEMAND_STATE = `
   SELECT on_demand AS "onDemand",
          (SELECT id FROM bookings
           WHERE provider_id = $1 AND type = 'consult_now' AND finished_at IS NULL) AS "currentJobId"
   FROM consultants WHERE provider_id = $1`;
 
-/** Also serves as the doctor's heartbeat. */
+/** Also serves as the provider's heartbeat. */
 export async function getQueue(
   context: Context,
   {user}: {user: {id: string}},
 ): Promise<Queue> {
-  const doctor = await context.database.queryOne<Omit<Queue, 'items'>>(
+  const state = await context.database.queryOne<Omit<Queue, 'items'>>(
     `WITH heartbeat AS (UPDATE consultants SET online_until = $2 WHERE provider_id = $1 AND on_demand)
-     ${SELECT_DOCTOR_STATE}`,
+     ${SELECT_ON_DEMAND_STATE}`,
     [user.id, addMinutes(context.clock.now(), PRESENCE_TIMEOUT_MINUTES)],
   );
   return {
-    ...doctor,
-    items: doctor.onDemand ? await listWaitingPatients(context) : [],
+    ...state,
+    items: state.onDemand ? await listWaitingPatients(context, user.id) : [],
   };
 }
 
@@ -87,10 +99,15 @@ export async function setOnDemand(
   return getQueue(context, request);
 }
 
-async function publishPositions(transaction: Transaction): Promise<void> {
+async function publishPositions(
+  transaction: Transaction,
+  kind: ConsultantKind,
+): Promise<void> {
   const entries = await transaction.query<{id: string; patientId: string}>(
     `SELECT id, patient_id AS "patientId" FROM consults JOIN bookings USING (id)
-     WHERE queue_number IS NOT NULL ORDER BY queue_number LIMIT ${MAX_LISTED_PATIENT_COUNT}`,
+     WHERE queue_number IS NOT NULL AND requested_kind = $1
+     ORDER BY queue_number LIMIT ${MAX_LISTED_PATIENT_COUNT}`,
+    [kind],
   );
   await publishEvents(
     transaction,
@@ -102,15 +119,19 @@ async function publishPositions(transaction: Transaction): Promise<void> {
   );
 }
 
-/** One patient needs one doctor, so only the free doctors who were online last get a notice. */
-async function notifyFreeDoctors(transaction: Transaction): Promise<void> {
+/** One patient needs one provider, so only the free ones who were online last get a notice. */
+async function notifyFreeProviders(
+  transaction: Transaction,
+  kind: ConsultantKind,
+): Promise<void> {
   const {userIds} = await transaction.queryOne<{userIds: string[]}>(
     `SELECT ARRAY(
-       SELECT provider_id ${FROM_ON_DEMAND_DOCTORS} AND NOT EXISTS (
+       SELECT provider_id ${FROM_ON_DEMAND_PROVIDERS} AND NOT EXISTS (
          SELECT FROM bookings
          WHERE provider_id = consultants.provider_id AND type = 'consult_now' AND finished_at IS NULL)
-       ORDER BY online_until DESC NULLS LAST LIMIT ${MAX_NOTIFIED_DOCTOR_COUNT}
+       ORDER BY online_until DESC NULLS LAST LIMIT ${MAX_NOTIFIED_PROVIDER_COUNT}
      ) AS "userIds"`,
+    [kind],
   );
   const notice = createBookingNotice('patient_waiting', PATIENT_WAITING_TITLE, [
     CONSULT_NOW_TEXTS.typeName,
@@ -121,7 +142,7 @@ async function notifyFreeDoctors(transaction: Transaction): Promise<void> {
   });
 }
 
-/** Puts a Consult Now into the queue or takes it out, and tells the doctors and those who wait. */
+/** Puts a Consult Now into its queue or takes it out, and tells the providers and those who wait. */
 export async function updateQueue(
   transaction: Transaction,
   {previous, booking}: StepChange,
@@ -130,13 +151,15 @@ export async function updateQueue(
   if (isWaiting === isOffered(previous)) {
     return;
   }
-  await transaction.query(
-    "UPDATE consults SET queue_number = CASE WHEN $2 THEN nextval('consult_queue_numbers') END WHERE id = $1",
+  const {kind} = await transaction.queryOne<{kind: ConsultantKind}>(
+    `UPDATE consults SET queue_number = CASE WHEN $2 THEN nextval('consult_queue_numbers') END
+     WHERE id = $1 RETURNING requested_kind AS kind`,
     [booking.id, isWaiting],
   );
-  await publishPositions(transaction);
+  await publishPositions(transaction, kind);
   const {userIds} = await transaction.queryOne<{userIds: string[]}>(
-    `SELECT ARRAY(SELECT provider_id ${FROM_ON_DEMAND_DOCTORS}) AS "userIds"`,
+    `SELECT ARRAY(SELECT provider_id ${FROM_ON_DEMAND_PROVIDERS}) AS "userIds"`,
+    [kind],
   );
   await publishEvent(
     transaction,
@@ -147,9 +170,9 @@ export async function updateQueue(
   if (!isWaiting) {
     return;
   }
-  // The joins of an earlier doctor's call say nothing about the next one's mode.
+  // The joins of an earlier provider's call say nothing about the next one's mode.
   await transaction.query('DELETE FROM call_joins WHERE booking_id = $1', [
     booking.id,
   ]);
-  await notifyFreeDoctors(transaction);
+  await notifyFreeProviders(transaction, kind);
 }

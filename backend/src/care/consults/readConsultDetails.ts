@@ -12,21 +12,26 @@ import type {Database} from '../../platform/database';
 import {requireFound} from '../../platform/problemError';
 import {getSlotId} from './bookedSlot';
 import {CONSULTANT_COLUMNS, CONSULTANT_TABLES} from './calendar';
-import {COUNT_ONLINE_DOCTORS} from './queue';
+import {buildOnlineCountQuery} from './queue';
 
 interface ConsultRow extends Pick<
   ConsultDetails,
-  'attachments' | 'consultant' | 'heldUntil' | 'mode' | 'rating'
+  | 'attachments'
+  | 'consultant'
+  | 'heldUntil'
+  | 'mode'
+  | 'rating'
+  | 'requestedKind'
 > {
   slotProviderId: string | null;
-  queue: {position: number; onlineDoctorCount: number} | null;
+  queue: {position: number; onlineCount: number} | null;
 }
 
 const MODES_BY_STRENGTH = `('{${CONSULT_MODES.join()}}'::text[])`;
 
 // The mode is the weaker of the two sides' strongest.
 const SELECT_CONSULT = `
-  SELECT slot_provider_id AS "slotProviderId", rating, ${ATTACHMENTS_COLUMN},
+  SELECT slot_provider_id AS "slotProviderId", requested_kind AS "requestedKind", rating, ${ATTACHMENTS_COLUMN},
     (SELECT held_until FROM slot_reservations WHERE booking_id = booking.id AND held_until > $1::timestamptz) AS "heldUntil",
     (SELECT to_json(consultant) FROM (
        SELECT ${CONSULTANT_COLUMNS} FROM ${CONSULTANT_TABLES} WHERE users.id = coalesce(slot_provider_id, $2::uuid)
@@ -35,8 +40,9 @@ const SELECT_CONSULT = `
        SELECT max(array_position(${MODES_BY_STRENGTH}, mode)) AS strength FROM call_joins WHERE booking_id = booking.id GROUP BY party
      ) side HAVING count(*) = 2) AS mode,
     CASE WHEN queue_number IS NOT NULL THEN json_build_object(
-      'position', (SELECT count(*) FROM consults other WHERE other.queue_number <= booking.queue_number),
-      'onlineDoctorCount', (${COUNT_ONLINE_DOCTORS})) END AS queue
+      'position', (SELECT count(*) FROM consults other
+                   WHERE other.queue_number <= booking.queue_number AND other.requested_kind = booking.requested_kind),
+      'onlineCount', (${buildOnlineCountQuery('requested_kind')})) END AS queue
   FROM consults booking WHERE id = $3::uuid`;
 
 export async function readConsultDetails(
@@ -52,6 +58,7 @@ export async function readConsultDetails(
   const {
     slotProviderId,
     consultant,
+    requestedKind,
     heldUntil,
     mode,
     attachments,
@@ -63,6 +70,7 @@ export async function readConsultDetails(
     slotId: slotProviderId ? getSlotId(slotProviderId, booking) : undefined,
     consult: {
       consultant,
+      requestedKind,
       heldUntil: heldUntil && new Date(heldUntil).toISOString(),
       mode,
       attachments:

@@ -18,6 +18,7 @@ import type {
 } from '@kushalam/domain/contract/prescriptions';
 import {
   providerRoutes,
+  type ConsultantKind,
   type Schedule,
 } from '@kushalam/domain/contract/providers';
 import type {DevServer} from '../DevServer';
@@ -28,6 +29,8 @@ export type ConsultOrder = Partial<ConsultFields> & {memberId: string};
 
 /** `startsAt` defaults to the first open slot. */
 export type SlotOrder = ConsultOrder & {startsAt?: string};
+
+export type QueueOrder = ConsultOrder & {requestedKind?: ConsultantKind};
 
 export type DoctorDetails = Partial<ProviderDetails> &
   ConsultTerms & {schedule?: Schedule};
@@ -110,7 +113,7 @@ export async function createConfirmedConsult(
 /** Creates an unpaid Consult Now. */
 export function bookConsultNow(
   person: Person,
-  order: ConsultOrder,
+  order: QueueOrder,
 ): Promise<Booking> {
   return person.call(bookingRoutes.createBooking, {
     body: {type: 'consult_now', symptoms: SYMPTOMS, ...order},
@@ -119,7 +122,7 @@ export function bookConsultNow(
 
 export async function createQueuedConsult(
   person: Person,
-  order: ConsultOrder,
+  order: QueueOrder,
 ): Promise<Booking> {
   const {id} = await bookConsultNow(person, order);
   await payBooking(person, id);

@@ -23,14 +23,14 @@ export const CONSULT_TEXTS = {
     ...CHECKOUT_TEXTS.stages,
     awaiting_provider: {
       label: {
-        en: 'Waiting for a doctor',
-        hi: 'डॉक्टर का इंतज़ार',
-        te: 'డాక్టర్ రావాలి',
+        en: 'In the queue',
+        hi: 'लाइन में',
+        te: 'క్యూలో ఉన్నారు',
       },
       headline: {
-        en: 'We are finding a doctor for you',
-        hi: 'हम आपके लिए डॉक्टर खोज रहे हैं',
-        te: 'మీ కోసం డాక్టర్‌ను వెతుకుతున్నాం',
+        en: 'We are finding somebody who is free now',
+        hi: 'हम देख रहे हैं कि अभी कौन खाली है',
+        te: 'ఇప్పుడు ఎవరు ఖాళీగా ఉన్నారో చూస్తున్నాం',
       },
     },
     confirmed: {
@@ -217,9 +217,9 @@ export const CONSULT_NOW_TEXTS = {
     confirmed: {
       ...CONSULT_TEXTS.stages.confirmed,
       headline: {
-        en: 'A doctor is ready. Join the call now.',
-        hi: 'डॉक्टर तैयार हैं। अभी कॉल से जुड़ें।',
-        te: 'డాక్టర్ సిద్ధంగా ఉన్నారు. ఇప్పుడే కాల్‌లో చేరండి.',
+        en: 'It is your turn. Join the call now.',
+        hi: 'आपकी बारी आ गई है। अभी कॉल से जुड़ें।',
+        te: 'మీ వంతు వచ్చింది. ఇప్పుడే కాల్‌లో చేరండి.',
       },
     },
   },
@@ -227,16 +227,16 @@ export const CONSULT_NOW_TEXTS = {
     ...CONSULT_TEXTS.steps,
     confirmed: {
       title: {
-        en: 'Accepted by a doctor',
-        hi: 'डॉक्टर ने स्वीकार किया',
-        te: 'డాక్టర్ అంగీకరించారు',
+        en: 'Consult accepted',
+        hi: 'परामर्श स्वीकार हुआ',
+        te: 'కన్సల్టేషన్ అంగీకరించారు',
       },
     },
     unaccepted: {
       title: {
-        en: 'No doctor was free in 10 minutes. If it is urgent, call 112.',
-        hi: '10 मिनट में कोई डॉक्टर नहीं मिले। इमरजेंसी हो तो 112 पर फ़ोन करें।',
-        te: '10 నిమిషాల్లో డాక్టర్ దొరకలేదు. అత్యవసరమైతే 112కు ఫోన్ చేయండి.',
+        en: 'Nobody was free in 10 minutes. If it is urgent, call 112.',
+        hi: '10 मिनट में कोई नहीं मिला। इमरजेंसी हो तो 112 पर फ़ोन करें।',
+        te: '10 నిమిషాల్లో ఎవరూ దొరకలేదు. అత్యవసరమైతే 112కు ఫోన్ చేయండి.',
       },
     },
   },
@@ -246,15 +246,15 @@ export const CONSULT_NOW_TEXTS = {
     confirmed: {
       title: CONFIRMATION_DUE,
       hint: {
-        en: 'If no doctor accepts by then, you get a full refund',
-        hi: 'तब तक डॉक्टर न मिले तो पूरा रिफ़ंड मिलेगा',
-        te: 'అప్పటికి డాక్టర్ దొరకకపోతే పూర్తి రీఫండ్ వస్తుంది',
+        en: 'If nobody accepts by then, you get a full refund',
+        hi: 'तब तक कोई न मिले तो पूरा रिफ़ंड मिलेगा',
+        te: 'అప్పటికి ఎవరూ దొరకకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
     },
     provider_joined: {
       title: JOIN_DUE,
       hint: {
-        en: 'If the doctor does not join, you get a full refund',
+        en: 'If the consultant does not join, you get a full refund',
         hi: 'डॉक्टर न जुड़ें तो पूरा रिफ़ंड मिलेगा',
         te: 'డాక్టర్ చేరకపోతే పూర్తి రీఫండ్ వస్తుంది',
       },
