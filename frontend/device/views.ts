@@ -24,6 +24,8 @@ export interface DateTimePickerProps {
   initialValue: string;
   minimumDate?: string;
   maximumDate?: string;
+  /** A time picker offers only multiples of it. */
+  minuteInterval?: 15 | 30;
   language: Language;
   title: string;
   confirmLabel: string;

@@ -90,6 +90,7 @@ export default function HoursRow({
       {openBoundary && (
         <DateTimePicker
           mode="time"
+          minuteInterval={15}
           initialValue={times[openBoundary].replace(END_OF_DAY, MIDNIGHT)}
           language={language}
           title={t(`consults.availability.${openBoundary}`, {weekdayName})}

@@ -18,6 +18,7 @@ interface NativeOptions {
   value: Date;
   minimumDate?: Date;
   maximumDate?: Date;
+  minuteInterval: DateTimePickerProps['minuteInterval'];
 }
 
 function getNativeOptions({
@@ -25,11 +26,13 @@ function getNativeOptions({
   initialValue,
   minimumDate = DEFAULT_MINIMUM_DATE,
   maximumDate,
+  minuteInterval,
 }: DateTimePickerProps): NativeOptions {
   const localTime =
     mode === 'date' ? `${initialValue}T12:00` : `2000-01-01T${initialValue}`;
   return {
     mode,
+    minuteInterval,
     value: dayjs(localTime).toDate(),
     minimumDate: mode === 'date' ? dayjs(minimumDate).toDate() : undefined,
     maximumDate: maximumDate

@@ -60,3 +60,13 @@ test('a date picker with only a maximum reaches the years before 1970', () => {
 
   expect(minimumDate.getFullYear()).toBe(1900);
 });
+
+test('a time picker offers only the multiples of minuteInterval', () => {
+  const {minuteInterval} = openPicker({
+    mode: 'time',
+    initialValue: '09:00',
+    minuteInterval: 15,
+  });
+
+  expect(minuteInterval).toBe(15);
+});

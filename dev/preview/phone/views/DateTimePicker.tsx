@@ -24,6 +24,7 @@ export default function DateTimePicker(
           aria-label={props.title}
           min={props.minimumDate}
           max={props.maximumDate}
+          step={props.minuteInterval && props.minuteInterval * 60}
           value={value}
           onChange={event => setValue(event.target.value)}
         />
