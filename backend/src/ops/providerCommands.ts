@@ -114,7 +114,7 @@ export function addProviderCommands(
       await update(transaction, id);
       return requireProvider(transaction, phone);
     });
-    printProviders([provider]);
+    printProvider(provider);
   }
 
   group
@@ -153,7 +153,7 @@ export function addProviderCommands(
         await addProvider(transaction, newProvider);
         return requireProvider(transaction, newProvider.phone);
       });
-      printProviders([provider]);
+      printProvider(provider);
     });
 
   group
@@ -227,7 +227,7 @@ export function addProviderCommands(
   group
     .command('set-consult-now-fee')
     .description(
-      'set the price of Consult Now, which is the same for every doctor',
+      'set the price of Consult Now, which is the same for every doctor and nutritionist',
     )
     .argument('<rupees>', 'such as 399', parseRupeeArgument)
     .action(async (feePaise: number) => {
@@ -265,6 +265,39 @@ export function addProviderCommands(
         console.log(`Continue with --page ${page + 1}.`);
       }
     });
+}
+
+/** The commands that families need before they can book `provider`. */
+function listSetupCommands({
+  phone,
+  verification,
+  specialty,
+  feePaise,
+  pinPrefixes,
+}: ProviderSummary): string[] {
+  const commands: string[] = [];
+  if (specialty && !feePaise) {
+    commands.push(`provider set-consult ${phone} --fee <rupees>`);
+  }
+  if (!specialty && pinPrefixes.length === 0) {
+    commands.push(`provider set-pin-codes ${phone} <pinCodes...>`);
+  }
+  if (verification === 'pending') {
+    commands.push(`provider verify ${phone}`);
+  }
+  return commands;
+}
+
+function printProvider(provider: ProviderSummary): void {
+  printProviders([provider]);
+  const commands = listSetupCommands(provider);
+  if (commands.length > 0 && provider.verification !== 'rejected') {
+    console.log(
+      [`${provider.name} is not set up yet. Still to run:`, ...commands].join(
+        '\n  ',
+      ),
+    );
+  }
 }
 
 function printProviders(providers: ProviderSummary[]): void {

@@ -56,6 +56,14 @@ test('an added provider signs in as pending', async () => {
   });
 });
 
+test('verifying a lab that serves no PIN code names the missing command', async () => {
+  const phone = createPhoneNumber();
+  await addLab(phone);
+  expect(await runOpsCommand(server, 'provider', 'verify', phone)).toMatch(
+    /Still to run:\s+provider set-pin-codes \S+ <pinCodes...>$/,
+  );
+});
+
 test("a family's number cannot become a provider", async () => {
   const {phone} = await signUp(server);
   expect(await addLab(phone)).toMatchObject({
