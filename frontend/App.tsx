@@ -13,7 +13,7 @@ import ErrorBoundary from './components/ErrorBoundary';
 import ToastHost from './components/ToastHost';
 import type {Device} from './device/Device';
 import {DeviceContext} from './device/DeviceContext';
-import {useIsFirstFrame} from './hooks/useIsFirstFrame';
+import {useIsStarting} from './hooks/useIsStarting';
 import {ServicesContext} from './hooks/useServices';
 import {useStartup} from './hooks/useStartup';
 import {i18n} from './locales';
@@ -28,14 +28,14 @@ interface AppProps {
 
 function StartedApp({services}: {services: Services}): ReactElement {
   // No query fetches until the cached first screen is drawn.
-  const isFirstFrame = useIsFirstFrame();
+  const isStarting = useIsStarting();
   return (
     <ServicesContext value={services}>
       <QueryClientProvider client={services.queryClient}>
-        <IsRestoringProvider value={isFirstFrame}>
-          <RootNavigator />
+        <IsRestoringProvider value={isStarting}>
+          <RootNavigator isStarting={isStarting} />
         </IsRestoringProvider>
-        {!isFirstFrame && <ToastHost />}
+        {!isStarting && <ToastHost />}
       </QueryClientProvider>
     </ServicesContext>
   );

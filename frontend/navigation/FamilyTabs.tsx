@@ -1,7 +1,5 @@
 import {createBottomTabNavigator} from '@react-navigation/bottom-tabs';
 import type {ComponentType, ReactElement} from 'react';
-import {useEmergencyCards} from '../hooks/emergency/useEmergencyCards';
-import {useRecordEviction} from '../hooks/records/useRecordEviction';
 import {AREAS} from './areas';
 import type {TabParamList} from './routes';
 import TabBar from './TabBar';
@@ -17,9 +15,6 @@ const TAB_NAMES = [
 ] as const;
 
 export default function FamilyTabs(): ReactElement {
-  useRecordEviction();
-  // Keeps the cards on the phone, whichever Home is in use.
-  useEmergencyCards();
   return (
     <Tabs.Navigator
       screenOptions={{headerShown: false}}

@@ -2,14 +2,11 @@ import type {User} from '@kushalam/domain/contract/auth';
 import {DefaultTheme, NavigationContainer} from '@react-navigation/native';
 import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import {useState, type ComponentType, type ReactElement} from 'react';
-import MedicationSync from '../components/medications/MedicationSync';
-import NoticeListener from '../components/notices/NoticeListener';
-import {useIsFirstFrame} from '../hooks/useIsFirstFrame';
-import {useServerSync} from '../hooks/useServerSync';
 import {useUser} from '../hooks/useSession';
 import {colors} from '../theme';
 import {hideRedundantToast} from '../utils/toast';
 import {AREAS} from './areas';
+import BackgroundSync from './BackgroundSync';
 import FamilyTabs from './FamilyTabs';
 import {navigationRef} from './navigationRef';
 import type {Audience, RouteName, ScreenTable, StackParamList} from './routes';
@@ -46,22 +43,13 @@ function listScreens(audience: Audience): [RouteName, () => ComponentType][] {
   );
 }
 
-/** The socket, notices and reminders, none of which the first frame needs. */
-function BackgroundSync({audience}: {audience: Audience}): ReactElement {
-  const hasInbox = audience === 'family' || audience === 'provider';
-  useServerSync();
-  return (
-    <>
-      {hasInbox && <NoticeListener />}
-      <MedicationSync isFamily={audience === 'family'} />
-    </>
-  );
-}
-
-export default function RootNavigator(): ReactElement {
+export default function RootNavigator({
+  isStarting,
+}: {
+  isStarting: boolean;
+}): ReactElement {
   const audience = getAudience(useUser());
   const [isReady, setIsReady] = useState(false);
-  const isFirstFrame = useIsFirstFrame();
 
   return (
     <NavigationContainer
@@ -77,7 +65,7 @@ export default function RootNavigator(): ReactElement {
           ))}
         </Stack.Group>
       </Stack.Navigator>
-      {isReady && !isFirstFrame && <BackgroundSync audience={audience} />}
+      {isReady && !isStarting && <BackgroundSync audience={audience} />}
     </NavigationContainer>
   );
 }

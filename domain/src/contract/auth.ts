@@ -25,6 +25,8 @@ export const userSchema = z.object({
   name: z.string().nullable(),
   dob: plainDateSchema.nullable(),
   gender: genderSchema.nullable(),
+  /** The account holder's own entry in the family, once there is a profile. */
+  memberId: idSchema.nullish(),
   language: languageSchema,
   role: roleSchema,
   /** Null for the patient role. */

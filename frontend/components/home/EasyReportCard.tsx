@@ -1,9 +1,9 @@
 import type {Member} from '@kushalam/domain/contract/family';
-import {getRecordTitle, recordRoutes} from '@kushalam/domain/contract/records';
+import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiQuery} from '../../hooks/useApiQuery';
+import {useNewestReport} from '../../hooks/results/useResultQueries';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import LargeText from '../LargeText';
@@ -18,11 +18,7 @@ export default function EasyReportCard({
   const format = useFormat();
   const language = useLanguage();
   const navigation = useNavigation();
-  const record = useApiQuery(
-    recordRoutes.getNewestReport,
-    {params: {id: member.id}},
-    {events: ['record.changed']},
-  ).data?.record;
+  const record = useNewestReport(member.id);
   if (!record) {
     return null;
   }

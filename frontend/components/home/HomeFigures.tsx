@@ -1,12 +1,11 @@
 import type {Member} from '@kushalam/domain/contract/family';
-import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
 import {formatShortDate} from '@kushalam/domain/dateFormat';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useAdherence} from '../../hooks/medications/useMedications';
-import {useApiQuery} from '../../hooks/useApiQuery';
+import {useLatestBloodPressure} from '../../hooks/results/useResultQueries';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useNow} from '../../hooks/useNow';
 import Figure from '../Figure';
@@ -20,11 +19,7 @@ export default function HomeFigures({member}: {member: Member}): ReactElement {
   const now = useNow();
   const navigation = useNavigation();
   const adherence = useAdherence(member.id);
-  const vitals = useApiQuery(
-    homeCareRoutes.getLatestBloodPressure,
-    {params: {id: member.id}},
-    {events: ['booking.status']},
-  ).data?.vitals;
+  const vitals = useLatestBloodPressure(member.id);
 
   return (
     <LatestFigures member={member}>

@@ -1,8 +1,7 @@
 import type {Member} from '@kushalam/domain/contract/family';
-import {recordRoutes} from '@kushalam/domain/contract/records';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import {useApiQuery} from '../../hooks/useApiQuery';
+import {useNewestReport} from '../../hooks/results/useResultQueries';
 import RecordCard from '../records/RecordCard';
 import SectionTitle from '../SectionTitle';
 
@@ -12,18 +11,14 @@ export default function NewestReportCard({
   member: Member;
 }): ReactElement | null {
   const {t} = useTranslation();
-  const {data} = useApiQuery(
-    recordRoutes.getNewestReport,
-    {params: {id: member.id}},
-    {events: ['record.changed']},
-  );
-  if (!data?.record) {
+  const record = useNewestReport(member.id);
+  if (!record) {
     return null;
   }
   return (
     <>
       <SectionTitle title={t('results.latest.newestReport')} />
-      <RecordCard record={data.record} />
+      <RecordCard record={record} />
     </>
   );
 }

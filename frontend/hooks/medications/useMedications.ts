@@ -56,9 +56,11 @@ export function usePrescribedMedications(
 }
 
 export function useAdherence(memberId: string): Adherence | undefined {
-  return useApiQuery(
+  const hasMedications = useMedications(memberId).length > 0;
+  const {data} = useApiQuery(
     medicationRoutes.getAdherence,
     {params: {id: memberId}},
-    {events: MEDICATION_EVENTS, enabled: useMedications(memberId).length > 0},
-  ).data;
+    {events: MEDICATION_EVENTS},
+  );
+  return hasMedications ? data : undefined;
 }

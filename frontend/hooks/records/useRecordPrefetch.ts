@@ -33,18 +33,17 @@ export function useRecordPrefetch(recordId: string): void {
   const loadFile = useFileLoader();
   const record = findListedRecord(queryClient, recordId);
   const {type, fileUrl, memberId, bookingId} = record ?? {};
+  const files =
+    record && fileUrl && isShownAsFile(record)
+      ? [{fileUrl, memberId, recordId}]
+      : [];
+  const visitIds = type === 'vitals' && bookingId ? [bookingId] : [];
 
   usePrescribedMedications(recordId, type === 'prescription');
   useQueries({
-    queries:
-      record && fileUrl && isShownAsFile(record)
-        ? [buildFileQueryOptions(loadFile, {fileUrl, memberId, recordId})]
-        : [],
+    queries: files.map(file => buildFileQueryOptions(loadFile, file)),
   });
   useQueries({
-    queries:
-      type === 'vitals' && bookingId
-        ? [buildBookingQueryOptions(client, bookingId)]
-        : [],
+    queries: visitIds.map(id => buildBookingQueryOptions(client, id)),
   });
 }

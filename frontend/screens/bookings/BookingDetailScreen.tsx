@@ -5,6 +5,7 @@ import ScrollBody from '../../components/ScrollBody';
 import BookingTracker from '../../components/bookings/BookingTracker';
 import BookingChatButton from '../../components/chat/BookingChatButton';
 import {useBooking} from '../../hooks/bookings/useBookings';
+import {usePackages} from '../../hooks/bookings/usePackages';
 import {useTrackingHeader} from '../../hooks/bookings/useTrackingHeader';
 import {useScrollReset} from '../../hooks/useScrollReset';
 import type {ScreenProps} from '../../navigation/routes';
@@ -13,6 +14,8 @@ export default function BookingDetailScreen({
   route,
 }: ScreenProps<'BookingDetail'>): ReactElement {
   const query = useBooking(route.params.bookingId);
+  // Loads the credits that an unpaid booking offers in the same round trip.
+  usePackages();
   const header = useTrackingHeader(query.data);
   const {status, startsAt, amountPaise, isPayerView} = query.data ?? {};
 
@@ -25,7 +28,7 @@ export default function BookingDetailScreen({
       query={query}
       isScrollable={false}
       actions={
-        isPayerView === false && (
+        (isPayerView === false || query.isLoading) && (
           <BookingChatButton bookingId={route.params.bookingId} />
         )
       }>

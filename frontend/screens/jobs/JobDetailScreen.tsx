@@ -22,7 +22,11 @@ export default function JobDetailScreen({
       {...header}
       query={query}
       isScrollable={false}
-      actions={query.data && <BookingChatButton bookingId={query.data.id} />}>
+      actions={
+        (query.data ?? query.isLoading) && (
+          <BookingChatButton bookingId={route.params.bookingId} />
+        )
+      }>
       <ScrollBody ref={scrollView} onRefresh={query.refetch}>
         <QueryView query={query}>
           {job => <JobTracker key={job.id} job={job} />}

@@ -7,10 +7,11 @@ export function getUser(database: Queryable, userId: string): Promise<User> {
   return database.queryOne<User>(
     `SELECT users.id, users.phone, users.name, patients.dob, patients.gender, users.language,
             users.role, providers.verification, users.created_at AS "createdAt",
-            users.deletion_due_at AS "deletionDueAt"
+            users.deletion_due_at AS "deletionDueAt", members.id AS "memberId"
      FROM users
      LEFT JOIN patients ON patients.user_id = users.id
      LEFT JOIN providers ON providers.user_id = users.id
+     LEFT JOIN members ON members.owner_id = users.id AND members.relation = 'self'
      WHERE users.id = $1`,
     [userId],
   );
