@@ -139,3 +139,11 @@ test("a stranger cannot edit somebody else's member", async () => {
     status: 404,
   });
 });
+
+test("an account holder's user names her own member", async () => {
+  const holder = await signUp(server);
+
+  const user = await holder.call(authRoutes.getCurrentUser);
+
+  expect(user.memberId).toBe(holder.memberId);
+});
