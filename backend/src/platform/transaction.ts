@@ -17,6 +17,8 @@ export interface Transaction extends Queryable {
     sql: string,
     values: (ScalarValue | string[])[],
   ): Promise<void>;
+  /** Returns a function that undoes every later statement, whether sent, failed or still deferred. */
+  createSavepoint(): Promise<() => Promise<void>>;
 }
 
 const MAX_DEFERRED_STATEMENTS = 50;
@@ -31,6 +33,7 @@ export async function attemptTransaction<Result>(
   const deferredStatements: pg.QueryConfig[] = [{text: 'BEGIN'}];
   let isOpen = true;
   let isBroken = false;
+  let savepointCount = 0;
 
   async function runStatement(
     statement: pg.QueryConfig,
@@ -62,10 +65,20 @@ export async function attemptTransaction<Result>(
     }
   }
 
+  async function createSavepoint(): Promise<() => Promise<void>> {
+    const name = `savepoint_${++savepointCount}`;
+    await runStatement({text: `SAVEPOINT ${name}`});
+    return async () => {
+      deferredStatements.length = 0;
+      await runStatement({text: `ROLLBACK TO SAVEPOINT ${name}`});
+    };
+  }
+
   try {
     const result = await work({
       now: clock.now(),
       deferStatement,
+      createSavepoint,
       ...createQueryable(runStatement),
     });
     const commit = runStatement({text: 'COMMIT'});

@@ -8,7 +8,7 @@ import {
   type OutboxHandler,
 } from '../../src/platform/work/outbox';
 import {startWorker} from '../../src/platform/work/startWorker';
-import {runSweep} from '../../src/platform/work/sweep';
+import {runSweep, type Sweep} from '../../src/platform/work/sweep';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
@@ -130,6 +130,22 @@ test('a failing row is retried after its backoff', async () => {
   clock.advanceMinutes(1);
   await runSweep(context, sweep);
   expect(attemptedLabels).toEqual(['failing', 'healthy', 'failing']);
+});
+
+test('a row that fails with an invalid statement still deferred also backs off', async () => {
+  await database.query(
+    `CREATE TABLE third_deadlines AS SELECT gen_random_uuid() AS id, timestamptz '2020-01-01' AS due_at`,
+  );
+  const sweep: Sweep = {
+    table: 'third_deadlines',
+    dueColumn: 'due_at',
+    async processRow(transaction) {
+      await transaction.deferStatement('SELECT 1 / 0', []);
+      throw new Error('processing failed');
+    },
+  };
+  await runSweep(context, sweep);
+  expect(await runSweep(context, sweep)).toBe(0);
 });
 
 test('the pool recovers when a connection is lost inside a transaction', async () => {

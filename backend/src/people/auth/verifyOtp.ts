@@ -40,7 +40,7 @@ async function checkCredentials(
   {phone, code, dob}: VerifyOtpRequest['body'],
 ): Promise<ProblemCode | null> {
   await lockPhone(transaction, phone);
-  await transaction.query('SAVEPOINT before_redemption');
+  const rollBackToSavepoint = await transaction.createSavepoint();
   const scope = getSignInCodeScope(settings, phone);
   const outcome = await redeemCode(transaction, scope, code);
   if (outcome !== 'accepted') {
@@ -55,7 +55,7 @@ async function checkCredentials(
     return null;
   }
   // The code stays valid for the next attempt.
-  await transaction.query('ROLLBACK TO SAVEPOINT before_redemption');
+  await rollBackToSavepoint();
   if (!dob) {
     return 'dob_required';
   }

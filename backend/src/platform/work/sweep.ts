@@ -85,7 +85,7 @@ export function runSweep(
       return 0;
     }
     // The savepoint keeps the row locked while its failure is recorded.
-    await transaction.query('SAVEPOINT before_processing');
+    const rollBackToSavepoint = await transaction.createSavepoint();
     try {
       await processDueRow(transaction, sweep, row);
     } catch (error) {
@@ -93,7 +93,7 @@ export function runSweep(
         {error, sweep: getSweepName(sweep), rowId: row.id},
         'sweep failed',
       );
-      await transaction.query('ROLLBACK TO SAVEPOINT before_processing');
+      await rollBackToSavepoint();
       await recordFailure(transaction, sweep, row);
     }
     return 1;
