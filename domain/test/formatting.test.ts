@@ -1,5 +1,9 @@
 import {expect, test} from 'vitest';
-import {formatDateTime, formatTimeRange} from '../src/dateFormat';
+import {
+  formatDateTime,
+  formatShortDate,
+  formatTimeRange,
+} from '../src/dateFormat';
 import {formatRupees} from '../src/money';
 import {getAge} from '../src/time';
 
@@ -26,6 +30,13 @@ test.each([
     expect(formatDateTime(instant, NOW, language)).toBe(expected);
   },
 );
+
+test.each([
+  ['2027-01-06', '6 Jan'],
+  ['2026-12-31', '31 Dec 2026'],
+])('the short date of %s in January 2027 is "%s"', (date, expected) => {
+  expect(formatShortDate(date, NOW, 'en')).toBe(expected);
+});
 
 test.each([
   ['2027-01-06T18:29:59Z', 17],

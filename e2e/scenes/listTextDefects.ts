@@ -63,7 +63,7 @@ async function listRawValues(root: Locator): Promise<string[]> {
 
 /** The open sheet, or else the focused screen. */
 export function getTopLayer(page: Page): Locator {
-  return page.locator('main, [aria-modal]').filter({visible: true}).last();
+  return page.locator('main:not([aria-hidden=true] *), [aria-modal]').last();
 }
 
 /** Lists words that are split or overflow a container, and raw values. */

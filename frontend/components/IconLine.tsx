@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import type {IconName} from '../theme';
+import Decoration from './Decoration';
 import Icon from './Icon';
 import Row from './Row';
 import Text from './Text';
@@ -12,7 +13,9 @@ interface IconLineProps {
 export default function IconLine({icon, text}: IconLineProps): ReactElement {
   return (
     <Row>
-      <Icon name={icon} size={22} color="forest" />
+      <Decoration>
+        <Icon name={icon} size={22} color="forest" />
+      </Decoration>
       <Text>{text}</Text>
     </Row>
   );

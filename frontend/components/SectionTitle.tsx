@@ -17,7 +17,7 @@ export default function SectionTitle({
   onAction,
 }: SectionTitleProps): ReactElement {
   return (
-    <Row justify="space-between" style={styles.row}>
+    <Row wrap justify="space-between" style={styles.row}>
       <Text variant="heading" headingLevel={2}>
         {title}
       </Text>

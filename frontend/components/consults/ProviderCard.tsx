@@ -48,18 +48,20 @@ export default function ProviderCard({
         style={styles.profile}>
         <ProviderProfile provider={provider} />
         <Divider />
-        <Row gap={0}>
+        <Row wrap gap={0}>
           <Text variant="smallStrong" style={styles.day}>
             {firstDate
               ? format.relativeDate(firstDate)
               : t('consults.provider.noSlots')}
           </Text>
-          {firstDate ? (
-            <Text variant="smallStrong" color="forest">
-              {t('consults.provider.allSlots')}
-            </Text>
-          ) : null}
-          <Icon name="chevron-right" size={20} color="forest" />
+          <Row gap={0}>
+            {firstDate ? (
+              <Text variant="smallStrong" color="forest">
+                {t('consults.provider.allSlots')}
+              </Text>
+            ) : null}
+            <Icon name="chevron-right" size={20} color="forest" />
+          </Row>
         </Row>
       </Touchable>
       {slots.length > 0 && (
@@ -84,5 +86,5 @@ export default function ProviderCard({
 
 const styles = StyleSheet.create({
   profile: {gap: spacing.sm},
-  day: {flex: 1},
+  day: {flexGrow: 1, paddingRight: spacing.sm},
 });

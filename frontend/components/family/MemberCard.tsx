@@ -48,7 +48,9 @@ export default function MemberCard({member}: {member: Member}): ReactElement {
             </Row>
           )}
         </View>
-        <Icon name="chevron-right" />
+        <Decoration>
+          <Icon name="chevron-right" />
+        </Decoration>
       </Row>
       {!isConsented && (
         <Card isInner tone="amber" style={styles.nextAction}>

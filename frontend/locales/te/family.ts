@@ -101,8 +101,8 @@ export const family: typeof english = {
       other: '{{patient}}‌ని చూసుకోవడానికి {{manager}} అనుమతి అడుగుతున్నారు',
     },
     granted: {
-      own: 'మిమ్మల్ని {{manager}} చూసుకుంటున్నారు',
-      other: '{{patient}}‌ని {{manager}} చూసుకుంటున్నారు',
+      own: 'మిమ్మల్ని {{manager}} చూసుకుంటారు',
+      other: '{{patient}}‌ని {{manager}} చూసుకుంటారు',
     },
     approve: 'అనుమతించండి',
     decline: 'తిరస్కరించండి',

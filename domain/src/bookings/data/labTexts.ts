@@ -116,7 +116,7 @@ export const LAB_TEXTS = {
       headline: {
         en: 'The lab could not test the sample',
         hi: 'लैब इस सैंपल की जाँच नहीं कर सकी',
-        te: 'ల్యాబ్ ఈ శాంపిల్‌ను పరీక్షించలేకపోయింది',
+        te: 'ల్యాబ్ ఈ శాంపిల్‌ను పరీక్ష చేయలేకపోయింది',
       },
     },
     report_ready: {
