@@ -5,6 +5,7 @@ import {
 } from '@kushalam/domain/care/credits';
 import type {Package, PackageCredit} from '@kushalam/domain/contract/packages';
 import {addDays, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
+import {acquireAdvisoryLock} from '../../platform/advisoryLock';
 import type {Queryable, Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
 import {ProblemError} from '../../platform/problemError';
@@ -40,10 +41,7 @@ export async function lockCredits(
   transaction: Transaction,
   userId: string,
 ): Promise<void> {
-  await transaction.query(
-    'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-    [`credits:${userId}`],
-  );
+  await acquireAdvisoryLock(transaction, `credits:${userId}`);
 }
 
 /** Returns the id of an unpaid copy of the package. */

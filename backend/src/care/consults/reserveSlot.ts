@@ -6,6 +6,7 @@ import {
 import type {Slot} from '@kushalam/domain/contract/providers';
 import {addMinutes} from '@kushalam/domain/time';
 import type {StoredBooking} from '../../bookings/journey/storedBooking';
+import {acquireAdvisoryLock} from '../../platform/advisoryLock';
 import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
 
@@ -25,10 +26,7 @@ export async function reserveSlot(
   const heldUntil = heldBy && addMinutes(now, SLOT_HOLD_MINUTES);
   if (heldBy) {
     // Holds with different providers share no other lock.
-    await transaction.deferStatement(
-      'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-      [`holds:${heldBy}`],
-    );
+    await acquireAdvisoryLock(transaction, `holds:${heldBy}`);
   }
   await transaction.deferStatement(
     `DELETE FROM slot_reservations

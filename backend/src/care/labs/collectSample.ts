@@ -1,6 +1,7 @@
 import type {Job, jobRoutes} from '@kushalam/domain/contract/jobs';
 import type {BookingContext} from '../../bookings/journey/hooks';
 import {takeJobStep} from '../../bookings/journey/takeJobStep';
+import {acquireAdvisoryLock} from '../../platform/advisoryLock';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
 
@@ -16,10 +17,7 @@ export function collectSample(
     async prepare(transaction, booking) {
       // Labs reuse numbers over time, so only unfinished jobs must differ. That includes this
       // job's own rejected sample.
-      await transaction.query(
-        'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-        [`sample:${labId}:${sampleNumber}`],
-      );
+      await acquireAdvisoryLock(transaction, `sample:${labId}:${sampleNumber}`);
       const jobWithNumber = await transaction.queryOptional(
         'SELECT id FROM bookings WHERE provider_id = $1 AND finished_at IS NULL AND sample_number = $2',
         [labId, sampleNumber],

@@ -12,6 +12,7 @@ import type {
 import {insertVisit} from '../../bookings/visits/insertVisit';
 import {requirePatientAccess} from '../../people/access/requirePatientAccess';
 import {getAddress} from '../../people/addresses/getAddress';
+import {acquireAdvisoryLock} from '../../platform/advisoryLock';
 import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
 import {requireLabTests} from './catalogue';
@@ -23,10 +24,7 @@ async function assertNoDuplicates(
   tests: LabTest[],
 ): Promise<void> {
   // Of two relatives who book at the same moment, the second waits here and then sees the first.
-  await transaction.query(
-    'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-    [`lab_booking:${patientId}`],
-  );
+  await acquireAdvisoryLock(transaction, `lab_booking:${patientId}`);
   const duplicates = await transaction.query<
     DuplicateTests['duplicates'][number]
   >(

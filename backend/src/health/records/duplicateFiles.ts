@@ -1,3 +1,4 @@
+import {acquireAdvisoryLock} from '../../platform/advisoryLock';
 import type {Queryable, Transaction} from '../../platform/database';
 
 /** Makes a duplicate check and the write that follows it atomic for one file content. */
@@ -5,10 +6,7 @@ export async function lockFileContent(
   transaction: Transaction,
   sha256: string,
 ): Promise<void> {
-  await transaction.deferStatement(
-    'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-    [sha256],
-  );
+  await acquireAdvisoryLock(transaction, sha256);
 }
 
 /** Returns the id of the patient's record that already has results from this content. */

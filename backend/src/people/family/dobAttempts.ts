@@ -1,4 +1,5 @@
 import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
+import {acquireAdvisoryLock} from '../../platform/advisoryLock';
 import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
 
@@ -12,10 +13,9 @@ export async function lockPhone(
   transaction: Transaction,
   phone: string | null,
 ): Promise<void> {
-  await transaction.query(
-    'SELECT pg_advisory_xact_lock(hashtextextended($1, 0))',
-    [phone],
-  );
+  if (phone) {
+    await acquireAdvisoryLock(transaction, phone);
+  }
 }
 
 export async function assertDobAttemptAllowed(
