@@ -1,18 +1,10 @@
 import {needsRefund} from '@kushalam/domain/bookings/checkoutSteps';
-import type {
-  Booking,
-  bookingRoutes,
-  RefundQuote,
-} from '@kushalam/domain/contract/bookings';
+import type {Booking, bookingRoutes} from '@kushalam/domain/contract/bookings';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
 import type {StepInput} from '../journey/announceStep';
 import {toRefundQuote} from '../journey/bookingView';
-import {
-  getBooking,
-  readFamilyBooking,
-  type BookingRequest,
-} from '../journey/getBooking';
+import {getBooking} from '../journey/getBooking';
 import {runBookingTransaction, type BookingContext} from '../journey/hooks';
 import {lockFamilyBooking} from '../journey/lockBooking';
 import type {StoredBooking} from '../journey/storedBooking';
@@ -24,16 +16,6 @@ export function getCancelStep(
 ): StepInput {
   const step = needsRefund(booking) ? 'refund_chosen' : 'cancelled';
   return {step, party: 'family', actorId};
-}
-
-export async function getRefundQuote(
-  context: BookingContext,
-  request: BookingRequest,
-): Promise<RefundQuote> {
-  const booking = await readFamilyBooking(context, request);
-  const now = context.clock.now();
-  assertStepAllowed(booking, getCancelStep(booking, request.user.id), now);
-  return toRefundQuote(booking, booking.isPayerView, now);
 }
 
 export async function cancelBooking(

@@ -7,32 +7,10 @@ import {
   type BookingTransaction,
 } from '../journey/hooks';
 import {lockConsentedBooking} from '../journey/lockBooking';
-import type {StoredBooking} from '../journey/storedBooking';
-import {takeStep} from '../journey/takeStep';
 import {insertPayment, toPaymentView} from '../payments/payments';
 import {schedulePaymentPoll} from './pollPayment';
+import {startCheckout} from './startCheckout';
 import {syncPayment} from './syncPayment';
-
-/** Checks that the booking can be paid for, and takes the `payment_started` step. */
-export async function startCheckout(
-  transaction: BookingTransaction,
-  booking: StoredBooking,
-  payerId: string,
-): Promise<StoredBooking> {
-  if (booking.isPaid) {
-    throw new ProblemError('already_paid');
-  }
-  if (booking.stage === 'payment_pending') {
-    throw new ProblemError('payment_in_progress');
-  }
-  const hooks = transaction.bookingHooks[booking.type];
-  await hooks?.preparePayment?.(transaction, booking);
-  return takeStep(transaction, booking, {
-    step: 'payment_started',
-    party: 'family',
-    actorId: payerId,
-  });
-}
 
 type PayRequest = RouteRequest<typeof paymentRoutes.payBooking>;
 

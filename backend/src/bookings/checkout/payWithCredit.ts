@@ -4,7 +4,7 @@ import {changeBooking} from '../journey/changeBooking';
 import type {BookingContext} from '../journey/hooks';
 import {spendCredit} from '../packages/credits';
 import {markBookingPaid} from './payable';
-import {startCheckout} from './payBooking';
+import {startCheckout} from './startCheckout';
 
 export function payWithCredit(
   context: BookingContext,

@@ -5,15 +5,17 @@ import type {Feature} from '../../platform/feature';
 import {createEndpoint} from '../../platform/http/endpoint';
 import type {BookingContext} from '../journey/hooks';
 import {listPackages} from '../packages/listPackages';
+import {announceDelayedRefunds} from './announceDelayedRefunds';
 import {buyPackage} from './buyPackage';
-import {cancelBooking, getRefundQuote} from './cancelBooking';
+import {cancelBooking} from './cancelBooking';
 import {receiptOutboxHandler} from './fileReceipt';
 import {getBookingReceipt} from './getBookingReceipt';
 import {getPayment} from './getPayment';
+import {getRefundQuote} from './getRefundQuote';
 import {payBooking} from './payBooking';
 import {payWithCredit} from './payWithCredit';
 import {createPaymentPollHandler} from './pollPayment';
-import {announceDelayedRefunds, createRefundHandler} from './sendRefund';
+import {createRefundHandler} from './sendRefund';
 
 export function createCheckoutFeature(context: BookingContext): Feature {
   const {bookingHooks} = context;

@@ -3,6 +3,7 @@ import type {Charge} from '../../adapters';
 import {enqueueMessages} from '../../platform/work/outbox';
 import type {BookingTransaction} from '../journey/hooks';
 import {
+  isTimedOut,
   markPaymentTimedOut,
   readPayment,
   recordCharge,
@@ -10,10 +11,6 @@ import {
 } from '../payments/payments';
 import {receiptOutboxHandler} from './fileReceipt';
 import {lockPayable} from './payable';
-
-export function isTimedOut(payment: StoredPayment, now: Date): boolean {
-  return payment.state === 'pending' && new Date(payment.expiresAt) <= now;
-}
 
 /** Applies the gateway's answer, or its absence (`charge` is null). The first final answer wins. */
 export async function settlePayment(

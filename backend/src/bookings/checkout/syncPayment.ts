@@ -2,8 +2,12 @@ import pTimeout from 'p-timeout';
 import type {Charge} from '../../adapters';
 import type {Context} from '../../platform/context';
 import {runBookingTransaction, type BookingContext} from '../journey/hooks';
-import {readPayment, type StoredPayment} from '../payments/payments';
-import {isTimedOut, settlePayment} from './settlePayment';
+import {
+  isTimedOut,
+  readPayment,
+  type StoredPayment,
+} from '../payments/payments';
+import {settlePayment} from './settlePayment';
 
 const GATEWAY_TIMEOUT_MS = 8_000;
 

@@ -46,7 +46,7 @@ export function publishBookingChange(
   );
 }
 
-function createRefundSms(
+function createPayerSms(
   step: string,
   {patientName, reference}: StoredBooking,
   {refundRef, amountPaise = 0}: StepDetail,
@@ -115,7 +115,7 @@ export async function announceStep(
         booking.reference,
         detailText,
       ]),
-      sms: createRefundSms(step, booking, detail),
+      sms: createPayerSms(step, booking, detail),
       target,
     });
   }

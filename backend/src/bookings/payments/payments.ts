@@ -24,6 +24,10 @@ export const PAYMENT_COLUMNS = `
   payments.expires_at AS "expiresAt", payments.settled_at AS "settledAt",
   payments.receipt_number AS "receiptNumber", payments.receipt_record_id AS "receiptRecordId"`;
 
+export function isTimedOut(payment: StoredPayment, now: Date): boolean {
+  return payment.state === 'pending' && new Date(payment.expiresAt) <= now;
+}
+
 export function toPaymentView(payment: StoredPayment, userId: string): Payment {
   const canCheckOut = payment.state === 'pending' && payment.payerId === userId;
   return {
