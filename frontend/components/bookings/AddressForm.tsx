@@ -8,10 +8,9 @@ import {StyleSheet} from 'react-native';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {spacing} from '../../theme';
-import Button from '../Button';
 import Card from '../Card';
 import DiscardGuard from '../DiscardGuard';
-import ErrorText from '../ErrorText';
+import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
 
 const PLACE_FIELDS = [
@@ -71,12 +70,7 @@ export default function AddressForm({onSaved}: AddressFormProps): ReactElement {
         returnKeyType="done"
         onSubmitEditing={form.submit}
       />
-      <ErrorText error={form.submitError} />
-      <Button
-        label={t('bookings.address.save')}
-        isLoading={form.isSubmitting}
-        onPress={form.submit}
-      />
+      <SubmitButton form={form} label={t('bookings.address.save')} />
       <DiscardGuard when={form.hasUnsavedChanges} />
     </Card>
   );

@@ -16,10 +16,10 @@ import Callout from '../Callout';
 import ChoiceField from '../ChoiceField';
 import DiscardGuard from '../DiscardGuard';
 import ErrorMessage from '../ErrorMessage';
-import StepSubmit from '../jobs/StepSubmit';
 import Screen from '../Screen';
 import SectionTitle from '../SectionTitle';
 import Sheet from '../Sheet';
+import SubmitButton from '../SubmitButton';
 import DaysOffField from './DaysOffField';
 import WeeklyHoursField from './WeeklyHoursField';
 
@@ -65,7 +65,7 @@ export default function ScheduleEditor({
           {form.formState.errors.weeklyHours && (
             <ErrorMessage message={t('common.errors.fields')} />
           )}
-          <StepSubmit form={form} label={t('common.save')} />
+          <SubmitButton form={form} label={t('common.save')} />
         </>
       }>
       {keptSlotsNotice}

@@ -12,14 +12,11 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {LANGUAGE_OPTIONS} from '../../locales';
 import OperatorContact from '../auth/OperatorContact';
 import BirthDateField from '../BirthDateField';
-import Button from '../Button';
 import Callout from '../Callout';
 import ChoiceField from '../ChoiceField';
-import DiscardGuard from '../DiscardGuard';
-import ErrorText from '../ErrorText';
+import FormScreen from '../FormScreen';
 import GenderField from '../GenderField';
 import NameField from '../NameField';
-import Screen from '../Screen';
 import RelationField from './RelationField';
 
 interface MemberEditorProps {
@@ -70,19 +67,7 @@ export default function MemberEditor({
   const {control} = form;
 
   return (
-    <Screen
-      title={t('family.edit.title')}
-      subtitle={name}
-      footer={
-        <>
-          <ErrorText error={form.submitError} />
-          <Button
-            label={t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }>
+    <FormScreen title={t('family.edit.title')} subtitle={name} form={form}>
       {canEditDetails && <NameField control={control} name="name" />}
       {canEditDob && <BirthDateField control={control} name="dob" />}
       {canEditDetails && (
@@ -109,7 +94,6 @@ export default function MemberEditor({
         />
       )}
       {lockReason && lockReason !== 'details' && <OperatorContact />}
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

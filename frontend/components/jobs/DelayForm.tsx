@@ -5,8 +5,9 @@ import {useApiMutation} from '../../hooks/useApiMutation';
 import {useFormat} from '../../hooks/useFormat';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import ChoiceField from '../ChoiceField';
+import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
-import StepSubmit, {type StepFormProps} from './StepSubmit';
+import type {StepFormProps} from './stepFormProps';
 
 export default function DelayForm({job, onDone}: StepFormProps): ReactElement {
   const {t} = useTranslation();
@@ -33,7 +34,7 @@ export default function DelayForm({job, onDone}: StepFormProps): ReactElement {
         label={t('jobs.reason')}
         hint={t('jobs.delay.hint')}
       />
-      <StepSubmit form={form} label={t('jobs.tellFamily')} />
+      <SubmitButton form={form} label={t('jobs.tellFamily')} />
     </>
   );
 }

@@ -4,9 +4,10 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import SubmitButton from '../SubmitButton';
 import Text from '../Text';
 import TextField from '../TextField';
-import StepSubmit, {type StepFormProps} from './StepSubmit';
+import type {StepFormProps} from './stepFormProps';
 
 export default function DropForm({job, onDone}: StepFormProps): ReactElement {
   const {t} = useTranslation();
@@ -30,7 +31,7 @@ export default function DropForm({job, onDone}: StepFormProps): ReactElement {
         name="reason"
         label={t('jobs.reason')}
       />
-      <StepSubmit isDestructive form={form} label={t('jobs.actions.drop')} />
+      <SubmitButton isDestructive form={form} label={t('jobs.actions.drop')} />
     </>
   );
 }

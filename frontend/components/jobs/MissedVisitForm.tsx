@@ -7,7 +7,7 @@ import Button from '../Button';
 import ErrorText from '../ErrorText';
 import Text from '../Text';
 import ContactCard from '../bookings/ContactCard';
-import type {StepFormProps} from './StepSubmit';
+import type {StepFormProps} from './stepFormProps';
 
 interface MissedVisitFormProps extends StepFormProps {
   route: typeof jobRoutes.reportNobodyHome | typeof jobRoutes.reportNotFasting;

@@ -4,8 +4,9 @@ import {useTranslation} from 'react-i18next';
 import {useLastVisitorName} from '../../hooks/jobs/useLastVisitorName';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
-import StepSubmit, {type StepFormProps} from './StepSubmit';
+import type {StepFormProps} from './stepFormProps';
 
 export default function StartTripForm({
   job,
@@ -36,7 +37,7 @@ export default function StartTripForm({
         autoComplete="name"
         onSubmitEditing={form.submit}
       />
-      <StepSubmit form={form} label={t('jobs.tellFamily')} />
+      <SubmitButton form={form} label={t('jobs.tellFamily')} />
     </>
   );
 }

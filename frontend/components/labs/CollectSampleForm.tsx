@@ -8,9 +8,10 @@ import {useSchemaForm} from '../../hooks/useSchemaForm';
 import {joinDetails} from '../../utils/bookings';
 import Checkbox from '../Checkbox';
 import FieldFrame from '../FieldFrame';
+import type {StepFormProps} from '../jobs/stepFormProps';
+import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
 import PreparationCard from '../bookings/PreparationCard';
-import StepSubmit, {type StepFormProps} from '../jobs/StepSubmit';
 
 export default function CollectSampleForm({
   job,
@@ -47,7 +48,7 @@ export default function CollectSampleForm({
         autoCorrect={false}
         onSubmitEditing={form.submit}
       />
-      <StepSubmit form={form} label={t('labs.collect.confirm')} />
+      <SubmitButton form={form} label={t('labs.collect.confirm')} />
     </>
   );
 }

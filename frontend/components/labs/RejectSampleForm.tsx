@@ -8,8 +8,9 @@ import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import ChoiceField from '../ChoiceField';
+import type {StepFormProps} from '../jobs/stepFormProps';
+import SubmitButton from '../SubmitButton';
 import TextField from '../TextField';
-import StepSubmit, {type StepFormProps} from '../jobs/StepSubmit';
 
 export default function RejectSampleForm({
   job,
@@ -39,7 +40,7 @@ export default function RejectSampleForm({
         label={t('labs.reject.note')}
         hint={t('labs.reject.hint')}
       />
-      <StepSubmit
+      <SubmitButton
         isDestructive
         form={form}
         label={t('jobs.actions.reject_sample')}

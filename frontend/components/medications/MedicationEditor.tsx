@@ -4,11 +4,8 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMedicationForm} from '../../hooks/medications/useMedicationForm';
-import Button from '../Button';
 import Callout from '../Callout';
-import DiscardGuard from '../DiscardGuard';
-import ErrorText from '../ErrorText';
-import Screen from '../Screen';
+import FormScreen from '../FormScreen';
 import TextField from '../TextField';
 import CourseFields from './CourseFields';
 import DoseTimesField from './DoseTimesField';
@@ -31,19 +28,10 @@ export default function MedicationEditor({
   const {control} = form;
 
   return (
-    <Screen
+    <FormScreen
       title={t(medication ? 'medications.edit' : 'medications.add')}
       subtitle={member.name}
-      footer={
-        <>
-          <ErrorText error={form.submitError} />
-          <Button
-            label={t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }>
+      form={form}>
       {medication && (
         <Callout
           tone="mist"
@@ -73,7 +61,6 @@ export default function MedicationEditor({
       {medication && (
         <StopMedicationButton medication={medication} onChanged={closeScreen} />
       )}
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

@@ -3,16 +3,13 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import OperatorContact from '../../components/auth/OperatorContact';
 import ResendButton from '../../components/auth/ResendButton';
+import SignInFrame from '../../components/auth/SignInFrame';
 import BirthDateField from '../../components/BirthDateField';
-import Button from '../../components/Button';
 import CodeField from '../../components/CodeField';
 import CooldownCallout from '../../components/CooldownCallout';
 import ErrorText from '../../components/ErrorText';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
 import {useOtpSignIn} from '../../hooks/useOtpSignIn';
 import type {ScreenProps} from '../../navigation/routes';
-import {isRetryable} from '../../utils/apiError';
 
 export default function OtpScreen({route}: ScreenProps<'Otp'>): ReactElement {
   const {t} = useTranslation();
@@ -20,24 +17,12 @@ export default function OtpScreen({route}: ScreenProps<'Otp'>): ReactElement {
   const {form, isDobRequired, cooldown, resend} = useOtpSignIn(phone);
 
   return (
-    <Screen
-      title={t('auth.phone.title')}
-      footer={
-        <Button
-          label={t(
-            isRetryable(form.submitError) ? 'common.retry' : 'auth.otp.verify',
-          )}
-          isLoading={form.isSubmitting}
-          disabled={cooldown.isRunning}
-          onPress={form.submit}
-        />
-      }>
-      <Text variant="headline" headingLevel={2}>
-        {t('auth.otp.heading')}
-      </Text>
-      <Text color="muted">
-        {t('auth.otp.message', {phone: formatPhone(phone)})}
-      </Text>
+    <SignInFrame
+      form={form}
+      cooldown={cooldown}
+      heading={t('auth.otp.heading')}
+      message={t('auth.otp.message', {phone: formatPhone(phone)})}
+      submitLabel={t('auth.otp.verify')}>
       <CodeField
         control={form.control}
         name="code"
@@ -64,6 +49,6 @@ export default function OtpScreen({route}: ScreenProps<'Otp'>): ReactElement {
         />
       )}
       {isDobRequired && <OperatorContact />}
-    </Screen>
+    </SignInFrame>
   );
 }

@@ -1,18 +1,16 @@
 import {authRoutes} from '@kushalam/domain/contract/auth';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import SignInFrame from '../../components/auth/SignInFrame';
 import Button from '../../components/Button';
 import CooldownCallout from '../../components/CooldownCallout';
 import ErrorText from '../../components/ErrorText';
-import Screen from '../../components/Screen';
-import Text from '../../components/Text';
 import TextField from '../../components/TextField';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useCountdown} from '../../hooks/useCountdown';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import type {ScreenProps} from '../../navigation/routes';
-import {isRetryable} from '../../utils/apiError';
 
 export default function PhoneScreen({
   navigation,
@@ -32,22 +30,12 @@ export default function PhoneScreen({
   });
 
   return (
-    <Screen
-      title={t('auth.phone.title')}
-      footer={
-        <Button
-          label={t(
-            isRetryable(form.submitError) ? 'common.retry' : 'auth.phone.send',
-          )}
-          isLoading={form.isSubmitting}
-          disabled={cooldown.isRunning}
-          onPress={form.submit}
-        />
-      }>
-      <Text variant="headline" headingLevel={2}>
-        {t('auth.phone.heading')}
-      </Text>
-      <Text color="muted">{t('auth.phone.message')}</Text>
+    <SignInFrame
+      form={form}
+      cooldown={cooldown}
+      heading={t('auth.phone.heading')}
+      message={t('auth.phone.message')}
+      submitLabel={t('auth.phone.send')}>
       <TextField
         control={form.control}
         name="phone"
@@ -69,6 +57,6 @@ export default function PhoneScreen({
         label={t('auth.phone.privacy')}
         onPress={() => navigation.navigate('Privacy')}
       />
-    </Screen>
+    </SignInFrame>
   );
 }

@@ -2,12 +2,9 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import PatientMatchSheet from '../../components/auth/PatientMatchSheet';
 import BirthDateField from '../../components/BirthDateField';
-import Button from '../../components/Button';
-import DiscardGuard from '../../components/DiscardGuard';
-import ErrorText from '../../components/ErrorText';
+import FormScreen from '../../components/FormScreen';
 import GenderField from '../../components/GenderField';
 import NameField from '../../components/NameField';
-import Screen from '../../components/Screen';
 import {useProfileForm} from '../../hooks/useProfileForm';
 
 export default function ProfileScreen(): ReactElement {
@@ -16,18 +13,10 @@ export default function ProfileScreen(): ReactElement {
   const {control} = form;
 
   return (
-    <Screen
+    <FormScreen
       title={t('auth.profile.title')}
-      footer={
-        <>
-          <ErrorText error={form.submitError} />
-          <Button
-            label={t('common.continue')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }>
+      form={form}
+      submitLabel={t('common.continue')}>
       <NameField control={control} name="name" autoComplete="name" />
       <BirthDateField
         control={control}
@@ -44,7 +33,6 @@ export default function ProfileScreen(): ReactElement {
         onAnswer={answerMatch}
         onClose={dismissMatch}
       />
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }

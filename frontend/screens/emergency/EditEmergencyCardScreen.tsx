@@ -2,13 +2,11 @@ import type {EmergencyCard} from '@kushalam/domain/contract/emergency';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
-import Button from '../../components/Button';
-import DiscardGuard from '../../components/DiscardGuard';
 import CardAddressFields from '../../components/emergency/CardAddressFields';
 import CardContactFields from '../../components/emergency/CardContactFields';
 import CardHealthFields from '../../components/emergency/CardHealthFields';
 import EmptyState from '../../components/EmptyState';
-import ErrorText from '../../components/ErrorText';
+import FormScreen from '../../components/FormScreen';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useEmergencyCardForm} from '../../hooks/emergency/useEmergencyCardForm';
@@ -25,24 +23,14 @@ function CardForm({card}: {card: EmergencyCard}): ReactElement {
   });
 
   return (
-    <Screen
+    <FormScreen
       title={t('emergency.form.title')}
       subtitle={card.name}
-      footer={
-        <>
-          <ErrorText error={form.submitError} />
-          <Button
-            label={t('common.save')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
-        </>
-      }>
+      form={form}>
       <CardAddressFields form={form} isOwnCard={card.relation === 'self'} />
       <CardHealthFields control={form.control} />
       <CardContactFields control={form.control} />
-      <DiscardGuard when={form.hasUnsavedChanges} />
-    </Screen>
+    </FormScreen>
   );
 }
 

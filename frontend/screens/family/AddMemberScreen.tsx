@@ -9,16 +9,15 @@ import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
 import BirthDateField from '../../components/BirthDateField';
-import Button from '../../components/Button';
 import Callout from '../../components/Callout';
 import ChoiceField from '../../components/ChoiceField';
 import DiscardGuard from '../../components/DiscardGuard';
 import ErrorMessage from '../../components/ErrorMessage';
-import ErrorText from '../../components/ErrorText';
 import RelationField from '../../components/family/RelationField';
 import GenderField from '../../components/GenderField';
 import NameField from '../../components/NameField';
 import Screen from '../../components/Screen';
+import SubmitButton from '../../components/SubmitButton';
 import TextField from '../../components/TextField';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useLanguage} from '../../hooks/useLanguage';
@@ -74,12 +73,7 @@ export default function AddMemberScreen({
           {hasFieldErrors && (
             <ErrorMessage message={t('common.errors.fields')} />
           )}
-          <ErrorText error={form.submitError} />
-          <Button
-            label={t('family.add.submit')}
-            isLoading={form.isSubmitting}
-            onPress={form.submit}
-          />
+          <SubmitButton form={form} label={t('family.add.submit')} />
         </>
       }>
       <NameField control={control} name="name" />

@@ -2,11 +2,11 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import ConfirmDialog from '../../components/ConfirmDialog';
 import DiscardGuard from '../../components/DiscardGuard';
+import SubmitButton from '../../components/SubmitButton';
 import Text from '../../components/Text';
 import AlarmCard from '../../components/homeCare/AlarmCard';
 import VitalsFields from '../../components/homeCare/VitalsFields';
 import JobStepScreen from '../../components/jobs/JobStepScreen';
-import StepSubmit from '../../components/jobs/StepSubmit';
 import {useVitalsForm} from '../../hooks/homeCare/useVitalsForm';
 import type {ScreenProps} from '../../navigation/routes';
 
@@ -24,7 +24,7 @@ export default function RecordVitalsScreen({
       bookingId={bookingId}
       action="record_vitals"
       isSubmitted={isSubmitted}
-      footer={<StepSubmit form={form} label={t('homeCare.vitals.save')} />}>
+      footer={<SubmitButton form={form} label={t('homeCare.vitals.save')} />}>
       {() => (
         <>
           <Text color="muted">{t('homeCare.vitals.hint')}</Text>

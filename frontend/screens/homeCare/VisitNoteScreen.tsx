@@ -7,7 +7,7 @@ import DangerTextField from '../../components/emergency/DangerTextField';
 import RecordVitalsButton from '../../components/homeCare/RecordVitalsButton';
 import VisitFindings from '../../components/homeCare/VisitFindings';
 import JobStepScreen from '../../components/jobs/JobStepScreen';
-import StepSubmit from '../../components/jobs/StepSubmit';
+import SubmitButton from '../../components/SubmitButton';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
 import type {ScreenProps} from '../../navigation/routes';
@@ -35,7 +35,9 @@ export default function VisitNoteScreen({
       bookingId={bookingId}
       action="check_out"
       isSubmitted={step.isPending || step.isSuccess}
-      footer={<StepSubmit form={form} label={t('homeCare.checkOut.submit')} />}>
+      footer={
+        <SubmitButton form={form} label={t('homeCare.checkOut.submit')} />
+      }>
       {job => (
         <>
           <DangerTextField

@@ -1,0 +1,6 @@
+import type {Job} from '@kushalam/domain/contract/jobs';
+
+export interface StepFormProps {
+  job: Job;
+  onDone: () => void;
+}
