@@ -3,14 +3,14 @@ import type {Gender} from '@kushalam/domain/contract/fields';
 import type {LocalizedText} from '@kushalam/domain/language';
 import type {PlainDate} from '@kushalam/domain/time';
 import type {BookingTransaction} from '../../bookings/journey/hooks';
-import {lockBooking, lockJob} from '../../bookings/journey/lockBooking';
+import {lockVerifiedProvider} from '../../bookings/journey/lockBooking';
 import {
   BOOKING_COLUMNS,
   parseBookingRow,
   type BookingRow,
   type StoredBooking,
 } from '../../bookings/journey/storedBooking';
-import {takeStep} from '../../bookings/journey/takeStep';
+import {takeDueStep, takeStep} from '../../bookings/journey/takeStep';
 import type {Queryable, Transaction} from '../../platform/database';
 import {ProblemError, requireFound} from '../../platform/problemError';
 import {LAB_HOOKS} from './hooks';
@@ -45,30 +45,21 @@ export interface ReportStep {
 
 type LabJobRow = BookingRow & Pick<LabJob, 'patient' | 'lab'>;
 
+const SELECT_LAB_JOB = `
+  SELECT ${BOOKING_COLUMNS},
+    json_build_object('id', patients.id, 'name', patients.name, 'dob', patients.dob,
+                      'gender', patients.gender) AS patient,
+    json_build_object('id', lab.id, 'name', lab.name, 'phone', lab.phone) AS lab
+  FROM bookings
+  JOIN patients ON patients.id = bookings.patient_id
+  JOIN users lab ON lab.id = bookings.provider_id
+  WHERE bookings.id = $1 AND bookings.provider_id = $2`;
+
 function withLabHooks(transaction: Transaction): BookingTransaction {
   return {...transaction, bookingHooks: {lab: LAB_HOOKS}};
 }
 
-/** Throws `not_found` for another lab's job, and `step_not_allowed` before the collection. */
-export async function getLabJob(
-  database: Queryable,
-  bookingId: string,
-  labId: string,
-): Promise<LabJob> {
-  const {patient, lab, ...row} = requireFound(
-    await database.queryOptional<LabJobRow>(
-      `SELECT ${BOOKING_COLUMNS},
-         json_build_object('id', patients.id, 'name', patients.name, 'dob', patients.dob,
-                           'gender', patients.gender) AS patient,
-         json_build_object('id', lab.id, 'name', lab.name, 'phone', lab.phone) AS lab
-       FROM bookings
-       JOIN patients ON patients.id = bookings.patient_id
-       JOIN users lab ON lab.id = bookings.provider_id
-       WHERE bookings.id = $1 AND bookings.provider_id = $2`,
-      [bookingId, labId],
-    ),
-  );
-  const booking = parseBookingRow(row);
+function toLabJob(booking: StoredBooking, {patient, lab}: LabJobRow): LabJob {
   if (!booking.sampleNumber || !booking.serviceStartedAt) {
     throw new ProblemError('step_not_allowed');
   }
@@ -88,31 +79,51 @@ export async function getLabJob(
   };
 }
 
+/** Throws `not_found` for another lab's job, and `step_not_allowed` before the collection. */
+export async function getLabJob(
+  database: Queryable,
+  bookingId: string,
+  labId: string,
+): Promise<LabJob> {
+  const row = requireFound(
+    await database.queryOptional<LabJobRow>(SELECT_LAB_JOB, [bookingId, labId]),
+  );
+  return toLabJob(parseBookingRow(row), row);
+}
+
 /** As `getLabJob`, holding the booking and the lab's verification until the transaction ends. */
 export async function lockLabJob(
   transaction: Transaction,
   bookingId: string,
   labId: string,
 ): Promise<LabJob> {
-  await lockJob(withLabHooks(transaction), bookingId, labId);
-  return getLabJob(transaction, bookingId, labId);
+  // One round trip. The statements run in this order.
+  const [, lockedRow] = await Promise.all([
+    lockVerifiedProvider(transaction, labId),
+    transaction.queryOptional<LabJobRow>(
+      `${SELECT_LAB_JOB} FOR NO KEY UPDATE OF bookings`,
+      [bookingId, labId],
+    ),
+  ]);
+  const row = requireFound(lockedRow);
+  const booking = await takeDueStep(
+    withLabHooks(transaction),
+    parseBookingRow(row),
+  );
+  return toLabJob(booking, row);
 }
 
-/** Takes a report step on a locked job. It rereads the booking, so one transaction can take several. */
+/** Takes a report step on a locked job. A further step must start from the returned job. */
 export async function takeReportStep(
   transaction: Transaction,
   job: LabJob,
   {step, recordId, reportedTestIds, reason, party = 'provider'}: ReportStep,
-): Promise<void> {
-  const labTransaction = withLabHooks(transaction);
-  await takeStep(
-    labTransaction,
-    await lockBooking(labTransaction, job.booking.id),
-    {
-      step,
-      party,
-      actorId: party === 'provider' ? job.lab.id : undefined,
-      detail: {recordId, deliveredItemIds: reportedTestIds, reason},
-    },
-  );
+): Promise<LabJob> {
+  const booking = await takeStep(withLabHooks(transaction), job.booking, {
+    step,
+    party,
+    actorId: party === 'provider' ? job.lab.id : undefined,
+    detail: {recordId, deliveredItemIds: reportedTestIds, reason},
+  });
+  return {...job, booking};
 }

@@ -1,7 +1,9 @@
+import {randomUUID} from 'node:crypto';
 import type {HealthRecord} from '@kushalam/domain/contract/records';
 import {isOutsideRange} from '@kushalam/domain/results/judge';
 import type {Transaction} from '../../platform/database';
 import {publishEvent} from '../../platform/live/publishEvent';
+import type {ScalarValue} from '../../platform/transaction';
 import {retainFile} from '../files/fileRetention';
 import {
   deleteResults,
@@ -33,7 +35,7 @@ const CONTENT_COLUMNS = `type, title, localized_title, date, provider_name, file
 const CONTENT_PARAMETERS = '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12';
 
 /** Returns the values of CONTENT_COLUMNS, in order. */
-function getContentValues(content: RecordContent): unknown[] {
+function getContentValues(content: RecordContent): (ScalarValue | string[])[] {
   const {
     type,
     title,
@@ -47,7 +49,7 @@ function getContentValues(content: RecordContent): unknown[] {
   return [
     type,
     title,
-    localizedTitle,
+    localizedTitle && JSON.stringify(localizedTitle),
     date,
     providerName,
     fileId,
@@ -79,9 +81,10 @@ export async function insertRecord(
   content: RecordContent,
 ): Promise<string> {
   await retainFile(transaction, content.fileId);
-  const {id} = await transaction.queryOne<{id: string}>(
-    `INSERT INTO records (${CONTENT_COLUMNS}, patient_id, source, added_by, booking_id, provider_id, created_at)
-     VALUES (${CONTENT_PARAMETERS}, $13, $14, $15, $16, $17, $18) RETURNING id`,
+  const id = randomUUID();
+  await transaction.deferStatement(
+    `INSERT INTO records (${CONTENT_COLUMNS}, patient_id, source, added_by, booking_id, provider_id, created_at, id)
+     VALUES (${CONTENT_PARAMETERS}, $13, $14, $15, $16, $17, $18, $19)`,
     [
       ...getContentValues(content),
       patientId,
@@ -90,6 +93,7 @@ export async function insertRecord(
       bookingId,
       providerId,
       transaction.now,
+      id,
     ],
   );
   await insertResults(transaction, id, content.results);

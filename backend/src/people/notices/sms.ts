@@ -33,10 +33,12 @@ export const smsOutboxHandler: OutboxHandler<{
   async deliver({database, smsSender}, {content, memberId}, messageId) {
     const isAllowed =
       !memberId ||
-      (await database.queryOptional(
-        'SELECT member_id FROM patient_access WHERE member_id = $1',
-        [memberId],
-      ));
+      (
+        await database.queryBatched(
+          'SELECT member_id FROM patient_access WHERE member_id = $1::uuid',
+          [memberId],
+        )
+      ).length > 0;
     if (isAllowed) {
       await smsSender.sendSms({...content, idempotencyKey: messageId});
     }

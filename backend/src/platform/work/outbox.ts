@@ -1,4 +1,5 @@
 import {addMinutes} from '@kushalam/domain/time';
+import DataLoader from 'dataloader';
 import pTimeout from 'p-timeout';
 import type {Context} from '../context';
 import type {Transaction} from '../database';
@@ -64,11 +65,28 @@ function claimMessages(
   );
 }
 
+/** Deliveries that end in one turn of the event loop share a statement and a commit. */
+function createMessageDeleter({
+  database,
+}: Context): (messageId: string) => Promise<unknown> {
+  const loader = new DataLoader(
+    async (messageIds: readonly string[]) => {
+      await database.query('DELETE FROM outbox WHERE id = ANY ($1)', [
+        messageIds,
+      ]);
+      return messageIds;
+    },
+    {cache: false, batchScheduleFn: setImmediate},
+  );
+  return messageId => loader.load(messageId);
+}
+
+/** Returns whether the message was delivered. If not, its retry is scheduled. */
 async function deliverMessage(
   context: Context,
   handler: OutboxHandler,
   message: OutboxMessage,
-): Promise<void> {
+): Promise<boolean> {
   const {database, clock, logger} = context;
   const {id, payload, attemptCount} = message;
   try {
@@ -84,9 +102,9 @@ async function deliverMessage(
       id,
       getRetryTime(clock.now(), attemptCount),
     ]);
-    return;
+    return false;
   }
-  await database.query('DELETE FROM outbox WHERE id = $1', [id]);
+  return true;
 }
 
 /** Each delivery frees its capacity when it ends, so one that hangs delays no other. */
@@ -94,10 +112,16 @@ export function createOutboxDispatcher(
   context: Context,
   handler: OutboxHandler,
 ): OutboxDispatcher {
+  const deleteMessage = createMessageDeleter(context);
   const activeDeliveries = new Set<Promise<void>>();
 
   function startDelivery(message: OutboxMessage): void {
     const delivery = deliverMessage(context, handler, message)
+      .then(async isDelivered => {
+        if (isDelivered) {
+          await deleteMessage(message.id);
+        }
+      })
       // The message is retried when its lease ends.
       .catch((error: unknown) =>
         context.logger.error(

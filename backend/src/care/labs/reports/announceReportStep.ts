@@ -19,13 +19,13 @@ const TEMPLATES = {
   report_withdrawn: {notice: reportWithdrawnNotice, sms: reportWithdrawnSms},
 };
 
-/** Puts the step on the booking's timeline and tells the family. */
+/** Puts the step on the booking's timeline and tells the family. Returns the job after the step. */
 export async function announceReportStep(
   transaction: Transaction,
   job: LabJob,
   reportStep: ReportStep,
-): Promise<void> {
-  await takeReportStep(transaction, job, reportStep);
+): Promise<LabJob> {
+  const updatedJob = await takeReportStep(transaction, job, reportStep);
   const {notice, sms} = TEMPLATES[reportStep.step];
   const patientName = job.patient.name;
   await notifyFamily(transaction, job.patient.id, {
@@ -40,4 +40,5 @@ export async function announceReportStep(
         ? {type: 'booking', id: job.booking.id}
         : {type: 'record', id: reportStep.recordId},
   });
+  return updatedJob;
 }

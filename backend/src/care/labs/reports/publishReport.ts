@@ -92,19 +92,19 @@ async function announceVersion(
   recordId: string,
   {status, tests, correction}: NewVersion,
 ): Promise<void> {
-  if (correction) {
-    await announceReportStep(transaction, job, {
-      step: 'report_corrected',
-      recordId,
-      reason: correction.reason,
-    });
-  }
+  const currentJob = correction
+    ? await announceReportStep(transaction, job, {
+        step: 'report_corrected',
+        recordId,
+        reason: correction.reason,
+      })
+    : job;
   const reportedTestIds = tests
     .filter(test => test.isReported)
     .map(test => test.id);
   await announceReportStep(
     transaction,
-    job,
+    currentJob,
     status === 'partial'
       ? {step: 'partial_report', recordId, reportedTestIds}
       : {step: 'report_ready', recordId},
@@ -127,11 +127,11 @@ async function publishVersion(
   }
 
   const tests = markReportedTests(job, pendingTestIds);
-  const [alerts] = await Promise.all([
-    listAlerts(transaction, job.booking.id),
+  const [, file, alerts] = await Promise.all([
     assertNotWithdrawn(transaction, job, upload.file.id),
+    checkReportFile(transaction, job, upload, body),
+    listAlerts(transaction, job.booking.id),
   ]);
-  const file = await checkReportFile(transaction, job, upload, body);
   const oldResults = currentReport?.results ?? [];
   const addedResults = createReportResults(job, rows, oldResults).map(result =>
     findAlert(alerts, result) ? {...result, isCritical: true} : result,
