@@ -33,7 +33,7 @@ export async function createOpenConsult(server: DevServer) {
 }
 
 /** Lists the page's peer connections in `peerConnections`, and keeps their traffic on loopback. */
-export async function observeConnections(page: Page) {
+async function observeConnections(page: Page) {
   await page.evaluate(() => {
     window.peerConnections = [];
     window.RTCPeerConnection = class extends RTCPeerConnection {

@@ -1,19 +1,5 @@
-import pg from 'pg';
 import {ConfigurationError} from '../settings';
-import {CONNECTION_TIMEOUT_MS} from './database';
-
-export async function connectClient(databaseUrl: string): Promise<pg.Client> {
-  const client = new pg.Client({
-    connectionString: databaseUrl,
-    connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
-  });
-  await client.connect().catch((error: NodeJS.ErrnoException) => {
-    throw new ConfigurationError(
-      `Cannot connect to DATABASE_URL: ${error.message || error.code}.`,
-    );
-  });
-  return client;
-}
+import {connectClient} from './connectClient';
 
 /**
  * Records `name` unless the database already has an environment, and returns the recorded one.

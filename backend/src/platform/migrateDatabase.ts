@@ -2,7 +2,7 @@ import {readdir} from 'node:fs/promises';
 import {isDeepStrictEqual} from 'node:util';
 import type {Logger} from 'pino';
 import {MIGRATIONS_DIRECTORY} from '../migrationsDirectory';
-import {connectClient} from './databaseEnvironment';
+import {connectClient} from './connectClient';
 
 const MIGRATIONS_TABLE = 'schema_migrations';
 

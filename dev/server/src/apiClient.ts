@@ -24,7 +24,7 @@ export interface ApiClient {
   send(route: Route, parts?: RequestParts): Promise<Response>;
 }
 
-export class ApiError extends Error {
+class ApiError extends Error {
   readonly status: number;
   readonly code: string;
   readonly problem: Problem;

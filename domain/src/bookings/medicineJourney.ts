@@ -26,7 +26,7 @@ import {
 
 // Until payment, `startsAt` is when the accepted quote expires and `endsAt` is when the last one does.
 
-export const QUOTE_VALIDITY_MINUTES = DAY_MINUTES;
+const QUOTE_VALIDITY_MINUTES = DAY_MINUTES;
 const DELIVERY_MINUTES = DAY_MINUTES;
 
 const MEDICINE_STEPS = {

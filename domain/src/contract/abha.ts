@@ -10,11 +10,11 @@ import {
 } from './fields';
 import {defineRoute} from './route';
 
-export const abhaNumberSchema = createRequiredTextSchema(40)
+const abhaNumberSchema = createRequiredTextSchema(40)
   .overwrite(input => normalizeDigits(input).replace(/[\s\p{Pd}]/gu, ''))
   .regex(/^\d{14}$/, 'invalid_abha_number');
 
-export const abhaAddressSchema = createRequiredTextSchema(60)
+const abhaAddressSchema = createRequiredTextSchema(60)
   .overwrite(input => normalizeDigits(input).replace(/\s/g, '').toLowerCase())
   .regex(/^[a-z0-9._]{4,32}@abdm$/, 'invalid_abha_address');
 

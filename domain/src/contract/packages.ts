@@ -5,7 +5,7 @@ import {catalogueIdSchema} from './labs';
 import {paymentMethodSchema, paymentSchema} from './payments';
 import {defineRoute} from './route';
 
-export const PACKAGE_TYPES = ['consult', 'lab', 'home_care'] as const;
+const PACKAGE_TYPES = ['consult', 'lab', 'home_care'] as const;
 
 /** A credit pays for one booking of `type` whose only item is `itemId`. */
 const coverageSchema = z.object({

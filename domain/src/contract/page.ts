@@ -1,6 +1,6 @@
 import {z} from 'zod';
 
-export const DEFAULT_PAGE_SIZE = 20;
+const DEFAULT_PAGE_SIZE = 20;
 export const MAX_PAGE_SIZE = 100;
 
 export const pageQuerySchema = z.object({

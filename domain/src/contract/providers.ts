@@ -71,7 +71,7 @@ const quarterHourSchema = z
   .string('required')
   .regex(/^(([01]\d|2[0-3]):(00|15|30|45)|24:00)$/, 'not_quarter_hour');
 
-export const workingHoursSchema = z
+const workingHoursSchema = z
   .object({
     /** 0 is Sunday. */
     weekday: z.int().min(0).max(6),

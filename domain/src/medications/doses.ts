@@ -12,7 +12,7 @@ import {listOccurrences} from './schedule';
 /** A dose without a log is missed this long after its time. */
 export const MISSED_AFTER_MINUTES = 2 * HOUR_MINUTES;
 /** A dose counts as due from this long before its time. */
-export const DUE_BEFORE_MINUTES = HOUR_MINUTES;
+const DUE_BEFORE_MINUTES = HOUR_MINUTES;
 /** The server refuses a log for a dose that is further ahead. */
 export const MAX_EARLY_LOG_MINUTES = DAY_MINUTES;
 

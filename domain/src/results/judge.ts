@@ -11,7 +11,7 @@ import {parseRange} from './range';
 import type {PrintedRow} from './row';
 import {parseValue} from './value';
 
-export const RESULT_FLAGS = [
+const RESULT_FLAGS = [
   'high',
   'low',
   'in_range',

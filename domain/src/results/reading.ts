@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {plainDateSchema} from '../contract/fields';
 
-export const UNREAD_REASONS = [
+const UNREAD_REASONS = [
   'no_text',
   'no_rows',
   'multiple_patients',

@@ -45,7 +45,7 @@ function toProblemError(error: unknown): ProblemError {
   );
 }
 
-export function renderProblem(
+function renderProblem(
   {code, options}: ProblemError,
   language: Language,
 ): Problem {

@@ -1,7 +1,7 @@
 import {buffer} from 'node:stream/consumers';
 import type {PdfContent} from './drawDocument';
 
-export type {PdfBlock, PdfColumn, PdfField, PdfTableRow} from './blocks';
+export type {PdfBlock, PdfTableRow} from './blocks';
 export type {PdfContent};
 
 async function createDocument(

@@ -10,7 +10,7 @@ import type {Person} from './people';
 
 const ACKNOWLEDGEMENT_TIMEOUT_MS = 20_000;
 
-export class SocketRequestError extends Error {
+class SocketRequestError extends Error {
   readonly code: string;
   readonly problem: Problem;
 
