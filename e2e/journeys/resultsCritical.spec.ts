@@ -70,7 +70,7 @@ test('a lab raises a critical result before the report, and phones when nobody r
   await server.advanceClock(15);
   await expect(getText(page, 'Phone the family now')).toBeVisible();
   await expectAccessible(page);
-  await getButton(page, 'Record the call').click();
+  await getButton(page, 'Log the call').click();
   await page.getByLabel('Who phoned?').fill('Suresh');
   await page.getByLabel('Whom did you phone?').fill('Asha');
   await page.getByRole('radio', {name: 'Told them'}).click();

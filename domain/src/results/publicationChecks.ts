@@ -18,7 +18,8 @@ export interface PublicationChecks<Row> {
   isFileAlone: boolean;
   /** The booked or listed tests that a final report gives no value for. */
   omittedTestNames: string[];
-  unmarkedCriticalRows: Row[];
+  /** Unmarked rows beyond a critical limit, and corrected rows within it that are still marked. */
+  undecidedCriticalRows: Row[];
   /** Differences from the values that the family already has. */
   changes: RowChange[];
   needsReason: boolean;
@@ -53,6 +54,9 @@ export function checkPublication<Row extends ReportRow>(
   const changes = (published ? diffRows(publishedRows, filledRows) : []).filter(
     ({before, after}) => isCorrection || (before && after),
   );
+  const criticalChanges = changes.filter(({before}) =>
+    publishedRows.some(row => row === before && row.isCritical),
+  );
   const isFileAlone =
     filledRows.length === 0 && (isCorrection || publishedRows.length === 0);
   const needsReason = isCorrection || changes.length > 0;
@@ -66,8 +70,10 @@ export function checkPublication<Row extends ReportRow>(
     isFileAlone,
     omittedTestNames:
       kind === 'final' && !isFileAlone ? emptyRows.map(({test}) => test) : [],
-    unmarkedCriticalRows: filledRows.filter(
-      row => !row.isCritical && isBeyondCriticalLimit(row),
+    undecidedCriticalRows: filledRows.filter(row =>
+      isBeyondCriticalLimit(row)
+        ? !row.isCritical
+        : row.isCritical && criticalChanges.some(({after}) => after === row),
     ),
     changes,
     needsReason,

@@ -59,6 +59,19 @@ test('the lab is told of a booked test that its final report lacks', () => {
   expect(checks.omittedTestNames).toEqual(['Urea']);
 });
 
+test.each([
+  ['4.8', 1],
+  ['6.9', 0],
+])('correcting a critical 6.8 to %s asks about %i rows', (value, rowCount) => {
+  const critical = {...potassium, value: '6.8', isCritical: true};
+  const checks = checkPublication(
+    {...draft, published: {rows: [critical]}},
+    [{...critical, value}],
+    'correction',
+  );
+  expect(checks.undecidedCriticalRows).toHaveLength(rowCount);
+});
+
 test('the rest of a partial report needs no reason', () => {
   const checks = checkPublication(
     {...draft, published: {rows: [potassium]}},

@@ -40,7 +40,7 @@ export default function ReviewQuestions({
 
   return (
     <>
-      {checks.unmarkedCriticalRows.map(row => {
+      {checks.undecidedCriticalRows.map(row => {
         const question = t('publishing.review.isCritical', {
           name: row.test,
           value: formatMeasurement(row),
@@ -51,7 +51,11 @@ export default function ReviewQuestions({
             tone="red"
             icon="warning"
             title={question}
-            message={t('publishing.rows.beyondLimit')}>
+            message={t(
+              row.isCritical
+                ? 'publishing.review.wasCritical'
+                : 'publishing.rows.beyondLimit',
+            )}>
             <ChoiceGroup
               layout="list"
               label={question}

@@ -15,7 +15,8 @@ import {useRowEditor, type RowEditor} from './useRowEditor';
 /** What the lab confirms or adds in the last step before publishing. */
 export interface ReviewAnswers extends Partial<ReportConfirmations> {
   pendingTestIds?: string[];
-  criticalRowKeys?: string[];
+  /** By row key. An entry overrides the row's own mark. */
+  criticalDecisions?: Record<string, boolean>;
   reason?: string;
 }
 
@@ -69,7 +70,7 @@ export function useReportEditor(
   }
 
   function submitReport({
-    criticalRowKeys = [],
+    criticalDecisions = {},
     pendingTestIds,
     reason,
     ...confirmations
@@ -78,7 +79,7 @@ export function useReportEditor(
     const rows = rowEditor.rows.map(row =>
       toReportRow({
         ...row,
-        isCritical: row.isCritical || criticalRowKeys.includes(row.key),
+        isCritical: criticalDecisions[row.key] ?? row.isCritical,
       }),
     );
     if (purpose === 'publish' && fileUrl) {

@@ -40,7 +40,7 @@ export function useReportReview(
   const updateValues = (changes: Partial<ReviewDraft>): void =>
     setValues(current => ({...current, ...changes}));
   const reason = reasonSchema.safeParse(values.reason).data;
-  const promptedKeys = checks.unmarkedCriticalRows.map(({key}) => key);
+  const promptedKeys = checks.undecidedCriticalRows.map(({key}) => key);
 
   const isComplete =
     (!checks.hasNameMismatch || values.isNameConfirmed) &&
@@ -54,7 +54,11 @@ export function useReportReview(
     confirmDuplicateFile: values.isFileConfirmed,
     confirmReplacedFile: values.isReplacedFileConfirmed,
     pendingTestIds: checks.isPartial ? values.pendingTestIds : [],
-    criticalRowKeys: promptedKeys.filter(key => values.criticalDecisions[key]),
+    criticalDecisions: Object.fromEntries(
+      Object.entries(values.criticalDecisions).filter(([key]) =>
+        promptedKeys.includes(key),
+      ),
+    ),
     reason: checks.needsReason ? reason : undefined,
   };
 

@@ -75,6 +75,7 @@ export const publishing: typeof english = {
     recorded: 'आपकी पुष्टि दर्ज की जाएगी।',
     pendingTests: 'कौन सी जाँचें अभी बाकी हैं?',
     isCritical: 'क्या {{name}} {{value}} गंभीर है?',
+    wasCritical: 'पहले वाला नतीजा गंभीर बताया गया था।',
     critical: 'हाँ, परिवार को चेतावनी दें',
     notCritical: 'हमारे हिसाब से नहीं',
     fileAlone: 'परिवार को सिर्फ़ फ़ाइल मिलेगी, अलग से नतीजे या चार्ट नहीं।',
