@@ -1,4 +1,5 @@
 import type {NoticeTarget} from '@kushalam/domain/contract/notices';
+import {isRecordShown} from '../hooks/useShownRecord';
 import {navigationRef} from './navigationRef';
 
 export function openNoticeTarget(target: NoticeTarget): void {
@@ -27,10 +28,7 @@ export function openNoticeTarget(target: NoticeTarget): void {
 }
 
 /** True if the focused screen already shows `target` live. */
-export function isTargetShown(
-  target: NoticeTarget,
-  getBookingRecordId: (bookingId: string) => string | null | undefined,
-): boolean {
+export function isTargetShown(target: NoticeTarget): boolean {
   const route = navigationRef.getCurrentRoute();
   switch (target.type) {
     case 'critical_result':
@@ -44,10 +42,7 @@ export function isTargetShown(
         route.params.bookingId === target.id
       );
     case 'record':
-      return (
-        route?.name === 'BookingDetail' &&
-        getBookingRecordId(route.params.bookingId) === target.id
-      );
+      return isRecordShown(target.id);
     case 'consents':
       return route?.name === 'Consents';
     default:

@@ -1,7 +1,7 @@
 import type {Booking} from '@kushalam/domain/contract/bookings';
 import {findDangerSigns} from '@kushalam/domain/emergency/findDangerSigns';
 import {useNavigation} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useIsOffline} from '../../hooks/useIsOffline';
@@ -12,7 +12,7 @@ import {
   type CancelAction,
   type RescheduleAction,
 } from '../../utils/bookings';
-import {hideRedundantToast} from '../../utils/toast';
+import {useShownRecord} from '../../hooks/useShownRecord';
 import Button, {type ButtonProps} from '../Button';
 import ButtonRow from '../ButtonRow';
 import Text from '../Text';
@@ -65,8 +65,7 @@ export default function BookingTracker({
     isBeforeVisit(booking) &&
     filterActions(actions, RESCHEDULE_ACTIONS).length === 0;
 
-  // A report's notice can arrive before the booking that links to it.
-  useEffect(hideRedundantToast, [recordId]);
+  useShownRecord(recordId);
 
   function openRecord(id: string): void {
     navigation.navigate('RecordDetail', {recordId: id});

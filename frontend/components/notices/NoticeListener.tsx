@@ -1,10 +1,7 @@
-import type {Booking} from '@kushalam/domain/contract/bookings';
 import {useEffect} from 'react';
 import {useDevice} from '../../device/DeviceContext';
-import {buildBookingQueryOptions} from '../../hooks/bookings/useBookings';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useNewNotice, useOpenNotice} from '../../hooks/useNotices';
-import {useServices} from '../../hooks/useServices';
 import {
   isTargetShown,
   openNoticeTarget,
@@ -16,12 +13,6 @@ export default function NoticeListener(): null {
   const {notifications} = useDevice();
   const language = useLanguage();
   const openNotice = useOpenNotice();
-  const {client, queryClient} = useServices();
-
-  function getBookingRecordId(bookingId: string): string | null | undefined {
-    const {queryKey} = buildBookingQueryOptions(client, bookingId);
-    return queryClient.getQueryData<Booking>(queryKey)?.recordId;
-  }
 
   useNewNotice(notice => {
     showToast({
@@ -30,7 +21,7 @@ export default function NoticeListener(): null {
       onPress: () => openNotice(notice),
       isCritical: notice.target.type === 'critical_result',
       // The toast would cover what it announces.
-      isRedundant: () => isTargetShown(notice.target, getBookingRecordId),
+      isRedundant: () => isTargetShown(notice.target),
     });
   });
   useEffect(

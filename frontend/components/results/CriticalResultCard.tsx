@@ -7,6 +7,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useFormat} from '../../hooks/useFormat';
+import {useShownRecord} from '../../hooks/useShownRecord';
 import {colors, spacing} from '../../theme';
 import Button from '../Button';
 import Card from '../Card';
@@ -39,6 +40,8 @@ export default function CriticalResultCard({
     acknowledgedAt,
     acknowledgedByName,
   } = criticalResult;
+  // The report's toast would cover this card's buttons.
+  useShownRecord(criticalResult.recordId);
 
   return (
     <Card testID="critical-result" tone="red" style={styles.card}>
