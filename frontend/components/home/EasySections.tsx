@@ -6,6 +6,7 @@ import Button from '../Button';
 import QueryView from '../QueryView';
 import ConsentRequests from './ConsentRequests';
 import EasyDoseCard from './EasyDoseCard';
+import EasyPendingReportCards from './EasyPendingReportCards';
 import EasyReportCard from './EasyReportCard';
 import EasyVisitCard from './EasyVisitCard';
 
@@ -23,6 +24,7 @@ export default function EasySections(): ReactElement {
             <ConsentRequests />
             <EasyDoseCard member={self} />
             <EasyVisitCard member={self} />
+            <EasyPendingReportCards member={self} />
             <EasyReportCard member={self} />
             <Button
               isLarge
