@@ -30,7 +30,7 @@ export const medications: typeof english = {
     title: '{{time}} की खुराक',
     take: 'ले ली',
     takeAll: 'सब ले लीं',
-    skip: 'छोड़ें',
+    skip: 'नहीं ली',
     undo: 'सुधारें',
     wasTaken: 'ले ली थी',
     wasSkipped: 'नहीं ली थी',

@@ -30,7 +30,7 @@ export const medications: typeof english = {
     title: '{{time}} డోసు',
     take: 'వేసుకున్నా',
     takeAll: 'అన్నీ వేసుకున్నా',
-    skip: 'వదిలేయండి',
+    skip: 'వేసుకోలేదు',
     undo: 'సరిచేయండి',
     wasTaken: 'అప్పుడే వేసుకున్నా',
     wasSkipped: 'వదిలేశా',
