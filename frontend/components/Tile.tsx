@@ -44,7 +44,6 @@ const styles = StyleSheet.create({
     flexGrow: 1,
     flexShrink: 1,
     alignItems: 'center',
-    justifyContent: 'center',
     gap: spacing.xs,
     paddingVertical: spacing.md,
     paddingHorizontal: 2,

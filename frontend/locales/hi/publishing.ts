@@ -109,7 +109,7 @@ export const publishing: typeof english = {
     waiting: 'परिवार के जवाब का इंतज़ार है',
     informed: 'परिवार को पता है',
     raised: 'चेतावनी भेजी: {{time}}',
-    call: '{{phone}} पर कॉल करें',
+    call: 'कॉल: {{phone}}',
     record: 'कॉल दर्ज करें',
     callerName: 'किसने फ़ोन किया?',
     calleeName: 'किसे फ़ोन किया?',
