@@ -1,3 +1,4 @@
+import {memoize} from '../memoize';
 import {ANALYTES, type Analyte} from './analytes';
 import {isPresenceWord} from './judge';
 import {parseRange} from './range';
@@ -83,7 +84,7 @@ for (const analyte of ANALYTES) {
 }
 
 /** A name in parts, such as "Packed Cell Volume (PCV)", fits only the analytes that every part names. */
-function findCandidates(name: string): Analyte[] {
+const findCandidates = memoize((name: string): Analyte[] => {
   const wholeNameMatches = ANALYTES_BY_NAME_KEY.get(createNameKey(name));
   if (wholeNameMatches) {
     return wholeNameMatches;
@@ -94,7 +95,7 @@ function findCandidates(name: string): Analyte[] {
     .filter(key => key !== '')
     .map(key => ANALYTES_BY_NAME_KEY.get(key) ?? []);
   return first.filter(analyte => rest.every(part => part.includes(analyte)));
-}
+});
 
 function isUrineRow(row: PrintedRow): boolean {
   return (

@@ -1,4 +1,5 @@
 import type {Gender} from '../contract/fields';
+import {memoize} from '../memoize';
 import {
   createClosedInterval,
   createComparatorInterval,
@@ -145,8 +146,7 @@ function selectInterval(
   return isByGender ? match.interval : excludeOtherTiers(match, candidates);
 }
 
-/** Returns the part of a printed range that applies to a patient of `gender`, for a value in `unit`. */
-export function parseRange(
+function parsePrintedRange(
   printedRange: string,
   unit: string,
   gender: Gender | null,
@@ -167,3 +167,6 @@ export function parseRange(
     bounds && selectInterval(parseLabelledIntervals(bounds), gender);
   return interval ? {kind: 'number', interval} : UNKNOWN_RANGE;
 }
+
+/** Returns the part of a printed range that applies to a patient of `gender`, for a value in `unit`. */
+export const parseRange = memoize(parsePrintedRange);

@@ -1,3 +1,5 @@
+import {memoize} from '../memoize';
+
 /** The standard unit of white cell and platelet counts. */
 export const CELL_COUNT_UNIT = 'thousand/µL';
 
@@ -56,26 +58,13 @@ const UNSCALED_UNITS = new Set([
   's',
 ]);
 
-// Judging one row normalizes a dozen units, and reports use few distinct ones.
-const MAX_CACHED_UNIT_COUNT = 1000;
-const keysByUnit = new Map<string, string>();
-
 /** Returns the same key for every spelling of a unit: "gm%" and "g/dL" give "g/dl". */
-export function normalizeUnit(unit: string): string {
-  const cachedKey = keysByUnit.get(unit);
-  if (cachedKey !== undefined) {
-    return cachedKey;
-  }
-  const key = UNIT_REWRITES.reduce(
+export const normalizeUnit = memoize((unit: string): string =>
+  UNIT_REWRITES.reduce(
     (result, [pattern, replacement]) => result.replace(pattern, replacement),
     unit.normalize('NFKC').toLowerCase(),
-  );
-  if (keysByUnit.size >= MAX_CACHED_UNIT_COUNT) {
-    keysByUnit.clear();
-  }
-  keysByUnit.set(unit, key);
-  return key;
-}
+  ),
+);
 
 export function isKnownUnit(unit: string): boolean {
   const key = normalizeUnit(unit);
