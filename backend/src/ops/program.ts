@@ -9,6 +9,7 @@ import {BOOKING_HOOKS} from '../services';
 import {addAccountCommands} from './accountCommands';
 import {addBookingCommands} from './bookingCommands';
 import {addCatalogueCommands} from './catalogueCommands';
+import {addPatientCommands} from './patientCommands';
 import {addProviderCommands} from './providerCommands';
 import {addReportCommands} from './reportCommands';
 import type {RunTransaction} from './runTransaction';
@@ -32,6 +33,7 @@ export function createOpsProgram(runTransaction: RunTransaction): Command {
   addProviderCommands(program, runTransaction, BOOKING_HOOKS);
   addBookingCommands(program, runTransaction, BOOKING_HOOKS);
   addAccountCommands(program, runTransaction);
+  addPatientCommands(program, runTransaction);
   addCatalogueCommands(program, runTransaction);
   addReportCommands(program);
   return program;

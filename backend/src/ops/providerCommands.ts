@@ -1,4 +1,3 @@
-import {phoneSchema} from '@kushalam/domain/contract/fields';
 import {
   consultantKindSchema,
   SPECIALTIES,
@@ -7,7 +6,6 @@ import {formatRupees} from '@kushalam/domain/money';
 import {PROVIDER_ROLES} from '@kushalam/domain/roles';
 import {normalizeDigits} from '@kushalam/domain/text';
 import {InvalidArgumentError, Option, type Command} from 'commander';
-import {z} from 'zod';
 import {purgeProvider} from '../account/purgeProvider';
 import type {BookingHooks} from '../bookings/journey/hooks';
 import {releaseProviderJobs} from '../bookings/journey/releaseProviderJobs';
@@ -26,16 +24,16 @@ import {setServiceAreas} from '../people/providers/setServiceAreas';
 import {setVerification} from '../people/providers/setVerification';
 import type {Transaction} from '../platform/database';
 import {parseFields} from '../platform/http/parseInput';
+import {parsePhoneArgument} from './parsePhoneArgument';
 import {parseRupeeArgument} from './parseRupeeArgument';
+import {printProvider, printProviders} from './printProviders';
 import type {RunTransaction} from './runTransaction';
-
-const phoneArgumentSchema = z.object({phone: phoneSchema});
 
 export async function requireProvider(
   transaction: Transaction,
   phoneInput: string,
 ): Promise<ProviderSummary> {
-  const {phone} = parseFields(phoneArgumentSchema, {phone: phoneInput});
+  const phone = parsePhoneArgument(phoneInput);
   const provider = await findProviderByPhone(transaction, phone);
   if (!provider) {
     throw new InvalidArgumentError(
@@ -66,13 +64,6 @@ function parsePageNumber(input: string): number {
     throw new InvalidArgumentError('Expected a whole number from 1.');
   }
   return Number(input);
-}
-
-function formatPinPrefix(prefix: string): string {
-  if (prefix === '') {
-    return 'all';
-  }
-  return prefix.length === 6 ? prefix : `${prefix}*`;
 }
 
 function assertTermsFit(
@@ -265,49 +256,4 @@ export function addProviderCommands(
         console.log(`Continue with --page ${page + 1}.`);
       }
     });
-}
-
-/** The commands that families need before they can book `provider`. */
-function listSetupCommands({
-  phone,
-  verification,
-  specialty,
-  feePaise,
-  pinPrefixes,
-}: ProviderSummary): string[] {
-  const commands: string[] = [];
-  if (specialty && !feePaise) {
-    commands.push(`provider set-consult ${phone} --fee <rupees>`);
-  }
-  if (!specialty && pinPrefixes.length === 0) {
-    commands.push(`provider set-pin-codes ${phone} <pinCodes...>`);
-  }
-  if (verification === 'pending') {
-    commands.push(`provider verify ${phone}`);
-  }
-  return commands;
-}
-
-function printProvider(provider: ProviderSummary): void {
-  printProviders([provider]);
-  const commands = listSetupCommands(provider);
-  if (commands.length > 0 && provider.verification !== 'rejected') {
-    console.log(
-      [`${provider.name} is not set up yet. Still to run:`, ...commands].join(
-        '\n  ',
-      ),
-    );
-  }
-}
-
-function printProviders(providers: ProviderSummary[]): void {
-  console.table(
-    providers.map(({id, pinPrefixes, specialty, feePaise, ...provider}) => ({
-      ...provider,
-      pinCodes: pinPrefixes.map(formatPinPrefix).join(' ') || 'none',
-      consult: specialty
-        ? `${specialty} ${feePaise ? formatRupees(feePaise) : 'no fee'}`
-        : '',
-    })),
-  );
 }

@@ -3,6 +3,7 @@ import {Command} from 'commander';
 import {vi} from 'vitest';
 import {addAccountCommands} from '../../src/ops/accountCommands';
 import {addBookingCommands} from '../../src/ops/bookingCommands';
+import {addPatientCommands} from '../../src/ops/patientCommands';
 import {addProviderCommands} from '../../src/ops/providerCommands';
 import {BOOKING_HOOKS} from '../../src/services';
 
@@ -13,6 +14,7 @@ export async function runOpsCommand(server: DevServer, ...args: string[]) {
     .configureOutput({writeErr: () => {}});
   addAccountCommands(program, server.database.runTransaction);
   addBookingCommands(program, server.database.runTransaction, BOOKING_HOOKS);
+  addPatientCommands(program, server.database.runTransaction);
   addProviderCommands(program, server.database.runTransaction, BOOKING_HOOKS);
   const lines: string[] = [];
   const spies = [
