@@ -9,3 +9,7 @@ export function formatRupees(amountPaise: number): string {
     amountPaise % 100 === 0 ? wholeRupeeFormat : fractionalRupeeFormat;
   return `₹${format.format(amountPaise / 100)}`;
 }
+
+export function sumPrices(items: readonly {pricePaise: number}[]): number {
+  return items.reduce((sum, item) => sum + item.pricePaise, 0);
+}

@@ -21,3 +21,10 @@ export function normalizeText(text: string): string {
     .replace(/[\s\p{Cc}]+/gu, ' ')
     .trim();
 }
+
+/** Joins the non-empty `details` into one line, such as "Lakshmi · 6 Jan". */
+export function joinDetails(
+  details: (string | false | null | undefined)[],
+): string {
+  return details.filter(Boolean).join(' · ');
+}

@@ -26,10 +26,6 @@ export function needsAttention(
   return tracking.group === 'needs_you' || !!tracking.nextStep?.isOverdue;
 }
 
-export function isCancelled({status}: Tracking): boolean {
-  return status === 'cancelled' || status === 'refunded';
-}
-
 export function isBeforeVisit({status}: Tracking): boolean {
   return status === 'created' || status === 'paid' || status === 'confirmed';
 }
@@ -49,8 +45,4 @@ export function findWindow(
     .find(window => window.startsAt === startsAt);
 }
 
-export function joinDetails(
-  details: (string | null | undefined | false)[],
-): string {
-  return details.filter(Boolean).join(' · ');
-}
+export {joinDetails} from '@kushalam/domain/text';

@@ -24,9 +24,3 @@ export function formatMeasurement({
 export function formatNumber(number: number): string {
   return number.toLocaleString('en-IN', {maximumFractionDigits: 4});
 }
-
-export function joinDetails(
-  ...details: (string | false | null | undefined)[]
-): string {
-  return details.filter(Boolean).join(' · ');
-}

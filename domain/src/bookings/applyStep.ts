@@ -1,5 +1,6 @@
 import type {Party} from '../contract/bookings';
 import type {ProblemCode} from '../contract/problem';
+import {sumPrices} from '../money';
 import {DAY_MINUTES} from '../time';
 import {CLOSE, getEntry, STAY, type Journey} from './journey';
 import type {JourneyItem, JourneyState, StepDetail} from './journeyState';
@@ -154,7 +155,7 @@ export function startJourney(
         isRefunded: false,
       }),
     ),
-    amountPaise: order.items.reduce((sum, item) => sum + item.pricePaise, 0),
+    amountPaise: sumPrices(order.items),
     isPaid: false,
     retainedPaise: 0,
     holdsCredit: false,

@@ -5,6 +5,7 @@ import {
   type LocalizedText,
 } from '../language';
 import {formatRupees} from '../money';
+import {joinDetails} from '../text';
 import {toIndiaDate, type Instant} from '../time';
 import {
   DETAIL_TEXTS,
@@ -82,7 +83,7 @@ export function getStepDetailText(
     item => deliveredItemIds && !deliveredItemIds.includes(item.id),
   );
   const text = createLocalizedText(language =>
-    [
+    joinDetails([
       window && formatWindow(window, language),
       formatDetail(
         'dueAt',
@@ -100,9 +101,7 @@ export function getStepDetailText(
       ),
       reasonCode && getEntry(journey.texts.reasons, reasonCode)[language],
       detail.reason,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
   );
   return text.en ? text : null;
 }

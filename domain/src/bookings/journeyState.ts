@@ -78,7 +78,7 @@ export function needsRemedy(state: JourneyState): boolean {
   return state.isPaid && (state.isOverdue || state.waitOwner === 'family');
 }
 
-export function isCancelled({status}: JourneyState): boolean {
+export function isCancelled({status}: Pick<JourneyState, 'status'>): boolean {
   return status === 'cancelled' || status === 'refunded';
 }
 

@@ -1,4 +1,5 @@
 import type {RefundQuote} from '../contract/bookings';
+import {sumPrices} from '../money';
 import {addMinutes, HOUR_MINUTES} from '../time';
 import type {Journey} from './journey';
 import type {JourneyState} from './journeyState';
@@ -66,9 +67,9 @@ export function quoteRefund(
   now: Date,
 ): {basis: RefundBasis} & Pick<RefundQuote, 'refundPaise' | 'credit'> {
   const basis = getRefundBasis(journey, state, now);
-  const undeliveredPaise = state.items
-    .filter(item => !item.isDelivered && !item.isRefunded)
-    .reduce((sum, item) => sum + item.pricePaise, 0);
+  const undeliveredPaise = sumPrices(
+    state.items.filter(item => !item.isDelivered && !item.isRefunded),
+  );
   // Half of an odd amount rounds in the payer's favour.
   const refundPaise = Math.ceil(undeliveredPaise * REFUND_FRACTIONS[basis]);
   const credit = refundPaise === state.amountPaise ? 'restored' : 'lost';

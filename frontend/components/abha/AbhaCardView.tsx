@@ -2,6 +2,7 @@ import {formatAbhaNumber} from '@kushalam/domain/abha';
 import type {AbhaCard} from '@kushalam/domain/contract/abha';
 import type {Member} from '@kushalam/domain/contract/family';
 import {matchPatientName} from '@kushalam/domain/results/patientName';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -71,7 +72,7 @@ export default function AbhaCardView({
               {name}
             </Text>
             <Text variant="small" color="sage">
-              {details.filter(Boolean).join(' · ')}
+              {joinDetails(details)}
             </Text>
           </View>
           <Badge icon="verified" label={t('abha.linked')} />

@@ -1,4 +1,5 @@
 import type {BookingItem} from '@kushalam/domain/contract/bookings';
+import {sumPrices} from '@kushalam/domain/money';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -8,10 +9,6 @@ import Text from '../Text';
 
 export type PricedItem = Omit<BookingItem, 'state'> &
   Partial<Pick<BookingItem, 'state'>>;
-
-export function sumPrices(items: PricedItem[]): number {
-  return items.reduce((sum, item) => sum + item.pricePaise, 0);
-}
 
 /** Items with their prices and total, as rows for a card. */
 export default function PriceList({

@@ -1,5 +1,6 @@
 import type {PaymentMethod} from '@kushalam/domain/contract/payments';
 import {findDangerSigns} from '@kushalam/domain/emergency/findDangerSigns';
+import {sumPrices} from '@kushalam/domain/money';
 import {
   useState,
   type ComponentProps,
@@ -13,7 +14,7 @@ import Sheet from '../Sheet';
 import Text from '../Text';
 import DangerCard from '../emergency/DangerCard';
 import BookingPaymentForm from './BookingPaymentForm';
-import {sumPrices, type PricedItem} from './PriceList';
+import type {PricedItem} from './PriceList';
 import VisitCard from './VisitCard';
 
 interface ReviewSheetProps extends PropsWithChildren {

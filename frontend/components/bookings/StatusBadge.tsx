@@ -1,7 +1,8 @@
+import {isCancelled} from '@kushalam/domain/bookings/journeyState';
 import type {Tracking} from '@kushalam/domain/contract/bookings';
 import type {ReactElement} from 'react';
 import {useLanguage} from '../../hooks/useLanguage';
-import {isCancelled, needsAttention} from '../../utils/bookings';
+import {needsAttention} from '../../utils/bookings';
 import Badge from '../Badge';
 
 export default function StatusBadge({

@@ -1,3 +1,4 @@
+import {isCancelled} from '@kushalam/domain/bookings/journeyState';
 import type {Tracking} from '@kushalam/domain/contract/bookings';
 import type {PropsWithChildren, ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,11 +6,7 @@ import {StyleSheet, View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useAnnouncement} from '../../hooks/useAnnouncement';
 import {spacing, tones, type Tone} from '../../theme';
-import {
-  isAwaitingSlot,
-  isCancelled,
-  needsAttention,
-} from '../../utils/bookings';
+import {isAwaitingSlot, needsAttention} from '../../utils/bookings';
 import Card from '../Card';
 import Decoration from '../Decoration';
 import Icon from '../Icon';

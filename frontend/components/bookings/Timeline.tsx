@@ -1,10 +1,10 @@
 import type {TimelineEntry, Tracking} from '@kushalam/domain/contract/bookings';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {colors, spacing, TOUCH_TARGET} from '../../theme';
-import {joinDetails} from '../../utils/bookings';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';

@@ -7,6 +7,8 @@ import {
   type VisitWindow,
 } from '@kushalam/domain/contract/labs';
 import type {LocalizedText} from '@kushalam/domain/language';
+import {sumPrices} from '@kushalam/domain/money';
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {z} from 'zod';
@@ -14,7 +16,7 @@ import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import type {Checkout, NewBooking} from '../../hooks/bookings/useCheckout';
 import type {VisitDraft} from '../../hooks/bookings/useVisitDraft';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {findWindow, joinDetails} from '../../utils/bookings';
+import {findWindow} from '../../utils/bookings';
 import Button from '../Button';
 import DiscardGuard from '../DiscardGuard';
 import ErrorMessage from '../ErrorMessage';
@@ -24,7 +26,7 @@ import SectionTitle from '../SectionTitle';
 import DangerTextField from '../emergency/DangerTextField';
 import AddressPicker from './AddressPicker';
 import PatientPicker from './PatientPicker';
-import {sumPrices, type PricedItem} from './PriceList';
+import type {PricedItem} from './PriceList';
 import ReviewSheet from './ReviewSheet';
 import WindowSection from './WindowSection';
 

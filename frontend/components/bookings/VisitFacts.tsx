@@ -1,8 +1,8 @@
 import type {Tracking, VisitDetails} from '@kushalam/domain/contract/bookings';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import type {IconName} from '../../theme';
-import {joinDetails} from '../../utils/bookings';
 import Icon from '../Icon';
 import Row from '../Row';
 import Text from '../Text';

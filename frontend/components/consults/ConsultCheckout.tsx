@@ -5,6 +5,7 @@ import {
 } from '@kushalam/domain/contract/consults';
 import type {ConsultantKind, Slot} from '@kushalam/domain/contract/providers';
 import {getRecordTitle} from '@kushalam/domain/contract/records';
+import {joinDetails} from '@kushalam/domain/text';
 import {isAdult} from '@kushalam/domain/time';
 import {
   useState,
@@ -19,7 +20,6 @@ import {useLanguage} from '../../hooks/useLanguage';
 import {useConsentedMembers, useSelectedMember} from '../../hooks/useMembers';
 import {useNow} from '../../hooks/useNow';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {joinDetails} from '../../utils/bookings';
 import type {ConsultDefaults} from '../../utils/consults';
 import PatientPicker from '../bookings/PatientPicker';
 import type {PricedItem} from '../bookings/PriceList';

@@ -1,13 +1,13 @@
 import {CONSULT_MODE_NAMES} from '@kushalam/domain/care/consultTexts';
 import type {Job} from '@kushalam/domain/contract/jobs';
 import type {ConsultantKind} from '@kushalam/domain/contract/providers';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useNoteForm} from '../../hooks/consults/useNoteForm';
 import {useLanguage} from '../../hooks/useLanguage';
-import {joinDetails} from '../../utils/bookings';
 import {showToast} from '../../utils/toast';
 import AttachmentList from '../bookings/AttachmentList';
 import StaleNotice from '../bookings/StaleNotice';

@@ -1,10 +1,10 @@
 import {FREQUENCY_NAMES} from '@kushalam/domain/care/consultTexts';
 import type {ConsultantKind} from '@kushalam/domain/contract/providers';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import type {NoteReview} from '../../hooks/consults/useNoteForm';
 import {useLanguage} from '../../hooks/useLanguage';
-import {joinDetails} from '../../utils/bookings';
 import ConfirmDialog from '../ConfirmDialog';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';

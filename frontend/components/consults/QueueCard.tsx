@@ -1,6 +1,7 @@
 import type {Queue} from '@kushalam/domain/contract/consults';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {findDangerSigns} from '@kushalam/domain/emergency/findDangerSigns';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -8,7 +9,6 @@ import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useFailureToast} from '../../hooks/jobs/useFailureToast';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {LANGUAGE_OPTIONS} from '../../locales';
-import {joinDetails} from '../../utils/bookings';
 import Badge from '../Badge';
 import Button from '../Button';
 import Card from '../Card';

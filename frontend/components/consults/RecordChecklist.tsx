@@ -1,12 +1,12 @@
 import {MAX_ATTACHMENT_COUNT} from '@kushalam/domain/contract/consults';
 import {getRecordTitle} from '@kushalam/domain/contract/records';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecords} from '../../hooks/records/useRecords';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
-import {joinDetails} from '../../utils/bookings';
 import type {AttachedRecord} from '../../utils/consults';
 import Button from '../Button';
 import Checkbox from '../Checkbox';

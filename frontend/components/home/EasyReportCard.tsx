@@ -1,5 +1,6 @@
 import type {Member} from '@kushalam/domain/contract/family';
 import {getRecordTitle} from '@kushalam/domain/contract/records';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -38,7 +39,7 @@ export default function EasyReportCard({
       <LargeText variant="easyTitle">
         {getRecordTitle(record, language)}
       </LargeText>
-      <LargeText>{details.filter(Boolean).join(' · ')}</LargeText>
+      <LargeText>{joinDetails(details)}</LargeText>
     </EasyCard>
   );
 }

@@ -1,9 +1,9 @@
 import type {Job, JobAction} from '@kushalam/domain/contract/jobs';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useJob} from '../../hooks/jobs/useJobs';
 import {useFormat} from '../../hooks/useFormat';
-import {joinDetails} from '../../utils/bookings';
 import QueryView from '../QueryView';
 import Screen from '../Screen';
 import StaleNotice from '../bookings/StaleNotice';

@@ -1,3 +1,4 @@
+import {joinDetails} from '@kushalam/domain/text';
 import {useIsMutating} from '@tanstack/react-query';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -5,7 +6,6 @@ import {useDevice} from '../../device/DeviceContext';
 import type {FormStep} from '../../hooks/jobs/useJobActions';
 import {useJob} from '../../hooks/jobs/useJobs';
 import {useFormat} from '../../hooks/useFormat';
-import {joinDetails} from '../../utils/bookings';
 import {showToast} from '../../utils/toast';
 import QueryView from '../QueryView';
 import Sheet from '../Sheet';

@@ -1,10 +1,11 @@
 import type {Job} from '@kushalam/domain/contract/jobs';
 import {formatPhone} from '@kushalam/domain/phone';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useJobActions} from '../../hooks/jobs/useJobActions';
 import {useFormat} from '../../hooks/useFormat';
-import {isBeforeVisit, joinDetails} from '../../utils/bookings';
+import {isBeforeVisit} from '../../utils/bookings';
 import Button from '../Button';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';

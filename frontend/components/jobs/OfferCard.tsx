@@ -1,4 +1,5 @@
 import {jobRoutes, type Offer} from '@kushalam/domain/contract/jobs';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -6,7 +7,6 @@ import {View} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useFailureToast} from '../../hooks/jobs/useFailureToast';
 import {useApiMutation} from '../../hooks/useApiMutation';
-import {joinDetails} from '../../utils/bookings';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';

@@ -1,11 +1,11 @@
 import {collectSampleSchema, jobRoutes} from '@kushalam/domain/contract/jobs';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useFormField} from '../../hooks/useFormField';
 import {useFormat} from '../../hooks/useFormat';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
-import {joinDetails} from '../../utils/bookings';
 import Checkbox from '../Checkbox';
 import FieldFrame from '../FieldFrame';
 import type {StepFormProps} from '../jobs/stepFormProps';

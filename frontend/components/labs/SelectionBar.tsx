@@ -1,4 +1,5 @@
 import type {LabTest} from '@kushalam/domain/contract/labs';
+import {sumPrices} from '@kushalam/domain/money';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -13,7 +14,6 @@ import Row from '../Row';
 import Sheet from '../Sheet';
 import Text from '../Text';
 import Touchable from '../Touchable';
-import {sumPrices} from '../bookings/PriceList';
 
 interface SelectionBarProps {
   tests: LabTest[];

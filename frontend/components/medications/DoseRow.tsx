@@ -1,5 +1,6 @@
 import type {Dose} from '@kushalam/domain/contract/medications';
 import {getDoseStatus} from '@kushalam/domain/medications/doses';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -36,7 +37,7 @@ export default function DoseRow({memberId, dose}: DoseRowProps): ReactElement {
       <ListRow
         leading={<IconBox {...DOSE_STATUS_STYLES[status]} />}
         title={dose.name}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={joinDetails(details)}
         onPress={() => openDose(dose)}
       />
       {hasActions && (

@@ -1,6 +1,7 @@
 import {FREQUENCY_NAMES} from '@kushalam/domain/care/consultTexts';
 import {toOrderLine} from '@kushalam/domain/care/medicineOrders';
 import {getRecordTitle} from '@kushalam/domain/contract/records';
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
@@ -8,7 +9,6 @@ import type {PrescriptionChoice} from '../../hooks/medicines/usePrescriptionChoi
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing} from '../../theme';
-import {joinDetails} from '../../utils/bookings';
 import Button from '../Button';
 import Card from '../Card';
 import Checkbox from '../Checkbox';

@@ -2,13 +2,13 @@ import {
   getRecordTitle,
   type HealthRecord,
 } from '@kushalam/domain/contract/records';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecords} from '../../hooks/records/useRecords';
 import {useFormat} from '../../hooks/useFormat';
 import {useLanguage} from '../../hooks/useLanguage';
-import {joinDetails} from '../../utils/bookings';
 import Button from '../Button';
 import IconBox from '../IconBox';
 import ListGroup from '../ListGroup';

@@ -1,10 +1,10 @@
 import {getQuoteTotal} from '@kushalam/domain/care/medicineOrders';
 import type {Quote} from '@kushalam/domain/contract/pharmacy';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
-import {joinDetails} from '../../utils/bookings';
 import Row from '../Row';
 import Text from '../Text';
 

@@ -2,6 +2,7 @@ import type {Gender} from '@kushalam/domain/contract/fields';
 import {isBeyondCriticalLimit} from '@kushalam/domain/results/criticalLimits';
 import {judgeRow} from '@kushalam/domain/results/judge';
 import {MAX_VALUE_LENGTH} from '@kushalam/domain/results/row';
+import {joinDetails} from '@kushalam/domain/text';
 import {memo, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
@@ -9,7 +10,6 @@ import {useDevice} from '../../device/DeviceContext';
 import type {EditableRow} from '../../hooks/publishing/useRowEditor';
 import {colors, spacing, TOUCH_TARGET} from '../../theme';
 import {getFontFamily} from '../../theme/fonts';
-import {joinDetails} from '../../utils/resultText';
 import Checkbox from '../Checkbox';
 import ErrorMessage from '../ErrorMessage';
 import Icon from '../Icon';
@@ -59,7 +59,7 @@ function ChecklistRow({
               <Text variant="small" color="muted">
                 {range
                   ? `${range} ${unit}`
-                  : joinDetails(unit, t('publishing.rows.noRange'))}
+                  : joinDetails([unit, t('publishing.rows.noRange')])}
               </Text>
               <Icon name="edit" size={14} color="muted" />
             </Row>

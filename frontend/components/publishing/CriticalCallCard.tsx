@@ -1,11 +1,11 @@
 import type {LabCriticalResult} from '@kushalam/domain/contract/criticalResults';
 import {formatPhone} from '@kushalam/domain/phone';
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {colors, spacing} from '../../theme';
-import {joinDetails} from '../../utils/resultText';
 import Button from '../Button';
 import Callout from '../Callout';
 import LargeText from '../LargeText';
@@ -68,11 +68,11 @@ export default function CriticalCallCard({
         <CriticalValues values={criticalResult.values} />
         {calls.map(({callerName, calleeName, outcome, calledAt}, index) => (
           <Text key={index} variant="small">
-            {joinDetails(
+            {joinDetails([
               t('publishing.calls.entry', {callerName, calleeName}),
               t(`publishing.calls.${outcome}`),
               format.dateTime(calledAt),
-            )}
+            ])}
           </Text>
         ))}
         {acknowledgedAt ? (

@@ -1,12 +1,12 @@
 import type {StoredFile} from '@kushalam/domain/contract/files';
 import type {Reading} from '@kushalam/domain/results/reading';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useDevice} from '../../device/DeviceContext';
 import {spacing} from '../../theme';
-import {joinDetails} from '../../utils/resultText';
 import Button from '../Button';
 import Card from '../Card';
 import Icon from '../Icon';
@@ -33,10 +33,10 @@ export default function ChosenFile({
   const [isChanging, setIsChanging] = useState(false);
   const pageCount = reading?.pageCount ?? 0;
   const valueCount = reading?.rows.filter(({value}) => value).length ?? 0;
-  const summary = joinDetails(
+  const summary = joinDetails([
     pageCount > 0 && t('records.file.pageCount', {count: pageCount}),
     valueCount > 0 && t('records.file.valueCount', {count: valueCount}),
-  );
+  ]);
 
   return (
     <>

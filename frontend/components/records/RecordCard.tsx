@@ -4,13 +4,13 @@ import {
   type RecordType,
 } from '@kushalam/domain/contract/records';
 import {formatDate} from '@kushalam/domain/dateFormat';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement, ReactNode} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing, TOUCH_TARGET, type IconName} from '../../theme';
-import {joinDetails} from '../../utils/resultText';
 import Badge from '../Badge';
 import Card from '../Card';
 import Decoration from '../Decoration';
@@ -69,16 +69,16 @@ export default function RecordCard({
                 {getRecordTitle(record, language)}
               </Text>
               <Text variant="small" color="muted">
-                {joinDetails(memberName, formatDate(record.date, language))}
+                {joinDetails([memberName, formatDate(record.date, language)])}
               </Text>
             </View>
             <Text variant="small" color="muted">
-              {joinDetails(
+              {joinDetails([
                 t(`records.types.${type}`),
                 record.source === 'user'
                   ? t('records.addedByFamily')
                   : record.providerName,
-              )}
+              ])}
             </Text>
             {(isUnread ||
               isCorrected ||

@@ -1,15 +1,12 @@
 import type {ResultChange} from '@kushalam/domain/contract/records';
 import type {PrintedRow} from '@kushalam/domain/results/row';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing, type Tone} from '../../theme';
-import {
-  formatMeasurement,
-  getResultName,
-  joinDetails,
-} from '../../utils/resultText';
+import {formatMeasurement, getResultName} from '../../utils/resultText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -37,13 +34,13 @@ export default function ChangeList({
       return t('results.correction.absent');
     }
     const hasRangeChanged = counterpart && counterpart.range !== row.range;
-    return joinDetails(
+    return joinDetails([
       formatMeasurement(row),
       hasRangeChanged &&
         (row.range
           ? t('results.range', {range: row.range})
           : t('results.noRange')),
-    );
+    ]);
   }
 
   return (

@@ -3,17 +3,14 @@ import type {Result} from '@kushalam/domain/contract/results';
 import {formatDate} from '@kushalam/domain/dateFormat';
 import {isOutsideRange} from '@kushalam/domain/results/judge';
 import {getScaleFactor} from '@kushalam/domain/results/units';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing, type Tone} from '../../theme';
-import {
-  formatMeasurement,
-  getResultName,
-  joinDetails,
-} from '../../utils/resultText';
+import {formatMeasurement, getResultName} from '../../utils/resultText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -74,10 +71,10 @@ export default function ResultCard({
       </Row>
       <RangeBar result={result} />
       <Text variant="small" color="muted">
-        {joinDetails(
+        {joinDetails([
           range ? t('results.range', {range}) : t('results.noRange'),
           previousText,
-        )}
+        ])}
       </Text>
     </Card>
   );

@@ -4,12 +4,13 @@ import {
   getLatestChange,
   type TrendSeries,
 } from '@kushalam/domain/results/trend';
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {View} from 'react-native';
 import {useFormat} from '../../hooks/useFormat';
 import {spacing} from '../../theme';
-import {formatNumber, joinDetails} from '../../utils/resultText';
+import {formatNumber} from '../../utils/resultText';
 import Card from '../Card';
 import Row from '../Row';
 import Text from '../Text';
@@ -62,10 +63,10 @@ export default function TrendCard({
         <Text variant="small" color="muted">
           {change
             ? describeChange(change)
-            : joinDetails(
+            : joinDetails([
                 format.date(latest.collectedOn),
                 latest.range && t('results.range', {range: latest.range}),
-              )}
+              ])}
         </Text>
       </View>
       {chartedSeries.length === 0 && <RangeBar result={latest} />}

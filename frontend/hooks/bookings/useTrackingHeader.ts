@@ -1,6 +1,6 @@
 import type {Tracking} from '@kushalam/domain/contract/bookings';
+import {joinDetails} from '@kushalam/domain/text';
 import {useTranslation} from 'react-i18next';
-import {joinDetails} from '../../utils/bookings';
 import {useLanguage} from '../useLanguage';
 
 /** The header of a booking's or a job's detail screen. */

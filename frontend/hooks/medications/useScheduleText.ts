@@ -1,4 +1,5 @@
 import type {Schedule} from '@kushalam/domain/medications/schedule';
+import {joinDetails} from '@kushalam/domain/text';
 import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../useFormat';
@@ -19,13 +20,11 @@ export function useScheduleText(): (
     if (endDate && endDate < today) {
       return t('medications.list.ended', {date: format.date(endDate)});
     }
-    return [
+    return joinDetails([
       times.map(time => format.time(fromIndiaTime(today, time))).join(', '),
       startDate > today &&
         t('medications.list.from', {date: format.date(startDate)}),
       endDate && t('medications.list.until', {date: format.date(endDate)}),
-    ]
-      .filter(Boolean)
-      .join(' · ');
+    ]);
   };
 }

@@ -1,4 +1,5 @@
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
@@ -13,7 +14,7 @@ import {useBooking} from '../../hooks/bookings/useBookings';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import type {ScreenProps} from '../../navigation/routes';
-import {findWindow, joinDetails} from '../../utils/bookings';
+import {findWindow} from '../../utils/bookings';
 import {showToast} from '../../utils/toast';
 
 export default function RescheduleScreen({

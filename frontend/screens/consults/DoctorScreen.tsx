@@ -1,3 +1,4 @@
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
@@ -9,7 +10,6 @@ import Screen from '../../components/Screen';
 import {useProvider} from '../../hooks/consults/useProviders';
 import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
-import {joinDetails} from '../../utils/bookings';
 
 export default function DoctorScreen({
   route,

@@ -1,4 +1,5 @@
 import {getRecordTitle} from '@kushalam/domain/contract/records';
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import Button from '../../components/Button';
@@ -16,7 +17,6 @@ import {useIsOffline} from '../../hooks/useIsOffline';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
-import {joinDetails} from '../../utils/bookings';
 
 export default function DoctorsScreen({
   route,

@@ -1,3 +1,4 @@
+import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
@@ -9,7 +10,6 @@ import {useVisitDraft} from '../../hooks/bookings/useVisitDraft';
 import {useHomeCareServices} from '../../hooks/homeCare/useHomeCareServices';
 import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
-import {joinDetails} from '../../utils/bookings';
 
 export default function HomeCareScreen({
   route,

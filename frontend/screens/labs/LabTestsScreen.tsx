@@ -1,4 +1,5 @@
 import {searchLabTests} from '@kushalam/domain/bookings/labTests';
+import {joinDetails} from '@kushalam/domain/text';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import EmptyState from '../../components/EmptyState';
@@ -13,7 +14,6 @@ import {useTestSelection} from '../../hooks/labs/useTestSelection';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useMemberOrSelected} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
-import {joinDetails} from '../../utils/bookings';
 
 export default function LabTestsScreen({
   route,

@@ -1,5 +1,6 @@
 import {getRecordTitle} from '@kushalam/domain/contract/records';
 import {formatDate} from '@kushalam/domain/dateFormat';
+import {joinDetails} from '@kushalam/domain/text';
 import {useEffect, useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {ScrollView, StyleSheet, View} from 'react-native';
@@ -30,7 +31,6 @@ import type {ScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme';
 import {getProblem, hasErrorCode} from '../../utils/apiError';
 import {isShownAsFile} from '../../utils/isShownAsFile';
-import {joinDetails} from '../../utils/resultText';
 
 /** Shows a record's results or vital signs if it has any, and otherwise its file. */
 export default function RecordDetailScreen({
@@ -82,7 +82,7 @@ export default function RecordDetailScreen({
       subtitle={
         record.type === 'lab_report'
           ? t('records.detail.collected', {name, date})
-          : joinDetails(name, date)
+          : joinDetails([name, date])
       }
       actions={<PinButton record={record} variant="onDark" />}
       query={query}

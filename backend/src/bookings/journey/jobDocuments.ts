@@ -1,6 +1,7 @@
 import type {Gender} from '@kushalam/domain/contract/fields';
 import {formatDate} from '@kushalam/domain/dateFormat';
 import type {Language, LocalizedText} from '@kushalam/domain/language';
+import {joinDetails} from '@kushalam/domain/text';
 import {getAge, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import {storeGeneratedPdf} from '../../health/files/storeFile';
 import {
@@ -81,12 +82,10 @@ export async function storeProviderPdf(
   const pdf = await createPdf({
     issuer: providerName,
     title: translate(title),
-    subtitle: [
+    subtitle: joinDetails([
       parties.qualifications,
       registrationNo && `${DOCUMENT_TEXTS.registration.en} ${registrationNo}`,
-    ]
-      .filter(Boolean)
-      .join(' · '),
+    ]),
     blocks: [{type: 'fields', fields}, ...createBlocks(translate)],
     footer: `${isSigned ? 'Signed electronically' : 'Recorded'} by ${providerName} in Kushalam.`,
     createdAt: issuedAt,

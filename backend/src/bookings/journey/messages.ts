@@ -1,4 +1,5 @@
 import type {LocalizedText} from '@kushalam/domain/language';
+import {joinDetails} from '@kushalam/domain/text';
 import type {
   Message,
   NoticeText,
@@ -14,10 +15,9 @@ export function createBookingNotice(
   return {
     templateName: kind,
     render(language) {
-      const body = parts
-        .map(part => (typeof part === 'string' ? part : part?.[language]))
-        .filter(Boolean)
-        .join(' · ');
+      const body = joinDetails(
+        parts.map(part => (typeof part === 'string' ? part : part?.[language])),
+      );
       return {text: {title: title[language], body}, variables: {}};
     },
   };

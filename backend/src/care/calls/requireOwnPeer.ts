@@ -1,3 +1,4 @@
+import {isCancelled} from '@kushalam/domain/bookings/journeyState';
 import type {MediaState} from '@kushalam/domain/contract/calls';
 import {requireParticipant} from '../../bookings/chat/participants';
 import type {Transaction} from '../../platform/database';
@@ -29,7 +30,7 @@ export async function requireOwnPeer(
      FROM call_peers WHERE booking_id = $1 AND user_id = $2 AND expires_at > $3`,
     [bookingId, userId, transaction.now],
   );
-  if (!peer || status === 'cancelled' || status === 'refunded') {
+  if (!peer || isCancelled({status})) {
     throw new ProblemError('call_ended');
   }
   if (peer.id !== peerId) {

@@ -7,6 +7,7 @@ import type {Language} from '@kushalam/domain/language';
 import {getAnalyte} from '@kushalam/domain/results/analytes';
 import {isOutsideRange} from '@kushalam/domain/results/judge';
 import {sortByPriority} from '@kushalam/domain/results/resultOrder';
+import {joinDetails} from '@kushalam/domain/text';
 import {getAge, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import type {Patient} from '../../../people/access/requirePatientAccess';
 import {
@@ -115,7 +116,7 @@ function createContent(
   ];
   return {
     title: patient.name,
-    subtitle: subtitleParts.filter(Boolean).join(' · '),
+    subtitle: joinDetails(subtitleParts),
     blocks: [createTable(shownResults, language)],
     footer: notes.filter(Boolean).join(' '),
     createdAt: now,
