@@ -61,7 +61,7 @@ test('a daughter and a doctor see and hear each other, use every control and cha
   await getButton(page, 'Close chat').click();
   await getButton(page, 'End call').click();
   await getButton(page, 'Leave').click();
-  await expect(doctorPage.getByText('Waiting for Ramarao')).toBeVisible();
+  await expect(doctorPage.getByText('Asha has left the call')).toBeVisible();
   await expectMedia(doctorPage, []);
 });
 

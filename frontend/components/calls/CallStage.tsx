@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import type {CallState} from '../../device/calls';
@@ -24,6 +24,11 @@ export default function CallStage({
 }: CallStageProps): ReactElement {
   const {t} = useTranslation();
   const {VideoView} = useDevice();
+  // Outlives the peer, so that a hang-up does not look like a call that is yet to start.
+  const [lastPeerName, setLastPeerName] = useState<string | null>(null);
+  if (peers[0] && peers[0].name !== lastPeerName) {
+    setLastPeerName(peers[0].name);
+  }
   return (
     <View style={[styles.stage, isCompact && styles.compact]}>
       {peers.map(peer => (
@@ -38,11 +43,13 @@ export default function CallStage({
           <ScrollBody style={styles.waitingContent}>
             {!isCompact && <Avatar name={awaitedName} size={88} />}
             <Text variant="heading" color="white" align="center">
-              {t('calls.waitingTitle', {name: awaitedName})}
+              {lastPeerName
+                ? t('calls.leftTitle', {name: lastPeerName})
+                : t('calls.waitingTitle', {name: awaitedName})}
             </Text>
             {!isCompact && (
               <Text color="sage" align="center">
-                {t('calls.waitingMessage')}
+                {t(lastPeerName ? 'calls.leftMessage' : 'calls.waitingMessage')}
               </Text>
             )}
           </ScrollBody>

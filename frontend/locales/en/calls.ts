@@ -17,6 +17,8 @@ export const calls = {
   },
   waitingTitle: 'Waiting for {{name}}',
   waitingMessage: 'Stay on this screen. The call starts as soon as they join.',
+  leftTitle: '{{name}} has left the call',
+  leftMessage: 'If the consult is over, end the call. If not, wait here.',
   poorNetwork: 'The connection is weak, so the call is now audio only.',
   peerPoorNetwork: '{{name}} has a weak connection and is on audio only.',
   retryVideo: 'Try video',

@@ -19,6 +19,8 @@ export const calls: typeof english = {
   },
   waitingTitle: '{{name}} का इंतज़ार है',
   waitingMessage: 'इसी स्क्रीन पर रहें। उनके जुड़ते ही कॉल शुरू हो जाएगी।',
+  leftTitle: '{{name}} अब कॉल में नहीं हैं',
+  leftMessage: 'बात पूरी हो गई हो तो कॉल खत्म करें। नहीं तो यहीं इंतज़ार करें।',
   poorNetwork: 'नेटवर्क कमज़ोर है, इसलिए कॉल अब सिर्फ़ आवाज़ से चलेगी।',
   peerPoorNetwork: '{{name}} का नेटवर्क कमज़ोर है, इसलिए वे सिर्फ़ आवाज़ से जुड़े हैं।',
   retryVideo: 'वीडियो आज़माएँ',
