@@ -72,8 +72,9 @@ test("a daughter's home visit for her father ends in his vitals record", async (
   const assistantPage = assistantPhone.page;
   await getButton(assistantPage, 'Accept').click();
   await checkScreen(assistantPhone);
-  await openJob(assistantPage);
-  await getButton(assistantPage, 'Check in').click();
+  await getButton(assistantPage, /^Start trip/).click();
+  await getButton(assistantPage, 'Tell the family').click();
+  await getButton(assistantPage, /^Check in/).click();
   await expectHeading(page, 'The care assistant has arrived');
   await getButton(assistantPage, 'Record vitals').click();
   await saveReadings(assistantPage, {

@@ -39,7 +39,7 @@ export const HOME_CARE_PARTS: BookingParts = {
   ),
   jobActions: {
     ...COMMON_JOB_ACTIONS,
-    check_in: {icon: 'login', route: jobRoutes.checkIn},
+    check_in: {icon: 'login', route: jobRoutes.checkIn, opensJob: true},
     check_out: {icon: 'task-alt', screen: 'VisitNote'},
   },
   HomeSection: CriticalCallList,

@@ -24,12 +24,18 @@ interface FormHandler {
   Form: ComponentType<{job: Job; onDone: () => void}>;
 }
 
+interface RouteHandler {
+  route: OneTapRoute;
+  /** The work goes on in the job's screen, which opens after the step. */
+  opensJob?: boolean;
+}
+
 /** Opens `Form` in a sheet, opens `screen`, or calls `route` at once. */
 export type JobActionHandler = {
   icon: IconName;
   /** Stays in the status card when another action is the next one. */
   isProminent?: boolean;
-} & (FormHandler | {screen: JobScreenName} | {route: OneTapRoute});
+} & (FormHandler | {screen: JobScreenName} | RouteHandler);
 
 interface StepTarget {
   bookingId: string;
@@ -53,7 +59,7 @@ export function useJobActions(): JobActions {
   const refreshAll = useRefreshAll();
   const [openStep, setOpenStep] = useState<FormStep | null>(null);
   const request = useMutation({
-    mutationFn: ({route, bookingId}: StepTarget & {route: OneTapRoute}) =>
+    mutationFn: ({route, bookingId}: StepTarget & RouteHandler) =>
       client.request(route, {params: {id: bookingId}}),
     onError: useFailureToast(),
     onSettled: () => refreshAll(),
@@ -69,7 +75,13 @@ export function useJobActions(): JobActions {
           {pop: true},
         );
       } else if ('route' in step) {
-        request.mutate(step);
+        request.mutate(step, {
+          onSuccess() {
+            if (step.opensJob && navigation.isFocused()) {
+              navigation.navigate('JobDetail', {bookingId: step.bookingId});
+            }
+          },
+        });
       } else {
         setOpenStep(step);
       }
