@@ -26,6 +26,16 @@ export function findAcceptedQuote({order}: TypeDetails): Quote | undefined {
   return order?.quotes.find(({state}) => state === 'accepted');
 }
 
+export function listPrescriptionItems({items}: Quote): QuoteItem[] {
+  return items.filter(
+    item => item.needsPrescription && item.pricePaise !== null,
+  );
+}
+
+export function joinItemNames(items: QuoteItem[]): string {
+  return items.map(({name}) => name).join(', ');
+}
+
 export function listMissingItems({items}: Quote): QuoteItem[] {
   return items.filter(({pricePaise}) => pricePaise === null);
 }

@@ -58,10 +58,9 @@ export default function Worklist({
   function renderRow(row: WorklistRow, index: number): ReactElement {
     const previousRow = rows[index - 1];
     const startsSection = row.section !== previousRow?.section;
-    const isVisit = row.section === 'visitsToday';
+    const isVisit = row.section === 'visitsToday' && row.item.startsAt !== null;
     const startsWindow =
       isVisit &&
-      row.item.startsAt !== null &&
       (startsSection || row.item.startsAt !== previousRow.item.startsAt);
     return (
       <>

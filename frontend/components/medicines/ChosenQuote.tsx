@@ -4,8 +4,10 @@ import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {
   findAcceptedQuote,
+  joinItemNames,
   lacksPrescription,
   listMissingItems,
+  listPrescriptionItems,
 } from '../../utils/medicineOrders';
 import Button from '../Button';
 import Card from '../Card';
@@ -13,10 +15,6 @@ import ErrorText from '../ErrorText';
 import Text from '../Text';
 import PriceHeading from '../bookings/PriceHeading';
 import PrescriptionSheet from './PrescriptionSheet';
-
-function joinNames(items: {name: string}[]): string {
-  return items.map(({name}) => name).join(', ');
-}
 
 /** Above the payment form: who is paid, what they lack, and the prescription that they need. */
 export default function ChosenQuote({
@@ -32,23 +30,22 @@ export default function ChosenQuote({
     return null;
   }
   const missingItems = listMissingItems(quote);
-  const prescriptionItems = quote.items.filter(
-    item => item.needsPrescription && item.pricePaise !== null,
-  );
 
   return (
     <Card isInner tone="white">
       <PriceHeading title={quote.pharmacyName} pricePaise={quote.totalPaise} />
       {missingItems.length > 0 && (
         <Text variant="smallStrong" color="amber">
-          {t('medicines.quote.notIncluded', {names: joinNames(missingItems)})}
+          {t('medicines.quote.notIncluded', {
+            names: joinItemNames(missingItems),
+          })}
         </Text>
       )}
       {lacksPrescription(booking) ? (
         <>
           <Text>
             {t('medicines.prescription.required', {
-              names: joinNames(prescriptionItems),
+              names: joinItemNames(listPrescriptionItems(quote)),
             })}
           </Text>
           <ErrorText error={attachment.error} />

@@ -8,6 +8,7 @@ import {COMMON_JOB_ACTIONS} from '../jobs/commonJobActions';
 import ChosenQuote from './ChosenQuote';
 import LapsedOrder from './LapsedOrder';
 import OrderDetailsCard from './OrderDetailsCard';
+import PrescriptionCheck from './PrescriptionCheck';
 import QuoteList from './QuoteList';
 import QuoteRequestList from './QuoteRequestList';
 
@@ -26,6 +27,7 @@ export const MEDICINE_PARTS: BookingParts = {
   isPaymentBlocked: lacksPrescription,
   BookingSection: QuoteList,
   DetailsCard: OrderDetailsCard,
+  JobSection: PrescriptionCheck,
   jobActions: {
     ...COMMON_JOB_ACTIONS,
     pack_order: {icon: 'inventory-2', route: jobRoutes.packOrder},

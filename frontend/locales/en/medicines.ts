@@ -31,6 +31,8 @@ export const medicines = {
     showHint:
       'They see all of it, the name too. Or keep it private and type the medicines.',
     required: 'A prescription is needed for {{names}}. Attach one, then pay.',
+    check:
+      'Before you pack, check that the prescription below covers {{names}}.',
     attach: 'Attach a prescription',
   },
   quote: {
