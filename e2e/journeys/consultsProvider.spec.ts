@@ -49,7 +49,6 @@ test("a doctor's day runs from her availability to a prescription in Records", a
     await getRadio(page, '15 minutes').click();
     await getButton(page, 'Add hours on Monday').click();
     await doctorPhone.pickDate(getButton(page, /^Monday from/), '14:00');
-    await getButton(page, 'Save').click();
     await expect(
       getText(page, 'The end must be after the start.'),
     ).toBeVisible();

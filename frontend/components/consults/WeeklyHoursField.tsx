@@ -49,13 +49,17 @@ export default function WeeklyHoursField({
       periods.map(period => ({...period, weekday})),
       {shouldFocus: false},
     );
+    revalidateHours();
+  }
+
+  function removeHours(index: number): void {
+    remove(index);
+    revalidateHours();
   }
 
   /** One time can cause, or resolve, an error at another. */
   function revalidateHours(): void {
-    if (form.formState.isSubmitted) {
-      void form.trigger();
-    }
+    void form.trigger();
   }
 
   return (
@@ -94,7 +98,7 @@ export default function WeeklyHoursField({
                 index={fields.indexOf(period)}
                 weekdayName={weekdayName}
                 onChange={revalidateHours}
-                onRemove={() => remove(fields.indexOf(period))}
+                onRemove={() => removeHours(fields.indexOf(period))}
               />
             ))}
           </View>

@@ -25,7 +25,8 @@ export default function DateTimePicker(
           min={props.minimumDate}
           max={props.maximumDate}
           step={props.minuteInterval && props.minuteInterval * 60}
-          value={value}
+          // Steps count from the `value` attribute, which a controlled input keeps changing.
+          defaultValue={props.initialValue}
           onChange={event => setValue(event.target.value)}
         />
         <button className="primary">{props.confirmLabel}</button>
