@@ -2,10 +2,12 @@ import {
   consultantKindSchema,
   SPECIALTIES,
 } from '@kushalam/domain/contract/providers';
+import {languageSchema, type Language} from '@kushalam/domain/language';
 import {formatRupees} from '@kushalam/domain/money';
 import {PROVIDER_ROLES} from '@kushalam/domain/roles';
 import {normalizeDigits} from '@kushalam/domain/text';
 import {InvalidArgumentError, Option, type Command} from 'commander';
+import {z} from 'zod';
 import {purgeProvider} from '../account/purgeProvider';
 import type {BookingHooks} from '../bookings/journey/hooks';
 import {releaseProviderJobs} from '../bookings/journey/releaseProviderJobs';
@@ -45,6 +47,16 @@ export async function requireProvider(
 
 function splitList(text: string): string[] {
   return text.split(/[\s,;]+/).filter(Boolean);
+}
+
+function parseLanguages(input: string): Language[] {
+  const {data} = z.array(languageSchema).min(1).safeParse(splitList(input));
+  if (!data) {
+    throw new InvalidArgumentError(
+      'Expected some of en, hi and te, such as "te,en".',
+    );
+  }
+  return data;
 }
 
 function parsePinPrefix(pattern: string): string {
@@ -127,7 +139,7 @@ export function addProviderCommands(
     .option(
       '--languages <list>',
       'of en, hi and te; the first is for their SMS (default: en)',
-      splitList,
+      parseLanguages,
     )
     .action(async (options: unknown) => {
       const newProvider = parseFields(newProviderSchema, options);
