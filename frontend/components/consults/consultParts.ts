@@ -1,5 +1,6 @@
 import type {BookingParts} from '../bookings/bookingParts';
 import {COMMON_JOB_ACTIONS} from '../jobs/commonJobActions';
+import CallOpeningNotice from './CallOpeningNotice';
 import ConsultantCard from './ConsultantCard';
 import ConsultantHome from './ConsultantHome';
 import ConsultDetailsCard from './ConsultDetailsCard';
@@ -26,6 +27,7 @@ export const CONSULT_PARTS: BookingParts = {
   BookingSection: ConsultOutcome,
   ProviderCard: ConsultantCard,
   DetailsCard: ConsultDetailsCard,
+  JobSection: CallOpeningNotice,
   jobActions: {
     ...COMMON_JOB_ACTIONS,
     join_call: {icon: 'videocam', screen: 'CallRoom', isProminent: true},

@@ -3,7 +3,7 @@ import {CHECKOUT_TEXTS, NOTHING_TO_DO} from './checkoutTexts';
 import {CONFIRMATION_DUE, VISIT_TEXTS} from './visitTexts';
 
 const JOIN_DUE = {
-  en: 'Last time to join',
+  en: 'Call must start',
   hi: 'जुड़ने का आखिरी समय',
   te: 'చేరడానికి గడువు',
 };
