@@ -112,6 +112,8 @@ test('a daughter sees her father approve on his own phone, without a refresh', a
     .getByRole('button', {name: 'Approve', exact: true})
     .click();
   await expectHeading(daughterPhone, 'Consent given');
+  await expect(fatherPhone.page.getByRole('tab', {name: 'Home'})).toBeVisible();
+  await fatherPhone.saveScreenshot('consent-approved');
 });
 
 test('a father with a basic phone consents by reading out the code', async ({
@@ -227,7 +229,9 @@ test('a father approves for his wife, who shares his number, without sharing his
   await phone.page.getByRole('button', {name: 'Review request'}).click();
   await phone.page.getByRole('button', {name: 'Approve', exact: true}).click();
   await phone.page.getByRole('button', {name: 'They share my number'}).click();
-  await expectHeading(phone, 'Asha manages care for Lakshmi');
+  await expect(
+    phone.page.getByRole('status').getByText('Asha manages care for Lakshmi'),
+  ).toBeVisible();
 
   const {items} = await daughter.call(familyRoutes.listMembers);
   expect(items[1]).toMatchObject({

@@ -20,19 +20,23 @@ import PermissionList from './PermissionList';
 
 interface ConsentCardProps {
   consent: Consent;
+  onApproved: () => void;
   onRevoked: () => void;
 }
 
 /** A request to approve or decline, or a consent to withdraw. */
 export default function ConsentCard({
   consent,
+  onApproved,
   onRevoked,
 }: ConsentCardProps): ReactElement {
   const {t} = useTranslation();
   const [openSheet, setOpenSheet] = useState<'identity' | 'refusal'>();
   const closeSheet = (): void => setOpenSheet(undefined);
   const isPending = consent.state === 'pending';
-  const approve = useApiMutation(familyRoutes.approveConsent);
+  const approve = useApiMutation(familyRoutes.approveConsent, {
+    onSuccess: onApproved,
+  });
   const revoke = useApiMutation(familyRoutes.revokeConsent, {
     onSuccess: isPending ? closeSheet : onRevoked,
   });

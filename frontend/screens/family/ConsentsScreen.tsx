@@ -8,8 +8,10 @@ import ListGroup from '../../components/ListGroup';
 import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
-import {useConsents} from '../../hooks/useConsents';
+import {useConsents, usePendingConsents} from '../../hooks/useConsents';
 import type {ScreenProps} from '../../navigation/routes';
+import {describeConsent} from '../../utils/consentStatus';
+import {showToast} from '../../utils/toast';
 
 export default function ConsentsScreen({
   navigation,
@@ -17,6 +19,19 @@ export default function ConsentsScreen({
   const {t} = useTranslation();
   const consents = useConsents();
   const [revokedConsent, setRevokedConsent] = useState<Consent>();
+  const pendingConsents = usePendingConsents();
+
+  function confirmApproval(consent: Consent): void {
+    showToast({
+      title: t('family.status.granted'),
+      message: describeConsent({...consent, state: 'granted'}, t),
+    });
+    // Withdraw replaces Approve, so staying would let a second tap undo the first.
+    const isLastRequest = pendingConsents.every(({id}) => id === consent.id);
+    if (isLastRequest && navigation.isFocused()) {
+      navigation.goBack();
+    }
+  }
 
   return (
     <Screen title={t('family.consents.title')} query={consents}>
@@ -38,6 +53,7 @@ export default function ConsentsScreen({
               <ConsentCard
                 key={consent.id}
                 consent={consent}
+                onApproved={() => confirmApproval(consent)}
                 onRevoked={() => setRevokedConsent(consent)}
               />
             ))}
