@@ -120,6 +120,8 @@ test('a daughter books a free new visit after the lab found nobody home', async 
   await expect(getTimeline(page)).toContainText(
     /Nobody was home.*New visit booked/,
   );
+  await getButton(labPage, 'See your jobs').click();
+  await expect(labPage.getByTestId('offer')).toBeVisible();
 });
 
 test('a daughter whose connection drops during a status change catches up', async ({

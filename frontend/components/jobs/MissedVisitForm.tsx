@@ -23,6 +23,13 @@ export default function MissedVisitForm({
   return (
     <>
       <Text>{t('jobs.missedVisit')}</Text>
+      {job.patientPhone !== null && job.patientPhone !== job.callbackPhone && (
+        <ContactCard
+          name={job.patientName}
+          caption={formatPhone(job.patientPhone)}
+          phone={job.patientPhone}
+        />
+      )}
       <ContactCard
         name={t('jobs.detail.family')}
         caption={formatPhone(job.callbackPhone)}

@@ -72,6 +72,9 @@ export const jobs = {
   detail: {
     born: 'born {{date}}',
     family: 'Family contact',
+    goneTitle: 'This job is no longer yours',
+    goneMessage: 'If the family chose a new time, it is under New offers.',
+    openWorklist: 'See your jobs',
     otherActions: 'Other actions',
   },
   reason: 'Reason',

@@ -70,6 +70,9 @@ export const jobs: typeof english = {
   detail: {
     born: 'जन्म {{date}}',
     family: 'परिवार का नंबर',
+    goneTitle: 'यह काम अब आपके पास नहीं है',
+    goneMessage: 'अगर परिवार ने नया समय चुना है, तो यह “नए काम” में मिलेगा।',
+    openWorklist: 'अपने काम देखें',
     otherActions: 'दूसरे काम',
   },
   reason: 'कारण',

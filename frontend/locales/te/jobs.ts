@@ -70,6 +70,9 @@ export const jobs: typeof english = {
   detail: {
     born: 'పుట్టిన తేదీ {{date}}',
     family: 'కుటుంబ నంబర్',
+    goneTitle: 'ఈ పని ఇప్పుడు మీ దగ్గర లేదు',
+    goneMessage: 'కుటుంబం కొత్త సమయం ఎంచుకుంటే, ఇది “కొత్త పనులు” కింద కనిపిస్తుంది.',
+    openWorklist: 'మీ పనులు చూడండి',
     otherActions: 'ఇతర చర్యలు',
   },
   reason: 'కారణం',

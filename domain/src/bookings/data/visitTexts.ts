@@ -3,7 +3,7 @@ import type {JourneyTexts} from '../journey';
 import {CHECKOUT_TEXTS} from './checkoutTexts';
 
 export const CHOICE_DUE: LocalizedText = {
-  en: 'Your choice is due',
+  en: 'Decision due',
   hi: 'चुनने का आखिरी समय',
   te: 'ఎంచుకోవడానికి గడువు',
 };
