@@ -192,3 +192,23 @@ test("the Symbol font's micro sign is not read as milli", () => {
   ]);
   expect(boxes.map(box => box.text).join('')).toBe('µg/dL');
 });
+
+test("a footer's small figures do not hide a table of qualitative results", async () => {
+  const canvas = drawPrintout(`
+  Test          Result        Normal Range
+  Albumin       Trace         Nil
+  Ketones       Absent        Absent`);
+  ['40393137', '1800', '2'].forEach((figure, index) =>
+    canvas.drawText(figure, MARGIN + index * 150, 750, {size: 5}),
+  );
+  const {rows} = await readPdf(await canvas.toBuffer());
+  expect(rows.map(row => row.value)).toEqual(['Trace', 'Absent']);
+});
+
+test.each(['A2', 'No Agglutination'])('"%s" is a value', async value => {
+  const rows = await readPrintoutRows(`
+  Test          Result              Unit      Normal Range
+  Urea          28                  mg/dL     13 - 43
+  Albuminuria   ${value}`);
+  expect(rows).toEqual([UREA_ROW, ['Albuminuria', value, '', '']]);
+});

@@ -12,7 +12,7 @@ const MODIFIER = createAlternation(`
 const FINDING = createAlternation(String.raw`
   negative positive neg pos [-+]ve reactive nonreactive detected equivocal indeterminate
   nil none absent present traces? seen found normal abnormal adequate inadequate reduced
-  few occasional rare scanty moderate many plenty numerous sterile growth immune
+  few occasional rare scanty moderate many plenty numerous sterile growth immune agglutination
   yellow(?:ish)? straw amber red(?:dish)? brown(?:ish)? green(?:ish)? whit(?:e|ish) gr[ae]y(?:ish)? colou?rless colou?red
   clear hazy turbid cloudy acidic alkaline neutral solid formed soft loose watery
   normocytic normochromic microcytic macrocytic hypochromic aromatic viscous opalescent opaque milky
@@ -23,7 +23,7 @@ const FINDING_PHRASE = String.raw`(?:${MODIFIER}\s?[-\s]\s?)?${FINDING}`;
 const BLOOD_GROUP = String.raw`["']?(?:AB|[ABO])["']?(?:\s?(?:rh\s?)?(?:positive|negative|[-+](?:ve)?))?`;
 
 /** A result in words or grades: Negative, Pale yellow, Present (++), 2+, G1, B Positive. */
-export const QUALITATIVE_VALUE = String.raw`(?:${FINDING_PHRASE}(?:(?:\sto\s|\s?[,/-]\s?|\s)${FINDING_PHRASE}){0,2}(?:\s?\(\s?${GRADE}\s?\)|\s?${GRADE})?|${GRADE}|G[1-5][ab]?|${BLOOD_GROUP})`;
+export const QUALITATIVE_VALUE = String.raw`(?:${FINDING_PHRASE}(?:(?:\sto\s|\s?[,/-]\s?|\s)${FINDING_PHRASE}){0,2}(?:\s?\(\s?${GRADE}\s?\)|\s?${GRADE})?|${GRADE}|G[1-5][ab]?|A[1-3]|${BLOOD_GROUP})`;
 
 const FLAG_WORD = createAlternation(String.raw`
   h l hh ll hi lo n c[hl]? (?:very\s|critical(?:ly)?\s|borderline\s)?(?:high|low) borderline critical panic

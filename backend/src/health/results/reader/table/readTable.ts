@@ -21,19 +21,20 @@ import {
   type TableLine,
   type TableSection,
 } from './table';
-import type {Token} from './tokens';
+import {isValueToken, type Token} from './tokens';
 
-// Relative to the median font size of the table's numbers.
+// Relative to the median font size of the table's values.
 const MAX_TEXT_SIZE_RATIO = 1.5;
 
 /** Removes text too large to be a cell: watermarks, stamps and titles. */
 function removeLargeText(table: Table): Table {
-  const numbers = table.sections
-    .flatMap(section => section.lines.flat())
-    .filter(token => token.kind === 'number');
+  // One per line, so that the figures in a footer's small print count once.
+  const values = table.sections
+    .flatMap(section => section.lines)
+    .flatMap(line => line.find(isValueToken) ?? []);
   const maxFontSize =
     MAX_TEXT_SIZE_RATIO *
-    (getMedian(numbers.map(token => token.fontSize)) ?? Infinity);
+    (getMedian(values.map(token => token.fontSize)) ?? Infinity);
   return {
     ...table,
     sections: filterTokens(
