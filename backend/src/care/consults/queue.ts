@@ -24,10 +24,10 @@ const MAX_NOTIFIED_PROVIDER_COUNT = 10;
 /** A provider whose app has not read the queue for this long is offline. */
 const PRESENCE_TIMEOUT_MINUTES = 10;
 
-/** $1 is the kind. */
+/** $1 is the kind. A subquery, because the planner answers the join by scanning every provider. */
 const FROM_ON_DEMAND_PROVIDERS = `
-  FROM consultants JOIN providers ON providers.user_id = consultants.provider_id
-  WHERE on_demand AND verification = 'verified' AND kind = $1`;
+  FROM consultants WHERE on_demand
+    AND (SELECT verification = 'verified' AND kind = $1 FROM providers WHERE user_id = consultants.provider_id)`;
 
 /** $1 is the time now. It needs no join, because losing verification clears `online_until`. */
 export function buildOnlineCountQuery(kindColumn: string): string {
