@@ -4,6 +4,7 @@ import {useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import type {NoteForm} from '../../hooks/consults/useNoteForm';
 import {useLanguage} from '../../hooks/useLanguage';
 import ChoiceField from '../ChoiceField';
@@ -11,6 +12,9 @@ import ConfirmDialog from '../ConfirmDialog';
 import RemovableCard from '../RemovableCard';
 import Row from '../Row';
 import TextField from '../TextField';
+
+/** Two fields fit side by side at 320 px and the default text size. */
+const MIN_FIELD_WIDTH = 110;
 
 interface MedicineFieldsProps extends Pick<NoteForm, 'control'> {
   index: number;
@@ -25,6 +29,8 @@ export default function MedicineFields({
   const {t} = useTranslation();
   const language = useLanguage();
   const [isRemovalOpen, setIsRemovalOpen] = useState(false);
+  const {useFontScale} = useDevice();
+  const flexBasis = MIN_FIELD_WIDTH * useFontScale();
   const path = `medicines.${index}` as const;
   const genericName = useWatch({control, name: `${path}.genericName`});
   const title = t('consults.medicine.title', {number: index + 1});
@@ -41,9 +47,9 @@ export default function MedicineFields({
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <Row align="flex-start">
+      <Row wrap align="flex-start">
         {(['strength', 'dose'] as const).map(name => (
-          <View key={name} style={styles.half}>
+          <View key={name} style={[styles.half, {flexBasis}]}>
             <TextField
               control={control}
               name={`${path}.${name}`}
@@ -89,5 +95,5 @@ export default function MedicineFields({
 }
 
 const styles = StyleSheet.create({
-  half: {flex: 1},
+  half: {flexGrow: 1, flexShrink: 1},
 });

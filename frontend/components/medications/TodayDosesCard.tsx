@@ -5,6 +5,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
+import {useDevice} from '../../device/DeviceContext';
 import {useDoses} from '../../hooks/medications/useDoses';
 import {useNextDoses} from '../../hooks/medications/useNextDoses';
 import {useFormat} from '../../hooks/useFormat';
@@ -16,6 +17,9 @@ import Card from '../Card';
 import Text from '../Text';
 import Touchable from '../Touchable';
 
+/** With less room at the default text size, the button moves below the dose. */
+const MIN_DOSE_WIDTH = 120;
+
 /** Home's count of today's doses, with the next one to take. */
 export default function TodayDosesCard({
   member,
@@ -25,6 +29,8 @@ export default function TodayDosesCard({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const {useFontScale} = useDevice();
+  const flexBasis = MIN_DOSE_WIDTH * useFontScale();
   const now = useNow();
   const today = toIndiaDate(now);
   const todaysDoses = useDoses(member.id, today).data ?? [];
@@ -60,7 +66,7 @@ export default function TodayDosesCard({
       </Touchable>
       <Card isInner tone="mint" style={styles.row}>
         {dose ? (
-          <View style={styles.dose}>
+          <View style={[styles.dose, {flexBasis}]}>
             <Text variant="bodyStrong">{dose.name}</Text>
             <Text variant="small" color="muted">
               {format.time(dose.scheduledAt)}
@@ -102,7 +108,7 @@ const styles = StyleSheet.create({
   action: {flexGrow: 1},
   dose: {
     flexGrow: 1000,
-    flexBasis: 120,
+    flexShrink: 1,
     minHeight: TOUCH_TARGET,
     justifyContent: 'center',
   },
