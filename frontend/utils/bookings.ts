@@ -44,5 +44,3 @@ export function findWindow(
     .flatMap(day => day.windows)
     .find(window => window.startsAt === startsAt);
 }
-
-export {joinDetails} from '@kushalam/domain/text';

@@ -1,4 +1,5 @@
 import type {JobSummary} from '@kushalam/domain/contract/jobs';
+import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -9,7 +10,6 @@ import {spacing, TOUCH_TARGET} from '../../theme';
 import {
   isAwaitingSlot,
   isBeforeVisit,
-  joinDetails,
   needsAttention,
 } from '../../utils/bookings';
 import FirstPromise from '../bookings/FirstPromise';
