@@ -88,7 +88,7 @@ test("a doctor's day runs from her availability to a prescription in Records", a
 
   await test.step('she signs a prescription whose draft survived a restart', async () => {
     const {page} = doctorPhone;
-    await getButton(page, 'Write note').click();
+    await getButton(page, 'Write prescription').click();
     await getField(page, 'Diagnosis').fill('Type 2 diabetes');
     await getButton(page, 'Add a medicine').click();
     await getField(page, 'Generic name').fill('Metformin');
@@ -100,7 +100,7 @@ test("a doctor's day runs from her availability to a prescription in Records", a
     await expect(getText(page, 'Confirm this before you sign.')).toBeVisible();
     await checkScreen(doctorPhone);
     await doctorPhone.restart();
-    await getButton(page, 'Write note: Ramarao').click();
+    await getButton(page, 'Write prescription: Ramarao').click();
     await page.getByRole('checkbox', {name: /^I confirm/}).click();
     await getButton(page, 'Review and sign').click();
     await expect(page.getByRole('dialog')).toContainText(
@@ -167,7 +167,7 @@ test("a nutritionist's diet plan completes a consult, which the family rates", a
 
   const phone = await openPhone({person: nutritionist});
   const {page} = phone;
-  await getButton(page, 'Write note: Ramarao').click();
+  await getButton(page, 'Write diet plan: Ramarao').click();
   await getField(page, 'Meals and advice').fill('Breakfast: two pesarattu');
   await expect(getButton(page, 'Add a medicine')).toBeHidden();
   await checkScreen(phone);

@@ -44,7 +44,7 @@ test('a lab sees an offer leave when another lab accepts it', async ({
   const {page} = await openPhone({person: lab});
   await expect(page.getByTestId('offer')).toBeVisible();
   await acceptOffer(otherLab, id);
-  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  await expect(page.getByText('No jobs right now')).toBeVisible();
 });
 
 test('a lab declines an offer, and the family is offered a refund', async ({
@@ -56,7 +56,7 @@ test('a lab declines an offer, and the family is offered a refund', async ({
   const {page} = await openPhone({person: lab});
   await getButton(page, 'Decline').click();
   await getButton(page.getByRole('dialog'), 'Decline').click();
-  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  await expect(page.getByText('No jobs right now')).toBeVisible();
   expect((await getBooking(daughter, id)).actions).toContain('refund');
 });
 
@@ -71,7 +71,7 @@ test('a lab gives up a job, and it leaves the worklist', async ({
   await getButton(page, 'Give up this job').click();
   await page.getByLabel('Reason').fill('Our collector is ill');
   await getButton(page.getByRole('dialog'), 'Give up this job').click();
-  await expect(page.getByText('Nothing is waiting')).toBeVisible();
+  await expect(page.getByText('No jobs right now')).toBeVisible();
 });
 
 test('a collector who loses the connection keeps the form and sends it once', async ({

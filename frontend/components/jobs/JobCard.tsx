@@ -5,6 +5,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
+import {useActionLabel} from '../../hooks/jobs/useActionLabel';
 import type {JobActions} from '../../hooks/jobs/useJobActions';
 import {spacing, TOUCH_TARGET} from '../../theme';
 import {
@@ -33,6 +34,7 @@ export default function JobCard({
 }: JobCardProps): ReactElement {
   const {t} = useTranslation();
   const format = useBookingFormat();
+  const getActionLabel = useActionLabel();
   const navigation = useNavigation();
   const {nextStep} = job;
   const [step] = listJobSteps(job, [job.nextAction]);
@@ -69,8 +71,8 @@ export default function JobCard({
       {step && (
         <Button
           variant={isOverdue ? 'primary' : 'sage'}
-          label={t(`jobs.actions.${step.action}`)}
-          aria-label={`${t(`jobs.actions.${step.action}`)}: ${job.patientName}`}
+          label={getActionLabel(step.action)}
+          aria-label={`${getActionLabel(step.action)}: ${job.patientName}`}
           isLoading={jobActions.pendingJobId === job.id}
           onPress={() => jobActions.startStep(step)}
           style={styles.action}

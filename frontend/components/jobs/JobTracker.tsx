@@ -3,6 +3,7 @@ import {formatPhone} from '@kushalam/domain/phone';
 import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {useActionLabel} from '../../hooks/jobs/useActionLabel';
 import {useJobActions} from '../../hooks/jobs/useJobActions';
 import {useFormat} from '../../hooks/useFormat';
 import {isBeforeVisit} from '../../utils/bookings';
@@ -22,6 +23,7 @@ import {listJobSteps} from './listJobSteps';
 export default function JobTracker({job}: {job: Job}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
+  const getActionLabel = useActionLabel();
   const {startStep, pendingJobId, openStep, closeStep} = useJobActions();
   const steps = listJobSteps(job, job.actions);
   const mainSteps = steps.filter(
@@ -53,7 +55,7 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
                 : 'white'
             }
             icon={step.icon}
-            label={t(`jobs.actions.${step.action}`)}
+            label={getActionLabel(step.action)}
             isLoading={pendingJobId === job.id}
             onPress={() => startStep(step)}
           />
@@ -86,7 +88,7 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
               <ListRow
                 key={step.action}
                 icon={step.icon}
-                title={t(`jobs.actions.${step.action}`)}
+                title={getActionLabel(step.action)}
                 onPress={() => startStep(step)}
               />
             ))}

@@ -34,7 +34,7 @@ export const jobs = {
     finished: 'Finished',
   },
   overdueCount: '{{overdueCount}} overdue',
-  emptyTitle: 'Nothing is waiting',
+  emptyTitle: 'No jobs right now',
   noMatchTitle: 'No job matches',
   noMatchMessage:
     'Try part of the patient’s name, the sample number or the booking number.',
@@ -50,7 +50,7 @@ export const jobs = {
   actions: {
     start_trip: 'Start trip',
     join_call: 'Join call',
-    write_note: 'Write note',
+    write_note: 'Write prescription',
     check_in: 'Check in',
     record_vitals: 'Record vitals',
     check_out: 'Check out',
@@ -69,6 +69,7 @@ export const jobs = {
     correct_report: 'Correct report',
     withdraw_report: 'Withdraw report',
   },
+  writeDietPlan: 'Write diet plan',
   detail: {
     born: 'born {{date}}',
     family: 'Family contact',

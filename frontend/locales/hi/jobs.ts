@@ -67,6 +67,7 @@ export const jobs: typeof english = {
     correct_report: 'रिपोर्ट सुधारें',
     withdraw_report: 'रिपोर्ट वापस लें',
   },
+  writeDietPlan: 'डाइट प्लान लिखें',
   detail: {
     born: 'जन्म {{date}}',
     family: 'परिवार का नंबर',

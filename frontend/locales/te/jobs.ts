@@ -67,6 +67,7 @@ export const jobs: typeof english = {
     correct_report: 'రిపోర్ట్ సరిచేయండి',
     withdraw_report: 'రిపోర్ట్ వెనక్కి తీసుకోండి',
   },
+  writeDietPlan: 'డైట్ ప్లాన్ రాయండి',
   detail: {
     born: 'పుట్టిన తేదీ {{date}}',
     family: 'కుటుంబ నంబర్',
