@@ -16,8 +16,9 @@ test('a critical result stays on Home until the family acknowledges it', async (
   const {daughter, lab, bookingId} = await createCollectedJob(server, [
     'electrolytes',
   ]);
-  const phone = await openPhone({person: daughter});
+  const phone = await openPhone({person: daughter, width: 320});
   const labPhone = await openPhone({person: lab});
+  await getButton(phone.page, /^Packages/).scrollIntoViewIfNeeded();
 
   await uploadReport(
     labPhone,
@@ -33,6 +34,7 @@ test('a critical result stays on Home until the family acknowledges it', async (
 
   const card = phone.page.getByTestId('critical-result');
   await expect(card).toContainText(/Potassium.*6\.8/);
+  await expect(card.getByRole('heading')).toBeInViewport();
   await phone.expectAccessible();
   await phone.restart();
   await getButton(card, 'Call the lab').click();

@@ -1,5 +1,5 @@
-import {useRef, type ReactElement} from 'react';
-import {StyleSheet, useWindowDimensions, type ScrollView} from 'react-native';
+import type {ReactElement} from 'react';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import EasySections from '../../components/home/EasySections';
 import FamilySections from '../../components/home/FamilySections';
 import HomeHeader from '../../components/home/HomeHeader';
@@ -8,10 +8,11 @@ import CriticalResultCards from '../../components/results/CriticalResultCards';
 import ScreenFrame from '../../components/ScreenFrame';
 import ScrollBody from '../../components/ScrollBody';
 import {useDevice} from '../../device/DeviceContext';
+import {useOpenCriticalResults} from '../../hooks/results/useResultQueries';
 import {useEasyHome} from '../../hooks/useEasyHome';
-import {useLiveEvent} from '../../hooks/useLiveEvent';
 import {useMembers, useSelectedMember} from '../../hooks/useMembers';
 import {useRefreshAll} from '../../hooks/useRefreshAll';
+import {useScrollReset} from '../../hooks/useScrollReset';
 import {spacing} from '../../theme';
 
 /** In a shorter window, at the default text size, the switcher scrolls to leave room for content. */
@@ -26,9 +27,9 @@ export default function HomeScreen(): ReactElement {
   const refreshAll = useRefreshAll();
   const isEasy = useEasyHome().isEnabled;
   const switcher = !isEasy && member && <ProfileSwitcher member={member} />;
-  const scrollRef = useRef<ScrollView>(null);
+  const criticalResultIds = useOpenCriticalResults().map(({id}) => id);
   // A critical result has no toast on Home, so its card must come into view.
-  useLiveEvent('critical.changed', () => scrollRef.current?.scrollTo({y: 0}));
+  const scrollRef = useScrollReset(criticalResultIds.join());
 
   return (
     <ScreenFrame
