@@ -49,7 +49,9 @@ test('a daughter moves a visit to tomorrow without paying again', async ({
   await page.getByRole('radio', {name: 'Tomorrow'}).click();
   await page.getByRole('radio', {name: '9:00 am – 11:00 am'}).click();
   await getButton(page, 'Confirm new time').click();
-  await expect(getTimeline(page)).toContainText('Visit rescheduled');
+  await expect(getTimeline(page)).toContainText(
+    /Visit rescheduled.*New time: /,
+  );
   await expect(page.getByRole('main')).toContainText(
     'Tomorrow, 9:00 am – 11:00 am',
   );

@@ -84,7 +84,11 @@ export function getStepDetailText(
   );
   const text = createLocalizedText(language =>
     joinDetails([
-      window && formatWindow(window, language),
+      formatDetail(
+        'window',
+        window && formatWindow(window, language),
+        language,
+      ),
       formatDetail(
         'dueAt',
         dueAt &&

@@ -30,6 +30,11 @@ export const PAYMENT_METHOD_NAMES: Record<PaymentMethod, LocalizedText> = {
 export const DETAIL_TEXTS = {
   moreItems: {en: '+ {value} more', hi: '+ {value} और', te: '+ మరో {value}'},
   sampleNumber: {en: 'Sample {value}', hi: 'सैंपल {value}', te: 'శాంపిల్ {value}'},
+  window: {
+    en: 'New time: {value}',
+    hi: 'नया समय: {value}',
+    te: 'కొత్త సమయం: {value}',
+  },
   dueAt: {en: 'Now by {value}', hi: 'अब {value} तक', te: 'ఇప్పుడు {value} లోపు'},
   pendingItems: {
     en: 'To follow: {value}',
