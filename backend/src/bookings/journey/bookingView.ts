@@ -148,6 +148,7 @@ export function toBookingView(
         provider: booking.provider,
         ...toVisitDetails(booking),
       };
+  // Spreads come last: on Node 20, a literal that starts with one builds a new hidden class for each later key.
   return {
     timeline: toTimeline(booking, now),
     actions,
