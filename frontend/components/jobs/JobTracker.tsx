@@ -24,7 +24,9 @@ export default function JobTracker({job}: {job: Job}): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const getActionLabel = useActionLabel();
-  const {startStep, pendingJobId, openStep, closeStep} = useJobActions();
+  const {startStep, pendingJobId, openStep, closeStep} = useJobActions({
+    isJobOpen: true,
+  });
   const steps = listJobSteps(job, job.actions);
   const mainSteps = steps.filter(
     step => step.action === job.nextAction || step.isProminent,

@@ -1,5 +1,7 @@
+import {needsPrescription} from '@kushalam/domain/care/medicineOrders';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {
+  findAcceptedQuote,
   getReorderDefaults,
   lacksPrescription,
 } from '../../utils/medicineOrders';
@@ -30,7 +32,14 @@ export const MEDICINE_PARTS: BookingParts = {
   JobSection: PrescriptionCheck,
   jobActions: {
     ...COMMON_JOB_ACTIONS,
-    pack_order: {icon: 'inventory-2', route: jobRoutes.packOrder},
+    pack_order: {
+      icon: 'inventory-2',
+      route: jobRoutes.packOrder,
+      needsReview(job) {
+        const quote = findAcceptedQuote(job);
+        return quote ? needsPrescription(quote) : false;
+      },
+    },
     dispatch_order: {icon: 'local-shipping', route: jobRoutes.dispatchOrder},
     deliver_order: {icon: 'task-alt', screen: 'DeliverOrder'},
   },

@@ -1,4 +1,8 @@
-import type {Job, JobAction, jobRoutes} from '@kushalam/domain/contract/jobs';
+import {
+  jobRoutes,
+  type Job,
+  type JobAction,
+} from '@kushalam/domain/contract/jobs';
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ComponentType} from 'react';
@@ -28,6 +32,8 @@ interface RouteHandler {
   route: OneTapRoute;
   /** The work goes on in the job's screen, which opens after the step. */
   opensJob?: boolean;
+  /** True if the job's screen must be read first. From a list, the job then opens instead. */
+  needsReview?: (job: Job) => boolean;
 }
 
 /** Opens `Form` in a sheet, opens `screen`, or calls `route` at once. */
@@ -53,14 +59,33 @@ export interface JobActions {
   closeStep: () => void;
 }
 
-export function useJobActions(): JobActions {
+export function useJobActions({
+  isJobOpen = false,
+}: {isJobOpen?: boolean} = {}): JobActions {
   const navigation = useNavigation();
   const {client} = useServices();
   const refreshAll = useRefreshAll();
   const [openStep, setOpenStep] = useState<FormStep | null>(null);
+
+  async function requestStep({
+    route,
+    bookingId,
+    needsReview,
+  }: StepTarget & RouteHandler): Promise<'taken' | 'needs_review'> {
+    const params = {id: bookingId};
+    if (needsReview && !isJobOpen) {
+      // A list holds only the job's summary.
+      const job = await client.request(jobRoutes.getJob, {params});
+      if (needsReview(job)) {
+        return 'needs_review';
+      }
+    }
+    await client.request(route, {params});
+    return 'taken';
+  }
+
   const request = useMutation({
-    mutationFn: ({route, bookingId}: StepTarget & RouteHandler) =>
-      client.request(route, {params: {id: bookingId}}),
+    mutationFn: requestStep,
     onError: useFailureToast(),
     onSettled: () => refreshAll(),
   });
@@ -76,8 +101,9 @@ export function useJobActions(): JobActions {
         );
       } else if ('route' in step) {
         request.mutate(step, {
-          onSuccess() {
-            if (step.opensJob && navigation.isFocused()) {
+          onSuccess(outcome) {
+            const opensJob = outcome === 'needs_review' || step.opensJob;
+            if (opensJob && navigation.isFocused()) {
               navigation.navigate('JobDetail', {bookingId: step.bookingId});
             }
           },
