@@ -1,6 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {
   useContext,
+  useState,
   type PropsWithChildren,
   type ReactElement,
   type ReactNode,
@@ -40,6 +41,7 @@ export default function Sheet({
   const {t} = useTranslation();
   const insets = useSafeAreaInsets();
   const bannerOffset = useContext(BannerOffsetContext);
+  const [isBannerRaised, setIsBannerRaised] = useState(false);
   // A modal would also cover a screen opened from it, such as the emergency screen.
   const isFocused = useIsFocused();
   if (!isVisible || !isFocused) {
@@ -57,16 +59,26 @@ export default function Sheet({
       animationType={Platform.OS === 'ios' ? 'none' : 'fade'}
       onRequestClose={onClose}>
       <KeyboardAvoidingView
+        testID="sheet-scrim"
         behavior="padding"
         style={[
           styles.scrim,
+          isBannerRaised && styles.opaqueScrim,
           {
             paddingTop: insets.top,
             paddingLeft: insets.left,
             paddingRight: insets.right,
           },
         ]}>
-        <View style={[styles.bannerOffset, {height: bannerOffset}]} />
+        <View
+          testID="sheet-banner-offset"
+          onLayout={({nativeEvent: {layout}}) =>
+            setIsBannerRaised(
+              Math.ceil(layout.height) < Math.floor(bannerOffset),
+            )
+          }
+          style={[styles.bannerOffset, {height: bannerOffset}]}
+        />
         <EmergencyBanner variant="strip" />
         <View
           onStartShouldSetResponder={() => true}
@@ -95,6 +107,8 @@ export default function Sheet({
 
 const styles = StyleSheet.create({
   scrim: {flex: 1, backgroundColor: colors.scrim},
+  // Hides the screen's header, which a raised banner would cover only in part.
+  opaqueScrim: {backgroundColor: colors.ink},
   // Collapses before the sheet has to scroll.
   bannerOffset: {flexShrink: 1000},
   backdrop: {flexGrow: 1, minHeight: spacing.md},
