@@ -76,6 +76,28 @@ test('only the booked doctor opens only the attached record', async () => {
   );
 });
 
+test('a doctor reopens the prescription that she signed, and no other record', async () => {
+  const {daughter, doctor, fatherMemberId, createStarted} =
+    await createConsultScenario(server);
+  const otherRecord = await addPhoto(daughter, fatherMemberId);
+  const id = await createStarted();
+  const {recordId} = await completeConsult(doctor, id);
+  const {consult} = await doctor.call(jobRoutes.getJob, {params: {id}});
+  const signedRecord = consult!.signedRecord!;
+  expect(signedRecord).toMatchObject({id: recordId, type: 'prescription'});
+  expect(await getDownloadStatus(doctor, signedRecord.file)).toBe(200);
+  expect(await getDownloadStatus(doctor, otherRecord)).toBe(404);
+});
+
+test("a doctor cannot open another doctor's prescription", async () => {
+  const {doctor, createStarted} = await createConsultScenario(server);
+  const {consult} = await completeConsult(doctor, await createStarted());
+  const otherDoctor = await createDoctor(server);
+  expect(
+    await getDownloadStatus(otherDoctor, consult!.signedRecord!.file),
+  ).toBe(404);
+});
+
 test('a doctor cannot open the attachment of an unpaid or a cancelled consult', async () => {
   const {daughter, doctor, fatherMemberId, createConfirmed, createHeld} =
     await createConsultScenario(server);

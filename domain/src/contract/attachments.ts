@@ -2,7 +2,7 @@ import type {z} from 'zod';
 import {storedFileSchema} from './files';
 import {recordSchema} from './records';
 
-/** A record that the family attached to a booking. Its provider may download `file`. */
+/** A record that the family attached to a booking, or that its provider signed. The provider may download `file`. */
 export const attachmentSchema = recordSchema
   .pick({id: true, type: true, title: true, localizedTitle: true, date: true})
   .extend({file: storedFileSchema});

@@ -66,6 +66,8 @@ export const consultDetailsSchema = z.object({
   /** The strongest mode that both sides used. Null until both have joined. */
   mode: consultModeSchema.nullable(),
   attachments: z.array(attachmentSchema),
+  /** The prescription, note or diet plan, for the provider who signed it. Always null for the family. */
+  signedRecord: attachmentSchema.nullable(),
   /** The family's stars. Always null for the provider. */
   rating: z.int().nullable(),
   /** Present while a paid Consult Now waits for a provider. */

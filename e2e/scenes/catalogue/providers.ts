@@ -80,6 +80,12 @@ export const PROVIDER_SCENES: Scene[] = [
   {route: 'Availability', viewer: 'nutritionist'},
   createBookingScene({
     route: 'JobDetail',
+    variant: 'consult-completed',
+    viewer: 'doctor',
+    getBooking: ({consults}) => consults.completed,
+  }),
+  createBookingScene({
+    route: 'JobDetail',
     variant: 'consult',
     viewer: 'doctor',
     getBooking: ({consults}) => consults.started,

@@ -1,9 +1,9 @@
 import type {BookingParts} from '../bookings/bookingParts';
 import {COMMON_JOB_ACTIONS} from '../jobs/commonJobActions';
-import CallOpeningNotice from './CallOpeningNotice';
 import ConsultantCard from './ConsultantCard';
 import ConsultantHome from './ConsultantHome';
 import ConsultDetailsCard from './ConsultDetailsCard';
+import ConsultJobSection from './ConsultJobSection';
 import ConsultOutcome from './ConsultOutcome';
 import ConsultStatus from './ConsultStatus';
 import LostSlotRemedy from './LostSlotRemedy';
@@ -27,7 +27,7 @@ export const CONSULT_PARTS: BookingParts = {
   BookingSection: ConsultOutcome,
   ProviderCard: ConsultantCard,
   DetailsCard: ConsultDetailsCard,
-  JobSection: CallOpeningNotice,
+  JobSection: ConsultJobSection,
   jobActions: {
     ...COMMON_JOB_ACTIONS,
     join_call: {icon: 'videocam', screen: 'CallRoom', isProminent: true},

@@ -37,6 +37,7 @@ export const consults = {
   },
   records: {
     attach: 'Attach records',
+    signed: 'Signed by you',
     attached: 'Attached records',
     hint: 'Only the records that you attach are shared.',
     limit: 'Choose up to {{limit}}.',

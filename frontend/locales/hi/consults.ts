@@ -39,6 +39,7 @@ export const consults: typeof english = {
   },
   records: {
     attach: 'रिकॉर्ड जोड़ें',
+    signed: 'आपका साइन किया दस्तावेज़',
     attached: 'साथ जोड़े गए रिकॉर्ड',
     hint: 'सिर्फ़ वही रिकॉर्ड दिखाए जाते हैं जो आप जोड़ते हैं।',
     limit: '{{limit}} तक चुनें।',

@@ -9,7 +9,7 @@ export const consults: typeof english = {
     title: 'వీడియో కన్సల్టేషన్',
     subtitle: 'వెరిఫై అయిన డాక్టర్లు, డైటీషియన్లు',
     withRecord: 'డాక్టర్ కోసం {{title}} జతచేస్తాం.',
-    consultNow: 'ఇప్పుడే డాక్టర్ కావాలి',
+    consultNow: 'ఇప్పుడే కన్సల్టేషన్ కావాలి',
     noMatch: 'ఈ ఎంపికలకు సరిపోయేవారు లేరు',
     emptyTitle: 'ఇంకా డాక్టర్లు లేరు',
     emptyMessage: 'వెరిఫై కాగానే డాక్టర్లు ఇక్కడ కనిపిస్తారు.',
@@ -39,6 +39,7 @@ export const consults: typeof english = {
   },
   records: {
     attach: 'రికార్డులు జతచేయండి',
+    signed: 'మీరు సంతకం చేసినది',
     attached: 'జతచేసిన రికార్డులు',
     hint: 'మీరు జతచేసిన రికార్డులే వారికి కనిపిస్తాయి.',
     limit: '{{limit}} వరకు ఎంచుకోవచ్చు.',
@@ -56,7 +57,7 @@ export const consults: typeof english = {
       'మీ సమయం ({{slot}}) ఇప్పుడు మీ పేరున లేదు. ఇంకా ఖాళీగా ఉంటే చెల్లింపుతో బుక్ అవుతుంది.',
   },
   now: {
-    title: 'ఇప్పుడే డాక్టర్',
+    title: 'ఇప్పుడే కన్సల్టేషన్',
     doctor: {
       online_one: '{{count}} డాక్టర్ ఆన్‌లైన్‌లో ఉన్నారు',
       online_other: '{{count}} డాక్టర్లు ఆన్‌లైన్‌లో ఉన్నారు',

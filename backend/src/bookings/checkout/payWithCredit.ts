@@ -3,7 +3,7 @@ import type {RouteRequest} from '../../platform/http/endpoint';
 import {changeBooking} from '../journey/changeBooking';
 import type {BookingContext} from '../journey/hooks';
 import {spendCredit} from '../packages/credits';
-import {markBookingPaid} from './payable';
+import {markBookingPaid} from './markBookingPaid';
 import {startCheckout} from './startCheckout';
 
 export function payWithCredit(

@@ -6,7 +6,7 @@ import {
   REFUND_MESSAGE_KIND,
   type RefundMessage,
 } from '../payments/refunds';
-import {lockPayable} from './payable';
+import {lockPayable} from './lockPayable';
 
 export function createRefundHandler(
   context: BookingContext,

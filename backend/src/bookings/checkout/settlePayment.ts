@@ -10,7 +10,7 @@ import {
   type StoredPayment,
 } from '../payments/payments';
 import {receiptOutboxHandler} from './fileReceipt';
-import {lockPayable} from './payable';
+import {lockPayable} from './lockPayable';
 
 /** Applies the gateway's answer, or its absence (`charge` is null). The first final answer wins. */
 export async function settlePayment(

@@ -29,10 +29,13 @@ export async function setAttachments(
   }
 }
 
+/** Selects an `Attachment` from `records` joined to `files`. */
+export const ATTACHMENT_FIELDS = `records.id, type, title, localized_title AS "localizedTitle", date, ${STORED_FILE_JSON} AS file`;
+
 /** Selects the `Attachment` list of the enclosing query's row `booking`. */
 export const ATTACHMENTS_COLUMN = `
   (SELECT coalesce(json_agg(attached), '[]') FROM (
-     SELECT records.id, type, title, localized_title AS "localizedTitle", date, ${STORED_FILE_JSON} AS file
+     SELECT ${ATTACHMENT_FIELDS}
      FROM booking_attachments attachment
      JOIN records ON records.id = attachment.record_id
      JOIN files ON files.id = records.file_id

@@ -15,7 +15,7 @@ import {isOffered} from '../../bookings/visits/updateVisit';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {ProblemError} from '../../platform/problemError';
 import {lockConsultant} from './calendar';
-import {SELECT_ON_DEMAND_STATE} from './queue';
+import {SELECT_ON_DEMAND_STATE} from './onDemandProviders';
 
 async function isRequestedKind(
   transaction: BookingTransaction,

@@ -4,7 +4,7 @@ import type {BookingTypeHooks} from '../../bookings/journey/hooks';
 import {scheduleCallAnnouncement} from './announceCall';
 import {bookSlot, holdSlot, SLOT_RESCHEDULING} from './bookedSlot';
 import {createConsult, createConsultNow} from './createConsult';
-import {updateQueue} from './queue';
+import {updateQueue} from './updateQueue';
 import {readConsultDetails} from './readConsultDetails';
 
 export const CONSULT_HOOKS: BookingTypeHooks = {

@@ -5,14 +5,17 @@ import {
   CONSULT_MODES,
   type ConsultDetails,
 } from '@kushalam/domain/contract/consults';
-import {ATTACHMENTS_COLUMN} from '../../bookings/journey/attachments';
+import {
+  ATTACHMENT_FIELDS,
+  ATTACHMENTS_COLUMN,
+} from '../../bookings/journey/attachments';
 import type {DetailsReader} from '../../bookings/journey/hooks';
 import type {StoredBooking} from '../../bookings/journey/storedBooking';
 import type {Database} from '../../platform/database';
 import {requireFound} from '../../platform/problemError';
 import {getSlotId} from './bookedSlot';
 import {CONSULTANT_COLUMNS, CONSULTANT_TABLES} from './calendar';
-import {buildOnlineCountQuery} from './queue';
+import {buildOnlineCountQuery} from './onDemandProviders';
 
 interface ConsultRow extends Pick<
   ConsultDetails,
@@ -22,6 +25,7 @@ interface ConsultRow extends Pick<
   | 'mode'
   | 'rating'
   | 'requestedKind'
+  | 'signedRecord'
 > {
   slotProviderId: string | null;
   queue: {position: number; onlineCount: number} | null;
@@ -32,6 +36,10 @@ const MODES_BY_STRENGTH = `('{${CONSULT_MODES.join()}}'::text[])`;
 // The mode is the weaker of the two sides' strongest.
 const SELECT_CONSULT = `
   SELECT slot_provider_id AS "slotProviderId", requested_kind AS "requestedKind", rating, ${ATTACHMENTS_COLUMN},
+    (SELECT to_json(signed) FROM (
+       SELECT ${ATTACHMENT_FIELDS} FROM records JOIN files ON files.id = records.file_id
+       WHERE records.id = $4::uuid AND records.withdrawn_at IS NULL
+     ) signed) AS "signedRecord",
     (SELECT held_until FROM slot_reservations WHERE booking_id = booking.id AND held_until > $1::timestamptz) AS "heldUntil",
     (SELECT to_json(consultant) FROM (
        SELECT ${CONSULTANT_COLUMNS} FROM ${CONSULTANT_TABLES} WHERE users.id = coalesce(slot_provider_id, $2::uuid)
@@ -54,6 +62,7 @@ export async function readConsultDetails(
     now,
     booking.providerId,
     booking.id,
+    party === 'provider' ? booking.recordId : null,
   ]);
   const {
     slotProviderId,
@@ -62,6 +71,7 @@ export async function readConsultDetails(
     heldUntil,
     mode,
     attachments,
+    signedRecord,
     rating,
     queue,
   } = requireFound(row);
@@ -75,6 +85,7 @@ export async function readConsultDetails(
       mode,
       attachments:
         party === 'provider' && isCancelled(booking) ? [] : attachments,
+      signedRecord,
       callOpensAt: booking.providerId
         ? getCallOpeningTime(booking).toISOString()
         : null,
