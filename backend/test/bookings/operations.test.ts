@@ -2,6 +2,7 @@ import {
   acceptOffer,
   cancelBooking,
 } from '@kushalam/dev-server/actions/bookings';
+import {createQueuedConsult} from '@kushalam/dev-server/actions/consults';
 import {createProvider} from '@kushalam/dev-server/actions/people';
 import {publishReport} from '@kushalam/dev-server/actions/reports';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
@@ -142,7 +143,16 @@ describe('reassign', () => {
       await getOutcome(
         runBookingCommand('reassign', await scenario.createCollected()),
       ),
-    ).toBe('step_not_allowed');
+    ).toBe('visit_not_reassignable');
+  });
+
+  test('operations are told that a consult cannot be reassigned', async () => {
+    const {id} = await createQueuedConsult(scenario.daughter, {
+      memberId: scenario.fatherMemberId,
+    });
+    expect(await getOutcome(runBookingCommand('reassign', id))).toBe(
+      'type_not_reassignable',
+    );
   });
 });
 

@@ -64,3 +64,15 @@ test('receipt numbers restart at midnight in India on 1 April', async () => {
   await scenario.advanceTo(1, '00:00');
   expect((await createReceipt()).number).toBe('KU/27-28/0000001');
 });
+
+test('receipt numbers go on after 9,999,999 within 16 characters', async () => {
+  // A financial year of its own, so that no other test sees this counter.
+  server.clock.setTime(new Date('2028-06-05T10:00:00+05:30'));
+  scenario = await createScenario(server);
+  await createReceipt();
+  await server.database.query(
+    'UPDATE receipt_counters SET last_number = 9999998',
+  );
+  expect((await createReceipt()).number).toMatch(/^KU\/\d\d-\d\d\/9999999$/);
+  expect((await createReceipt()).number).toMatch(/^K\d{4}\/0010000000$/);
+});

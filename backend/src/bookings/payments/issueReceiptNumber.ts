@@ -1,6 +1,8 @@
 import {toIndiaWallClock} from '@kushalam/domain/time';
 import type {Transaction} from '../../platform/database';
 
+const MAX_SEVEN_DIGIT_NUMBER = 9_999_999;
+
 /** Returns the next number of the financial year (April to March), such as KU/26-27/0000001. */
 export async function issueReceiptNumber(
   transaction: Transaction,
@@ -12,6 +14,10 @@ export async function issueReceiptNumber(
      RETURNING last_number AS "lastNumber"`,
     [shiftedDate.year()],
   );
-  const years = `${shiftedDate.format('YY')}-${shiftedDate.add(1, 'year').format('YY')}`;
-  return `KU/${years}/${String(lastNumber).padStart(7, '0')}`;
+  const startYear = shiftedDate.format('YY');
+  const endYear = shiftedDate.add(1, 'year').format('YY');
+  // A number has at most 16 characters. The short prefix leaves room for any value of the counter.
+  return lastNumber <= MAX_SEVEN_DIGIT_NUMBER
+    ? `KU/${startYear}-${endYear}/${String(lastNumber).padStart(7, '0')}`
+    : `K${startYear}${endYear}/${String(lastNumber).padStart(10, '0')}`;
 }

@@ -1,6 +1,8 @@
+import {checkStep} from '@kushalam/domain/bookings/applyStep';
+import {getJourney} from '@kushalam/domain/bookings/journeys';
 import type {BookingTransaction} from '../journey/hooks';
 import {lockBooking, lockVerifiedProvider} from '../journey/lockBooking';
-import {assertStepAllowed, takeStep} from '../journey/takeStep';
+import {takeStep} from '../journey/takeStep';
 import {ProblemError} from '../../platform/problemError';
 import {getVisitProviders, replaceProvider} from './visitProviders';
 
@@ -19,9 +21,17 @@ export async function reassignJob(
     party: 'operations',
     detail: {reason, hasOtherProviders: true},
   } as const;
+  const journey = getJourney(booking.type);
+  if (!(release.step in journey.steps)) {
+    throw new ProblemError('type_not_reassignable');
+  }
   const previousProviderId = booking.providerId;
-  if (previousProviderId || !providerId) {
-    assertStepAllowed(booking, release, transaction.now);
+  const needsRelease = previousProviderId !== null || !providerId;
+  if (
+    needsRelease &&
+    checkStep(journey, booking, release.step, release.party, transaction.now)
+  ) {
+    throw new ProblemError('visit_not_reassignable');
   }
   if (previousProviderId) {
     await replaceProvider(transaction, bookingId, previousProviderId);

@@ -39,6 +39,18 @@ export const BOOKING_PROBLEMS = {
     hi: 'इस पते पर कोई और सेवा नहीं देता। नया समय चुनें या रिफ़ंड लें।',
     te: 'ఈ చిరునామాకు వేరెవరూ రారు. కొత్త సమయం ఎంచుకోండి లేదా రీఫండ్ తీసుకోండి.',
   },
+  type_not_reassignable: {
+    status: 409,
+    en: 'Only a lab or home-care visit can be reassigned, not a consult or a medicine order. Refund this booking, and ask the family to book again.',
+    hi: 'सिर्फ़ लैब या होम केयर की विज़िट किसी और को दी जा सकती है, परामर्श या दवा का ऑर्डर नहीं। इस बुकिंग का रिफ़ंड करें और परिवार से फिर बुक करने को कहें।',
+    te: 'ల్యాబ్ లేదా హోమ్ కేర్ విజిట్‌ను మాత్రమే వేరొకరికి ఇవ్వగలరు, కన్సల్టేషన్‌ను లేదా మందుల ఆర్డర్‌ను కాదు. ఈ బుకింగ్‌కు రీఫండ్ చేసి, మళ్లీ బుక్ చేయమని కుటుంబానికి చెప్పండి.',
+  },
+  visit_not_reassignable: {
+    status: 409,
+    en: 'A visit can be taken from its provider only after they accept it and before they start. Name a provider for a visit that nobody has accepted, or refund one that has started.',
+    hi: 'विज़िट स्वीकार होने के बाद और शुरू होने से पहले ही वापस ली जा सकती है। किसी ने स्वीकार न की हो तो बताएँ कि किसे देनी है। शुरू हो चुकी हो तो रिफ़ंड करें।',
+    te: 'విజిట్‌ను అంగీకరించిన తర్వాత, మొదలయ్యే ముందు మాత్రమే వెనక్కి తీసుకోగలరు. ఎవరూ అంగీకరించకపోతే ఎవరికి ఇవ్వాలో చెప్పండి. మొదలైపోతే రీఫండ్ చేయండి.',
+  },
   provider_not_eligible: {
     status: 409,
     en: 'This provider does not serve the address, or was taken off this booking.',
