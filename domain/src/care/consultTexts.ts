@@ -21,7 +21,7 @@ export const SPECIALTY_NAMES: Record<Specialty, LocalizedText> = {
 
 /** The priced item of a Consult Now. */
 export const CONSULT_NOW_NAMES: Record<ConsultantKind, LocalizedText> = {
-  doctor: {en: 'Consult now', hi: 'अभी परामर्श', te: 'ఇప్పుడే డాక్టర్'},
+  doctor: {en: 'Consult now', hi: 'अभी परामर्श', te: 'ఇప్పుడే కన్సల్టేషన్'},
   nutritionist: {
     en: 'Consult a nutritionist now',
     hi: 'डाइटीशियन से अभी परामर्श',

@@ -12,7 +12,7 @@ export const bookings: typeof english = {
     all: 'అన్ని సేవలు',
     lab: 'ల్యాబ్ పరీక్షలు',
     consult: 'కన్సల్టేషన్',
-    consult_now: 'ఇప్పుడే డాక్టర్',
+    consult_now: 'ఇప్పుడే కన్సల్టేషన్',
     home_care: 'హోమ్ కేర్',
     medicine: 'మందులు',
   },

@@ -211,7 +211,7 @@ export const CONSULT_TEXTS = {
 
 export const CONSULT_NOW_TEXTS = {
   ...CONSULT_TEXTS,
-  typeName: {en: 'Consult now', hi: 'अभी परामर्श', te: 'ఇప్పుడే డాక్టర్'},
+  typeName: {en: 'Consult now', hi: 'अभी परामर्श', te: 'ఇప్పుడే కన్సల్టేషన్'},
   stages: {
     ...CONSULT_TEXTS.stages,
     confirmed: {

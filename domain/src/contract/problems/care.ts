@@ -23,7 +23,7 @@ export const CARE_PROBLEMS = {
     status: 409,
     en: 'Turn on Consult Now before you accept a patient.',
     hi: 'मरीज़ लेने से पहले “अभी परामर्श” चालू करें।',
-    te: 'పేషెంట్‌ను తీసుకునే ముందు “ఇప్పుడే డాక్టర్” ఆన్ చేయండి.',
+    te: 'పేషెంట్‌ను తీసుకునే ముందు “ఇప్పుడే కన్సల్టేషన్” ఆన్ చేయండి.',
   },
   doctor_busy: {
     status: 409,
