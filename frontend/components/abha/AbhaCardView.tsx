@@ -1,7 +1,7 @@
 import {formatAbhaNumber} from '@kushalam/domain/abha';
+import {matchesAbhaHolder} from '@kushalam/domain/abhaHolder';
 import type {AbhaCard} from '@kushalam/domain/contract/abha';
 import type {Member} from '@kushalam/domain/contract/family';
-import {matchPatientName} from '@kushalam/domain/results/patientName';
 import {joinDetails} from '@kushalam/domain/text';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -52,17 +52,14 @@ export default function AbhaCardView({
     gender && t(`common.genders.${gender}`),
     dob && format.date(dob),
   ];
-  // A family often enters a shorter name than ABDM holds, so the name alone is not evidence.
-  const isOtherPerson =
-    matchPatientName(name, member) === 'mismatch' &&
-    dob?.slice(0, 4) !== member.dob.slice(0, 4);
+  const isOtherPerson = !matchesAbhaHolder({name, dob, gender}, member);
 
   return (
     <>
       {isOtherPerson && (
         <Callout
           icon="info-outline"
-          message={t('abha.otherName', {name, memberName: member.name})}
+          message={t('abha.otherPerson', {memberName: member.name})}
         />
       )}
       <Card tone="ink" style={styles.card}>

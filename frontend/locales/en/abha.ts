@@ -19,8 +19,8 @@ export const abha = {
   qrLabel: 'ABHA QR code',
   usage:
     "Show this at the hospital's registration desk. It opens without the internet too.",
-  otherName:
-    'This ABHA is in the name of {{name}}. If that is not {{memberName}}, unlink it.',
+  otherPerson:
+    'The name, sex or year of birth on this ABHA does not match {{memberName}}. If it belongs to someone else, unlink it.',
   unlink: 'Unlink',
   unlinkTitle: 'Unlink this ABHA?',
   unlinkMessage:

@@ -20,8 +20,8 @@ export const abha: typeof english = {
   linked: 'जुड़ा है',
   qrLabel: 'ABHA का QR कोड',
   usage: 'इसे अस्पताल के रजिस्ट्रेशन काउंटर पर दिखाएँ। यह बिना इंटरनेट के भी खुलता है।',
-  otherName:
-    'यह ABHA {{name}} के नाम पर है। अगर ये {{memberName}} नहीं हैं, तो इसे हटा दें।',
+  otherPerson:
+    'इस ABHA का नाम, लिंग या जन्म का साल {{memberName}} से नहीं मिलता। अगर यह किसी और का है, तो इसे हटा दें।',
   unlink: 'लिंक हटाएँ',
   unlinkTitle: 'इस ABHA का लिंक हटाएँ?',
   unlinkMessage:

@@ -19,7 +19,8 @@ export const abha: typeof english = {
   linked: 'లింక్ అయింది',
   qrLabel: 'ABHA QR కోడ్',
   usage: 'దీన్ని ఆసుపత్రి రిజిస్ట్రేషన్ కౌంటర్‌లో చూపించండి. ఇంటర్నెట్ లేకపోయినా తెరుచుకుంటుంది.',
-  otherName: 'ఈ ABHA {{name}} పేరు మీద ఉంది. వారు {{memberName}} కాకపోతే లింక్ తీసేయండి.',
+  otherPerson:
+    'ఈ ABHAలోని పేరు, లింగం లేదా పుట్టిన సంవత్సరం {{memberName}} వివరాలతో సరిపోలడం లేదు. ఇది వేరొకరిదైతే లింక్ తీసేయండి.',
   unlink: 'లింక్ తీసేయండి',
   unlinkTitle: 'ఈ ABHA లింక్ తీసేస్తారా?',
   unlinkMessage:
