@@ -15,6 +15,8 @@ const BY_BOOKING = `booking_id IN ${PATIENT_BOOKINGS}`;
 const BY_THREAD = `thread_id IN ${PATIENT_BOOKINGS}`;
 const BY_BOOKING_ID = `id IN ${PATIENT_BOOKINGS}`;
 const BY_RECORD = 'record_id IN (SELECT id FROM records WHERE patient_id = $1)';
+const BY_ALERT =
+  'critical_result_id IN (SELECT id FROM critical_results WHERE patient_id = $1)';
 const BY_USER = 'user_id = $1';
 // A withdrawn report or alert may hold another person's results.
 const NOT_WITHDRAWN = 'withdrawn_at IS NULL';
@@ -36,10 +38,8 @@ export const PATIENT_TABLES: Record<string, OwnedTable> = {
   prescriptions: {rows: BY_RECORD, exportedRows: ALL_ROWS},
   record_openings: {rows: BY_RECORD, exportedRows: ALL_ROWS},
   critical_results: {rows: BY_PATIENT, exportedRows: NOT_WITHDRAWN},
-  critical_result_calls: {
-    rows: 'critical_result_id IN (SELECT id FROM critical_results WHERE patient_id = $1)',
-    exportedRows: ALL_ROWS,
-  },
+  critical_result_calls: {rows: BY_ALERT, exportedRows: ALL_ROWS},
+  critical_result_recipients: {rows: BY_ALERT},
   vitals: {rows: BY_PATIENT, exportedRows: ALL_ROWS},
   medications: {rows: BY_PATIENT, exportedRows: ALL_ROWS},
   dose_logs: {
@@ -74,6 +74,7 @@ export const ACCOUNT_TABLES: Record<string, OwnedTable> = {
   },
   sessions: {rows: BY_USER},
   record_openings: {rows: BY_USER},
+  critical_result_recipients: {rows: BY_USER},
   chat_inboxes: {rows: BY_USER},
 };
 

@@ -146,11 +146,12 @@ test("exactly her father's files remain in the store", async () => {
 });
 
 test('her father has lost no row', async () => {
-  // The first three held her inbox and read marks. The other two have gained rows.
+  // The first four held her inbox and read marks. The other two have gained rows.
   const {
     notices,
     record_openings,
     chat_inboxes,
+    critical_result_recipients,
     dose_logs,
     consent_events,
     ...expectedCounts

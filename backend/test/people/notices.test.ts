@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {
   createFamily,
   revokeConsent,
@@ -5,7 +6,10 @@ import {
 } from '@kushalam/dev-server/actions/family';
 import {signUp} from '@kushalam/dev-server/actions/people';
 import {authRoutes} from '@kushalam/domain/contract/auth';
-import {noticeRoutes} from '@kushalam/domain/contract/notices';
+import {
+  noticeRoutes,
+  type NoticeTarget,
+} from '@kushalam/domain/contract/notices';
 import {expect, test, vi} from 'vitest';
 import {requirePatientAccess} from '../../src/people/access/requirePatientAccess';
 import {notifyFamily} from '../../src/people/notices/sendNotice';
@@ -25,7 +29,11 @@ const visitNotice: NoticeTemplate<'label'> = {
   te: ({label}) => ({title: 'సందర్శన', body: label}),
 };
 
-async function sendVisitNotice({father}: Family, label = 'first') {
+async function sendVisitNotice(
+  {father}: Family,
+  label = 'first',
+  target: NoticeTarget = {type: 'family'},
+) {
   const patient = await requirePatientAccess(
     server.database,
     father.userId,
@@ -36,7 +44,7 @@ async function sendVisitNotice({father}: Family, label = 'first') {
     notifyFamily(transaction, patient.id, {
       notice,
       sms: toSmsMessage(notice),
-      target: {type: 'family'},
+      target,
     }),
   );
   await server.runDueWork();
@@ -128,4 +136,26 @@ test("a stranger cannot mark somebody else's notice", async () => {
   await expect(
     stranger.call(noticeRoutes.markNoticeRead, {params: {id: items[0]!.id}}),
   ).rejects.toMatchObject({status: 404});
+});
+
+test("reading a booking's notices leaves those of its chat and of other bookings unread", async () => {
+  const family = await createFamily(server);
+  await family.daughter.call(noticeRoutes.markAllNoticesRead);
+  const booking = {type: 'booking', id: randomUUID()} as const;
+  const otherTargets = [
+    {type: 'thread', id: booking.id},
+    {type: 'booking', id: randomUUID()},
+  ] as const;
+  for (const target of [booking, booking, ...otherTargets]) {
+    await sendVisitNotice(family, 'first', target);
+  }
+
+  await family.daughter.call(noticeRoutes.markAllNoticesRead, {
+    query: {targetType: booking.type, targetId: booking.id},
+  });
+
+  expect(await family.daughter.call(noticeRoutes.listNotices)).toMatchObject({
+    unreadCount: 2,
+    unreadTargets: expect.arrayContaining([...otherTargets]),
+  });
 });

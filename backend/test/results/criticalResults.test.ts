@@ -7,6 +7,8 @@ import {
 } from '@kushalam/dev-server/actions/reports';
 import {criticalResultRoutes as routes} from '@kushalam/domain/contract/criticalResults';
 import {familyRoutes} from '@kushalam/domain/contract/family';
+import {recordRoutes} from '@kushalam/domain/contract/records';
+import {DAY_MINUTES} from '@kushalam/domain/time';
 import {describe, expect, test} from 'vitest';
 import {withdrawAlert as withdrawStoredAlert} from '../../src/health/results/critical/bookingAlerts';
 import {listUnattendedCriticalResults} from '../../src/health/results/critical/listUnattendedCriticalResults';
@@ -43,6 +45,29 @@ async function createReportedVisit(valuesByLoinc = {[POTASSIUM]: '6.9'}) {
     ...visit,
     ...(await publishReport(visit.lab, visit.bookingId, {valuesByLoinc})),
   };
+}
+
+async function createVisitWithoutConsent() {
+  const {daughter, lab} = await createCollectedVisit(server);
+  const grandmother = await daughter.call(familyRoutes.addMember, {
+    body: {name: 'Seetamma', dob: '1935-01-01', relation: 'grandmother'},
+  });
+  const recordConsent = agreed =>
+    daughter.call(familyRoutes.recordInPersonConsent, {
+      params: {id: grandmother.id},
+      body: {agreed},
+    });
+  await recordConsent(true);
+  const booking = await createCollectedBooking(daughter, lab, {
+    memberId: grandmother.id,
+  });
+  await recordConsent(false);
+  return {daughter, lab, bookingId: booking.id, recordConsent};
+}
+
+async function getListedRecord(person, recordId) {
+  const {items} = await person.call(recordRoutes.listRecords, {query: {}});
+  return items.find(record => record.id === recordId);
 }
 
 async function listCards(person) {
@@ -152,6 +177,37 @@ describe('marking', () => {
   });
 });
 
+describe('the record list', () => {
+  test('says that a report has a critical value', async () => {
+    const {daughter, recordId} = await createReportedVisit();
+
+    expect(await getListedRecord(daughter, recordId)).toMatchObject({
+      hasCriticalResult: true,
+    });
+  });
+
+  test('says so when the lab marks the value after publishing', async () => {
+    const {daughter, lab, bookingId} = await createCollectedVisit(server);
+    const {recordId} = await publishRows(lab, bookingId, [POTASSIUM_ROW]);
+
+    await markCritical(lab, bookingId);
+
+    expect(await getListedRecord(daughter, recordId)).toMatchObject({
+      hasCriticalResult: true,
+    });
+  });
+
+  test('stops saying so when the value is corrected to a safe one', async () => {
+    const {daughter, lab, bookingId, recordId} = await createReportedVisit();
+
+    await correctReport(lab, bookingId, {[POTASSIUM]: '4.9'});
+
+    expect(await getListedRecord(daughter, recordId)).toMatchObject({
+      hasCriticalResult: false,
+    });
+  });
+});
+
 describe('acknowledging', () => {
   test("a father's card stays after he reads the report", async () => {
     const {father, recordId} = await createReportedVisit();
@@ -161,17 +217,68 @@ describe('acknowledging', () => {
     expect(await listCards(father)).toHaveLength(1);
   });
 
-  test("a daughter's acknowledgement clears the family's cards and stops the repeat", async () => {
+  test("a daughter's acknowledgement clears her card and stops the repeat", async () => {
     const {daughter, father, lab, id} = await createMarkedVisit();
 
     await acknowledgeAlert(daughter, id);
     await server.advanceClock(30);
 
-    expect(await listCards(father)).toEqual([]);
+    expect(await listCards(daughter)).toEqual([]);
     expect(await listLabAlerts(lab)).toEqual([]);
     expect(await listSms(server, father, 'critical_result_repeat')).toEqual([]);
     expect(await isListedForOperations(id)).toBe(false);
   });
+
+  test('a daughter still has the card two days after her father acknowledges it', async () => {
+    const {daughter, father, id} = await createMarkedVisit();
+
+    await acknowledgeAlert(father, id);
+    await server.advanceClock(2 * DAY_MINUTES);
+
+    expect(await listCards(daughter)).toMatchObject([
+      {id, acknowledgedByName: 'Ramarao', isAcknowledgedByUser: false},
+    ]);
+  });
+
+  test('a daughter clears her card after her father has cleared his', async () => {
+    const {daughter, father, id} = await createMarkedVisit();
+    await acknowledgeAlert(father, id);
+
+    expect(await acknowledgeAlert(daughter, id)).toMatchObject({
+      isAcknowledgedByUser: true,
+    });
+    expect(await listCards(daughter)).toEqual([]);
+  });
+
+  test("an acknowledgement marks only that user's notice as read", async () => {
+    const {daughter, father, id} = await createMarkedVisit();
+
+    await acknowledgeAlert(father, id);
+
+    expect(await listNotices(father, 'critical_result')).toMatchObject([
+      {readAt: expect.any(String)},
+    ]);
+    expect(await listNotices(daughter, 'critical_result')).toMatchObject([
+      {readAt: null},
+    ]);
+  });
+
+  test.each([
+    [60, 1],
+    [2 * DAY_MINUTES, 0],
+  ])(
+    'a manager who gains access %i minutes after an alert gets %i cards',
+    async (delayMinutes, cardCount) => {
+      const {daughter, lab, bookingId, recordConsent} =
+        await createVisitWithoutConsent();
+      await markCritical(lab, bookingId);
+      await server.advanceClock(delayMinutes);
+
+      await recordConsent(true);
+
+      expect(await listCards(daughter)).toHaveLength(cardCount);
+    },
+  );
 
   test('the lab hears at once, and sees who acknowledged first', async () => {
     const {daughter, father, lab, bookingId, id} = await createMarkedVisit();
@@ -219,6 +326,14 @@ describe('escalation', () => {
     expect(await listSms(server, lab, 'critical_result_call')).toHaveLength(1);
   });
 
+  test("the lab is told which number is the patient's", async () => {
+    const {father, lab} = await createMarkedVisit();
+
+    expect(await listLabAlerts(lab)).toMatchObject([
+      {patientPhone: father.phone},
+    ]);
+  });
+
   test('a lab whose call is not answered must still phone, and operations see it at 30 minutes', async () => {
     const {lab, id} = await createMarkedVisit();
     await server.advanceClock(29);
@@ -257,22 +372,9 @@ describe('escalation', () => {
   });
 
   test('operations and the lab hear at once when there is nobody to tell', async () => {
-    const {daughter, lab} = await createCollectedVisit(server);
-    const grandmother = await daughter.call(familyRoutes.addMember, {
-      body: {name: 'Seetamma', dob: '1935-01-01', relation: 'grandmother'},
-    });
-    const recordConsent = agreed =>
-      daughter.call(familyRoutes.recordInPersonConsent, {
-        params: {id: grandmother.id},
-        body: {agreed},
-      });
-    await recordConsent(true);
-    const booking = await createCollectedBooking(daughter, lab, {
-      memberId: grandmother.id,
-    });
-    await recordConsent(false);
+    const {daughter, lab, bookingId} = await createVisitWithoutConsent();
 
-    const alert = await markCritical(lab, booking.id);
+    const alert = await markCritical(lab, bookingId);
 
     expect(alert).toMatchObject({needsCall: true, phones: [daughter.phone]});
     expect(await isListedForOperations(alert.id)).toBe(true);

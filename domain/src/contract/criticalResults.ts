@@ -22,12 +22,14 @@ const baseSchema = z.object({
   patientName: z.string(),
   values: z.array(resultSchema),
   raisedAt: timestampSchema,
+  /** The family's first acknowledgement. */
   acknowledgedAt: timestampSchema.nullable(),
   acknowledgedByName: z.string().nullable(),
 });
 
 export const criticalResultSchema = baseSchema.extend({
   memberId: idSchema,
+  isAcknowledgedByUser: z.boolean(),
   /** Null until a report is published. */
   recordId: idSchema.nullable(),
   /** A care assistant raises one for an alarming vital sign. */
@@ -50,6 +52,8 @@ export const labCriticalResultSchema = baseSchema.extend({
   needsCall: z.boolean(),
   /** The booking's call-back number, then the patient's own. */
   phones: z.array(z.string()),
+  /** Any other entry of `phones` is a family member's. */
+  patientPhone: z.string().nullable(),
   calls: z.array(criticalCallSchema.extend({calledAt: timestampSchema})),
 });
 export type LabCriticalResult = z.infer<typeof labCriticalResultSchema>;
@@ -58,7 +62,8 @@ export const criticalResultRoutes = {
   listCriticalResults: defineRoute({
     method: 'GET',
     path: '/critical-results',
-    summary: "List the family's unacknowledged critical results, oldest first",
+    summary:
+      'List the critical results that the user has yet to acknowledge, oldest first',
     access: ['patient'],
     response: z.object({items: z.array(criticalResultSchema)}),
   }),
@@ -73,7 +78,7 @@ export const criticalResultRoutes = {
   acknowledgeCriticalResult: defineRoute({
     method: 'POST',
     path: '/critical-results/:id/acknowledge',
-    summary: 'Acknowledge a critical result for the whole family',
+    summary: 'Acknowledge a critical result, which stops its escalation',
     access: ['patient'],
     params: idParamsSchema,
     response: criticalResultSchema,

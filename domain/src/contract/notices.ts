@@ -5,12 +5,22 @@ import {idParamsSchema, idSchema, timestampSchema} from './fields';
 import {pageQuerySchema} from './page';
 import {defineRoute} from './route';
 
+/** A target that is one item, not a list. */
+const noticeSubjectSchema = z.object({
+  type: z.enum(['booking', 'job', 'record', 'critical_result', 'thread']),
+  id: idSchema,
+});
+export type NoticeSubject = z.infer<typeof noticeSubjectSchema>;
+
+const noticeFilterSchema = z.object({
+  targetType: noticeSubjectSchema.shape.type.optional(),
+  targetId: idSchema.optional(),
+});
+export type NoticeFilter = z.infer<typeof noticeFilterSchema>;
+
 /** What a notice opens. `job` is a booking as its provider sees it. */
 export const noticeTargetSchema = z.union([
-  z.object({
-    type: z.enum(['booking', 'job', 'record', 'critical_result', 'thread']),
-    id: idSchema,
-  }),
+  noticeSubjectSchema,
   z.object({type: z.enum(['family', 'consents', 'worklist', 'packages'])}),
 ]);
 export type NoticeTarget = z.infer<typeof noticeTargetSchema>;
@@ -40,6 +50,8 @@ export const noticeRoutes = {
       items: z.array(noticeSchema),
       nextCursor: z.string().nullable(),
       unreadCount: z.int(),
+      /** The distinct targets of the notices that `unreadCount` counts. */
+      unreadTargets: z.array(noticeTargetSchema),
     }),
   }),
   markNoticeRead: defineRoute({
@@ -53,8 +65,9 @@ export const noticeRoutes = {
   markAllNoticesRead: defineRoute({
     method: 'POST',
     path: '/notices/read',
-    summary: 'Mark every notice as read',
+    summary: 'Mark every notice as read, or every notice with one target',
     access: ROLES,
+    query: noticeFilterSchema,
     response: 'empty',
   }),
 };

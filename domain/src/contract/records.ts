@@ -53,6 +53,8 @@ export const recordSchema = z.object({
   resultCount: z.int(),
   outsideRangeCount: z.int(),
   inRangeCount: z.int(),
+  /** True if the lab marked one of the current values as critical. */
+  hasCriticalResult: z.boolean(),
 });
 export type HealthRecord = z.infer<typeof recordSchema>;
 

@@ -52,6 +52,7 @@ export default function CriticalCallCard({
     acknowledgedAt,
     acknowledgedByName,
     phones,
+    patientPhone,
     calls,
   } = criticalResult;
   const status = getCallStatus(criticalResult);
@@ -90,7 +91,12 @@ export default function CriticalCallCard({
                 key={phone}
                 phone={phone}
                 tone={index === 0 ? 'ink' : 'white'}
-                label={t('publishing.calls.call', {phone: formatPhone(phone)})}
+                label={t(
+                  phone === patientPhone
+                    ? 'publishing.calls.callPatient'
+                    : 'publishing.calls.callFamily',
+                )}
+                caption={formatPhone(phone)}
               />
             ))}
             <Button

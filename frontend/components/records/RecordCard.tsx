@@ -27,7 +27,7 @@ const TYPE_ICONS: Record<RecordType, IconName> = {
   vitals: 'monitor-heart',
 };
 
-interface RecordCardProps {
+export interface RecordCardProps {
   record: HealthRecord;
   /** Shown in a list that mixes members. */
   memberName?: string;
@@ -43,7 +43,8 @@ export default function RecordCard({
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
-  const {isUnread, isCorrected, outsideRangeCount, type} = record;
+  const {isUnread, isCorrected, hasCriticalResult, outsideRangeCount, type} =
+    record;
   const isPartial = record.reportStatus === 'partial';
 
   return (
@@ -83,10 +84,14 @@ export default function RecordCard({
             {(isUnread ||
               isCorrected ||
               isPartial ||
+              hasCriticalResult ||
               outsideRangeCount > 0) && (
               <Row wrap gap={spacing.xs} style={styles.badges}>
                 {isUnread && (
                   <Badge tone="ink" label={t('records.badges.unread')} />
+                )}
+                {hasCriticalResult && (
+                  <Badge tone="solidRed" label={t('results.critical.title')} />
                 )}
                 {outsideRangeCount > 0 && (
                   <Badge

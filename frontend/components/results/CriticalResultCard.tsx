@@ -76,7 +76,8 @@ export default function CriticalResultCard({
             time: format.dateTime(acknowledgedAt),
           })}
         </Text>
-      ) : (
+      ) : null}
+      {!criticalResult.isAcknowledgedByUser && (
         <Button
           variant="secondary"
           icon="check"

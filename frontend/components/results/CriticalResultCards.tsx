@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useOpenCriticalResults} from '../../hooks/results/useResultQueries';
 import CriticalResultCard from './CriticalResultCard';
 
-/** The family's unacknowledged critical results, or those of one record. */
+/** The critical results that the user has yet to acknowledge, or those of one record. */
 export default function CriticalResultCards({
   recordId,
 }: {

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, View} from 'react-native';
 import {colors, spacing, tones, TOUCH_TARGET, type Tone} from '../../theme';
 import CallButton from '../emergency/CallButton';
 import Icon from '../Icon';
@@ -9,22 +9,31 @@ import Text from '../Text';
 export default function PhoneButton({
   phone,
   label,
+  caption,
   tone = 'ink',
 }: {
   phone: string;
   label: string;
+  caption?: string;
   tone?: Tone;
 }): ReactElement {
   const {background, foreground} = tones[tone];
   return (
     <CallButton
       number={phone}
-      label={label}
+      label={caption ? `${label}, ${caption}` : label}
       style={[styles.button, {backgroundColor: colors[background]}]}>
       <Icon name="call" size={22} color={foreground} />
-      <Text variant="bodyStrong" color={foreground} align="center">
-        {label}
-      </Text>
+      <View style={styles.text}>
+        <Text variant="bodyStrong" color={foreground} align="center">
+          {label}
+        </Text>
+        {caption ? (
+          <Text variant="small" color={foreground} align="center">
+            {caption}
+          </Text>
+        ) : null}
+      </View>
     </CallButton>
   );
 }
@@ -40,4 +49,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.sm,
     borderRadius: TOUCH_TARGET / 2,
   },
+  text: {flexShrink: 1},
 });

@@ -45,7 +45,7 @@ export function useLatestBloodPressure(
   return data?.vitals ?? null;
 }
 
-/** The family's critical results that nobody has acknowledged. */
+/** The family's critical results that the user has yet to acknowledge. */
 export function useOpenCriticalResults(): CriticalResult[] {
   const {data} = useApiQuery(
     criticalResultRoutes.listCriticalResults,

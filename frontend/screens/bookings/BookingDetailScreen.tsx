@@ -7,6 +7,7 @@ import BookingChatButton from '../../components/chat/BookingChatButton';
 import {useBooking} from '../../hooks/bookings/useBookings';
 import {usePackages} from '../../hooks/bookings/usePackages';
 import {useTrackingHeader} from '../../hooks/bookings/useTrackingHeader';
+import {useMarkSubjectRead} from '../../hooks/useNotices';
 import {useScrollReset} from '../../hooks/useScrollReset';
 import type {ScreenProps} from '../../navigation/routes';
 
@@ -16,6 +17,7 @@ export default function BookingDetailScreen({
   const query = useBooking(route.params.bookingId);
   // Loads the credits that an unpaid booking offers in the same round trip.
   usePackages();
+  useMarkSubjectRead({type: 'booking', id: route.params.bookingId}, query);
   const header = useTrackingHeader(query.data);
   const {status, startsAt, amountPaise, isPayerView} = query.data ?? {};
 

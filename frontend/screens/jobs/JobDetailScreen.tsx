@@ -8,6 +8,7 @@ import BookingChatButton from '../../components/chat/BookingChatButton';
 import JobTracker from '../../components/jobs/JobTracker';
 import {useTrackingHeader} from '../../hooks/bookings/useTrackingHeader';
 import {useJob} from '../../hooks/jobs/useJobs';
+import {useMarkSubjectRead} from '../../hooks/useNotices';
 import {useScrollReset} from '../../hooks/useScrollReset';
 import type {ScreenProps} from '../../navigation/routes';
 import {hasErrorCode} from '../../utils/apiError';
@@ -18,6 +19,7 @@ export default function JobDetailScreen({
 }: ScreenProps<'JobDetail'>): ReactElement {
   const {t} = useTranslation();
   const query = useJob(route.params.bookingId);
+  useMarkSubjectRead({type: 'job', id: route.params.bookingId}, query);
   const header = useTrackingHeader(query.data);
   const {status, nextStep, vitals} = query.data ?? {};
   // A step's outcome, and the emergency card for an alarming reading, are at the top.

@@ -33,7 +33,7 @@ export default function NoticesScreen(): ReactElement {
             variant="onDark"
             label={t('notices.markAllRead')}
             disabled={markAllRead.isPending}
-            onPress={() => markAllRead.mutate({})}
+            onPress={() => markAllRead.mutate({query: {}})}
           />
         )
       }

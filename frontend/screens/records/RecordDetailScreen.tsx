@@ -27,6 +27,7 @@ import {useRecord} from '../../hooks/records/useRecord';
 import {useRecordPrefetch} from '../../hooks/records/useRecordPrefetch';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useMember} from '../../hooks/useMembers';
+import {useMarkSubjectRead} from '../../hooks/useNotices';
 import type {ScreenProps} from '../../navigation/routes';
 import {spacing} from '../../theme';
 import {getProblem, hasErrorCode} from '../../utils/apiError';
@@ -41,6 +42,7 @@ export default function RecordDetailScreen({
   const language = useLanguage();
   const query = useRecord(route.params.recordId);
   useRecordPrefetch(route.params.recordId);
+  useMarkSubjectRead({type: 'record', id: route.params.recordId}, query);
   const record = query.data;
   const name = useMember(record?.memberId)?.name;
   const [isAboutVisible, setIsAboutVisible] = useState(false);

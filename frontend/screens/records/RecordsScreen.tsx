@@ -11,6 +11,7 @@ import EmptyState from '../../components/EmptyState';
 import IconButton from '../../components/IconButton';
 import ListScreen from '../../components/ListScreen';
 import MemberFilter from '../../components/MemberFilter';
+import BillRow from '../../components/records/BillRow';
 import PinButton from '../../components/records/PinButton';
 import RecordCard from '../../components/records/RecordCard';
 import SearchField from '../../components/SearchField';
@@ -55,12 +56,13 @@ export default function RecordsScreen({
   function renderRecord(record: HealthRecord, index: number): ReactElement {
     const previous = records[index - 1];
     const sectionTitle = getSectionTitle(record);
+    const RecordItem = record.type === 'bill' ? BillRow : RecordCard;
     return (
       <>
         {(!previous || getSectionTitle(previous) !== sectionTitle) && (
           <SectionTitle title={sectionTitle} />
         )}
-        <RecordCard
+        <RecordItem
           record={record}
           memberName={members.find(({id}) => id === record.memberId)?.name}
           action={<PinButton record={record} variant="plain" />}
@@ -120,6 +122,7 @@ export default function RecordsScreen({
       }
       items={records}
       getKey={record => record.id}
+      getItemType={record => record.type}
       renderItem={renderRecord}
       empty={
         type || search ? (

@@ -8,6 +8,7 @@ import CriticalResultCard from '../../components/results/CriticalResultCard';
 import Screen from '../../components/Screen';
 import {useApiQuery} from '../../hooks/useApiQuery';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useMarkSubjectRead} from '../../hooks/useNotices';
 import type {ScreenProps} from '../../navigation/routes';
 import {getErrorMessage, hasErrorCode} from '../../utils/apiError';
 
@@ -22,6 +23,10 @@ export default function CriticalResultScreen({
     {params: {id: route.params.criticalResultId}},
     // A stored copy would still show the value offline after the lab withdraws the alert.
     {events: ['critical.changed', 'record.changed'], persist: false},
+  );
+  useMarkSubjectRead(
+    {type: 'critical_result', id: route.params.criticalResultId},
+    query,
   );
   const recordId = query.data?.recordId;
 

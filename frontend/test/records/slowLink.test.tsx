@@ -1,35 +1,9 @@
-import {
-  recordRoutes,
-  type HealthRecord,
-} from '@kushalam/domain/contract/records';
+import {recordRoutes} from '@kushalam/domain/contract/records';
 import {act, screen} from '@testing-library/react-native';
-import {SELF} from '../support/people';
+import {createRecord} from '../support/records';
 import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
 import {createProblem} from '../support/testApi';
 import {createTestPhone} from '../support/testPhone';
-
-function createRecord(title: string): HealthRecord {
-  return {
-    id: title,
-    memberId: SELF.id,
-    type: 'document',
-    title,
-    localizedTitle: null,
-    date: '2026-12-01',
-    fileUrl: null,
-    bookingId: null,
-    pinned: false,
-    source: 'user',
-    providerName: null,
-    reportStatus: null,
-    reportVersion: 0,
-    isCorrected: false,
-    isUnread: false,
-    resultCount: 0,
-    outsideRangeCount: 0,
-    inRangeCount: 0,
-  };
-}
 
 function createPage(titles: string[], nextCursor: string | null) {
   return {items: titles.map(createRecord), nextCursor};

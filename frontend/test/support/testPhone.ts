@@ -21,6 +21,7 @@ export async function createTestPhone(user: User | null = ASHA) {
     items: [],
     nextCursor: null,
     unreadCount: 0,
+    unreadTargets: [],
   }));
   if (user) {
     await saveSession(device, {

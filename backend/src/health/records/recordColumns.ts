@@ -13,7 +13,7 @@ export const RECORD_COLUMNS = `
   records.report_status AS "reportStatus", records.is_corrected AS "isCorrected",
   records.report_version AS "reportVersion",
   records.result_count AS "resultCount", records.outside_range_count AS "outsideRangeCount",
-  records.in_range_count AS "inRangeCount",
+  records.in_range_count AS "inRangeCount", records.has_critical_result AS "hasCriticalResult",
   records.report_version > 0 AND records.report_version > coalesce((
     SELECT read_version FROM record_openings opening
     WHERE opening.record_id = records.id AND opening.user_id = records.user_id

@@ -31,8 +31,9 @@ export interface RecordOrigin {
 }
 
 const CONTENT_COLUMNS = `type, title, localized_title, date, provider_name, file_id, issued_at,
-  result_count, outside_range_count, in_range_count, analyte_codes, search_text`;
-const CONTENT_PARAMETERS = '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12';
+  result_count, outside_range_count, in_range_count, has_critical_result, analyte_codes, search_text`;
+const CONTENT_PARAMETERS =
+  '$1, $2, $3, $4, $5, $6, $7, $8, $9, $10, $11, $12, $13';
 
 /** Returns the values of CONTENT_COLUMNS, in order. */
 function getContentValues(content: RecordContent): (ScalarValue | string[])[] {
@@ -57,6 +58,7 @@ function getContentValues(content: RecordContent): (ScalarValue | string[])[] {
     results.length,
     results.filter(result => isOutsideRange(result.flag)).length,
     results.filter(result => result.flag === 'in_range').length,
+    results.some(result => result.isCritical),
     results.flatMap(result => result.analyteCode ?? []),
     createSearchText([
       ...(localizedTitle ? Object.values(localizedTitle) : [title]),
@@ -84,7 +86,7 @@ export async function insertRecord(
   const id = randomUUID();
   await transaction.deferStatement(
     `INSERT INTO records (${CONTENT_COLUMNS}, patient_id, source, added_by, booking_id, provider_id, created_at, id)
-     VALUES (${CONTENT_PARAMETERS}, $13, $14, $15, $16, $17, $18, $19)`,
+     VALUES (${CONTENT_PARAMETERS}, $14, $15, $16, $17, $18, $19, $20)`,
     [
       ...getContentValues(content),
       patientId,
@@ -110,7 +112,7 @@ export async function replaceRecordContent(
   await retainFile(transaction, content.fileId);
   const {patientId} = await transaction.queryOne<{patientId: string}>(
     `UPDATE records SET (${CONTENT_COLUMNS}) = (${CONTENT_PARAMETERS})
-     WHERE id = $13 RETURNING patient_id AS "patientId"`,
+     WHERE id = $14 RETURNING patient_id AS "patientId"`,
     [...getContentValues(content), recordId],
   );
   await deleteResults(transaction, recordId);

@@ -1,4 +1,8 @@
-import type {Notice, noticeRoutes} from '@kushalam/domain/contract/notices';
+import type {
+  Notice,
+  noticeRoutes,
+  NoticeTarget,
+} from '@kushalam/domain/contract/notices';
 import type {RouteOutput} from '@kushalam/domain/contract/route';
 import {z} from 'zod';
 import type {Context} from '../../platform/context';
@@ -23,9 +27,13 @@ export async function listNotices(
      ORDER BY sequence DESC LIMIT $3`,
     [user.id, beforeSequence, query.limit + 1],
   );
-  const {unreadCount} = await database.queryOne<{unreadCount: number}>(
-    `SELECT count(*) AS "unreadCount" FROM (
-       SELECT id FROM visible_notices WHERE user_id = $1 AND read_at IS NULL LIMIT ${MAX_UNREAD_COUNT}
+  const {unreadCount, unreadTargets} = await database.queryOne<{
+    unreadCount: number;
+    unreadTargets: NoticeTarget[];
+  }>(
+    `SELECT count(*) AS "unreadCount", coalesce(jsonb_agg(DISTINCT target), '[]') AS "unreadTargets" FROM (
+       SELECT target FROM visible_notices WHERE user_id = $1 AND read_at IS NULL
+       ORDER BY sequence DESC LIMIT ${MAX_UNREAD_COUNT}
      ) unread`,
     [user.id],
   );
@@ -38,5 +46,6 @@ export async function listNotices(
     items: items.map(({sequence, ...notice}) => notice),
     nextCursor,
     unreadCount,
+    unreadTargets,
   };
 }

@@ -1,5 +1,9 @@
-import type {noticeRoutes} from '@kushalam/domain/contract/notices';
+import type {
+  NoticeFilter,
+  noticeRoutes,
+} from '@kushalam/domain/contract/notices';
 import type {Context} from '../../platform/context';
+import type {Queryable} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
 import {requireFound} from '../../platform/problemError';
 
@@ -16,12 +20,22 @@ export async function markNoticeRead(
   );
 }
 
-export async function markAllNoticesRead(
-  {database, clock}: Context,
-  {user}: RouteRequest<typeof noticeRoutes.markAllNoticesRead>,
+export async function markUserNoticesRead(
+  database: Queryable,
+  userId: string,
+  readAt: Date,
+  {targetType, targetId}: NoticeFilter,
 ): Promise<void> {
+  // JSON omits an undefined field, and every target contains the empty object.
   await database.query(
-    'UPDATE notices SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL',
-    [user.id, clock.now()],
+    'UPDATE notices SET read_at = $2 WHERE user_id = $1 AND read_at IS NULL AND target @> $3',
+    [userId, readAt, JSON.stringify({type: targetType, id: targetId})],
   );
+}
+
+export function markAllNoticesRead(
+  {database, clock}: Context,
+  {user, query}: RouteRequest<typeof noticeRoutes.markAllNoticesRead>,
+): Promise<void> {
+  return markUserNoticesRead(database, user.id, clock.now(), query);
 }

@@ -33,6 +33,10 @@ async function markPublishedResult(
       'UPDATE results SET is_critical = true WHERE record_id = $1 AND position = $2',
       [currentReport.recordId, position],
     );
+    await transaction.query(
+      'UPDATE records SET has_critical_result = true WHERE id = $1',
+      [currentReport.recordId],
+    );
     await publishRecordChange(
       transaction,
       currentReport.recordId,

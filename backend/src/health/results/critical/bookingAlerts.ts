@@ -5,6 +5,7 @@ import {
 import type {Result} from '@kushalam/domain/contract/results';
 import {addMinutes} from '@kushalam/domain/time';
 import type {Queryable, Transaction} from '../../../platform/database';
+import {addRecipients} from './addRecipients';
 import {
   announceAlert,
   askProviderToCall,
@@ -79,6 +80,7 @@ export async function raiseAlert(
     ],
   );
   const alert = await announceAlert(transaction, id);
+  await addRecipients(transaction, alert);
   const recipientCount = await notifyFamilyOfAlert(
     transaction,
     alert,

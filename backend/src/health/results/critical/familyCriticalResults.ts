@@ -2,15 +2,21 @@ import type {
   CriticalResult,
   criticalResultRoutes,
 } from '@kushalam/domain/contract/criticalResults';
+import {addMinutes, DAY_MINUTES} from '@kushalam/domain/time';
+import {markUserNoticesRead} from '../../../people/notices/markNoticesRead';
 import type {Context} from '../../../platform/context';
 import type {RouteRequest} from '../../../platform/http/endpoint';
 import {ProblemError, requireFound} from '../../../platform/problemError';
 import {announceAlert} from './announceAlert';
 
+/** For this long, an alert is also listed for somebody who gained access after it was sent. */
+const RECENT_ALERT_MINUTES = DAY_MINUTES;
+
 const COLUMNS = `
   alert.id, alert.booking_id AS "bookingId", access.member_id AS "memberId",
   patients.name AS "patientName", alert.results AS "values", raised_at AS "raisedAt",
-  acknowledged_at AS "acknowledgedAt",
+  alert.acknowledged_at AS "acknowledgedAt",
+  recipient.acknowledged_at IS NOT NULL AS "isAcknowledgedByUser",
   (SELECT name FROM users WHERE id = acknowledged_by) AS "acknowledgedByName",
   (SELECT id FROM records WHERE booking_id = alert.booking_id AND type = 'lab_report'
                             AND withdrawn_at IS NULL) AS "recordId",
@@ -21,16 +27,20 @@ const VISIBLE_ALERTS = `
   critical_results alert
   JOIN patient_access access ON access.patient_id = alert.patient_id AND access.user_id = $1
   JOIN patients ON patients.id = alert.patient_id
-  JOIN users provider ON provider.id = alert.provider_id`;
+  JOIN users provider ON provider.id = alert.provider_id
+  LEFT JOIN critical_result_recipients recipient
+    ON recipient.critical_result_id = alert.id AND recipient.user_id = $1`;
 
 export async function listCriticalResults(
-  {database}: Context,
+  {database, clock}: Context,
   {user}: RouteRequest<typeof criticalResultRoutes.listCriticalResults>,
 ): Promise<{items: CriticalResult[]}> {
   const items = await database.query<CriticalResult>(
     `SELECT ${COLUMNS} FROM ${VISIBLE_ALERTS}
-     WHERE acknowledged_at IS NULL AND withdrawn_at IS NULL ORDER BY alert.sequence`,
-    [user.id],
+     WHERE withdrawn_at IS NULL AND recipient.acknowledged_at IS NULL
+       AND (recipient.user_id IS NOT NULL OR raised_at > $2)
+     ORDER BY alert.sequence`,
+    [user.id, addMinutes(clock.now(), -RECENT_ALERT_MINUTES)],
   );
   return {items};
 }
@@ -52,23 +62,38 @@ export async function getCriticalResult(
   return criticalResult;
 }
 
-/** The first acknowledgement stands; a later one changes nothing. */
+/** Clears the user's own card. The family's first acknowledgement also stops the repeat and the escalation. */
 export async function acknowledgeCriticalResult(
   context: Context,
   request: RouteRequest<typeof criticalResultRoutes.acknowledgeCriticalResult>,
 ): Promise<CriticalResult> {
+  const {user, params} = request;
   await context.database.runTransaction(async transaction => {
     const alert = await transaction.queryOptional<{id: string}>(
-      `UPDATE critical_results alert SET acknowledged_at = $3, acknowledged_by = $1, repeat_at = NULL
+      `UPDATE critical_results alert
+       SET acknowledged_by = CASE WHEN acknowledged_at IS NULL THEN access.user_id ELSE acknowledged_by END,
+           acknowledged_at = coalesce(acknowledged_at, $3), repeat_at = NULL
        FROM patient_access access
        WHERE access.user_id = $1 AND access.patient_id = alert.patient_id AND alert.id = $2
-         AND acknowledged_at IS NULL AND withdrawn_at IS NULL
+         AND withdrawn_at IS NULL
        RETURNING alert.id`,
-      [request.user.id, request.params.id, transaction.now],
+      [user.id, params.id, transaction.now],
     );
-    if (alert) {
-      await announceAlert(transaction, alert.id);
+    if (!alert) {
+      return;
     }
+    await transaction.query(
+      `INSERT INTO critical_result_recipients AS recipient (user_id, critical_result_id, acknowledged_at)
+       VALUES ($1, $2, $3)
+       ON CONFLICT (critical_result_id, user_id)
+       DO UPDATE SET acknowledged_at = $3 WHERE recipient.acknowledged_at IS NULL`,
+      [user.id, alert.id, transaction.now],
+    );
+    await markUserNoticesRead(transaction, user.id, transaction.now, {
+      targetType: 'critical_result',
+      targetId: alert.id,
+    });
+    await announceAlert(transaction, alert.id);
   });
   return getCriticalResult(context, request);
 }

@@ -16,6 +16,7 @@ const SELECT_LAB_ALERTS = `
     alert.results AS "values", raised_at AS "raisedAt", acknowledged_at AS "acknowledgedAt",
     (SELECT name FROM users WHERE id = acknowledged_by) AS "acknowledgedByName",
     alert.is_open AND escalated_at IS NOT NULL AS "needsCall", ${PHONES_COLUMN},
+    patients.phone AS "patientPhone",
     ARRAY(SELECT json_build_object('callerName', caller_name, 'calleeName', callee_name,
                                    'outcome', outcome, 'calledAt', called_at)
           FROM critical_result_calls WHERE critical_result_id = alert.id ORDER BY id) AS calls

@@ -1,4 +1,5 @@
 import type {Sweep} from '../../../platform/work/sweep';
+import {addRecipients} from './addRecipients';
 import {
   announceAlert,
   askProviderToCall,
@@ -17,6 +18,7 @@ export const criticalRepeatSweep: Sweep = {
       [alertId, transaction.now],
     );
     const alert = await announceAlert(transaction, alertId);
+    await addRecipients(transaction, alert);
     await notifyFamilyOfAlert(transaction, alert, criticalRepeatNotice);
     if (alert.isOpen) {
       await askProviderToCall(transaction, alert);
