@@ -21,6 +21,18 @@ test('a caller who joined from another phone is told so, and can take the call b
   expect(callClient.joinCall).toHaveBeenCalledTimes(2);
 });
 
+test('a caller who has just opened the app joins once the socket connects', async () => {
+  const {device, api} = await openThread('CallRoom', [], {
+    isSocketConnected: false,
+  });
+  expect(device.callClient.joinCall).not.toHaveBeenCalled();
+
+  act(() => api.socket.setConnected(true));
+  await flushUpdates();
+
+  expect(device.callClient.joinCall).toHaveBeenCalledTimes(1);
+});
+
 test('a caller who loses access to the booking leaves the call', async () => {
   const {device, api} = await openThread('CallRoom');
 

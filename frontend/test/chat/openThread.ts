@@ -40,6 +40,7 @@ export function createChatMessage(sequence: number): ChatMessage {
 export async function openThread(
   routeName: 'Chat' | 'CallRoom',
   messages: ChatMessage[] = [],
+  {isSocketConnected = true} = {},
 ) {
   const {device, api} = await createTestPhone();
   api.handleRoute(chatRoutes.getThread, () => THREAD);
@@ -56,7 +57,7 @@ export async function openThread(
       };
     },
   );
-  api.socket.setConnected(true);
+  api.socket.setConnected(isSocketConnected);
   await renderApp(device);
   act(() => navigationRef.navigate(routeName, {bookingId: THREAD.id}));
   await flushUpdates();
