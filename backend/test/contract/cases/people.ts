@@ -145,6 +145,7 @@ export const PEOPLE_CASES = [
   ),
 
   defineCase(noticeRoutes.listNotices, {query: {limit: 100}}),
+  defineCase(noticeRoutes.markAllNoticesRead, {query: {targetType: 'booking'}}),
   defineCase(
     noticeRoutes.markNoticeRead,
     addressTarget(async ({father}) => {
