@@ -8,7 +8,7 @@ const KEY_PREFIX = 'query';
 const MAX_AGE_MS = 365 * DAY_MINUTES * MINUTE_MS;
 
 /** Increment when a response changes so that the app cannot draw a stored one. */
-const CACHE_VERSION = '2';
+const CACHE_VERSION = '1';
 
 async function listQueryKeys(store: KeyValueStore): Promise<string[]> {
   const keys = await store.getAllKeys();
