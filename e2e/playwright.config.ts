@@ -13,6 +13,11 @@ export default defineConfig({
     '../dev/server/src/database/createTemplateDatabase.ts',
     './support/globalSetup.ts',
   ],
+  // The scenes run in sequence, so they start first and the journeys run beside them.
+  projects: [
+    {name: 'scenes', testMatch: 'scenes.spec.ts'},
+    {name: 'journeys', testIgnore: 'scenes.spec.ts'},
+  ],
   workers: TEST_WORKER_COUNT,
   fullyParallel: true,
   forbidOnly: true,

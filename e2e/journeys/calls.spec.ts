@@ -15,6 +15,9 @@ const permissions: PhoneOptions['permissions'] = ['camera', 'microphone'];
 // Each phone encodes and decodes video in software.
 test.slow();
 
+// Calls encode video in real time, so concurrent ones starve each other.
+test.describe.configure({mode: 'default'});
+
 test('a daughter and a doctor see and hear each other, use every control and chat', async ({
   server,
   openPhone,

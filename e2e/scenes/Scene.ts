@@ -1,7 +1,9 @@
 import type {Page} from '@playwright/test';
 import type {Labels} from './labels';
 import type {SceneData} from './seedSceneData';
-import type {ViewerName} from './viewers';
+
+/** Who is signed in. */
+export type ViewerName = keyof SceneData['people'] | 'signedOut';
 
 export interface SceneContext {
   page: Page;

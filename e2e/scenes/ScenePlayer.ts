@@ -2,9 +2,9 @@
 import type {Language} from '@kushalam/domain/language';
 import type {Browser, Page, Request} from '@playwright/test';
 import {loadLabels} from './labels';
-import type {Scene, SceneContext} from './Scene';
+import type {Scene, SceneContext, ViewerName} from './Scene';
 import type {SceneData} from './seedSceneData';
-import {VIEWER_SETUPS, type ViewerName} from './viewers';
+import {VIEWER_SETUPS} from './viewers';
 
 const TIMEOUT_MS = 45_000;
 const POLL_INTERVAL_MS = 40;

@@ -1,9 +1,5 @@
 import {tapButton} from './interactions';
-import type {SceneContext} from './Scene';
-import type {SceneData} from './seedSceneData';
-
-/** Who is signed in. */
-export type ViewerName = keyof SceneData['people'] | 'signedOut';
+import type {SceneContext, ViewerName} from './Scene';
 
 /** Choices that a viewer makes once, and that the phone then keeps. */
 export const VIEWER_SETUPS: Partial<

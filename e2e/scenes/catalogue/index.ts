@@ -1,5 +1,4 @@
-import type {Scene} from '../Scene';
-import type {ViewerName} from '../viewers';
+import type {Scene, ViewerName} from '../Scene';
 import {ACCOUNT_SCENES} from './account';
 import {BOOKING_SCENES} from './bookings';
 import {HEALTH_SCENES} from './health';
