@@ -13,7 +13,7 @@ import {defineRoute} from './route';
 export const CRITICAL_REPEAT_MINUTES = 15;
 export const CRITICAL_ATTENTION_MINUTES = 30;
 
-const ALERTING_ROLES = ['lab', 'care_assistant'] as const;
+export const ALERTING_ROLES = ['lab', 'care_assistant'] as const;
 
 /** The critical values that a lab marked together, and that the family acknowledges together. */
 const baseSchema = z.object({

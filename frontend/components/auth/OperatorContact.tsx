@@ -1,9 +1,8 @@
-import {accountRoutes} from '@kushalam/domain/contract/account';
 import {formatPhone} from '@kushalam/domain/phone';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/DeviceContext';
-import {useApiQuery} from '../../hooks/useApiQuery';
+import {useOperator} from '../../hooks/account/useOperator';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
 import QueryView from '../QueryView';
@@ -16,7 +15,7 @@ const ZERO_WIDTH_SPACE = '\u200B';
 export default function OperatorContact(): ReactElement {
   const {t} = useTranslation();
   const {launcher} = useDevice();
-  const operator = useApiQuery(accountRoutes.getOperator, {});
+  const operator = useOperator();
 
   return (
     <>

@@ -5,6 +5,7 @@ import MemberEditor from '../../components/family/MemberEditor';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useMemberPermissions} from '../../hooks/account/useMemberPermissions';
+import {useOperator} from '../../hooks/account/useOperator';
 import {useMember} from '../../hooks/useMembers';
 import type {ScreenProps} from '../../navigation/routes';
 
@@ -14,6 +15,8 @@ export default function EditMemberScreen({
   const {t} = useTranslation();
   const member = useMember(route.params.memberId);
   const permissions = useMemberPermissions(route.params.memberId);
+  // Loads the contact in the same round trip as the permissions.
+  useOperator();
 
   return member && permissions.data ? (
     <MemberEditor member={member} permissions={permissions.data} />

@@ -8,6 +8,7 @@ import BookingChatButton from '../../components/chat/BookingChatButton';
 import JobTracker from '../../components/jobs/JobTracker';
 import {useTrackingHeader} from '../../hooks/bookings/useTrackingHeader';
 import {useJob} from '../../hooks/jobs/useJobs';
+import {useRaisedCriticalResults} from '../../hooks/publishing/useRaisedCriticalResults';
 import {useMarkSubjectRead} from '../../hooks/useNotices';
 import {useScrollReset} from '../../hooks/useScrollReset';
 import type {ScreenProps} from '../../navigation/routes';
@@ -19,6 +20,8 @@ export default function JobDetailScreen({
 }: ScreenProps<'JobDetail'>): ReactElement {
   const {t} = useTranslation();
   const query = useJob(route.params.bookingId);
+  // Loads the critical results in the same round trip as the job.
+  useRaisedCriticalResults(route.params.bookingId);
   useMarkSubjectRead({type: 'job', id: route.params.bookingId}, query);
   const header = useTrackingHeader(query.data);
   const {status, nextStep, vitals} = query.data ?? {};
