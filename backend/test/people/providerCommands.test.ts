@@ -18,18 +18,18 @@ function runProviderCommand(...args: string[]) {
   });
 }
 
-function addLab(phone: string) {
-  return runProviderCommand(
+function listAddLabArguments(phone: string) {
+  return [
     'add',
-    '--phone',
-    phone,
-    '--name',
-    'Delta Labs',
-    '--kind',
-    'lab',
-    '--city',
-    'Tenali',
-  );
+    `--phone=${phone}`,
+    '--name=Delta Labs',
+    '--kind=lab',
+    '--city=Tenali',
+  ];
+}
+
+function addLab(phone: string) {
+  return runOpsCommand(server, 'provider', ...listAddLabArguments(phone));
 }
 
 test('help needs no database', async () => {
@@ -66,10 +66,12 @@ test('verifying a lab that serves no PIN code names the missing command', async 
 
 test("a family's number cannot become a provider", async () => {
   const {phone} = await signUp(server);
-  expect(await addLab(phone)).toMatchObject({
-    exitCode: 1,
-    stderr: 'phone: This number already has an account.\n',
-  });
+  expect(await runProviderCommand(...listAddLabArguments(phone))).toMatchObject(
+    {
+      exitCode: 1,
+      stderr: 'phone: This number already has an account.\n',
+    },
+  );
 });
 
 test('a verified provider gains access', async () => {
