@@ -13,6 +13,7 @@ import {criticalResultRoutes} from '@kushalam/domain/contract/criticalResults';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {homeCareRoutes} from '@kushalam/domain/contract/homeCare';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
+import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {expect, test} from 'vitest';
 import {createScenario, getOutcome, listNotices} from '../bookings/scenario';
@@ -196,6 +197,39 @@ test('a visit that the assistant gives up files its vitals, unsigned', async () 
   expect(await readRecordText(daughter, recordId)).toMatch(
     /138\/86 mmHg.*ended without a note.*Recorded by/,
   );
+});
+
+async function createDroppedAlarmingVisit() {
+  const visit = await createStartedVisit();
+  await recordVitals(visit.assistant, visit.id, {spo2: 85});
+  await visit.assistant.call(jobRoutes.dropJob, {
+    params: {id: visit.id},
+    body: {reason: 'Unwell'},
+  });
+  return visit;
+}
+
+test('an assistant who gave up the visit loses its alert once the family has seen it', async () => {
+  const {id, assistant, daughter} = await createDroppedAlarmingVisit();
+  const {items} = await daughter.call(criticalResultRoutes.listCriticalResults);
+  await daughter.call(criticalResultRoutes.acknowledgeCriticalResult, {
+    params: {id: items[0].id},
+  });
+  expect(
+    await assistant.call(criticalResultRoutes.listLabCriticalResults, {
+      query: {bookingId: id},
+    }),
+  ).toEqual({items: []});
+});
+
+test('an assistant who gave up the visit is asked to phone from the worklist', async () => {
+  const {assistant} = await createDroppedAlarmingVisit();
+  await server.advanceClock(15);
+  const {items} = await assistant.call(noticeRoutes.listNotices, {query: {}});
+  expect(items[0]).toMatchObject({
+    kind: 'critical_call',
+    target: {type: 'worklist'},
+  });
 });
 
 test('a visit that is given up before any reading files nothing', async () => {

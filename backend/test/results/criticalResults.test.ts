@@ -1,4 +1,6 @@
 import {createCollectedBooking} from '@kushalam/dev-server/actions/bookings';
+import {addConsentedMember} from '@kushalam/dev-server/actions/family';
+import {signUp} from '@kushalam/dev-server/actions/people';
 import {
   correctReport,
   getRecord,
@@ -263,20 +265,31 @@ describe('acknowledging', () => {
     ]);
   });
 
+  test('a manager who gains access days after an unacknowledged alert gets its card', async () => {
+    const {daughter, lab, bookingId, recordConsent} =
+      await createVisitWithoutConsent();
+    await markCritical(lab, bookingId);
+    await server.advanceClock(2 * DAY_MINUTES);
+
+    await recordConsent(true);
+
+    expect(await listCards(daughter)).toHaveLength(1);
+  });
+
   test.each([
     [60, 1],
     [2 * DAY_MINUTES, 0],
   ])(
-    'a manager who gains access %i minutes after an alert gets %i cards',
+    'a manager who gains access %i minutes after an acknowledged alert gets %i cards',
     async (delayMinutes, cardCount) => {
-      const {daughter, lab, bookingId, recordConsent} =
-        await createVisitWithoutConsent();
-      await markCritical(lab, bookingId);
+      const {father, id} = await createMarkedVisit();
+      await acknowledgeAlert(father, id);
       await server.advanceClock(delayMinutes);
+      const son = await signUp(server);
 
-      await recordConsent(true);
+      await addConsentedMember(son, father);
 
-      expect(await listCards(daughter)).toHaveLength(cardCount);
+      expect(await listCards(son)).toHaveLength(cardCount);
     },
   );
 

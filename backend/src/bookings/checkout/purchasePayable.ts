@@ -10,11 +10,7 @@ import {notifyAccount} from '../../people/notices/sendNotice';
 import {createMessage, type Message} from '../../people/notices/templates';
 import type {Transaction} from '../../platform/database';
 import {createBookingNotice, packageRefundSms} from '../journey/messages';
-import {
-  grantCredits,
-  lockCredits,
-  publishCreditChange,
-} from '../packages/credits';
+import {grantCredits, publishCreditChange} from '../packages/credits';
 import type {StoredPayment} from '../payments/payments';
 import {insertRefund} from '../payments/refunds';
 import type {Payable} from './payable';

@@ -17,6 +17,8 @@ export interface AlertParties {
   providerName: string;
   providerPhone: string;
   isProviderVerified: boolean;
+  /** False once the provider has given up the job. */
+  isProviderAssigned: boolean;
   isOpen: boolean;
 }
 
@@ -29,7 +31,9 @@ export async function announceAlert(
     `SELECT alert.id, booking_id AS "bookingId", patient_id AS "patientId", patients.name AS "patientName",
             provider_id AS "providerId", provider.name AS "providerName",
             coalesce(provider.phone, alert.provider_phone) AS "providerPhone", is_open AS "isOpen",
-            (SELECT verification = 'verified' FROM providers WHERE user_id = provider_id) AS "isProviderVerified"
+            (SELECT verification = 'verified' FROM providers WHERE user_id = provider_id) AS "isProviderVerified",
+            EXISTS (SELECT FROM bookings WHERE bookings.id = alert.booking_id
+                                           AND bookings.provider_id = alert.provider_id) AS "isProviderAssigned"
      FROM critical_results alert
      JOIN patients ON patients.id = patient_id JOIN users provider ON provider.id = provider_id
      WHERE alert.id = $1`,
@@ -83,6 +87,7 @@ export async function askProviderToCall(
     patientId,
     patientName,
     isProviderVerified,
+    isProviderAssigned,
   }: AlertParties,
 ): Promise<void> {
   if (!isProviderVerified) {
@@ -93,7 +98,9 @@ export async function askProviderToCall(
   await notifyAccount(transaction, providerId, {
     notice,
     sms: toSmsMessage(notice),
-    target: {type: 'job', id: bookingId},
+    target: isProviderAssigned
+      ? {type: 'job', id: bookingId}
+      : {type: 'worklist'},
     mentionedPatientId: patientId,
   });
 }

@@ -9,7 +9,7 @@ import type {RouteRequest} from '../../../platform/http/endpoint';
 import {ProblemError, requireFound} from '../../../platform/problemError';
 import {announceAlert} from './announceAlert';
 
-/** For this long, an alert is also listed for somebody who gained access after it was sent. */
+/** For this long, an acknowledged alert is also listed for somebody who gained access after it was sent. */
 const RECENT_ALERT_MINUTES = DAY_MINUTES;
 
 const COLUMNS = `
@@ -38,7 +38,7 @@ export async function listCriticalResults(
   const items = await database.query<CriticalResult>(
     `SELECT ${COLUMNS} FROM ${VISIBLE_ALERTS}
      WHERE withdrawn_at IS NULL AND recipient.acknowledged_at IS NULL
-       AND (recipient.user_id IS NOT NULL OR raised_at > $2)
+       AND (recipient.user_id IS NOT NULL OR alert.acknowledged_at IS NULL OR raised_at > $2)
      ORDER BY alert.sequence`,
     [user.id, addMinutes(clock.now(), -RECENT_ALERT_MINUTES)],
   );

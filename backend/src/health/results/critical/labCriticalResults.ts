@@ -45,7 +45,10 @@ export async function listLabCriticalResults(
     query,
   }: RouteRequest<typeof criticalResultRoutes.listLabCriticalResults>,
 ): Promise<{items: LabCriticalResult[]}> {
-  const condition = query.bookingId ? 'alert.booking_id = $2' : 'alert.is_open';
+  // A provider who gave up the job keeps only the alerts that still need a call.
+  const condition = query.bookingId
+    ? 'alert.booking_id = $2 AND (alert.is_open OR bookings.provider_id = $1)'
+    : 'alert.is_open';
   const items = await database.query<LabCriticalResult>(
     `${SELECT_LAB_ALERTS} AND ${condition} ORDER BY "needsCall" DESC, alert.sequence`,
     query.bookingId ? [user.id, query.bookingId] : [user.id],
