@@ -60,7 +60,7 @@ export const bookings: typeof english = {
   },
   detail: {
     title: 'बुकिंग',
-    reference: 'बुकिंग {{reference}}',
+    reference: '{{reference}}',
     call: '{{name}} को कॉल करें',
     preparation: 'विज़िट से पहले',
     receipt: 'रसीद',

@@ -18,7 +18,7 @@ export const auth: typeof english = {
   },
   otp: {
     heading: 'కోడ్ ఇవ్వండి',
-    message: 'దాన్ని {{phone}}కి SMSలో పంపాం.',
+    message: 'దాన్ని {{phone}} నంబర్‌కు SMSలో పంపాం.',
     label: '6 అంకెల కోడ్',
     verify: 'సైన్ ఇన్ చేయండి',
     resend: 'కొత్త కోడ్ పంపండి',

@@ -59,7 +59,7 @@ export const family: typeof english = {
   },
   member: {
     requestSent:
-      '{{phone}}కి SMS పంపాం. {{name}} కుశలంలో అనుమతి ఇవ్వవచ్చు, లేదా SMSలో కోడ్ ఉంటే మీకు చదివి చెప్పవచ్చు.',
+      '{{phone}} నంబర్‌కు SMS పంపాం. {{name}} కుశలంలో అనుమతి ఇవ్వవచ్చు, లేదా SMSలో కోడ్ ఉంటే మీకు చదివి చెప్పవచ్చు.',
     code: 'అనుమతి కోడ్',
     confirmCode: 'కోడ్ నిర్ధారించండి',
     askedAgain: '{{name}}‌కి రిక్వెస్ట్ పంపాం',
