@@ -227,7 +227,7 @@ test('an assistant who gave up the visit is asked to phone from the worklist', a
   await server.advanceClock(15);
   const {items} = await assistant.call(noticeRoutes.listNotices, {query: {}});
   expect(items[0]).toMatchObject({
-    kind: 'critical_call',
+    kind: 'critical_result_call',
     target: {type: 'worklist'},
   });
 });
