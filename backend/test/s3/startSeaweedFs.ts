@@ -4,7 +4,11 @@ import {once} from 'node:events';
 import {mkdtemp, rm, writeFile} from 'node:fs/promises';
 import {tmpdir} from 'node:os';
 import {join} from 'node:path';
-import {CreateBucketCommand, S3Client} from '@aws-sdk/client-s3';
+import {
+  CreateBucketCommand,
+  PutObjectCommand,
+  S3Client,
+} from '@aws-sdk/client-s3';
 import {vi} from 'vitest';
 
 const FIRST_PORT = 4280;
@@ -14,6 +18,7 @@ const PORT_FLAGS = ['s3', 'master', 'volume', 'filer'].flatMap(service => [
 ]);
 const BUCKET = 'kushalam';
 const REGION = 'ap-south-1';
+const STARTUP_POLLING = {timeout: 90_000, interval: 500};
 
 /** Starts `weed` (or WEED_PATH) on loopback, and returns the server's settings for its one bucket. */
 export async function startSeaweedFs() {
@@ -72,7 +77,15 @@ export async function startSeaweedFs() {
   try {
     await vi.waitFor(
       () => client.send(new CreateBucketCommand({Bucket: BUCKET})),
-      {timeout: 90_000, interval: 500},
+      STARTUP_POLLING,
+    );
+    // SeaweedFS creates a bucket before it can store an object.
+    await vi.waitFor(
+      () =>
+        client.send(
+          new PutObjectCommand({Bucket: BUCKET, Key: 'probe', Body: 'probe'}),
+        ),
+      STARTUP_POLLING,
     );
   } catch (error) {
     await stop();
