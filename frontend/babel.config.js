@@ -1,8 +1,14 @@
-/** Zod's index would otherwise evaluate each of its translations. */
+const path = require('node:path');
+
+const TEST_DIRECTORY = path.join(__dirname, 'test');
+
 function hasLazyImports(filename = '') {
-  return (
-    !filename.includes('node_modules') || /node_modules.zod\b/.test(filename)
-  );
+  if (filename.includes('node_modules')) {
+    // Zod's index would otherwise evaluate each of its translations.
+    return /node_modules.zod\b/.test(filename);
+  }
+  // A test's imports register Jest hooks, which must exist before it starts.
+  return !filename.startsWith(TEST_DIRECTORY);
 }
 
 /** Importing `expo` sets up the runtime. */
@@ -17,8 +23,4 @@ const LAZY_IMPORTS = {
 };
 
 // Metro's cache ignores this file: after changing it, pass `--clear` to Expo.
-module.exports = api => ({
-  presets: ['babel-preset-expo'],
-  // A test's imports register Jest hooks, which must exist before it starts.
-  overrides: api.env('test') ? [] : [LAZY_IMPORTS],
-});
+module.exports = {presets: ['babel-preset-expo'], overrides: [LAZY_IMPORTS]};
