@@ -1,3 +1,4 @@
+/* global __dirname */
 const path = require('node:path');
 
 const TEST_DIRECTORY = path.join(__dirname, 'test');
