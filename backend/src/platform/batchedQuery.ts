@@ -1,4 +1,5 @@
 import DataLoader from 'dataloader';
+import {isDataException} from './databaseErrors';
 import type {Queryable} from './statements';
 import type {ScalarValue} from './transaction';
 
@@ -11,8 +12,8 @@ type Loader = DataLoader<ScalarValue[], unknown[]>;
  * As `query`, for a frequent and quick SELECT: the calls of one turn of the event loop share
  * a statement, which starts after all of them. Nothing is cached.
  *
- * Every parameter needs a cast, such as `$1::uuid`, and a validated value, because a failed cast
- * fails the whole batch. Rows travel as JSON, so their timestamps end in `+00:00`.
+ * Every parameter needs a cast, such as `$1::uuid`. Rows travel as JSON, so their timestamps
+ * end in `+00:00`.
  */
 export type BatchedQuery = <Row>(
   sql: string,
@@ -34,15 +35,35 @@ function createBatchSql(sql: string): string {
 
 function createLoader(database: Queryable, sql: string): Loader {
   const batchSql = createBatchSql(sql);
-  return new DataLoader(
-    async batch => {
+
+  async function queryBatch(
+    batch: readonly ScalarValue[][],
+  ): Promise<(unknown[] | Error)[]> {
+    try {
       const results = await database.query<{rows: unknown[] | null}>(batchSql, [
         JSON.stringify(batch),
       ]);
       return results.map(({rows}) => rows ?? []);
-    },
-    {cache: false, maxBatchSize: MAX_BATCH_SIZE, batchScheduleFn: setImmediate},
-  );
+    } catch (error) {
+      if (!isDataException(error)) {
+        throw error;
+      }
+      if (batch.length === 1) {
+        return [error];
+      }
+      // One call's invalid value must not fail the other calls.
+      const results = await Promise.all(
+        batch.map(values => queryBatch([values])),
+      );
+      return results.flat();
+    }
+  }
+
+  return new DataLoader(queryBatch, {
+    cache: false,
+    maxBatchSize: MAX_BATCH_SIZE,
+    batchScheduleFn: setImmediate,
+  });
 }
 
 export function createBatchedQuery(database: Queryable): BatchedQuery {

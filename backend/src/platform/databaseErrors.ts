@@ -1,6 +1,7 @@
 import pg from 'pg';
 
 const DEADLOCK_STATE = '40P01';
+const DATA_EXCEPTION_STATE_PATTERN = /^22/;
 
 // Connection exception, insufficient resources, operator intervention (shutdown, statement timeout),
 // and a write that reached a read-only standby during a failover.
@@ -29,4 +30,12 @@ export function rethrowQueryError(error: unknown): never {
 
 export function isDeadlock(error: unknown): boolean {
   return error instanceof pg.DatabaseError && error.code === DEADLOCK_STATE;
+}
+
+/** True for an error that a value caused, such as a failed cast. */
+export function isDataException(error: unknown): error is pg.DatabaseError {
+  return (
+    error instanceof pg.DatabaseError &&
+    DATA_EXCEPTION_STATE_PATTERN.test(error.code ?? '')
+  );
 }

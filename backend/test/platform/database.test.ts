@@ -93,6 +93,23 @@ test('each call of a batch gets the rows for its own values', async () => {
   expect(rows).toEqual([[{name: 'first'}], [], [{name: null}]]);
 });
 
+test.each(['not a number', '\u0000'])(
+  'the invalid value %j fails only its own call of a batch',
+  async invalidValue => {
+    const sql = 'SELECT $1::integer AS value';
+    const results = await Promise.allSettled(
+      ['1', invalidValue, '3'].map(value =>
+        database.queryBatched(sql, [value]),
+      ),
+    );
+    expect(results).toMatchObject([
+      {value: [{value: 1}]},
+      {status: 'rejected'},
+      {value: [{value: 3}]},
+    ]);
+  },
+);
+
 test('a batched query sees a write made since the same call', async () => {
   const sql = 'SELECT key FROM rate_limits WHERE key = $1::text';
   await database.queryBatched(sql, ['fresh']);
