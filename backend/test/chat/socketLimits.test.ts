@@ -1,4 +1,5 @@
-import {signUp} from '@kushalam/dev-server/actions/people';
+import {createPerson, signUp} from '@kushalam/dev-server/actions/people';
+import {authRoutes} from '@kushalam/domain/contract/auth';
 import {expect, test} from 'vitest';
 import {connectSocket} from '../support/connectSocket';
 import {setUpServer} from '../support/setUpServer';
@@ -25,11 +26,25 @@ test("a user's requests beyond the socket's queue are refused, and the others an
   expect(new Set(codes)).toEqual(new Set(['invalid_input', 'rate_limited']));
 });
 
-test("an account's 21st socket is refused", async () => {
+async function createPersonAtSocketLimit() {
   const person = await signUp(server);
   for (let index = 0; index < 20; index += 1) {
     await connectSocket(server, person);
   }
+  return person;
+}
+
+test("an account's 21st socket is refused", async () => {
+  const person = await createPersonAtSocketLimit();
 
   await expect(connectSocket(server, person)).rejects.toThrow('rate_limited');
+});
+
+test('the sockets of ended sessions do not count against the limit', async () => {
+  const person = await createPersonAtSocketLimit();
+  await person.call(authRoutes.signOutEverywhere);
+
+  const {socket} = await connectSocket(server, createPerson(server, person));
+
+  expect(socket.connected).toBe(true);
 });

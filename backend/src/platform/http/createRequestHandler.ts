@@ -50,7 +50,12 @@ async function sendDownload(
   if (download.byteSize !== undefined) {
     response.setHeader('Content-Length', download.byteSize);
   }
-  await pipeline(download.content, response);
+  try {
+    await pipeline(download.content, response);
+  } finally {
+    // Newer versions of Node leave the source open if the response has already closed.
+    download.content.destroy();
+  }
 }
 
 async function sendResult(

@@ -1,5 +1,6 @@
 import pg from 'pg';
 import type {Context} from '../context';
+import {CONNECTION_TIMEOUT_MS} from '../database';
 
 const RECONNECT_DELAY_MS = 500;
 
@@ -34,6 +35,7 @@ export async function listenToChannel(
   async function connectClient(): Promise<void> {
     client = new pg.Client({
       connectionString: settings.DATABASE_URL,
+      connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
       keepAlive: true,
     });
     client.on('error', logError);

@@ -66,12 +66,28 @@ export async function startSocketServer(
       .map(handler => [handler.request.name, handler]),
   );
 
+  function isAtSocketLimit(userId: string): boolean {
+    const socketCount = io.sockets.adapter.rooms.get(userId)?.size ?? 0;
+    return socketCount >= MAX_SOCKETS_PER_ACCOUNT;
+  }
+
+  async function disconnectEndedSessions(userId: string): Promise<void> {
+    for (const socket of await io.in(userId).fetchSockets()) {
+      const {user} = socket.data as UserSocket['data'];
+      await getSessionUser(context.database, user.sessionId).catch(() =>
+        socket.disconnect(true),
+      );
+    }
+  }
+
   async function admitSocket(socket: UserSocket): Promise<void> {
     const token: unknown = socket.handshake.auth.token;
     const user = await authenticate(typeof token === 'string' ? token : '');
     await context.consumeRequestQuota(user.id);
-    const socketCount = io.sockets.adapter.rooms.get(user.id)?.size ?? 0;
-    if (socketCount >= MAX_SOCKETS_PER_ACCOUNT) {
+    if (isAtSocketLimit(user.id)) {
+      await disconnectEndedSessions(user.id);
+    }
+    if (isAtSocketLimit(user.id)) {
       throw new ProblemError('rate_limited');
     }
     socket.data.user = user;
