@@ -2,6 +2,7 @@ import {idSchema, plainDateSchema} from '@kushalam/domain/contract/fields';
 import {InvalidArgumentError, type Command} from 'commander';
 import {changePatientPhone} from '../account/changePhone';
 import {correctDob} from '../people/family/correctDob';
+import {mergePatients} from '../people/family/mergePatients';
 import type {Transaction} from '../platform/database';
 import {publishEvent} from '../platform/live/publishEvent';
 import {parsePhoneArgument} from './parsePhoneArgument';
@@ -56,7 +57,7 @@ async function requirePatient(
   return patient;
 }
 
-async function mergePatients(
+async function mergeSamePerson(
   transaction: Transaction,
   source: PatientSummary,
   target: PatientSummary,
@@ -71,10 +72,7 @@ async function mergePatients(
       'sourceId and targetId must be two patients with one confirmed number and date of birth, and the source must have no account.',
     );
   }
-  await transaction.query('SELECT merge_patients($1, $2)', [
-    source.id,
-    target.id,
-  ]);
+  await mergePatients(transaction, source.id, target.id);
   await publishEvent(transaction, 'member.changed', {}, {patientId: target.id});
 }
 
@@ -158,7 +156,7 @@ export function addPatientCommands(
     )
     .action((sourceId: string, targetId: string) =>
       updatePatient(targetId, async (transaction, target) =>
-        mergePatients(
+        mergeSamePerson(
           transaction,
           await requirePatient(transaction, sourceId),
           target,

@@ -12,6 +12,7 @@ import {
 } from '@kushalam/dev-server/actions/family';
 import {createProvider, signUp} from '@kushalam/dev-server/actions/people';
 import {connectSocket} from '../support/connectSocket';
+import {createSeparateHistories} from '../support/createSeparateHistories';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
@@ -147,16 +148,9 @@ test('a daughter who retries a save after a lost reply gets no conflict', async 
 });
 
 test('a father whose two histories are joined keeps the allergies of both cards', async () => {
-  const daughter = await signUp(server);
-  const father = await signUp(server, {name: 'Ramarao', dob: '1954-08-15'});
-  const {id} = await daughter.call(familyRoutes.addMember, {
-    body: {name: father.name, dob: father.dob, relation: 'father'},
-  });
-  await daughter.call(familyRoutes.recordInPersonConsent, {
-    params: {id},
-    body: {agreed: true},
-  });
-  await editEmergencyCard(daughter, id, {
+  const {daughter, father, fatherMemberId, mergeHistories} =
+    await createSeparateHistories(server);
+  await editEmergencyCard(daughter, fatherMemberId, {
     allergies: ['penicillin'],
     otherAllergies: 'Latex',
     bloodGroup: 'B+',
@@ -167,14 +161,7 @@ test('a father whose two histories are joined keeps the allergies of both cards'
     address: 'New house',
   });
 
-  await daughter.call(familyRoutes.requestConsent, {
-    params: {id},
-    body: {phone: father.phone},
-  });
-  await father.call(familyRoutes.approveConsent, {
-    params: {id},
-    body: {asSelf: true},
-  });
+  await mergeHistories();
 
   expect(await getEmergencyCard(father, father.memberId)).toMatchObject({
     allergies: ['penicillin'],
@@ -183,6 +170,27 @@ test('a father whose two histories are joined keeps the allergies of both cards'
     address: 'New house',
   });
 });
+
+test.each([
+  [{allergies: ['none_known']}, ['none_known']],
+  [{bloodGroup: 'B+'}, ['none_known']],
+  [{otherAllergies: 'Latex'}, []],
+])(
+  'a card with no known allergies, joined to one with %j, lists %j',
+  async (changes, expected) => {
+    const {daughter, father, fatherMemberId, mergeHistories} =
+      await createSeparateHistories(server);
+    await editEmergencyCard(daughter, fatherMemberId, changes);
+    await editEmergencyCard(father, father.memberId, {
+      allergies: ['none_known'],
+    });
+
+    await mergeHistories();
+
+    const {allergies} = await getEmergencyCard(father, father.memberId);
+    expect(allergies).toEqual(expected);
+  },
+);
 
 test.each([
   ['0863-222 0000', '+918632220000'],

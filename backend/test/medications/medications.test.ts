@@ -126,6 +126,32 @@ test('moving a taken dose to a later hour does not ask for it twice that day', a
   ]);
 });
 
+test("moving a taken dose on a course's first day does not ask for it twice", async () => {
+  const {editMedication, logDose, listDoses} = await createCourse(server, {
+    times: ['06:00', '08:00'],
+  });
+  await advanceClockTo(server, '08:30');
+  await logDose('taken');
+
+  await editMedication({times: ['06:00', '09:00']});
+
+  expect(await listDoses()).toMatchObject([{state: 'taken'}]);
+});
+
+test("skipping tonight's dose in advance does not drop a moved afternoon dose", async () => {
+  const {editMedication, logDose, listDoses, toTimestamp} = await createCourse(
+    server,
+    {
+      times: ['08:00', '14:00', '20:00'],
+    },
+  );
+  await logDose('skipped', {scheduledAt: toTimestamp('20:00')});
+
+  await editMedication({times: ['08:00', '15:00', '20:00']});
+
+  expect(await listDoses()).toHaveLength(3);
+});
+
 test('stopping a medicine withdraws the dose that is due', async () => {
   const {editMedication, listDoses} = await createCourse(server);
   await advanceClockTo(server, '08:30');

@@ -5,7 +5,7 @@ import type {
 } from '../contract/medications';
 import type {Frequency, PrescribedMedicine} from '../contract/prescriptions';
 import {addDays, fromIndiaTime, toIndiaDate, type PlainDate} from '../time';
-import {isOverlappingCourse, isUnfinished} from './schedule';
+import {hasCommonDay, isUnfinished, normalizeName} from './schedule';
 
 const DEFAULT_TIMES: Record<Frequency, string[]> = {
   morning: ['08:00'],
@@ -46,7 +46,11 @@ function toMedicationFields(
   };
 }
 
-/** Two lines of one medicine at the same time are the steps of a taper, not doses to take together. */
+function isMorningAndNight(frequencies: Frequency[]): boolean {
+  return frequencies.includes('morning') && frequencies.includes('night');
+}
+
+/** Two daily lines of one medicine are the steps of a taper, unless one is for the morning and one for the night. */
 function isTaperStep(
   medicine: PrescribedMedicine,
   medicines: PrescribedMedicine[],
@@ -54,10 +58,10 @@ function isTaperStep(
   return medicines.some(
     other =>
       other !== medicine &&
-      other.genericName.toLowerCase() === medicine.genericName.toLowerCase() &&
-      DEFAULT_TIMES[other.frequency].some(time =>
-        DEFAULT_TIMES[medicine.frequency].includes(time),
-      ),
+      normalizeName(other.genericName) ===
+        normalizeName(medicine.genericName) &&
+      DEFAULT_TIMES[other.frequency].length > 0 &&
+      !isMorningAndNight([other.frequency, medicine.frequency]),
   );
 }
 
@@ -83,8 +87,14 @@ export function listPrescriptionLines(
     if (!isUnfinished({...fields, active: true}, today)) {
       return 'ended';
     }
+    // Any strength counts, because a new strength usually replaces the old one.
     const isListed = medications.some(
-      item => isUnfinished(item, today) && isOverlappingCourse(item, fields),
+      item =>
+        isUnfinished(item, today) &&
+        hasCommonDay(item, fields) &&
+        normalizeName(item.name).startsWith(
+          normalizeName(medicine.genericName),
+        ),
     );
     return isListed ? 'listed' : 'new';
   }

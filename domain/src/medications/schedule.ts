@@ -50,18 +50,25 @@ export function listOccurrences(
 }
 
 /**
- * Returns the instant after which edited `times` apply. Today's `storedDoseCount` doses stand for
- * the day's first times, so moving a dose that has passed to a later hour does not repeat it.
+ * Returns the instant after which edited `times` apply. Today's `storedTimes`, and the times before
+ * them, stand for the day's first times, so moving a dose that has passed to a later hour does not repeat it.
  */
 export function getEditStart(
   previous: Schedule,
   times: string[],
-  {storedDoseCount, now}: {storedDoseCount: number; now: Date},
+  {storedTimes, now}: {storedTimes: number[]; now: Date},
 ): Date {
+  const toTimeToday = (time: string): number =>
+    fromIndiaTime(toIndiaDate(now), time).getTime();
+  // On a course's first day, the times before it began have no stored dose.
+  const passedUntil = Math.min(Math.max(...storedTimes), now.getTime());
+  const passedTimes = previous.times
+    .map(toTimeToday)
+    .filter(time => time <= passedUntil || storedTimes.includes(time));
   const unmovedTimes = listOccurrences(previous, {after: now, dayCount: 1});
   const movedTimes = times
-    .slice(0, storedDoseCount)
-    .map(time => fromIndiaTime(toIndiaDate(now), time).getTime())
+    .slice(0, Math.max(storedTimes.length, passedTimes.length))
+    .map(toTimeToday)
     .filter(time => !unmovedTimes.includes(time));
   return new Date(Math.max(now.getTime(), ...movedTimes));
 }
@@ -78,18 +85,28 @@ export function isCurrent(medication: Schedule, today: PlainDate): boolean {
   return isUnfinished(medication, today) && medication.startDate <= today;
 }
 
-function normalizeName(name: string): string {
+export function normalizeName(name: string): string {
   return name.toLowerCase().replace(/\s/g, '');
 }
 
-/** True if both are courses of one medicine with a day in common. */
-export function isOverlappingCourse(
+export function hasCommonDay(
+  first: MedicationFields,
+  second: MedicationFields,
+): boolean {
+  return (
+    (first.endDate ?? second.startDate) >= second.startDate &&
+    (second.endDate ?? first.startDate) >= first.startDate
+  );
+}
+
+/** True if both courses ask for one medicine at the same time of the same day. */
+export function hasDuplicateDose(
   first: MedicationFields,
   second: MedicationFields,
 ): boolean {
   return (
     normalizeName(first.name) === normalizeName(second.name) &&
-    (first.endDate ?? second.startDate) >= second.startDate &&
-    (second.endDate ?? first.startDate) >= first.startDate
+    hasCommonDay(first, second) &&
+    first.times.some(time => second.times.includes(time))
   );
 }

@@ -54,16 +54,37 @@ test('the steps of a taper are not scheduled on top of each other', () => {
   expect(lines.map(({status}) => status)).toEqual(['irregular', 'irregular']);
 });
 
-test('a medicine that the family already typed in is not added again', () => {
-  const typed = {
-    name: 'amoxicillin 500mg',
-    startDate: TODAY,
-    endDate: null,
-    active: true,
-  };
+test.each([
+  ['twice_daily', 'irregular'],
+  ['morning', 'new'],
+  ['as_needed', 'new'],
+])(
+  'beside a %s line of one medicine, its night line is %s',
+  (frequency, status) => {
+    const [nightLine] = listLines([
+      {...AMOXICILLIN, frequency: 'night'},
+      {...AMOXICILLIN, frequency},
+    ]);
 
-  expect(listLines([AMOXICILLIN], [typed])).toMatchObject([{status: 'listed'}]);
-});
+    expect(nightLine.status).toBe(status);
+  },
+);
+
+test.each(['amoxicillin 500mg', 'Amoxicillin 250 mg'])(
+  'a medicine already listed as %s is not added again',
+  name => {
+    const typed = {
+      name,
+      startDate: TODAY,
+      endDate: null,
+      active: true,
+    };
+
+    expect(listLines([AMOXICILLIN], [typed])).toMatchObject([
+      {status: 'listed'},
+    ]);
+  },
+);
 
 test("last month's five-day course is not started again", () => {
   expect(listLines([AMOXICILLIN], [], '2027-02-11')).toMatchObject([

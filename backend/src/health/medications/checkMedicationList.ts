@@ -3,7 +3,7 @@ import {
   type MedicationFields,
 } from '@kushalam/domain/contract/medications';
 import {
-  isOverlappingCourse,
+  hasDuplicateDose,
   isUnfinished,
 } from '@kushalam/domain/medications/schedule';
 import {toIndiaDate} from '@kushalam/domain/time';
@@ -21,12 +21,7 @@ export function checkMedicationList(
   if (unfinished.length >= MAX_CURRENT_MEDICATION_COUNT) {
     throw new ProblemError('too_many_medications');
   }
-  const isDuplicate = unfinished.some(
-    other =>
-      isOverlappingCourse(other, fields) &&
-      other.times.some(time => fields.times.includes(time)),
-  );
-  if (isDuplicate) {
+  if (unfinished.some(other => hasDuplicateDose(other, fields))) {
     throw createFieldProblem('name', 'duplicate_medication');
   }
 }

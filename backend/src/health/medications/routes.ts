@@ -12,6 +12,7 @@ import {
   addPrescribedMedications,
   listPrescribedMedications,
 } from './prescribedMedications';
+import {DUPLICATE_DOSE_HANDLER} from './removeDuplicateDoses';
 import {updateMedication} from './updateMedication';
 
 export function createMedicationFeature(context: Context): Feature {
@@ -35,5 +36,6 @@ export function createMedicationFeature(context: Context): Feature {
       createEndpoint(context, routes.getAdherence, getAdherence),
     ],
     sweeps: [MISSED_DOSE_SWEEP],
+    outboxHandlers: [DUPLICATE_DOSE_HANDLER],
   };
 }

@@ -4,6 +4,7 @@ import type {Transaction} from '../../platform/database';
 import {ProblemError} from '../../platform/problemError';
 import {assertDobAttemptAllowed, recordDobAttempt} from './dobAttempts';
 import type {MemberLink} from './memberLink';
+import {mergePatients} from './mergePatients';
 import {consentGrantedNotice, managerAddedNotice} from './messages';
 import {notifyOtherManagers, notifyOwner, setConsent} from './setConsent';
 
@@ -46,10 +47,7 @@ async function mergeIntoPatient(
   if (existingLink) {
     throw new ProblemError('member_exists');
   }
-  await transaction.query('SELECT merge_patients($1, $2)', [
-    member.patientId,
-    patientId,
-  ]);
+  await mergePatients(transaction, member.patientId, patientId);
 }
 
 /** Grants a consent given from the member's number. */
