@@ -16,7 +16,7 @@ import DeleteAccountScreen from '../screens/settings/DeleteAccountScreen';
 import NoticePreferencesScreen from '../screens/settings/NoticePreferencesScreen';
 import PrivacyScreen from '../screens/settings/PrivacyScreen';
 import SettingsScreen from '../screens/settings/SettingsScreen';
-import type {AreaScreens} from './routes';
+import type {AreaScreens, ScreenTable} from './routes';
 
 declare module './routes' {
   interface StackParams {
@@ -39,6 +39,12 @@ declare module './routes' {
     Privacy: undefined;
   }
 }
+
+const PROVIDER_SCREENS: ScreenTable = {
+  Settings: () => SettingsScreen,
+  Consents: () => ConsentsScreen,
+  ConsentHistory: () => ConsentHistoryScreen,
+};
 
 export const accountScreens: AreaScreens = {
   signedOut: {
@@ -64,11 +70,7 @@ export const accountScreens: AreaScreens = {
     NoticePreferences: () => NoticePreferencesScreen,
     DeleteAccount: () => DeleteAccountScreen,
   },
-  provider: {
-    Settings: () => SettingsScreen,
-  },
-  unverifiedProvider: {
-    Settings: () => SettingsScreen,
-  },
+  provider: PROVIDER_SCREENS,
+  unverifiedProvider: PROVIDER_SCREENS,
   shared: {Privacy: () => PrivacyScreen},
 };

@@ -162,9 +162,12 @@ test('only these operations need no token', () => {
 test('only these operations are open to an unverified, closed or unfinished account', () => {
   expect(listOperationNames('session')).toEqual([
     'DELETE /me/deletion',
+    'GET /consents',
+    'GET /consents/history',
     'GET /me',
     'PATCH /me',
     'POST /auth/sign-out-everywhere',
+    'POST /consents/:id/revoke',
     'POST /me/profile',
   ]);
 });

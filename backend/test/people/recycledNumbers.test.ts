@@ -1,3 +1,8 @@
+import {getBooking} from '@kushalam/dev-server/actions/bookings';
+import {
+  createConfirmedConsult,
+  createDoctor,
+} from '@kushalam/dev-server/actions/consults';
 import {
   addChild,
   addMemberByCode,
@@ -5,6 +10,7 @@ import {
 } from '@kushalam/dev-server/actions/family';
 import {
   createPhoneNumber,
+  createProvider,
   readSmsCode,
   signIn,
   signUp,
@@ -45,6 +51,27 @@ test('a user who returns after 89 days needs only the code', async () => {
 test('a user who returns after 90 days is asked for their date of birth', async () => {
   const verifyOtp = await startDormantSignIn();
   await expect(verifyOtp()).rejects.toMatchObject({code: 'dob_required'});
+});
+
+test.each([
+  [89, 'verified'],
+  [90, 'pending'],
+])('a provider who returns after %i days is %s', async (dayCount, expected) => {
+  const {phone} = await createProvider(server);
+  await server.advanceClock(dayCount * DAY_MINUTES);
+  expect((await signIn(server, phone)).user.verification).toBe(expected);
+});
+
+test('a consult with a doctor who returns after 90 days is refunded', async () => {
+  const doctor = await createDoctor(server);
+  await server.advanceClock(90 * DAY_MINUTES);
+  const patient = await signUp(server);
+  const {id} = await createConfirmedConsult(patient, doctor, {
+    memberId: patient.memberId,
+  });
+  await signIn(server, doctor.phone);
+  await server.runDueWork();
+  expect((await getBooking(patient, id)).status).toBe('refunded');
 });
 
 test('a returning user who mistypes the date once signs in with the same code', async () => {

@@ -2,6 +2,7 @@ import {familyRoutes, type Consent} from '@kushalam/domain/contract/family';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
+import {useIsFamilyAccount} from '../../hooks/useIsFamilyAccount';
 import Button from '../Button';
 import Callout from '../Callout';
 import ErrorText from '../ErrorText';
@@ -14,6 +15,7 @@ export default function RevocationNotice({
 }): ReactElement {
   const {t} = useTranslation();
   const undo = useApiMutation(familyRoutes.approveConsent);
+  const canApprove = useIsFamilyAccount();
   return (
     <Callout
       tone="mint"
@@ -21,15 +23,20 @@ export default function RevocationNotice({
       title={t('family.status.withdrawn')}
       message={t('family.consents.revoked', {manager: consent.managerName})}>
       <ErrorText error={undo.error} />
-      <Button
-        variant="white"
-        icon="undo"
-        label={t('family.consents.undo')}
-        isLoading={undo.isPending}
-        onPress={() =>
-          undo.mutate({params: {id: consent.id}, body: {asSelf: consent.isOwn}})
-        }
-      />
+      {canApprove && (
+        <Button
+          variant="white"
+          icon="undo"
+          label={t('family.consents.undo')}
+          isLoading={undo.isPending}
+          onPress={() =>
+            undo.mutate({
+              params: {id: consent.id},
+              body: {asSelf: consent.isOwn},
+            })
+          }
+        />
+      )}
     </Callout>
   );
 }

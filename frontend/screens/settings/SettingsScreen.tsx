@@ -12,6 +12,7 @@ import ListRow from '../../components/ListRow';
 import Screen from '../../components/Screen';
 import SectionTitle from '../../components/SectionTitle';
 import ArchiveButton from '../../components/settings/ArchiveButton';
+import ProviderConsents from '../../components/settings/ProviderConsents';
 import SignOutDialog from '../../components/settings/SignOutDialog';
 import Sheet from '../../components/Sheet';
 import Text from '../../components/Text';
@@ -55,7 +56,7 @@ export default function SettingsScreen({
       <Text variant="small" color="muted">
         {t('settings.languageHint')}
       </Text>
-      {isFamilyAccount && <EasyHomeSetting />}
+      {isFamilyAccount ? <EasyHomeSetting /> : <ProviderConsents />}
       <ListGroup>
         {isFamilyAccount && (
           <ListRow

@@ -1,10 +1,16 @@
+import {PROVIDER_UNVERIFIED_KIND} from '../../people/auth/unverifyDormantProvider';
+import type {OutboxHandler} from '../../platform/work/outbox';
 import {releaseJob} from './dropJob';
-import type {BookingTransaction} from './hooks';
+import {
+  runBookingTransaction,
+  type BookingContext,
+  type BookingTransaction,
+} from './hooks';
 import {lockBooking} from './lockBooking';
 
 /**
  * Offers a provider's unstarted jobs to others and refunds the rest.
- * Call it after clearing their verification, in the same transaction.
+ * Call it after clearing their verification.
  */
 export async function releaseProviderJobs(
   transaction: BookingTransaction,
@@ -24,4 +30,16 @@ export async function releaseProviderJobs(
       });
     }
   }
+}
+
+export function createJobReleaseHandler(
+  context: BookingContext,
+): OutboxHandler<{providerId: string}> {
+  return {
+    kind: PROVIDER_UNVERIFIED_KIND,
+    deliver: (_context, {providerId}) =>
+      runBookingTransaction(context, transaction =>
+        releaseProviderJobs(transaction, providerId),
+      ),
+  };
 }

@@ -10,6 +10,7 @@ import {getJob} from './getJob';
 import type {BookingContext} from './hooks';
 import {listBookings} from './listBookings';
 import {lockBooking} from './lockBooking';
+import {createJobReleaseHandler} from './releaseProviderJobs';
 import {getBookingAvailability, rescheduleBooking} from './rescheduleBooking';
 
 export function createJourneyFeature(context: BookingContext): Feature {
@@ -33,6 +34,7 @@ export function createJourneyFeature(context: BookingContext): Feature {
       createEndpoint(context, jobRoutes.getJob, getJob),
       createEndpoint(context, jobRoutes.delayJob, delayJob),
     ],
+    outboxHandlers: [createJobReleaseHandler(context)],
     sweeps: [
       {
         table: 'bookings',

@@ -17,6 +17,7 @@ import {getUser} from './getUser';
 import {getSignInCodeScope} from './requestOtp';
 import {createSession, IDLE_TIMEOUT_MINUTES} from './sessions';
 import {setUserLanguage} from './setUserLanguage';
+import {unverifyDormantProvider} from './unverifyDormantProvider';
 
 type VerifyOtpRequest = RouteRequest<typeof authRoutes.verifyOtp>;
 
@@ -74,6 +75,7 @@ export async function verifyOtp(
     throw new ProblemError(refusal);
   }
   return database.runTransaction(async transaction => {
+    await unverifyDormantProvider(transaction, body.phone);
     const {id} = await transaction.queryOne<{id: string}>(
       `INSERT INTO users (phone, language, role, created_at, last_active_at)
        VALUES ($1, 'en', 'patient', $2, $2)

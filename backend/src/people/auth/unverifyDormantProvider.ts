@@ -1,0 +1,26 @@
+import {addMinutes} from '@kushalam/domain/time';
+import type {Transaction} from '../../platform/database';
+import {enqueueMessages} from '../../platform/work/outbox';
+import {setVerification} from '../providers/setVerification';
+import {IDLE_TIMEOUT_MINUTES} from './sessions';
+
+/** The kind of the outbox message `{providerId}` that releases the provider's jobs. */
+export const PROVIDER_UNVERIFIED_KIND = 'provider_unverified';
+
+/** A provider has no date of birth to give, so operations must confirm who now holds the number. */
+export async function unverifyDormantProvider(
+  transaction: Transaction,
+  phone: string,
+): Promise<void> {
+  const provider = await transaction.queryOptional<{id: string}>(
+    `SELECT users.id FROM users JOIN providers ON providers.user_id = users.id
+     WHERE phone = $1 AND last_active_at <= $2 AND verification = 'verified'`,
+    [phone, addMinutes(transaction.now, -IDLE_TIMEOUT_MINUTES)],
+  );
+  if (provider) {
+    await setVerification(transaction, provider.id, 'pending');
+    await enqueueMessages(transaction, {kind: PROVIDER_UNVERIFIED_KIND}, [
+      {providerId: provider.id},
+    ]);
+  }
+}
