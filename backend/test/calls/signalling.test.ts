@@ -1,9 +1,13 @@
+import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {createHmac} from 'node:crypto';
 import {getBooking} from '@kushalam/dev-server/actions/bookings';
 import {
+  acceptConsultNow,
   completeConsult,
   createConfirmedConsult,
   createDoctor,
+  createQueuedConsult,
+  setOnDemand,
 } from '@kushalam/dev-server/actions/consults';
 import {createFamily, revokeConsent} from '@kushalam/dev-server/actions/family';
 import {signUp, type Person} from '@kushalam/dev-server/actions/people';
@@ -257,4 +261,26 @@ test("a patient gets the operator's ICE servers, with relay credentials that las
       credential: createHmac('sha1', secret).update(username).digest('base64'),
     },
   ]);
+});
+
+test('a patient who stays in the room while Consult Now changes doctor is present for the second', async () => {
+  const patient = await signUp(server);
+  const firstDoctor = await createDoctor(server);
+  const secondDoctor = await createDoctor(server);
+  await setOnDemand(firstDoctor);
+  await setOnDemand(secondDoctor);
+  const {id} = await createQueuedConsult(patient, {memberId: patient.memberId});
+  await acceptConsultNow(firstDoctor, id);
+  const {syncCall} = await joinCall(patient, id);
+  await firstDoctor.call(jobRoutes.dropJob, {
+    params: {id},
+    body: {reason: 'Called away'},
+  });
+  await syncCall();
+
+  await acceptConsultNow(secondDoctor, id);
+  await joinCall(secondDoctor, id);
+  await syncCall();
+
+  expect((await getBooking(patient, id)).status).toBe('in_progress');
 });

@@ -81,6 +81,11 @@ export async function updateQueue(
     {userIds},
   );
   if (!isWaiting) {
+    // Makes the next heartbeat record the join of a patient who stayed in an earlier provider's call.
+    await transaction.query(
+      'UPDATE call_peers SET media = NULL WHERE booking_id = $1',
+      [booking.id],
+    );
     return;
   }
   // The joins of an earlier provider's call say nothing about the next one's mode.
