@@ -26,8 +26,13 @@ function describeProblem({code, options}: ProblemError): string {
   return fieldMessages?.join('\n') ?? PROBLEMS[code].en;
 }
 
-export function createOpsProgram(runTransaction: RunTransaction): Command {
-  const program = new Command('ops')
+/** The commands inherit the exit and output settings of `rootCommand`. */
+export function createOpsProgram(
+  runTransaction: RunTransaction,
+  rootCommand: Command = new Command(),
+): Command {
+  const program = rootCommand
+    .name('ops')
     .description("Commands for Kushalam's operations staff")
     .showHelpAfterError();
   addProviderCommands(program, runTransaction, BOOKING_HOOKS);

@@ -11,7 +11,7 @@ import {
 } from '@kushalam/dev-server/actions/people';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {expect, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();

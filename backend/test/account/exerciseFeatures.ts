@@ -1,8 +1,5 @@
 import {linkAbha} from '@kushalam/dev-server/actions/abha';
-import {
-  createCollectedBooking,
-  payBooking,
-} from '@kushalam/dev-server/actions/bookings';
+import {createCollectedBooking} from '@kushalam/dev-server/actions/bookings';
 import {sendMessage} from '@kushalam/dev-server/actions/chat';
 import * as consults from '@kushalam/dev-server/actions/consults';
 import {editEmergencyCard} from '@kushalam/dev-server/actions/emergency';
@@ -71,25 +68,6 @@ async function exerciseConsult({server, manager, memberId, doctor}: Scenario) {
   await consults.completeConsult(doctor, id);
 }
 
-async function exerciseHomeCare({manager, memberId, assistant}: Scenario) {
-  const {id} = await homeCare.createConfirmedHomeCare(manager, assistant, {
-    memberId,
-  });
-  await homeCare.checkIn(assistant, id);
-  await homeCare.recordVitals(assistant, id);
-  await homeCare.checkOut(assistant, id);
-}
-
-async function exercisePharmacy({manager, memberId, pharmacy}: Scenario) {
-  const {id} = await medicines.orderMedicines(manager, {memberId});
-  const quote = await medicines.sendQuote(pharmacy, id);
-  await medicines.acceptQuote(manager, quote.id);
-  await payBooking(manager, id);
-  await medicines.packOrder(pharmacy, id);
-  await medicines.dispatchOrder(pharmacy, id);
-  await medicines.deliverOrder(pharmacy, id);
-}
-
 async function exerciseMedications({server, manager, memberId}: Scenario) {
   const medication = await addMedication(manager, memberId);
   await advanceClockTo(server, '08:00');
@@ -104,13 +82,14 @@ async function exerciseMedications({server, manager, memberId}: Scenario) {
 
 /** Uses every feature for one member, and finishes every booking. */
 export async function exerciseFeatures(scenario: Scenario) {
-  const {server, manager, memberId, abhaAddress} = scenario;
+  const {server, manager, memberId, abhaAddress, assistant, pharmacy} =
+    scenario;
   await linkAbha(server, manager, memberId, abhaAddress);
   await editEmergencyCard(manager, memberId, {bloodGroup: 'O+'});
   await exerciseLab(scenario);
   await exerciseConsult(scenario);
-  await exerciseHomeCare(scenario);
-  await exercisePharmacy(scenario);
+  await homeCare.createCompletedHomeCare(manager, assistant, {memberId});
+  await medicines.createDeliveredOrder(manager, pharmacy, {memberId});
   await exerciseMedications(scenario);
   await server.runDueWork();
 }

@@ -5,7 +5,7 @@ import {authRoutes} from '@kushalam/domain/contract/auth';
 import {criticalResultRoutes} from '@kushalam/domain/contract/criticalResults';
 import {recordRoutes} from '@kushalam/domain/contract/records';
 import {expect, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {createScenario} from '../bookings/scenario';
 import {POTASSIUM} from '../records/fixtures';
 import {setUpServer} from '../support/setUpServer';

@@ -7,7 +7,7 @@ import {createProvider} from '@kushalam/dev-server/actions/people';
 import {publishReport} from '@kushalam/dev-server/actions/reports';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
-import {runOpsCommand} from './runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {
   createScenario,
   findEntry,

@@ -8,7 +8,7 @@ import {bookingRoutes} from '@kushalam/domain/contract/bookings';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
 import {beforeEach, describe, expect, test, vi} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
-import {runOpsCommand} from './runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {
   createScenario,
   findEntry,

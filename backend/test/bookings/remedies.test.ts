@@ -13,7 +13,7 @@ import {
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {beforeEach, describe, expect, test} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
-import {runOpsCommand} from './runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {
   CBC_PAISE,
   createScenario,
@@ -354,6 +354,78 @@ describe('a rejected sample', () => {
     await withdrawReport(scenario.lab, id, recordId);
     await cancelBooking(scenario.daughter, id);
     expect(await scenario.listRefunds(id)).toEqual([TSH_PAISE, CBC_PAISE]);
+  });
+
+  test('a lab that publishes a withdrawn report again does not owe the refunded test', async () => {
+    const {id, recordId} = await refundAfterPartialReport();
+    await withdrawReport(scenario.lab, id, recordId);
+    await publishReport(scenario.lab, id, {pendingTestIds: ['tsh']});
+    expect(await scenario.readBooking(id)).toMatchObject({
+      status: 'report_ready',
+      nextStep: null,
+    });
+  });
+
+  /** Reports one of a fasting and a non-fasting test, and books the other's recollection for day 2. */
+  async function bookRecollection(pendingTestId: string) {
+    const id = await scenario.createCollected({
+      testIds: ['lipid_profile', 'tsh'],
+    });
+    await publishReport(scenario.lab, id, {pendingTestIds: [pendingTestId]});
+    await rejectSample(scenario.lab, id);
+    return rescheduleBooking(scenario.daughter, id, {
+      startsAt: scenario.getTime(2, '07:00'),
+    });
+  }
+
+  test.each([
+    ['lipid_profile', true],
+    ['tsh', false],
+  ])(
+    'a recollection of %s alone asks for a fast: %s',
+    async (testId, expected) => {
+      const {preparation} = await bookRecollection(testId);
+      expect(preparation.some(({en}) => en.startsWith('No food'))).toBe(
+        expected,
+      );
+    },
+  );
+
+  test('a recollection asks for a fast again once the fasting report is withdrawn', async () => {
+    const {id, recordId} = await bookRecollection('tsh');
+    await withdrawReport(scenario.lab, id, recordId);
+    const {preparation} = await scenario.readBooking(id);
+    expect(preparation[0].en).toMatch(/^No food/);
+  });
+
+  test('a collector cannot refuse a recollection that needs no fast', async () => {
+    const {id} = await bookRecollection('tsh');
+    await scenario.advanceTo(2, '07:30');
+    expect(
+      await getOutcome(
+        scenario.lab.call(jobRoutes.reportNotFasting, {params: {id}}),
+      ),
+    ).toBe('step_not_allowed');
+  });
+
+  async function missRecollection() {
+    const {id, recordId} = await bookRecollection('tsh');
+    await scenario.advanceTo(2, '07:30');
+    await scenario.lab.call(jobRoutes.reportNobodyHome, {params: {id}});
+    await scenario.advanceTo(5, '07:30');
+    return {id, recordId};
+  }
+
+  test('a missed recollection ends the booking with the report that it has', async () => {
+    const {id} = await missRecollection();
+    expect((await scenario.readBooking(id)).status).toBe('report_ready');
+  });
+
+  test('a lab that publishes a withdrawn report again does not owe a missed recollection', async () => {
+    const {id, recordId} = await missRecollection();
+    await withdrawReport(scenario.lab, id, recordId);
+    await publishReport(scenario.lab, id, {pendingTestIds: ['tsh']});
+    expect((await scenario.readBooking(id)).nextStep).toBeNull();
   });
 
   test('a family that does not choose is refunded after three days', async () => {

@@ -17,7 +17,7 @@ import {signUp} from '@kushalam/dev-server/actions/people';
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
 import {consultRoutes} from '@kushalam/domain/contract/consults';
 import {expect, onTestFinished, test, vi} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {createScenario, getOutcome, listNotices} from '../bookings/scenario';
 import {connectSocket} from '../support/connectSocket';
 import {setUpServer} from '../support/setUpServer';

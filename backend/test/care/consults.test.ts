@@ -16,7 +16,7 @@ import {prescriptionRoutes} from '@kushalam/domain/contract/prescriptions';
 import {providerRoutes} from '@kushalam/domain/contract/providers';
 import {extractText} from 'unpdf';
 import {expect, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {getOutcome, listNotices, listPastSteps} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
 import {

@@ -17,8 +17,9 @@ import {chatRoutes} from '@kushalam/domain/contract/chat';
 import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
 import {pharmacyRoutes} from '@kushalam/domain/contract/pharmacy';
+import {recordRoutes} from '@kushalam/domain/contract/records';
 import {expect, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {createScenario, getOutcome, listNotices} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
 import {addPhoto, createConsultScenario, getDownloadStatus} from './scenario';
@@ -257,6 +258,17 @@ test('a family pays for a prescription-only item only after attaching a prescrip
   );
   await attach(await addPrescription());
   expect((await payBooking(daughter, id)).state).toBe('success');
+});
+
+test("a family can delete a paid order's prescription only once the order has ended", async () => {
+  const {daughter, createPaid, addPrescription} = await createOrderScenario();
+  const params = {id: (await addPrescription()).id};
+  const id = await createPaid({prescriptionRecordId: params.id});
+  const deleteRecord = () =>
+    getOutcome(daughter.call(recordRoutes.deleteRecord, {params}));
+  expect(await deleteRecord()).toBe('record_in_use');
+  await cancelBooking(daughter, id);
+  expect(await deleteRecord()).toBe('ok');
 });
 
 test('a family cannot pay before choosing a quote', async () => {

@@ -13,7 +13,7 @@ import {packageRoutes} from '@kushalam/domain/contract/packages';
 import {paymentRoutes} from '@kushalam/domain/contract/payments';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {expect, onTestFinished, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {getOutcome, listNotices} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
 import {createConsultScenario, readRecordText} from './scenario';

@@ -15,7 +15,7 @@ import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {providerRoutes} from '@kushalam/domain/contract/providers';
 import {toIndiaDate} from '@kushalam/domain/time';
 import {expect, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {getOutcome, listPastSteps} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
 import {createConsultScenario, FEE_PAISE} from './scenario';

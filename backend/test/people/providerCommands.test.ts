@@ -6,7 +6,7 @@ import {
 } from '@kushalam/dev-server/actions/people';
 import {noticeRoutes} from '@kushalam/domain/contract/notices';
 import {expect, test} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {runOps} from '../support/runOps';
 import {setUpServer} from '../support/setUpServer';
 

@@ -23,7 +23,7 @@ import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {medicationRoutes} from '@kushalam/domain/contract/medications';
 import pg from 'pg';
 import {describe, expect, test, vi} from 'vitest';
-import {runOpsCommand} from '../bookings/runOpsCommand';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {listNotices} from '../bookings/scenario';
 import {setUpServer} from '../support/setUpServer';
 

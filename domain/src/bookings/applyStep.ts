@@ -3,7 +3,13 @@ import type {ProblemCode} from '../contract/problem';
 import {sumPrices} from '../money';
 import {DAY_MINUTES} from '../time';
 import {CLOSE, getEntry, STAY, type Journey} from './journey';
-import type {JourneyItem, JourneyState, StepDetail} from './journeyState';
+import {
+  getClosedStage,
+  isOwed,
+  type JourneyItem,
+  type JourneyState,
+  type StepDetail,
+} from './journeyState';
 import {quoteRefund} from './refundRule';
 
 /** How long an overdue booking stays open before it is refunded automatically. */
@@ -91,17 +97,15 @@ function closeBooking<State extends JourneyState>(
 ): State {
   const {refundPaise, credit} = quoteRefund(journey, state, now);
   const isRefunded = refundPaise > 0 || credit === 'restored';
-  const isPartlyDelivered =
-    isRefunded && state.items.some(item => item.isDelivered);
   const closedState = {
     ...state,
     retainedPaise: state.retainedPaise - refundPaise,
     holdsCredit: credit === 'lost',
     items: state.items.map(item =>
-      isRefunded && !item.isDelivered ? {...item, isRefunded} : item,
+      isOwed(item) ? {...item, isRefunded, isForfeited: !isRefunded} : item,
     ),
   };
-  const stage = isPartlyDelivered ? 'partly_refunded' : 'cancelled';
+  const stage = getClosedStage(closedState.items);
   return enterStage(journey, closedState, stage, false, now);
 }
 

@@ -13,6 +13,8 @@ export interface JourneyItem {
   loincCodes?: string[];
   isDelivered: boolean;
   isRefunded: boolean;
+  /** True if the booking closed without delivering or refunding it. */
+  isForfeited?: boolean;
 }
 
 /** The part of a booking that the journey's rules read and write. */
@@ -71,6 +73,22 @@ export interface StepDetail {
   window?: {startsAt: string; endsAt: string};
   recordId?: string;
   deliveredItemIds?: string[];
+}
+
+export function isOwed(item: JourneyItem): boolean {
+  return !item.isDelivered && !item.isRefunded && !item.isForfeited;
+}
+
+/** Returns the stage of a booking that ends without all its items. */
+export function getClosedStage(
+  items: JourneyItem[],
+): 'cancelled' | 'partly_refunded' | 'report_ready' {
+  if (!items.some(item => item.isDelivered)) {
+    return 'cancelled';
+  }
+  return items.some(item => item.isRefunded)
+    ? 'partly_refunded'
+    : 'report_ready';
 }
 
 /** True while the family may choose a remedy: a promise has passed or a step has gone wrong. */

@@ -5,6 +5,7 @@ import {
 } from './checkoutSteps';
 import {LAB_TEXTS} from './data/labTexts';
 import {STAY, type Journey} from './journey';
+import {getClosedStage, isOwed, type JourneyState} from './journeyState';
 import {
   COLLECTION_WAIT,
   LAB_STEPS,
@@ -54,7 +55,8 @@ const TESTING_STAGE = {
     delayed: STAY,
     report_overdue: STAY,
     sample_rejected: 'sample_rejected',
-    partial_report: 'partly_reported',
+    partial_report: ({items}: JourneyState) =>
+      items.some(isOwed) ? 'partly_reported' : getClosedStage(items),
     report_withdrawn: 'report_withdrawn',
   },
 } as const;

@@ -1,7 +1,7 @@
 import type {ProblemCode} from '../contract/problem';
 import {addMinutes, HOUR_MINUTES, toIndiaDate} from '../time';
 import type {StepDefinition, Wait} from './journey';
-import type {JourneyItem, JourneyState} from './journeyState';
+import {isOwed, type JourneyItem, type JourneyState} from './journeyState';
 import {
   OVERDUE_STEP,
   SERVICE_START_STEP,
@@ -121,7 +121,7 @@ export const REPORT_WAIT: Wait<LabStep> = {
   owner: 'provider',
   getDueAt: (state, now) => {
     const turnaroundHours = Math.max(
-      ...state.items.map(item => (item.isDelivered ? 0 : item.turnaroundHours)),
+      ...state.items.map(item => (isOwed(item) ? item.turnaroundHours : 0)),
     );
     return addMinutes(
       state.serviceStartedAt ?? now,

@@ -2,7 +2,7 @@ import type {RefundQuote} from '../contract/bookings';
 import {sumPrices} from '../money';
 import {addMinutes, HOUR_MINUTES} from '../time';
 import type {Journey} from './journey';
-import type {JourneyState} from './journeyState';
+import {isOwed, type JourneyState} from './journeyState';
 
 const FREE_CHANGE_MINUTES = 4 * HOUR_MINUTES;
 
@@ -67,9 +67,7 @@ export function quoteRefund(
   now: Date,
 ): {basis: RefundBasis} & Pick<RefundQuote, 'refundPaise' | 'credit'> {
   const basis = getRefundBasis(journey, state, now);
-  const undeliveredPaise = sumPrices(
-    state.items.filter(item => !item.isDelivered && !item.isRefunded),
-  );
+  const undeliveredPaise = sumPrices(state.items.filter(isOwed));
   // Half of an odd amount rounds in the payer's favour.
   const refundPaise = Math.ceil(undeliveredPaise * REFUND_FRACTIONS[basis]);
   const credit = refundPaise === state.amountPaise ? 'restored' : 'lost';

@@ -3,6 +3,7 @@ import {VISIT_HOOKS} from '../../bookings/visits/hooks';
 import {closePartialReport} from '../../health/records/closePartialReport';
 import type {Transaction} from '../../platform/database';
 import {createLabBooking} from './createLabBooking';
+import {prepareRecollection} from './prepareRecollection';
 
 async function afterStep(
   transaction: Transaction,
@@ -10,6 +11,9 @@ async function afterStep(
 ): Promise<void> {
   await VISIT_HOOKS.afterStep(transaction, change);
   const {step, previous, booking} = change;
+  if (step === 'sample_rejected' || step === 'report_withdrawn') {
+    await prepareRecollection(transaction, booking);
+  }
   const hasJustFinished = booking.finishedAt && !previous.finishedAt;
   const isLatePartialReport = booking.finishedAt && step === 'partial_report';
   if (

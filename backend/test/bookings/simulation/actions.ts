@@ -20,7 +20,7 @@ import {jobRoutes} from '@kushalam/domain/contract/jobs';
 import {packageRoutes} from '@kushalam/domain/contract/packages';
 import {reportRoutes} from '@kushalam/domain/contract/reports';
 import {createRow, PNG} from '../../records/fixtures';
-import {runOpsCommand} from '../runOpsCommand';
+import {runOpsCommand} from '../../support/runOpsCommand';
 
 export interface ActionInput {
   server: DevServer;

@@ -141,10 +141,10 @@ export function replayTimeline(createdBooking, events) {
       refund(detail.amountPaise);
     }
 
+    const openItems = items.filter(
+      ({id}) => !reportedIds.includes(id) && !refundedIds.includes(id),
+    );
     if (isClosing(steps, hasFixedProvider)) {
-      const openItems = items.filter(
-        ({id}) => !reportedIds.includes(id) && !refundedIds.includes(id),
-      );
       const openPaise = openItems.reduce(
         (sum, item) => sum + item.pricePaise,
         0,
@@ -159,10 +159,7 @@ export function replayTimeline(createdBooking, events) {
       refund(refundPaise);
       holdsCredit &&= fraction < 1 || openItems.length === 0;
       refundedIds.push(...openItems.map(item => item.id));
-      status =
-        refundPaise > 0 && reportedIds.length > 0
-          ? 'report_ready'
-          : 'cancelled';
+      status = reportedIds.length > 0 ? 'report_ready' : 'cancelled';
     } else if (
       [...RELEASING_STEPS, ...MOVING_STEPS].includes(step) &&
       steps.includes('paid')
@@ -180,6 +177,12 @@ export function replayTimeline(createdBooking, events) {
           : status;
     } else if (status === 'report_ready' && step === 'report_withdrawn') {
       status = 'sample_collected';
+    } else if (
+      status === 'sample_collected' &&
+      step === 'partial_report' &&
+      openItems.length === 0
+    ) {
+      status = 'report_ready';
     } else if (status !== 'cancelled' && status !== 'refunded') {
       status = STATUS_AFTER_STEP[step] ?? status;
     }

@@ -2,7 +2,7 @@ import {buffer} from 'node:stream/consumers';
 import PDFDocument from 'pdfkit';
 import {getFont} from '../../../src/platform/pdf/fonts';
 
-export const FONT_SIZE = 9;
+const FONT_SIZE = 9;
 export const LINE_HEIGHT = 11;
 export const MARGIN = 30;
 

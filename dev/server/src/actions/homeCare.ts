@@ -90,3 +90,14 @@ export function checkOut(
 ): Promise<Job> {
   return assistant.call(jobRoutes.checkOut, {params: {id}, body: {note}});
 }
+
+export async function createCompletedHomeCare(
+  person: Person,
+  assistant: Person,
+  order: HomeCareOrder,
+): Promise<Job> {
+  const {id} = await createConfirmedHomeCare(person, assistant, order);
+  await checkIn(assistant, id);
+  await recordVitals(assistant, id);
+  return checkOut(assistant, id);
+}

@@ -8,7 +8,7 @@ import {
 } from '@kushalam/domain/contract/pharmacy';
 import {formatRupees} from '@kushalam/domain/money';
 import type {DevServer} from '../DevServer';
-import {findOrSaveAddress} from './bookings';
+import {findOrSaveAddress, payBooking} from './bookings';
 import {createProvider, type Person, type ProviderDetails} from './people';
 import {uploadFile} from './reports';
 
@@ -118,4 +118,18 @@ export async function deliverOrder(pharmacy: Person, id: string): Promise<Job> {
     'bill.pdf',
   );
   return pharmacy.call(jobRoutes.deliverOrder, {params: {id}, body: {fileUrl}});
+}
+
+export async function createDeliveredOrder(
+  person: Person,
+  pharmacy: Person,
+  order: MedicineOrder,
+): Promise<Job> {
+  const {id} = await orderMedicines(person, order);
+  const quote = await sendQuote(pharmacy, id);
+  await acceptQuote(person, quote.id);
+  await payBooking(person, id);
+  await packOrder(pharmacy, id);
+  await dispatchOrder(pharmacy, id);
+  return deliverOrder(pharmacy, id);
 }

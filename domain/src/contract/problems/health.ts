@@ -31,6 +31,12 @@ export const HEALTH_PROBLEMS = {
     hi: 'रिकॉर्ड को सिर्फ़ उसे अपलोड करने वाले ही बदल सकते हैं। लैब या डॉक्टर का रिकॉर्ड बदला नहीं जा सकता।',
     te: 'రికార్డును అప్‌లోడ్ చేసినవారు మాత్రమే మార్చగలరు. ల్యాబ్ లేదా డాక్టర్ ఇచ్చిన రికార్డును మార్చలేరు.',
   },
+  record_in_use: {
+    status: 409,
+    en: 'A pharmacy needs this prescription for your order. Delete it after the order is delivered or cancelled.',
+    hi: 'आपके ऑर्डर के लिए फ़ार्मेसी को यह पर्चा चाहिए। ऑर्डर पहुँचने या रद्द होने के बाद इसे हटाएँ।',
+    te: 'మీ ఆర్డర్ కోసం ఫార్మసీకి ఈ మందుల చీటీ కావాలి. ఆర్డర్ అందాక లేదా రద్దయ్యాక దీన్ని తొలగించండి.',
+  },
   record_already_added: {
     status: 409,
     en: "This file is already in this person's Records.",

@@ -26,7 +26,12 @@ export async function announceReportStep(
   reportStep: ReportStep,
 ): Promise<LabJob> {
   const updatedJob = await takeReportStep(transaction, job, reportStep);
-  const {notice, sms} = TEMPLATES[reportStep.step];
+  // No other part follows if the remaining tests were refunded.
+  const isLastPart =
+    reportStep.step === 'partial_report' &&
+    updatedJob.booking.status === 'report_ready';
+  const {notice, sms} =
+    TEMPLATES[isLastPart ? 'report_ready' : reportStep.step];
   const patientName = job.patient.name;
   await notifyFamily(transaction, job.patient.id, {
     notice: createMessage(notice, {
