@@ -1,5 +1,6 @@
 import {matchAnalyte} from './matchAnalyte';
 import type {PrintedRow} from './row';
+import {getSpecificName} from './specimen';
 
 export interface RowChange {
   test: string;
@@ -13,11 +14,12 @@ export interface RowChange {
 /** Keys rows by analyte, or by name when unmatched. A repeated key is numbered in order. */
 export function indexRows<Row extends PrintedRow>(
   rows: readonly Row[],
+  getName: (row: Row) => string = getSpecificName,
 ): Map<string, Row> {
   const occurrenceCounts = new Map<string, number>();
   return new Map(
     rows.map(row => {
-      const key = matchAnalyte(row)?.code ?? row.test.toLowerCase();
+      const key = matchAnalyte(row)?.code ?? getName(row).toLowerCase();
       const occurrence = (occurrenceCounts.get(key) ?? 0) + 1;
       occurrenceCounts.set(key, occurrence);
       return [`${key}#${occurrence}`, row];
@@ -52,8 +54,12 @@ export function mergePastedRows<Row extends PrintedRow>(
   rows: readonly Row[],
   pastedRows: readonly Row[],
 ): Row[] {
-  const rowsByKey = indexRows(rows);
-  for (const [key, pasted] of indexRows(pastedRows)) {
+  // Rows pasted without headings can match only by their own names.
+  const getName = pastedRows.some(({section}) => section)
+    ? getSpecificName
+    : ({test}: Row) => test;
+  const rowsByKey = indexRows(rows, getName);
+  for (const [key, pasted] of indexRows(pastedRows, getName)) {
     const existing = rowsByKey.get(key) ?? pasted;
     // A range belongs to its unit, so the two are replaced together or not at all.
     const {unit, range} = pasted.unit || pasted.range ? pasted : existing;

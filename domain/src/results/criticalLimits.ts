@@ -5,9 +5,10 @@ import {
   isEntirelyBelow,
   type Interval,
 } from './interval';
-import {hasOtherSpecimen, matchAnalyte} from './matchAnalyte';
+import {matchAnalyte} from './matchAnalyte';
 import {parseRange} from './range';
 import type {PrintedRow} from './row';
+import {hasOtherSpecimen} from './specimen';
 import {
   CELL_COUNT_UNIT,
   getUnitFactor,

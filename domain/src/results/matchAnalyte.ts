@@ -3,13 +3,9 @@ import {ANALYTES, type Analyte} from './analytes';
 import {isPresenceWord} from './judge';
 import {parseRange} from './range';
 import type {PrintedRow} from './row';
+import {BLOOD_WORD, hasUnlistedSpecimen, isUrineRow} from './specimen';
 import {getUnitFactor, isKnownUnit, normalizeUnit} from './units';
 import {parseValue} from './value';
-
-const URINE_WORD = /\burin(?:e|ary|alysis)\b|\bcue\b|\bmicroalbumin/i;
-const BLOOD_WORD = /\b(?:serum|plasma)\b/i;
-const UNLISTED_SPECIMEN =
-  /\b(?:csf|fluid|stool|fa?ec(?:al|es)|semen|seminal|sputum|marrow|saliva|arterial|gas(?:es)?|abg|24 ?-?h(?:ou)?rs?)\b/i;
 
 /** Words that name the specimen or the method, and so do not tell analytes apart. */
 const IGNORED_WORDS = new Set(
@@ -96,22 +92,6 @@ const findCandidates = memoize((name: string): Analyte[] => {
     .map(key => ANALYTES_BY_NAME_KEY.get(key) ?? []);
   return first.filter(analyte => rest.every(part => part.includes(analyte)));
 });
-
-function isUrineRow(row: PrintedRow): boolean {
-  return (
-    URINE_WORD.test(row.test) ||
-    (URINE_WORD.test(row.section ?? '') && !BLOOD_WORD.test(row.test))
-  );
-}
-
-function hasUnlistedSpecimen({test, section = ''}: PrintedRow): boolean {
-  return UNLISTED_SPECIMEN.test(`${test} ${section}`);
-}
-
-/** True if the row's name or section says that it is not a test of venous blood. */
-export function hasOtherSpecimen(row: PrintedRow): boolean {
-  return isUrineRow(row) || hasUnlistedSpecimen(row);
-}
 
 function canBeUrineResult(row: PrintedRow, analyte: Analyte): boolean {
   if (isUrineRow(row)) {

@@ -18,11 +18,28 @@ export interface PublicationChecks<Row> {
   isFileAlone: boolean;
   /** The booked or listed tests that a final report gives no value for. */
   omittedTestNames: string[];
-  /** Unmarked rows beyond a critical limit, and corrected rows within it that are still marked. */
+  /** The published tests that a correction keeps although they were not read from its file. */
+  keptTestNames: string[];
+  /** Unmarked rows beyond a critical limit, and changes of a critical value that are within the limits. */
   undecidedCriticalRows: Row[];
   /** Differences from the values that the family already has. */
   changes: RowChange[];
   needsReason: boolean;
+}
+
+function listKeptTestNames(
+  rows: readonly PrintedRow[],
+  publishedRows: readonly PrintedRow[],
+  readRows: readonly PrintedRow[],
+): string[] {
+  if (readRows.length === 0) {
+    return [];
+  }
+  const publishedByKey = indexRows(publishedRows);
+  const readByKey = indexRows(readRows);
+  return [...indexRows(rows)]
+    .filter(([key]) => publishedByKey.has(key) && !readByKey.has(key))
+    .map(([, {test}]) => test);
 }
 
 /** The draft's `rows` are those of the tests still owed, as sent before a file is chosen. */
@@ -70,10 +87,13 @@ export function checkPublication<Row extends ReportRow>(
     isFileAlone,
     omittedTestNames:
       kind === 'final' && !isFileAlone ? emptyRows.map(({test}) => test) : [],
+    keptTestNames: isCorrection
+      ? listKeptTestNames(filledRows, publishedRows, upload?.reading.rows ?? [])
+      : [],
     undecidedCriticalRows: filledRows.filter(row =>
       isBeyondCriticalLimit(row)
         ? !row.isCritical
-        : row.isCritical && criticalChanges.some(({after}) => after === row),
+        : criticalChanges.some(({after}) => after === row),
     ),
     changes,
     needsReason,

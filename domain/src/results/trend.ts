@@ -1,5 +1,5 @@
 import type {RowInterpretation} from './interpretRow';
-import {normalizeUnit, roundToPrecision} from './units';
+import {getScaleFactor, normalizeUnit, roundToPrecision} from './units';
 
 type Measurement = RowInterpretation & {unit: string};
 
@@ -27,11 +27,15 @@ function convertResult<Result extends Measurement>(
   target: Measurement,
 ): TrendPoint<Result> {
   const factor = (result.factor ?? 1) / (target.factor ?? 1);
-  const converted = (number * factor).toPrecision(CONVERTED_SIGNIFICANT_DIGITS);
   const isConverted = factor !== 1;
+  // A change of scale is exact. A molar mass adds digits that the lab never measured.
+  const isExact =
+    !isConverted || getScaleFactor(result.unit, target.unit) !== null;
   return {
     result,
-    number: isConverted ? Number(converted) : number,
+    number: isExact
+      ? roundToPrecision(number * factor)
+      : Number((number * factor).toPrecision(CONVERTED_SIGNIFICANT_DIGITS)),
     isConverted,
   };
 }

@@ -96,6 +96,16 @@ export function getScaleFactor(
   return null;
 }
 
+/** Formats a measurement that stands beside one in `shownUnit`, naming its unit only if that differs. */
+export function formatBesideUnit(
+  {value, unit}: {value: string; unit: string},
+  shownUnit: string,
+): string {
+  return getScaleFactor(unit, shownUnit) === 1
+    ? value
+    : `${value} ${unit}`.trim();
+}
+
 export interface StandardUnit {
   unit: string;
   /** Multipliers to `unit` that hold for this analyte only, such as from mmol/L by its molar mass. */

@@ -29,6 +29,16 @@ test('a change to the second of two rows with one name is found', () => {
   ]);
 });
 
+test('a stool row does not replace a semen row of the same name', () => {
+  const row = {test: 'Colour', unit: '', range: ''};
+  const semen = {...row, value: 'Grey', section: 'Semen analysis'};
+  const stool = {...row, value: 'Brown', section: 'Stool routine'};
+  expect(diffRows([semen], [stool])).toMatchObject([
+    {before: semen, after: null},
+    {before: null, after: stool},
+  ]);
+});
+
 test("a pasted value fills its test's empty row", () => {
   const pasted = {test: 'Blood urea', value: '28', unit: '', range: ''};
   expect(mergePastedRows([{...urea, value: ''}], [hba1c, pasted])).toEqual([
@@ -40,4 +50,10 @@ test("a pasted value fills its test's empty row", () => {
 test('a value pasted in another unit does not keep the old range', () => {
   const pasted = {test: 'Urea', value: '4.7', unit: 'mmol/L', range: ''};
   expect(mergePastedRows([urea], [pasted])).toEqual([pasted]);
+});
+
+test('a value pasted without a heading fills the row under one', () => {
+  const pasted = {test: 'Ova', value: 'Seen', unit: '', range: ''};
+  const row = {...pasted, value: 'Not seen', section: 'Stool routine'};
+  expect(mergePastedRows([row], [pasted])).toEqual([{...row, value: 'Seen'}]);
 });

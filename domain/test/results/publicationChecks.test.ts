@@ -72,6 +72,30 @@ test.each([
   expect(checks.undecidedCriticalRows).toHaveLength(rowCount);
 });
 
+test('the lab is asked again when a new file changes a critical value that has no limit', () => {
+  const critical = {...urea, value: '210', isCritical: true};
+  const readRow = {...urea, value: '240'};
+  const checks = checkPublication(
+    {...draft, published: {rows: [critical]}},
+    [readRow],
+    'correction',
+  );
+  expect(checks.undecidedCriticalRows).toEqual([readRow]);
+});
+
+test('the lab is told of a published test that its corrected file lacks', () => {
+  const checks = checkPublication(
+    {
+      ...draft,
+      upload: {...upload, reading: {collectedOn, rows: [potassium]}},
+      published: {rows: [potassium, urea]},
+    },
+    [potassium, urea],
+    'correction',
+  );
+  expect(checks.keptTestNames).toEqual(['Urea']);
+});
+
 test('the rest of a partial report needs no reason', () => {
   const checks = checkPublication(
     {...draft, published: {rows: [potassium]}},

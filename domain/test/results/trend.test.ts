@@ -59,3 +59,11 @@ test('no change is stated between units that do not convert', () => {
   ]);
   expect(getLatestChange(results)).toBeNull();
 });
+
+test('a change of scale keeps every digit, so a small fall is not shown as a rise', () => {
+  const results = createResults('Total leukocyte count', [
+    ['11,220', '/cumm'],
+    ['11.24', 'thousand/µL'],
+  ]);
+  expect(getLatestChange(results).difference).toBe(-20);
+});

@@ -2,6 +2,7 @@ import {
   reasonSchema,
   type ReportDraft,
 } from '@kushalam/domain/contract/reports';
+import {isBeyondCriticalLimit} from '@kushalam/domain/results/criticalLimits';
 import type {PublicationChecks} from '@kushalam/domain/results/publicationChecks';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -52,9 +53,9 @@ export default function ReviewQuestions({
             icon="warning"
             title={question}
             message={t(
-              row.isCritical
-                ? 'publishing.review.wasCritical'
-                : 'publishing.rows.beyondLimit',
+              isBeyondCriticalLimit(row)
+                ? 'publishing.rows.beyondLimit'
+                : 'publishing.review.wasCritical',
             )}>
             <ChoiceGroup
               layout="list"
@@ -103,6 +104,15 @@ export default function ReviewQuestions({
           message={t('publishing.review.omittedAdvice')}
           title={t('publishing.review.omitted', {
             names: checks.omittedTestNames.join(', '),
+          })}
+        />
+      )}
+      {checks.keptTestNames.length > 0 && (
+        <Callout
+          icon="info-outline"
+          message={t('publishing.review.keptAdvice')}
+          title={t('publishing.review.kept', {
+            names: checks.keptTestNames.join(', '),
           })}
         />
       )}

@@ -2,7 +2,7 @@ import type {RecordResult} from '@kushalam/domain/contract/records';
 import type {Result} from '@kushalam/domain/contract/results';
 import {formatDate} from '@kushalam/domain/dateFormat';
 import {isOutsideRange} from '@kushalam/domain/results/judge';
-import {getScaleFactor} from '@kushalam/domain/results/units';
+import {formatBesideUnit} from '@kushalam/domain/results/units';
 import {joinDetails} from '@kushalam/domain/text';
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
@@ -10,7 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useLanguage} from '../../hooks/useLanguage';
 import {spacing, type Tone} from '../../theme';
-import {formatMeasurement, getResultName} from '../../utils/resultText';
+import {getResultName} from '../../utils/resultText';
 import Card from '../Card';
 import Icon from '../Icon';
 import Row from '../Row';
@@ -44,10 +44,7 @@ export default function ResultCard({
   const previousText =
     previous &&
     t('results.previous', {
-      value:
-        getScaleFactor(previous.unit, unit) === 1
-          ? previous.value
-          : formatMeasurement(previous),
+      value: formatBesideUnit(previous, unit),
       date: formatDate(previous.collectedOn, language),
     });
 

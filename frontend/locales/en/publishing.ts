@@ -79,6 +79,9 @@ export const publishing = {
     fileAlone: 'The family gets the file alone, with no values or trends.',
     reason: 'Reason for the correction',
     reasonHint: 'The family sees this beside the old and new values.',
+    kept: 'Not read from the new file: {{names}}',
+    keptAdvice:
+      'The family keeps these values. If one is wrong, go back and remove it.',
     omitted: 'No value for: {{names}}',
     omittedAdvice:
       'If these are still to come, go back and choose “More to follow”.',

@@ -7,6 +7,8 @@ import type {Language} from '@kushalam/domain/language';
 import {getAnalyte} from '@kushalam/domain/results/analytes';
 import {isOutsideRange} from '@kushalam/domain/results/judge';
 import {sortByPriority} from '@kushalam/domain/results/resultOrder';
+import {getSpecificName} from '@kushalam/domain/results/specimen';
+import {formatBesideUnit} from '@kushalam/domain/results/units';
 import {joinDetails} from '@kushalam/domain/text';
 import {getAge, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import type {Patient} from '../../../people/access/requirePatientAccess';
@@ -42,17 +44,14 @@ function formatPrevious({previous, unit}: SummaryResult): string {
   if (!previous) {
     return '';
   }
-  const value =
-    previous.unit === unit
-      ? previous.value
-      : `${previous.value} ${previous.unit}`;
-  return `${value} (${formatShortDate(previous.collectedOn)})`;
+  return `${formatBesideUnit(previous, unit)} (${formatShortDate(previous.collectedOn)})`;
 }
 
 function createRow(result: SummaryResult, language: Language): PdfTableRow {
   const texts = SUMMARY_TEXTS[language];
   // Doctors read test names in English, whatever the family's language.
-  const name = getAnalyte(result.analyteCode)?.name.en ?? result.test;
+  const name =
+    getAnalyte(result.analyteCode)?.name.en ?? getSpecificName(result);
   return {
     cells: [
       name,
