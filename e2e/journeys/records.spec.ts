@@ -136,6 +136,47 @@ test("a family's old report in another unit joins the trend", async ({
   );
 });
 
+test('an unreadable lab report is not dated today', async ({
+  server,
+  openPhone,
+}) => {
+  const {daughter} = await createFamilyAndLab(server);
+  const phone = await openPhone({person: daughter});
+  const {page} = phone;
+  await openUpload(page);
+  await choosePdf(phone, await createLockedPdf());
+  await expect(getButton(page, /11 Jan 2027/)).toBeVisible();
+
+  await page.getByRole('radio', {name: 'Lab report'}).click();
+
+  await expect(getText(page, 'Choose a date')).toBeVisible();
+});
+
+test("a daughter is asked before a change of type deletes a report's values", async ({
+  server,
+  openPhone,
+}) => {
+  const {daughter, memberId} = await createFamilyAndLab(server);
+  const rows = [{test: 'HbA1c', value: '7.2', unit: '%', range: '4.0 - 5.6'}];
+  await addRecord(daughter, await createOldReportPdf('2026-07-06', rows), {
+    memberId,
+    title: 'Sugar test',
+    type: 'lab_report',
+    date: '2026-07-06',
+    rows,
+  });
+  const phone = await openPhone({person: daughter});
+  const {page} = phone;
+  await openRecords(page);
+  await openLabReport(page);
+  await getButton(page, /^Edit/).click();
+
+  await page.getByRole('radio', {name: 'Document'}).click();
+  await getButton(page, 'Save record').click();
+
+  await expectHeading(page, "Delete this record's values?");
+});
+
 test("a daughter is asked before she files her father's report as her own", async ({
   server,
   openPhone,

@@ -33,6 +33,11 @@ export interface CachePolicy {
   clearCache: () => Promise<void>;
 }
 
+/** True for an adult other than the account holder. */
+export function hasExpiringCache({consent, relation}: Member): boolean {
+  return consent === 'granted' && relation !== 'self';
+}
+
 /** Removes cached queries and files when the account loses access to them. */
 export async function createCachePolicy(
   queryClient: QueryClient,
@@ -71,9 +76,7 @@ export async function createCachePolicy(
       confirmedAt: clock.now().toISOString(),
       memberIds: members.filter(hasConsent).map(member => member.id),
       expiringMemberIds: members
-        .filter(
-          ({consent, relation}) => consent === 'granted' && relation !== 'self',
-        )
+        .filter(hasExpiringCache)
         .map(member => member.id),
     });
   }

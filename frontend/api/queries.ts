@@ -10,7 +10,10 @@ import {
   type QueryFilters,
   type UseQueryOptions,
 } from '@tanstack/react-query';
+import {isRetryable} from '../utils/apiError';
 import type {ApiClient, RequestInput} from './client';
+
+const ERROR_REFETCH_INTERVAL_MS = 5000;
 
 export type ApiQueryKey = readonly [
   path: string,
@@ -39,6 +42,8 @@ export interface ApiQueryOptions {
   persist?: boolean;
   keepPreviousData?: boolean;
   refetchInterval?: number | false;
+  /** Repeats a failed request until it succeeds, for data that has no error state to retry from. */
+  refetchOnError?: boolean;
   staleTime?: number;
 }
 
@@ -47,7 +52,7 @@ interface SharedQueryOptions {
   enabled: boolean;
   gcTime: number;
   staleTime: number;
-  refetchInterval?: number | false;
+  refetchInterval: (query: {state: {error: Error | null}}) => number | false;
   placeholderData?: typeof keepPreviousData;
 }
 
@@ -79,6 +84,8 @@ export function buildSharedOptions({
   persist = true,
   enabled = true,
   staleTime = 0,
+  refetchInterval = false,
+  refetchOnError = false,
   ...options
 }: ApiQueryOptions): SharedQueryOptions {
   return {
@@ -86,7 +93,10 @@ export function buildSharedOptions({
     enabled,
     staleTime,
     gcTime: persist ? Infinity : 0,
-    refetchInterval: options.refetchInterval,
+    refetchInterval: ({state}) =>
+      refetchOnError && isRetryable(state.error)
+        ? ERROR_REFETCH_INTERVAL_MS
+        : refetchInterval,
     placeholderData: options.keepPreviousData ? keepPreviousData : undefined,
   };
 }

@@ -1,18 +1,27 @@
 import {
   useNavigation,
   usePreventRemove,
+  useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
+import {isScreenExit} from '../hooks/useScreenExit';
 import ConfirmDialog from './ConfirmDialog';
 
-/** Asks before the user leaves the screen while `when` is true. */
+/** Asks before the user leaves the screen while `when` is true. The screen can still close itself. */
 export default function DiscardGuard({when}: {when: boolean}): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const route = useRoute();
   const [blockedAction, setBlockedAction] = useState<NavigationAction>();
-  usePreventRemove(when, ({data}) => setBlockedAction(data.action));
+  usePreventRemove(when, ({data: {action}}) => {
+    if (isScreenExit(action, route.key)) {
+      navigation.dispatch(action);
+    } else {
+      setBlockedAction(action);
+    }
+  });
 
   return (
     <ConfirmDialog

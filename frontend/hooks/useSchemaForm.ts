@@ -86,6 +86,6 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     isSubmitting,
     submitError,
     clearSubmitError: () => setSubmitError(null),
-    hasUnsavedChanges: isDirty && !isSubmitting && !isSaved,
+    hasUnsavedChanges: isDirty && !isSaved,
   };
 }

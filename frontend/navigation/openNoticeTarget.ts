@@ -1,6 +1,7 @@
 import type {NoticeTarget} from '@kushalam/domain/contract/notices';
 import {isRecordShown} from '../hooks/useShownRecord';
 import {navigationRef} from './navigationRef';
+import {openBookingScreen} from './openBookingScreen';
 
 export function openNoticeTarget(target: NoticeTarget): void {
   switch (target.type) {
@@ -9,7 +10,7 @@ export function openNoticeTarget(target: NoticeTarget): void {
     case 'job':
       return navigationRef.navigate('JobDetail', {bookingId: target.id});
     case 'thread':
-      return navigationRef.navigate('Chat', {bookingId: target.id});
+      return openBookingScreen('Chat', target.id);
     case 'record':
       return navigationRef.navigate('RecordDetail', {recordId: target.id});
     case 'critical_result':

@@ -66,11 +66,13 @@ function omitIfEmpty(entry: CardEntry): CardEntry[] {
 /** Lists what to say, in the language of `t`. Empty health entries stay, so that none is read as "no". */
 export function listCardEntries(
   t: TFunction,
-  card: EmergencyCard & {medications: Pick<Medication, 'name' | 'dose'>[]},
+  card: EmergencyCard & {
+    medications: Pick<Medication, 'name' | 'dose'>[] | undefined;
+  },
   now: Date,
   location?: LocationResult,
 ): CardEntry[] {
-  const {gender, bloodGroup} = card;
+  const {gender, bloodGroup, medications} = card;
   return [
     {
       label: t('emergency.card.patient'),
@@ -104,9 +106,9 @@ export function listCardEntries(
     },
     {
       label: t('medications.list.current'),
-      value: joinList(
-        card.medications.map(({name, dose}) => `${name} (${dose})`),
-      ),
+      value: medications
+        ? joinList(medications.map(({name, dose}) => `${name} (${dose})`))
+        : t('common.loadFailed'),
     },
     {
       label: t('emergency.card.bloodGroup'),

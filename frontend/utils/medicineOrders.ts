@@ -75,13 +75,12 @@ export function getReorderDefaults({
   addressId,
   order,
 }: Booking): OrderDefaults {
-  const recipient = {
+  return {
     memberId: memberId ?? undefined,
     addressId: addressId ?? undefined,
+    prescription: order?.prescription ?? undefined,
+    lines: order?.lines.length ? order.lines : undefined,
   };
-  return order?.lines.length
-    ? {...recipient, lines: order.lines}
-    : {...recipient, prescription: order?.prescription ?? undefined};
 }
 
 export function formatArea({locality, city, pinCode}: QuoteRequest): string {

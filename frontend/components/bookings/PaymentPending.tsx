@@ -18,13 +18,15 @@ interface PaymentPendingProps {
 }
 
 export default function PaymentPending({
-  payment,
+  payment: initialPayment,
   onSettled,
 }: PaymentPendingProps): ReactElement {
   const {t} = useTranslation();
   const format = useFormat();
   const openCheckout = useOpenCheckout();
-  usePaymentPolling(payment.id, onSettled);
+  // A slow gateway's checkout link arrives only with a poll.
+  const payment =
+    usePaymentPolling(initialPayment.id, onSettled) ?? initialPayment;
   return (
     <>
       <Row style={styles.status}>

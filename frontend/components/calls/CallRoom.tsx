@@ -4,13 +4,15 @@ import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet, View} from 'react-native';
 import {useCall} from '../../hooks/calls/useCall';
-import {useMessageDraft} from '../../hooks/chat/useMessageDraft';
+import type {MessageDraft} from '../../hooks/chat/useMessageDraft';
 import {useThreadHeader} from '../../hooks/chat/useThreadHeader';
 import {useLanguage} from '../../hooks/useLanguage';
 import {colors} from '../../theme';
 import {getErrorMessage, hasErrorCode} from '../../utils/apiError';
 import Button from '../Button';
 import Callout from '../Callout';
+import Composer from '../chat/Composer';
+import DiscardGuard from '../DiscardGuard';
 import LoadingState from '../LoadingState';
 import ScrollBody from '../ScrollBody';
 import CallControls from './CallControls';
@@ -22,18 +24,19 @@ import LeaveCallGuard from './LeaveCallGuard';
 
 interface CallRoomProps {
   thread: Thread;
+  draft: MessageDraft;
   onRejoin: () => void;
 }
 
 export default function CallRoom({
   thread,
+  draft,
   onRejoin,
 }: CallRoomProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
   const navigation = useNavigation();
   const call = useCall(thread.bookingId);
-  const draft = useMessageDraft(thread.id);
   const awaitedName = useThreadHeader(thread)?.title ?? '';
   const [isChatOpen, setIsChatOpen] = useState(false);
   const {phase, error} = call.state;
@@ -46,25 +49,29 @@ export default function CallRoom({
   }
   if (phase === 'ended') {
     return (
-      <ScrollBody>
-        <Callout
-          icon="call-end"
-          title={t('calls.notInCall')}
-          message={getErrorMessage(error, language)}
-        />
-        {!hasErrorCode(error, 'call_ended') && (
-          <Button
-            icon="videocam"
-            label={t('calls.rejoin')}
-            onPress={onRejoin}
+      <>
+        <ScrollBody>
+          <Callout
+            icon="call-end"
+            title={t('calls.notInCall')}
+            message={getErrorMessage(error, language)}
           />
-        )}
-        <Button
-          variant="secondary"
-          label={t('calls.backToBooking')}
-          onPress={navigation.goBack}
-        />
-      </ScrollBody>
+          {!hasErrorCode(error, 'call_ended') && (
+            <Button
+              icon="videocam"
+              label={t('calls.rejoin')}
+              onPress={onRejoin}
+            />
+          )}
+          <Button
+            variant="secondary"
+            label={t('calls.backToBooking')}
+            onPress={navigation.goBack}
+          />
+        </ScrollBody>
+        {(isChatOpen || draft.hasContent) && <Composer draft={draft} />}
+        <DiscardGuard when={draft.hasContent} />
+      </>
     );
   }
   return (

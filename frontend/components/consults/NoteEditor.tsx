@@ -2,12 +2,12 @@ import {CONSULT_MODE_NAMES} from '@kushalam/domain/care/consultTexts';
 import type {Job} from '@kushalam/domain/contract/jobs';
 import type {ConsultantKind} from '@kushalam/domain/contract/providers';
 import {joinDetails} from '@kushalam/domain/text';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {StyleSheet} from 'react-native';
 import {useNoteForm} from '../../hooks/consults/useNoteForm';
 import {useLanguage} from '../../hooks/useLanguage';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import AttachmentList from '../bookings/AttachmentList';
 import StaleNotice from '../bookings/StaleNotice';
@@ -27,10 +27,10 @@ interface NoteEditorProps {
 export default function NoteEditor({job, kind}: NoteEditorProps): ReactElement {
   const {t} = useTranslation();
   const language = useLanguage();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const {patientName, patientGender, consult} = job;
   const {form, review} = useNoteForm(job, () => {
-    navigation.goBack();
+    closeScreen();
     showToast({title: t('consults.note.filed', {name: patientName})});
   });
   const hasErrors = Object.keys(form.formState.errors).length > 0;

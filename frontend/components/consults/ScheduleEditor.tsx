@@ -10,6 +10,7 @@ import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useFormat} from '../../hooks/useFormat';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import Callout from '../Callout';
@@ -31,11 +32,12 @@ export default function ScheduleEditor({
   const {t} = useTranslation();
   const format = useFormat();
   const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const {durationMin, weeklyHours, daysOff} = schedule;
   const saving = useApiMutation(providerRoutes.saveSchedule, {
     onSuccess({keptSlots, openSlotCount}) {
       if (keptSlots.length === 0) {
-        navigation.goBack();
+        closeScreen();
         showToast({
           title: t('consults.availability.saved'),
           message: t('consults.availability.openSlots', {count: openSlotCount}),

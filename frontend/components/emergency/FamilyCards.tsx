@@ -12,7 +12,7 @@ interface FamilyCardsProps {
   initialMemberId?: string;
 }
 
-/** Has no loading or error state: without cards it shows general prompts, which are more use in an emergency. */
+/** Has no loading or error state: without the member's card it shows general prompts, which are more use in an emergency. */
 export default function FamilyCards({
   initialMemberId,
 }: FamilyCardsProps): ReactElement {
@@ -20,23 +20,18 @@ export default function FamilyCards({
   const cards = useEmergencyCards().data?.items ?? [];
   const homeMember = useSelectedMember();
   const [chosenMemberId, setChosenMemberId] = useState(initialMemberId);
-  const card =
-    cards.find(
-      ({memberId}) => memberId === (chosenMemberId ?? homeMember?.id),
-    ) ?? cards[0];
+  const shownMemberId = chosenMemberId ?? homeMember?.id ?? cards[0]?.memberId;
+  const card = cards.find(({memberId}) => memberId === shownMemberId);
 
-  if (!card) {
-    return <CallPrompts />;
-  }
   return (
     <>
-      {cards.length > 1 && (
+      {cards.some(other => other !== card) && (
         <>
           <SectionTitle title={t('emergency.card.memberLabel')} />
           <ChoiceGroup
             layout="scroll"
             label={t('emergency.card.memberLabel')}
-            value={card.memberId}
+            value={shownMemberId}
             onChange={setChosenMemberId}
             options={cards.map(({memberId, name, relation}) => ({
               value: memberId,
@@ -45,7 +40,7 @@ export default function FamilyCards({
           />
         </>
       )}
-      <MemberCard key={card.memberId} card={card} />
+      {card ? <MemberCard key={card.memberId} card={card} /> : <CallPrompts />}
     </>
   );
 }

@@ -4,11 +4,11 @@ import {
   type Member,
   type MemberPermissions,
 } from '@kushalam/domain/contract/family';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {LANGUAGE_OPTIONS} from '../../locales';
 import OperatorContact from '../auth/OperatorContact';
 import BirthDateField from '../BirthDateField';
@@ -42,7 +42,7 @@ export default function MemberEditor({
   permissions,
 }: MemberEditorProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const {id, name, dob, gender, language} = member;
   const relation = member.relation === 'self' ? undefined : member.relation;
   const {canEditDetails, canEditDob} = permissions;
@@ -59,9 +59,7 @@ export default function MemberEditor({
     },
     async onSubmit(body) {
       await updateMember.mutateAsync({params: {id}, body});
-      if (navigation.isFocused()) {
-        navigation.goBack();
-      }
+      closeScreen();
     },
   });
   const {control} = form;

@@ -8,6 +8,7 @@ import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMemberPermissions} from '../../hooks/account/useMemberPermissions';
 import {useApiMutation} from '../../hooks/useApiMutation';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import Callout from '../Callout';
@@ -28,11 +29,12 @@ export default function RemoveMemberSheet({
 }: RemoveMemberSheetProps): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const {id, name} = member;
   const permissions = useMemberPermissions(id);
   const removal = useApiMutation(familyRoutes.removeMember, {
     onSuccess() {
-      navigation.goBack();
+      closeScreen();
       showToast({title: t('family.remove.removed', {name})});
     },
   });

@@ -1,9 +1,9 @@
 import {dropJobSchema, jobRoutes} from '@kushalam/domain/contract/jobs';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import SubmitButton from '../SubmitButton';
 import Text from '../Text';
 import TextField from '../TextField';
@@ -11,12 +11,12 @@ import type {StepFormProps} from './stepFormProps';
 
 export default function DropForm({job, onDone}: StepFormProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const step = useApiMutation(jobRoutes.dropJob, {
     onSuccess() {
       onDone();
       // The provider can no longer open this job.
-      navigation.goBack();
+      closeScreen();
     },
   });
   const form = useSchemaForm(dropJobSchema, {

@@ -30,7 +30,10 @@ export default function JobStepScreen({
   const query = useJob(bookingId);
   const job = query.data;
   const isStale =
-    query.isFetchedAfterMount && !isSubmitted && !job?.actions.includes(action);
+    query.isFetchedAfterMount &&
+    query.isSuccess &&
+    !isSubmitted &&
+    !job?.actions.includes(action);
   return (
     <Screen
       title={t(`jobs.actions.${action}`)}

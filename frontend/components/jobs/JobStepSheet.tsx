@@ -30,6 +30,7 @@ export default function JobStepSheet({
   const isSubmitting = useIsMutating() > 0;
   const isStale =
     query.isFetchedAfterMount &&
+    query.isSuccess &&
     !isSubmitting &&
     !query.data?.actions.includes(action);
 

@@ -1,9 +1,9 @@
 import type {Member} from '@kushalam/domain/contract/family';
 import type {Medication} from '@kushalam/domain/contract/medications';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useMedicationForm} from '../../hooks/medications/useMedicationForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import Callout from '../Callout';
 import FormScreen from '../FormScreen';
 import TextField from '../TextField';
@@ -22,9 +22,9 @@ export default function MedicationEditor({
   medication,
 }: MedicationEditorProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
-  const closeScreen = (): void => navigation.goBack();
-  const form = useMedicationForm(member.id, medication, closeScreen);
+  const {closeScreen} = useScreenExit();
+  const closeEditor = (): void => closeScreen();
+  const form = useMedicationForm(member.id, medication, closeEditor);
   const {control} = form;
 
   return (
@@ -59,7 +59,7 @@ export default function MedicationEditor({
       <DoseTimesField control={control} />
       <CourseFields control={control} />
       {medication && (
-        <StopMedicationButton medication={medication} onChanged={closeScreen} />
+        <StopMedicationButton medication={medication} onChanged={closeEditor} />
       )}
     </FormScreen>
   );

@@ -12,6 +12,7 @@ import {useNow} from '../../hooks/useNow';
 import EmptyState from '../EmptyState';
 import ListGroup from '../ListGroup';
 import ListRow from '../ListRow';
+import QueryView from '../QueryView';
 import AdherenceCard from './AdherenceCard';
 import DayDoses from './DayDoses';
 import MedicationList from './MedicationList';
@@ -25,17 +26,22 @@ export default function MemberMedications({
   const {t} = useTranslation();
   const {openExactAlarmSettings} = useDevice().reminders;
   const today = toIndiaDate(useNow());
-  const medications = useMedications(member.id);
+  const query = useMedications(member.id);
+  const medications = query.data ?? [];
   const adherence = useAdherence(member.id);
   const unfinished = medications.filter(item => isUnfinished(item, today));
 
   if (medications.length === 0) {
     return (
-      <EmptyState
-        picture="medications"
-        title={t('medications.empty.title')}
-        message={t('medications.empty.message')}
-      />
+      <QueryView query={query}>
+        {() => (
+          <EmptyState
+            picture="medications"
+            title={t('medications.empty.title')}
+            message={t('medications.empty.message')}
+          />
+        )}
+      </QueryView>
     );
   }
   return (

@@ -1,3 +1,4 @@
+import {needsPrescription} from '@kushalam/domain/care/medicineOrders';
 import {bookingRoutes, type Booking} from '@kushalam/domain/contract/bookings';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
@@ -30,6 +31,7 @@ export default function ChosenQuote({
     return null;
   }
   const missingItems = listMissingItems(quote);
+  const mustAttach = lacksPrescription(booking);
 
   return (
     <Card isInner tone="white">
@@ -41,25 +43,28 @@ export default function ChosenQuote({
           })}
         </Text>
       )}
-      {lacksPrescription(booking) ? (
-        <>
-          <Text>
-            {t('medicines.prescription.required', {
-              names: joinItemNames(listPrescriptionItems(quote)),
-            })}
-          </Text>
-          <ErrorText error={attachment.error} />
-          <Button
-            icon="attach-file"
-            label={t('medicines.prescription.attach')}
-            isLoading={attachment.isPending}
-            onPress={() => setIsSheetOpen(true)}
-          />
-        </>
+      {mustAttach ? (
+        <Text>
+          {t('medicines.prescription.required', {
+            names: joinItemNames(listPrescriptionItems(quote)),
+          })}
+        </Text>
       ) : (
         <Text variant="small" color="muted">
           {t('bookings.byType.medicine.refundRule')}
         </Text>
+      )}
+      <ErrorText error={attachment.error} />
+      {needsPrescription(quote) && (
+        <Button
+          icon="attach-file"
+          variant={mustAttach ? 'primary' : 'secondary'}
+          label={t(
+            `medicines.prescription.${mustAttach ? 'attach' : 'change'}`,
+          )}
+          isLoading={attachment.isPending}
+          onPress={() => setIsSheetOpen(true)}
+        />
       )}
       {isSheetOpen && booking.memberId !== null && (
         <PrescriptionSheet

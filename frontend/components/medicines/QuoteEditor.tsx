@@ -10,6 +10,7 @@ import {
   type QuoteTerms,
 } from '../../hooks/medicines/useQuoteForm';
 import {useApiMutation} from '../../hooks/useApiMutation';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {formatArea} from '../../utils/medicineOrders';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
@@ -30,11 +31,12 @@ export default function QuoteEditor({
 }): ReactElement {
   const {t} = useTranslation();
   const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const [reviewedTerms, setReviewedTerms] = useState<QuoteTerms | null>(null);
   const form = useQuoteForm(request.lines, setReviewedTerms);
   const submission = useApiMutation(pharmacyRoutes.sendQuote, {
     onSuccess() {
-      navigation.goBack();
+      closeScreen();
       showToast({title: t('medicines.form.sent')});
     },
   });
@@ -100,7 +102,7 @@ export default function QuoteEditor({
           </Card>
         </ConfirmDialog>
       )}
-      <DiscardGuard when={isDirty && !isSubmitted} />
+      <DiscardGuard when={isDirty} />
     </Screen>
   );
 }

@@ -5,12 +5,12 @@ import {
 import type {ReportDraft} from '@kushalam/domain/contract/reports';
 import {interpretRow} from '@kushalam/domain/results/interpretRow';
 import type {PrintedRow} from '@kushalam/domain/results/row';
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import ChoiceGroup from '../ChoiceGroup';
@@ -32,7 +32,7 @@ export default function CriticalResultForm({
   header: ScreenHeaderProps;
 }): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const [rowToConfirm, setRowToConfirm] = useState<PrintedRow | null>(null);
   const form = useSchemaForm(criticalResultRoutes.markCriticalResult.body, {
     defaultValues: {test: '', value: '', unit: '', range: ''},
@@ -45,7 +45,7 @@ export default function CriticalResultForm({
   const alert = useApiMutation(criticalResultRoutes.markCriticalResult, {
     onSuccess() {
       showToast({title: t('publishing.critical.done')});
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -83,7 +83,7 @@ export default function CriticalResultForm({
       )}
       <RowFields control={form.control} />
       <CriticalCallList bookingId={draft.bookingId} />
-      <DiscardGuard when={form.formState.isDirty && rowToConfirm === null} />
+      <DiscardGuard when={form.formState.isDirty} />
       {rowToConfirm && (
         <ConfirmDialog
           isVisible

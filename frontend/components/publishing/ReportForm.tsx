@@ -4,13 +4,13 @@ import {
   needsReview,
   type PublicationKind,
 } from '@kushalam/domain/results/publicationChecks';
-import {StackActions, useNavigation} from '@react-navigation/native';
-import {useEffect, useState, type ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useDevice} from '../../device/DeviceContext';
 import type {ReportPurpose} from '../../hooks/publishing/useReportDraft';
 import {useReportEditor} from '../../hooks/publishing/useReportEditor';
 import {useReportReview} from '../../hooks/publishing/useReportReview';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import ButtonRow from '../ButtonRow';
@@ -39,12 +39,12 @@ export default function ReportForm({
   header,
 }: ReportFormProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const {haptics} = useDevice();
   const editor = useReportEditor(draft, purpose, () => {
     haptics.playFeedback('success');
     showToast({title: t(`publishing.${purpose}.done`)});
-    navigation.goBack();
+    closeScreen();
   });
   const {upload, fileUpload, rowEditor, isSubmitting, submitError} = editor;
   const mainKind = purpose === 'publish' ? 'final' : 'correction';
@@ -60,15 +60,6 @@ export default function ReportForm({
   const file =
     upload?.file ??
     (purpose === 'correct' ? draft.published?.versions[0]?.file : undefined);
-
-  // Navigates after the render in which the discard guard is off and the sheet is closed.
-  const [isWithdrawing, setIsWithdrawing] = useState(false);
-  const {bookingId} = draft;
-  useEffect(() => {
-    if (isWithdrawing) {
-      navigation.dispatch(StackActions.replace('WithdrawReport', {bookingId}));
-    }
-  }, [isWithdrawing, navigation, bookingId]);
 
   function closeReview(): void {
     setReviewedKind(null);
@@ -125,9 +116,9 @@ export default function ReportForm({
           canMarkCritical
         />
       )}
-      <DiscardGuard when={editor.hasUnsavedChanges && !isWithdrawing} />
+      <DiscardGuard when={editor.hasUnsavedChanges} />
       <Sheet
-        isVisible={reviewedKind !== null && !isWithdrawing}
+        isVisible={reviewedKind !== null}
         title={t('publishing.review.title')}
         onClose={closeReview}
         footer={
@@ -147,7 +138,12 @@ export default function ReportForm({
           draft={{...draft, upload}}
           checks={checks}
           review={review}
-          onWithdrawInstead={() => setIsWithdrawing(true)}
+          onWithdrawInstead={() =>
+            closeScreen({
+              name: 'WithdrawReport',
+              params: {bookingId: draft.bookingId},
+            })
+          }
         />
         <ReviewQuestions
           draft={{...draft, upload}}

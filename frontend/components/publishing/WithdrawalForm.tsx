@@ -2,11 +2,11 @@ import {
   reportRoutes,
   type ReportDraft,
 } from '@kushalam/domain/contract/reports';
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import Callout from '../Callout';
@@ -29,7 +29,7 @@ export default function WithdrawalForm({
   onCorrectInstead,
 }: WithdrawalFormProps): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const {name} = draft.patient;
   const [isConfirming, setIsConfirming] = useState(false);
   const form = useSchemaForm(reportRoutes.withdrawReport.body, {
@@ -39,7 +39,7 @@ export default function WithdrawalForm({
   const withdrawal = useApiMutation(reportRoutes.withdrawReport, {
     onSuccess() {
       showToast({title: t('publishing.withdraw.done')});
-      navigation.goBack();
+      closeScreen();
     },
   });
 
@@ -76,7 +76,7 @@ export default function WithdrawalForm({
         label={t('publishing.withdraw.correctInstead')}
         onPress={onCorrectInstead}
       />
-      <DiscardGuard when={form.formState.isDirty && !isConfirming} />
+      <DiscardGuard when={form.formState.isDirty} />
       <ConfirmDialog
         isVisible={isConfirming}
         isDestructive

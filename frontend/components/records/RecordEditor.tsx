@@ -2,12 +2,12 @@ import {
   recordRoutes,
   type RecordDetail,
 } from '@kushalam/domain/contract/records';
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useRecordForm} from '../../hooks/records/useRecordForm';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useMember} from '../../hooks/useMembers';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {showToast} from '../../utils/toast';
 import Button from '../Button';
 import ConfirmDialog from '../ConfirmDialog';
@@ -24,26 +24,38 @@ export default function RecordEditor({
   record: RecordDetail;
 }): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen, closeFlow} = useScreenExit();
   const member = useMember(record.memberId);
   const [isDeleting, setIsDeleting] = useState(false);
+  const [isConfirmingType, setIsConfirmingType] = useState(false);
   const params = {id: record.id};
 
   const update = useApiMutation(recordRoutes.updateRecord, {
     onSuccess() {
       showToast({title: t('records.form.saved')});
-      navigation.goBack();
+      closeScreen();
     },
   });
   const deletion = useApiMutation(recordRoutes.deleteRecord, {
     onSuccess() {
       showToast({title: t('records.delete.done')});
-      navigation.navigate('Tabs', {screen: 'Records'}, {pop: true});
+      closeFlow();
     },
   });
   const form = useRecordForm(record, body =>
     update.mutateAsync({params, body}),
   );
+
+  function saveRecord(): void {
+    const deletesResults =
+      record.results.length > 0 &&
+      form.fields.getValues('type') !== 'lab_report';
+    if (deletesResults) {
+      setIsConfirmingType(true);
+    } else {
+      form.fields.submit();
+    }
+  }
 
   return (
     <Screen
@@ -63,12 +75,24 @@ export default function RecordEditor({
           <Button
             label={t('records.form.save')}
             isLoading={form.isSubmitted}
-            onPress={form.fields.submit}
+            onPress={saveRecord}
           />
         </>
       }>
       <RecordFormFields form={form} member={member} />
-      <DiscardGuard when={form.hasUnsavedChanges && !isDeleting} />
+      <DiscardGuard when={form.hasUnsavedChanges} />
+      <ConfirmDialog
+        isVisible={isConfirmingType}
+        isDestructive
+        title={t('records.form.confirmTypeTitle')}
+        message={t('records.form.confirmTypeMessage')}
+        confirmLabel={t('common.delete')}
+        onConfirm={() => {
+          setIsConfirmingType(false);
+          form.fields.submit();
+        }}
+        onCancel={() => setIsConfirmingType(false)}
+      />
       <ConfirmDialog
         isVisible={isDeleting}
         isDestructive

@@ -1,13 +1,13 @@
 import {bookingRoutes, type Booking} from '@kushalam/domain/contract/bookings';
 import type {Payment} from '@kushalam/domain/contract/payments';
 import type {RouteInput} from '@kushalam/domain/contract/route';
-import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useTranslation} from 'react-i18next';
 import {getErrorMessage} from '../../utils/apiError';
 import {showToast} from '../../utils/toast';
 import {useApiMutation} from '../useApiMutation';
 import {useLanguage} from '../useLanguage';
+import {useScreenExit} from '../useScreenExit';
 import {usePackages} from './usePackages';
 import {useStartPayment} from './usePayment';
 
@@ -27,7 +27,7 @@ export interface Checkout {
 export function useCheckout(): Checkout {
   const {t} = useTranslation();
   const language = useLanguage();
-  const navigation = useNavigation();
+  const {closeFlow} = useScreenExit();
   const creation = useApiMutation(bookingRoutes.createBooking);
   const payment = useStartPayment();
   const creditPayment = useApiMutation(bookingRoutes.payWithCredit);
@@ -64,8 +64,7 @@ export function useCheckout(): Checkout {
     agreed: AgreedPayment,
   ): Promise<void> {
     await startPayment(booking, agreed);
-    navigation.navigate('Tabs', undefined, {pop: true});
-    navigation.navigate('BookingDetail', {bookingId: booking.id});
+    closeFlow({name: 'BookingDetail', params: {bookingId: booking.id}});
   }
 
   return {

@@ -39,11 +39,11 @@ export function useStartPayment(): UseMutationResult<
   });
 }
 
-/** Polls a pending payment, and calls `onSettled` once it has an outcome. */
+/** Polls a pending payment, and calls `onSettled` once it has an outcome. Returns its latest state. */
 export function usePaymentPolling(
   paymentId: string,
   onSettled: () => unknown,
-): void {
+): Payment | undefined {
   const {data} = useApiQuery(
     paymentRoutes.getPayment,
     {params: {id: paymentId}},
@@ -55,4 +55,5 @@ export function usePaymentPolling(
       onSettled();
     }
   }, [isSettled, onSettled]);
+  return data;
 }

@@ -6,20 +6,14 @@ import {
 import {useNavigation} from '@react-navigation/native';
 import {useMutation} from '@tanstack/react-query';
 import {useState, type ComponentType} from 'react';
-import type {RouteName, StackParamList} from '../../navigation/routes';
+import {
+  openBookingScreen,
+  type BookingScreenName,
+} from '../../navigation/openBookingScreen';
 import type {IconName} from '../../theme';
 import {useRefreshAll} from '../useRefreshAll';
 import {useServices} from '../useServices';
 import {useFailureToast} from './useFailureToast';
-
-/** The screens whose only parameter is `bookingId`. */
-type JobScreenName = {
-  [Name in RouteName]: StackParamList[Name] extends {bookingId: string}
-    ? {bookingId: string} extends StackParamList[Name]
-      ? Name
-      : never
-    : never;
-}[RouteName];
 
 type OneTapRoute = (typeof jobRoutes)[
   'receiveSample' | 'checkIn' | 'packOrder' | 'dispatchOrder'];
@@ -41,7 +35,7 @@ export type JobActionHandler = {
   icon: IconName;
   /** Stays in the status card when another action is the next one. */
   isProminent?: boolean;
-} & (FormHandler | {screen: JobScreenName} | RouteHandler);
+} & (FormHandler | {screen: BookingScreenName} | RouteHandler);
 
 interface StepTarget {
   bookingId: string;
@@ -93,12 +87,7 @@ export function useJobActions({
   return {
     startStep(step) {
       if ('screen' in step) {
-        // A job can be opened above its running call, which must not open twice.
-        navigation.navigate(
-          step.screen,
-          {bookingId: step.bookingId},
-          {pop: true},
-        );
+        openBookingScreen(step.screen, step.bookingId);
       } else if ('route' in step) {
         request.mutate(step, {
           onSuccess(outcome) {

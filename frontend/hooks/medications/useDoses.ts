@@ -8,32 +8,26 @@ import {
 } from '@kushalam/domain/medications/doseLogs';
 import {listDayDoses} from '@kushalam/domain/medications/doses';
 import {addDays, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
-import type {UseQueryResult} from '@tanstack/react-query';
 import {useApiQuery} from '../useApiQuery';
 import {useNow} from '../useNow';
 import {useUnsentLogs} from './useDoseLogs';
 import {
   MEDICATION_EVENTS,
-  useFamilyMedications,
   useMedications,
+  type ListQuery,
 } from './useMedications';
 
-type DosesQuery = Pick<
-  UseQueryResult,
-  'error' | 'isFetching' | 'dataUpdatedAt' | 'refetch'
-> & {data: Dose[] | undefined};
-
 /** Returns a day's doses, including unsent logs. From yesterday on they need no network. */
-export function useDoses(memberId: string, date: PlainDate): DosesQuery {
+export function useDoses(memberId: string, date: PlainDate): ListQuery<Dose> {
   const isHistory = date < addDays(toIndiaDate(useNow()), -1);
   const unsentLogs = useUnsentLogs();
-  const recent = useFamilyMedications();
+  const recent = useMedications(memberId);
   const history = useApiQuery(
     medicationRoutes.listDoses,
     {query: {memberId, date}},
     {events: MEDICATION_EVENTS, enabled: isHistory, persist: false},
   );
-  const medications = useMedications(memberId)
+  const medications = (recent.data ?? [])
     .map(item => (history.data?.items ?? []).reduce(replaceDoseLog, item))
     .map(item => applyUnsentLogs(item, unsentLogs));
   const {data, error, isFetching, dataUpdatedAt, refetch} = isHistory

@@ -7,8 +7,10 @@ import type {RouteOutput} from '@kushalam/domain/contract/route';
 import {isCurrent} from '@kushalam/domain/medications/schedule';
 import {toIndiaDate} from '@kushalam/domain/time';
 import type {UseQueryResult} from '@tanstack/react-query';
+import {hasExpiringCache} from '../../api/cachePolicy';
 import {useApiQuery} from '../useApiQuery';
 import {useIsFamilyAccount} from '../useIsFamilyAccount';
+import {useMember} from '../useMembers';
 import {useNow} from '../useNow';
 
 // Many components read the list, and live events keep it current.
@@ -32,14 +34,36 @@ export function useFamilyMedications(): UseQueryResult<{items: Medication[]}> {
   );
 }
 
-export function useMedications(memberId: string): Medication[] {
-  const {data} = useFamilyMedications();
-  return data?.items.filter(item => item.memberId === memberId) ?? [];
+export type ListQuery<Item> = Pick<
+  UseQueryResult,
+  'error' | 'isFetching' | 'dataUpdatedAt' | 'refetch'
+> & {data: Item[] | undefined};
+
+/** Another adult's cached medications lapse, so their empty list counts as data only if the server confirms it. */
+export function useMedications(memberId: string): ListQuery<Medication> {
+  const {data, error, isFetching, isFetchedAfterMount, dataUpdatedAt, refetch} =
+    useFamilyMedications();
+  const member = useMember(memberId);
+  const items = data?.items.filter(item => item.memberId === memberId);
+  const isConfirmed = !error && (isFetchedAfterMount || !isFetching);
+  const mayHaveLapsed =
+    member && hasExpiringCache(member) && items?.length === 0;
+  return {
+    data: mayHaveLapsed && !isConfirmed ? undefined : items,
+    error,
+    isFetching,
+    dataUpdatedAt,
+    refetch,
+  };
 }
 
-export function useCurrentMedications(memberId: string): Medication[] {
+export function useCurrentMedications(
+  memberId: string,
+): Medication[] | undefined {
   const today = toIndiaDate(useNow());
-  return useMedications(memberId).filter(item => isCurrent(item, today));
+  return useFamilyMedications().data?.items.filter(
+    item => item.memberId === memberId && isCurrent(item, today),
+  );
 }
 
 export function usePrescribedMedications(
@@ -56,11 +80,11 @@ export function usePrescribedMedications(
 }
 
 export function useAdherence(memberId: string): Adherence | undefined {
-  const hasMedications = useMedications(memberId).length > 0;
+  const medications = useMedications(memberId).data ?? [];
   const {data} = useApiQuery(
     medicationRoutes.getAdherence,
     {params: {id: memberId}},
     {events: MEDICATION_EVENTS},
   );
-  return hasMedications ? data : undefined;
+  return medications.length > 0 ? data : undefined;
 }

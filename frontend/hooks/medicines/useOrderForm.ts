@@ -42,11 +42,10 @@ export function useOrderForm(
   form: OrderForm;
   draft: VisitDraft;
   prescription: PrescriptionChoice;
-  isOrdering: boolean;
 } {
   const draft = useVisitDraft(defaults);
   const {member, address} = draft;
-  const prescription = usePrescriptionChoice(member?.id, defaults.prescription);
+  const prescription = usePrescriptionChoice(member?.id, defaults);
   const creation = useApiMutation(bookingRoutes.createBooking, {
     onSuccess: onCreated,
   });
@@ -85,7 +84,6 @@ export function useOrderForm(
 
   return {
     form,
-    isOrdering: creation.isPending || creation.isSuccess,
     draft: {
       ...draft,
       selectMember(memberId) {

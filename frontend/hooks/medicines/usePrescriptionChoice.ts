@@ -4,7 +4,10 @@ import {
 } from '@kushalam/domain/contract/prescriptions';
 import type {UseQueryResult} from '@tanstack/react-query';
 import {useState} from 'react';
-import type {PrescriptionRecord} from '../../utils/medicineOrders';
+import type {
+  OrderDefaults,
+  PrescriptionRecord,
+} from '../../utils/medicineOrders';
 import {useApiQuery} from '../useApiQuery';
 
 export interface PrescriptionChoice {
@@ -22,10 +25,15 @@ export interface PrescriptionChoice {
 /** The prescription of a new order, and which of its medicines are ordered. */
 export function usePrescriptionChoice(
   memberId: string | undefined,
-  initialRecord: PrescriptionRecord | undefined,
+  defaults: OrderDefaults,
 ): PrescriptionChoice {
-  const [record, setRecord] = useState(initialRecord);
-  const [excludedIndexes, setExcludedIndexes] = useState<number[]>([]);
+  const [record, setRecord] = useState(defaults.prescription);
+  const [choicesByIndex, setChoicesByIndex] = useState<Record<number, boolean>>(
+    {},
+  );
+  // A repeated order's lines already hold the medicines of its prescription.
+  const isIncludedByDefault =
+    !defaults.lines || record?.id !== defaults.prescription?.id;
   const [isShown, setIsShown] = useState(false);
   const query = useApiQuery(
     prescriptionRoutes.getPrescription,
@@ -37,20 +45,16 @@ export function usePrescriptionChoice(
     record,
     selectRecord(newRecord) {
       setRecord(newRecord);
-      setExcludedIndexes([]);
+      setChoicesByIndex({});
       setIsShown(false);
     },
     query,
     options: (query.data?.medicines ?? []).map((medicine, index) => ({
       medicine,
-      isIncluded: !excludedIndexes.includes(index),
+      isIncluded: choicesByIndex[index] ?? isIncludedByDefault,
     })),
     setIncluded: (index, isIncluded) =>
-      setExcludedIndexes(indexes =>
-        isIncluded
-          ? indexes.filter(other => other !== index)
-          : [...indexes, index],
-      ),
+      setChoicesByIndex(choices => ({...choices, [index]: isIncluded})),
     isShown,
     setIsShown,
   };

@@ -16,6 +16,7 @@ export function useRaisedCriticalResults(
     {query: {bookingId}},
     {
       events: ['critical.changed'],
+      refetchOnError: true,
       enabled: ALERTING_ROLES.some(role => role === user?.role),
     },
   );

@@ -40,7 +40,8 @@ export function useReportEditor(
   const params = {id: draft.bookingId};
   const rowEditor = useRowEditor(draft.rows);
   // A refetch of `draft` must not move the version that the rows were loaded from.
-  const [{upload, published}, setLoadedDraft] = useState(draft);
+  const [published] = useState(draft.published);
+  const [upload, setUpload] = useState(draft.upload);
   const publication = useApiMutation(reportRoutes.publishReport, {onSuccess});
   const correction = useApiMutation(reportRoutes.correctReport, {onSuccess});
   const mutation = purpose === 'publish' ? publication : correction;
@@ -53,7 +54,7 @@ export function useReportEditor(
         options,
       ),
     fileDraft => {
-      setLoadedDraft(fileDraft);
+      setUpload(fileDraft.upload);
       rowEditor.loadRows(fileDraft.rows);
       mutation.reset();
     },
@@ -62,10 +63,7 @@ export function useReportEditor(
   // The same file may have been published for another patient since it was read.
   function onError(error: Error): void {
     if (upload && hasErrorCode(error, 'report_file_duplicate')) {
-      setLoadedDraft(current => ({
-        ...current,
-        upload: {...upload, isPublishedForAnotherPatient: true},
-      }));
+      setUpload({...upload, isPublishedForAnotherPatient: true});
     }
   }
 
@@ -115,6 +113,6 @@ export function useReportEditor(
     submitReport,
     isSubmitting,
     submitError: mutation.error,
-    hasUnsavedChanges: (rowEditor.isEdited || upload !== null) && !isSubmitting,
+    hasUnsavedChanges: rowEditor.isEdited || upload !== null,
   };
 }

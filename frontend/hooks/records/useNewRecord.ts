@@ -8,7 +8,8 @@ import {matchAnalyte} from '@kushalam/domain/results/matchAnalyte';
 import type {Reading} from '@kushalam/domain/results/reading';
 import type {PrintedRow} from '@kushalam/domain/results/row';
 import {toIndiaDate} from '@kushalam/domain/time';
-import {useState} from 'react';
+import {useEffect, useRef, useState} from 'react';
+import {useWatch} from 'react-hook-form';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../useApiMutation';
 import {useLanguage} from '../useLanguage';
@@ -46,7 +47,22 @@ export function useNewRecord(
         body: {...submission, memberId, fileUrl: draft?.file.fileUrl ?? ''},
       }),
   );
-  const {dirtyFields} = form.fields.formState;
+  const {control, formState, getValues, setValue} = form.fields;
+  const {dirtyFields} = formState;
+
+  // Today's date would put an old report at the wrong end of its trends, so it is never assumed.
+  const defaultDate =
+    useWatch({control, name: 'type'}) === 'lab_report' ? '' : today;
+  const printedDate = draft?.reading.collectedOn;
+  const suggestedDate = useRef(today);
+  useEffect(() => {
+    const isDateEdited = getValues('date') !== suggestedDate.current;
+    const isNewlyRead = !!printedDate && printedDate !== suggestedDate.current;
+    suggestedDate.current = printedDate ?? defaultDate;
+    if (isNewlyRead || !isDateEdited) {
+      setValue('date', suggestedDate.current);
+    }
+  }, [printedDate, defaultDate, getValues, setValue]);
 
   function suggestTitle([firstRow, ...otherRows]: PrintedRow[]): string {
     if (!firstRow) {
@@ -58,17 +74,12 @@ export function useNewRecord(
       : name;
   }
 
-  function fillForm({rows, collectedOn}: Reading): void {
-    const isLabReport = rows.length > 0;
+  function fillForm({rows}: Reading): void {
     if (!presetType && !dirtyFields.type) {
-      form.fields.setValue('type', isLabReport ? 'lab_report' : 'document');
+      setValue('type', rows.length > 0 ? 'lab_report' : 'document');
     }
     if (!dirtyFields.title) {
-      form.fields.setValue('title', suggestTitle(rows));
-    }
-    // Today's date would put an old report at the wrong end of its trends, so it is never assumed.
-    if (collectedOn || !dirtyFields.date) {
-      form.fields.setValue('date', collectedOn ?? (isLabReport ? '' : today));
+      setValue('title', suggestTitle(rows));
     }
     form.editor.loadRows(rows);
   }

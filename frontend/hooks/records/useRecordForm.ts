@@ -70,8 +70,7 @@ export function useRecordForm(
         fields.submit();
       }
     },
-    hasUnsavedChanges:
-      (fields.hasUnsavedChanges || editor.isEdited) && !isSubmitted,
+    hasUnsavedChanges: fields.formState.isDirty || editor.isEdited,
     isSubmitted,
   };
 }

@@ -50,7 +50,10 @@ export function useOpenCriticalResults(): CriticalResult[] {
   const {data} = useApiQuery(
     criticalResultRoutes.listCriticalResults,
     {},
-    {events: ['critical.changed', 'record.changed', 'member.changed']},
+    {
+      events: ['critical.changed', 'record.changed', 'member.changed'],
+      refetchOnError: true,
+    },
   );
   return data?.items ?? [];
 }

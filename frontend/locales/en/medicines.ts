@@ -34,6 +34,7 @@ export const medicines = {
     check:
       'Before you pack, check that the prescription below covers {{names}}.',
     attach: 'Attach a prescription',
+    change: 'Change the prescription',
   },
   quote: {
     complete: 'Has everything',

@@ -34,6 +34,7 @@ export const medicines: typeof english = {
     required: '{{names}} के लिए पर्चा ज़रूरी है। पर्चा जोड़ें, फिर भुगतान करें।',
     check: 'पैक करने से पहले देख लें कि नीचे के पर्चे में ये दवाएँ लिखी हैं: {{names}}।',
     attach: 'पर्चा जोड़ें',
+    change: 'पर्चा बदलें',
   },
   quote: {
     complete: 'सब दवाएँ हैं',

@@ -119,6 +119,9 @@ export const records: typeof english = {
     collectionDate: 'सैंपल लेने की तारीख',
     save: 'रिकॉर्ड सेव करें',
     saved: 'रिकॉर्ड सेव हो गया',
+    confirmTypeTitle: 'इस रिकॉर्ड के नतीजे हटाएँ?',
+    confirmTypeMessage:
+      'नतीजे और चार्ट सिर्फ़ लैब रिपोर्ट में होते हैं। फ़ाइल रिकॉर्ड में रहेगी।',
     confirmNameTitle: 'क्या यह {{name}} की रिपोर्ट है?',
     confirmName: 'हाँ, सेव करें',
     suggestedTitle: '{{name}} + {{count}} और',

@@ -34,6 +34,7 @@ export const medicines: typeof english = {
     required: '{{names}} కోసం డాక్టర్ చీటీ కావాలి. చీటీ జత చేసి చెల్లించండి.',
     check: 'ప్యాక్ చేసే ముందు, కింది చీటీలో ఈ మందులు ఉన్నాయో చూడండి: {{names}}.',
     attach: 'చీటీ జత చేయండి',
+    change: 'చీటీ మార్చండి',
   },
   quote: {
     complete: 'అన్నీ ఉన్నాయి',

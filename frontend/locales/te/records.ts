@@ -118,6 +118,9 @@ export const records: typeof english = {
     collectionDate: 'శాంపిల్ తీసిన తేదీ',
     save: 'రికార్డు సేవ్ చేయండి',
     saved: 'రికార్డు సేవ్ అయింది',
+    confirmTypeTitle: 'ఈ రికార్డులోని ఫలితాలను తొలగించాలా?',
+    confirmTypeMessage:
+      'ఫలితాలు, చార్ట్‌లు ల్యాబ్ రిపోర్ట్‌కు మాత్రమే ఉంటాయి. ఫైల్ రికార్డుల్లోనే ఉంటుంది.',
     confirmNameTitle: 'ఇది {{name}} రిపోర్టేనా?',
     confirmName: 'అవును, సేవ్ చేయండి',
     suggestedTitle: '{{name}} + మరో {{count}}',

@@ -19,7 +19,12 @@ export default function PhoneScreen({
   const language = useLanguage();
   const cooldown = useCountdown();
   const requestOtp = useApiMutation(authRoutes.requestOtp, {
-    onSuccess: ({phone}) => navigation.navigate('Otp', {phone}),
+    onSuccess({phone}) {
+      // The user may have opened the emergency screen meanwhile.
+      if (navigation.isFocused()) {
+        navigation.navigate('Otp', {phone});
+      }
+    },
   });
   const form = useSchemaForm(authRoutes.requestOtp.body, {
     defaultValues: {phone: ''},

@@ -13,6 +13,7 @@ import {useBookingFormat} from '../../hooks/bookings/useBookingFormat';
 import {useBooking} from '../../hooks/bookings/useBookings';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useApiQuery} from '../../hooks/useApiQuery';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 import {findWindow} from '../../utils/bookings';
 import {showToast} from '../../utils/toast';
@@ -23,6 +24,7 @@ export default function RescheduleScreen({
 }: ScreenProps<'Reschedule'>): ReactElement {
   const {bookingId, action} = route.params;
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const format = useBookingFormat();
   const params = {id: bookingId};
   const booking = useBooking(bookingId).data;
@@ -33,7 +35,7 @@ export default function RescheduleScreen({
   );
   const rescheduling = useApiMutation(bookingRoutes.rescheduleBooking, {
     onSuccess(movedBooking) {
-      navigation.popTo('BookingDetail', {bookingId});
+      closeScreen();
       showToast({
         title: t('bookings.reschedule.done'),
         message: format.window(movedBooking),

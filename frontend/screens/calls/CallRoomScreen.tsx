@@ -1,12 +1,28 @@
+import type {Thread} from '@kushalam/domain/contract/chat';
 import {useState, type ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import CallRoom from '../../components/calls/CallRoom';
 import OpenBookingButton from '../../components/chat/OpenBookingButton';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
+import {useMessageDraft} from '../../hooks/chat/useMessageDraft';
 import {useThreadHeader} from '../../hooks/chat/useThreadHeader';
 import {useThread} from '../../hooks/chat/useThreads';
 import type {ScreenProps} from '../../navigation/routes';
+
+/** Joining again starts a new call and keeps the unsent message. */
+function RejoinableCall({thread}: {thread: Thread}): ReactElement {
+  const draft = useMessageDraft(thread.id);
+  const [joinCount, setJoinCount] = useState(1);
+  return (
+    <CallRoom
+      key={joinCount}
+      thread={thread}
+      draft={draft}
+      onRejoin={() => setJoinCount(joinCount + 1)}
+    />
+  );
+}
 
 export default function CallRoomScreen({
   route,
@@ -14,7 +30,6 @@ export default function CallRoomScreen({
   const {t} = useTranslation();
   const threadQuery = useThread(route.params.bookingId);
   const header = useThreadHeader(threadQuery.data);
-  const [joinCount, setJoinCount] = useState(1);
 
   return (
     <Screen
@@ -25,13 +40,7 @@ export default function CallRoomScreen({
       }
       isScrollable={false}>
       <QueryView query={threadQuery}>
-        {thread => (
-          <CallRoom
-            key={`${thread.id}/${joinCount}`}
-            thread={thread}
-            onRejoin={() => setJoinCount(joinCount + 1)}
-          />
-        )}
+        {thread => <RejoinableCall key={thread.id} thread={thread} />}
       </QueryView>
     </Screen>
   );

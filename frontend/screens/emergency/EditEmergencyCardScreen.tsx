@@ -1,5 +1,4 @@
 import type {EmergencyCard} from '@kushalam/domain/contract/emergency';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import CardAddressFields from '../../components/emergency/CardAddressFields';
@@ -11,15 +10,16 @@ import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useEmergencyCardForm} from '../../hooks/emergency/useEmergencyCardForm';
 import {useEmergencyCards} from '../../hooks/emergency/useEmergencyCards';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 import {showToast} from '../../utils/toast';
 
 function CardForm({card}: {card: EmergencyCard}): ReactElement {
   const {t} = useTranslation();
-  const navigation = useNavigation();
+  const {closeScreen} = useScreenExit();
   const form = useEmergencyCardForm(card, () => {
     showToast({title: t('emergency.form.saved')});
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -23,16 +23,15 @@ import {useApiMutation} from '../../hooks/useApiMutation';
 import {useLanguage} from '../../hooks/useLanguage';
 import {useNow} from '../../hooks/useNow';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {LANGUAGE_OPTIONS} from '../../locales';
-import type {ScreenProps} from '../../navigation/routes';
 import {showToast} from '../../utils/toast';
 
 type NewMember = z.input<typeof newMemberSchema>;
 
-export default function AddMemberScreen({
-  navigation,
-}: ScreenProps<'AddMember'>): ReactElement {
+export default function AddMemberScreen(): ReactElement {
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const language = useLanguage();
   const now = useNow();
   const isChild = (dob: string): boolean => dob !== '' && !isAdult(dob, now);
@@ -49,14 +48,11 @@ export default function AddMemberScreen({
     defaultValues: {name: '', dob: '', phone: '', language},
     async onSubmit(body) {
       const member = await addMember.mutateAsync({body});
-      if (!navigation.isFocused()) {
-        return;
-      }
       if (hasConsent(member)) {
         showToast({title: t('family.add.added', {name: member.name})});
-        navigation.goBack();
+        closeScreen();
       } else {
-        navigation.replace('MemberConsent', {memberId: member.id});
+        closeScreen({name: 'MemberConsent', params: {memberId: member.id}});
       }
     },
   });

@@ -9,6 +9,7 @@ import ListRow from '../../components/ListRow';
 import QueryView from '../../components/QueryView';
 import Screen from '../../components/Screen';
 import {useConsents, usePendingConsents} from '../../hooks/useConsents';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 import {describeConsent} from '../../utils/consentStatus';
 import {showToast} from '../../utils/toast';
@@ -17,6 +18,7 @@ export default function ConsentsScreen({
   navigation,
 }: ScreenProps<'Consents'>): ReactElement {
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const consents = useConsents();
   const [revokedConsent, setRevokedConsent] = useState<Consent>();
   const pendingConsents = usePendingConsents();
@@ -28,8 +30,8 @@ export default function ConsentsScreen({
     });
     // Withdraw replaces Approve, so staying would let a second tap undo the first.
     const isLastRequest = pendingConsents.every(({id}) => id === consent.id);
-    if (isLastRequest && navigation.isFocused()) {
-      navigation.goBack();
+    if (isLastRequest) {
+      closeScreen();
     }
   }
 

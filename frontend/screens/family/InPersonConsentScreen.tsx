@@ -11,6 +11,7 @@ import Screen from '../../components/Screen';
 import Text from '../../components/Text';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useMember} from '../../hooks/useMembers';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import {useUser} from '../../hooks/useSession';
 import {getLanguage, LANGUAGE_OPTIONS} from '../../locales';
 import type {ScreenProps} from '../../navigation/routes';
@@ -28,8 +29,9 @@ export default function InPersonConsentScreen({
   // Fixed on opening, so that the question cannot reverse while it is being answered.
   const [isWithdrawal] = useState(member?.consent === 'granted');
   const {t} = useTranslation(undefined, {lng: language});
+  const {closeScreen} = useScreenExit();
   const record = useApiMutation(familyRoutes.recordInPersonConsent, {
-    onSuccess: () => navigation.goBack(),
+    onSuccess: () => closeScreen(),
   });
   const pendingAnswer = record.isPending ? record.variables.body.agreed : null;
 

@@ -8,16 +8,17 @@ import AlarmCard from '../../components/homeCare/AlarmCard';
 import VitalsFields from '../../components/homeCare/VitalsFields';
 import JobStepScreen from '../../components/jobs/JobStepScreen';
 import {useVitalsForm} from '../../hooks/homeCare/useVitalsForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 
 export default function RecordVitalsScreen({
   route,
-  navigation,
 }: ScreenProps<'RecordVitals'>): ReactElement {
   const {bookingId} = route.params;
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const {form, alarmReview, isSubmitted} = useVitalsForm(bookingId, () =>
-    navigation.goBack(),
+    closeScreen(),
   );
   return (
     <JobStepScreen
@@ -43,7 +44,7 @@ export default function RecordVitalsScreen({
               <AlarmCard vitals={[alarmReview.values]} />
             </ConfirmDialog>
           )}
-          <DiscardGuard when={form.formState.isDirty && !isSubmitted} />
+          <DiscardGuard when={form.formState.isDirty} />
         </>
       )}
     </JobStepScreen>

@@ -10,19 +10,20 @@ import JobStepScreen from '../../components/jobs/JobStepScreen';
 import SubmitButton from '../../components/SubmitButton';
 import {useApiMutation} from '../../hooks/useApiMutation';
 import {useSchemaForm} from '../../hooks/useSchemaForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 import {showToast} from '../../utils/toast';
 
 /** Ends a visit with the assistant's note. */
 export default function VisitNoteScreen({
   route,
-  navigation,
 }: ScreenProps<'VisitNote'>): ReactElement {
   const {bookingId} = route.params;
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const step = useApiMutation(jobRoutes.checkOut, {
     onSuccess({patientName}) {
-      navigation.goBack();
+      closeScreen();
       showToast({title: t('homeCare.checkOut.filed', {name: patientName})});
     },
   });

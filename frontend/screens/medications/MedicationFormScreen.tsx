@@ -13,7 +13,7 @@ export default function MedicationFormScreen({
   const {t} = useTranslation();
   const {memberId, medicationId} = route.params;
   const member = useConsentedMembers().find(({id}) => id === memberId);
-  const medication = useMedications(memberId).find(
+  const medication = useMedications(memberId).data?.find(
     ({id}) => id === medicationId,
   );
 

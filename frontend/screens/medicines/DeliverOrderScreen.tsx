@@ -10,20 +10,21 @@ import JobStepScreen from '../../components/jobs/JobStepScreen';
 import FileField from '../../components/records/FileField';
 import {useFileUpload} from '../../hooks/records/useFileUpload';
 import {useApiMutation} from '../../hooks/useApiMutation';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 import {showToast} from '../../utils/toast';
 
 export default function DeliverOrderScreen({
   route,
-  navigation,
 }: ScreenProps<'DeliverOrder'>): ReactElement {
   const {bookingId} = route.params;
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const [bill, setBill] = useState<StoredFile>();
   const fileUpload = useFileUpload(file => Promise.resolve(file), setBill);
   const step = useApiMutation(jobRoutes.deliverOrder, {
     onSuccess({patientName}) {
-      navigation.goBack();
+      closeScreen();
       showToast({title: t('medicines.bill.filed', {name: patientName})});
     },
   });
@@ -61,9 +62,7 @@ export default function DeliverOrderScreen({
             message={t('medicines.bill.hint', {name: patientName})}
           />
           <FileField fileUpload={fileUpload} file={bill} />
-          <DiscardGuard
-            when={(bill !== undefined || fileUpload.isBusy) && !isSubmitted}
-          />
+          <DiscardGuard when={bill !== undefined || fileUpload.isBusy} />
         </>
       )}
     </JobStepScreen>

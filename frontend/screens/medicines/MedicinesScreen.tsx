@@ -15,16 +15,18 @@ import FormErrorSummary from '../../components/medicines/FormErrorSummary';
 import OrderLineFields from '../../components/medicines/OrderLineFields';
 import PrescriptionField from '../../components/medicines/PrescriptionField';
 import {useOrderForm} from '../../hooks/medicines/useOrderForm';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 
 export default function MedicinesScreen({
   route,
-  navigation,
 }: ScreenProps<'Medicines'>): ReactElement {
   const {t} = useTranslation();
-  const {form, draft, prescription, isOrdering} = useOrderForm(
+  const {closeScreen} = useScreenExit();
+  const {form, draft, prescription} = useOrderForm(
     route.params ?? {},
-    booking => navigation.replace('BookingDetail', {bookingId: booking.id}),
+    booking =>
+      closeScreen({name: 'BookingDetail', params: {bookingId: booking.id}}),
   );
   const {member, address} = draft;
   const {errors, isSubmitted, isDirty} = form.formState;
@@ -81,7 +83,7 @@ export default function MedicinesScreen({
       <Text variant="small" color="muted">
         {t('medicines.order.terms')}
       </Text>
-      <DiscardGuard when={isDirty && !isOrdering} />
+      <DiscardGuard when={isDirty} />
     </Screen>
   );
 }

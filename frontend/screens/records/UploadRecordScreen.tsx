@@ -11,13 +11,14 @@ import Screen from '../../components/Screen';
 import {useDevice} from '../../device/DeviceContext';
 import {useNewRecord} from '../../hooks/records/useNewRecord';
 import {useConsentedMembers, useMember} from '../../hooks/useMembers';
+import {useScreenExit} from '../../hooks/useScreenExit';
 import type {ScreenProps} from '../../navigation/routes';
 
 export default function UploadRecordScreen({
   route,
-  navigation,
 }: ScreenProps<'UploadRecord'>): ReactElement {
   const {t} = useTranslation();
+  const {closeScreen} = useScreenExit();
   const {haptics} = useDevice();
   const members = useConsentedMembers();
   const [memberId, setMemberId] = useState(route.params.memberId);
@@ -26,9 +27,9 @@ export default function UploadRecordScreen({
   const {draft, fileUpload, form} = useNewRecord(memberId, type, record => {
     haptics.playFeedback('success');
     if (type) {
-      navigation.goBack();
+      closeScreen();
     } else {
-      navigation.replace('RecordDetail', {recordId: record.id});
+      closeScreen({name: 'RecordDetail', params: {recordId: record.id}});
     }
   });
 
@@ -68,9 +69,7 @@ export default function UploadRecordScreen({
       {draft && (
         <RecordFormFields form={form} member={member} reading={draft.reading} />
       )}
-      <DiscardGuard
-        when={(draft !== null || fileUpload.isBusy) && !form.isSubmitted}
-      />
+      <DiscardGuard when={draft !== null || fileUpload.isBusy} />
     </Screen>
   );
 }

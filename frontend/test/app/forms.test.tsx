@@ -1,5 +1,6 @@
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {act, fireEvent, screen} from '@testing-library/react-native';
+import {navigationRef} from '../../navigation/navigationRef';
 import {FATHER} from '../support/people';
 import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
 import {createProblem, failConnection} from '../support/testApi';
@@ -83,4 +84,42 @@ test('a user who goes back from a filled form is asked first', async () => {
   await pressControl('button', 'Back');
   await pressControl('button', 'Keep editing');
   expect(screen.getByLabelText('Full name')).toHaveDisplayValue('Ramarao');
+});
+
+/** Submits the form, and returns the function that lets its response arrive. */
+async function submitSlowForm() {
+  const {api} = await fillAddMemberForm();
+  let resolveRequest;
+  api.handleRoute(
+    addMember,
+    () => new Promise(resolve => (resolveRequest = resolve)),
+  );
+  await submitForm();
+  return async () => {
+    resolveRequest(FATHER);
+    await flushUpdates();
+  };
+}
+
+function listStackRoutes() {
+  return navigationRef.getRootState().routes.map(({name}) => name);
+}
+
+test('a user who goes back during a save is asked first', async () => {
+  await submitSlowForm();
+  await pressControl('button', 'Back');
+  expect(screen.getByText('Leave without saving?')).toBeOnTheScreen();
+});
+
+test('a saved form closes without a question', async () => {
+  const finishRequest = await submitSlowForm();
+  await finishRequest();
+  expect(listStackRoutes()).toEqual(['Tabs']);
+});
+
+test('a late response closes its form and leaves the emergency screen open', async () => {
+  const finishRequest = await submitSlowForm();
+  act(() => navigationRef.navigate('Emergency'));
+  await finishRequest();
+  expect(listStackRoutes()).toEqual(['Tabs', 'Emergency']);
 });

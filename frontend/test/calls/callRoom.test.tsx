@@ -1,5 +1,5 @@
 import {chatRoutes} from '@kushalam/domain/contract/chat';
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
 import {ApiError} from '../../utils/apiError';
 import {openThread} from '../chat/openThread';
@@ -19,6 +19,18 @@ test('a caller who joined from another phone is told so, and can take the call b
   await pressControl('button', 'Join again');
 
   expect(callClient.joinCall).toHaveBeenCalledTimes(2);
+});
+
+test('a caller keeps an unsent message when the call ends', async () => {
+  const {callClient} = (await openThread('CallRoom')).device;
+  act(() => callClient.store.setState({phase: 'active'}));
+  await pressControl('button', /^Chat/);
+  fireEvent.changeText(screen.getByLabelText('Message'), 'After food?');
+
+  const error = new ApiError({status: 409, code: 'call_ended', title: ''});
+  act(() => callClient.store.setState({phase: 'ended', error}));
+
+  expect(screen.getByLabelText('Message')).toHaveDisplayValue('After food?');
 });
 
 test('a caller who has just opened the app joins once the socket connects', async () => {

@@ -3,22 +3,10 @@ import {
   formatCardMessage,
   listCardEntries,
 } from '../../utils/emergencyCardText';
+import {EMPTY_CARD} from '../support/emergencyCards';
 import {START_TIME} from '../support/testDevice';
 
 const t = i18n.getFixedT('en');
-const EMPTY_CARD = {
-  name: 'Meera',
-  dob: '2020-09-15',
-  gender: null,
-  address: '',
-  landmark: '',
-  bloodGroup: null,
-  conditions: [],
-  otherConditions: '',
-  allergies: [],
-  otherAllergies: '',
-  medications: [],
-};
 
 function formatMessage(changes) {
   return formatCardMessage(
@@ -50,5 +38,11 @@ test('a crew reads the current medicines with their doses', () => {
   ];
   expect(formatMessage({medications})).toContain(
     'Current medications: Metformin (500 mg), Warfarin (2 mg)',
+  );
+});
+
+test('a crew can tell medicines that did not load from none', () => {
+  expect(formatMessage({medications: undefined})).toContain(
+    'Current medications: This did not load',
   );
 });

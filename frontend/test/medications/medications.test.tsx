@@ -3,6 +3,7 @@ import {familyRoutes} from '@kushalam/domain/contract/family';
 import {medicationRoutes} from '@kushalam/domain/contract/medications';
 import {DAY_MINUTES} from '@kushalam/domain/time';
 import {act, screen} from '@testing-library/react-native';
+import {METFORMIN} from '../support/medications';
 import {ASHA, FATHER, SELF} from '../support/people';
 import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
 import {createProblem} from '../support/testApi';
@@ -10,19 +11,6 @@ import {createTestPhone} from '../support/testPhone';
 
 // The test clock starts at 10:00 India time.
 const DOSE_TIME = '2027-01-08T04:00:00.000Z';
-const METFORMIN = {
-  id: '00000000-0000-4000-8000-000000000021',
-  memberId: SELF.id,
-  name: 'Metformin',
-  dose: '1 tablet',
-  times: ['09:30'],
-  startDate: '2027-01-08',
-  endDate: null,
-  active: true,
-  recordId: null,
-  scheduledAfter: '2027-01-08T00:00:00.000Z',
-  doseLogs: [],
-};
 
 async function createPhone(fields = {}, user = ASHA) {
   const phone = await createTestPhone(user);

@@ -3,7 +3,10 @@ import {bookingRoutes} from '@kushalam/domain/contract/bookings';
 import {prescriptionRoutes} from '@kushalam/domain/contract/prescriptions';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {navigationRef} from '../../navigation/navigationRef';
-import type {OrderDefaults} from '../../utils/medicineOrders';
+import {
+  getReorderDefaults,
+  type OrderDefaults,
+} from '../../utils/medicineOrders';
 import {DAUGHTER, FATHER} from '../support/people';
 import {pressControl, renderApp} from '../support/renderApp';
 import {createTestPhone} from '../support/testPhone';
@@ -24,10 +27,10 @@ const ADDRESS = {
   landmark: '',
 };
 
-async function openOrderForm(defaults: OrderDefaults) {
+async function openOrderForm(defaults: OrderDefaults, medicines = []) {
   const {api, device} = await createTestPhone();
   api.handleRoute(addressRoutes.listAddresses, () => ({items: [ADDRESS]}));
-  api.handleRoute(prescriptionRoutes.getPrescription, () => ({medicines: []}));
+  api.handleRoute(prescriptionRoutes.getPrescription, () => ({medicines}));
   await renderApp(device);
   act(() =>
     navigationRef.navigate('Medicines', {memberId: FATHER.id, ...defaults}),
@@ -81,4 +84,24 @@ test('a daughter who omits a quantity is asked for it and keeps the name', async
     await screen.findByText('Check the marked fields above.'),
   ).toBeVisible();
   expect(screen.getByDisplayValue(CALCIUM.name)).toBeVisible();
+});
+
+test('a repeated order keeps its prescription and asks for each medicine once', async () => {
+  const order = {lines: [CALCIUM], prescription: PRESCRIPTION};
+  const submitOrder = await openOrderForm(
+    getReorderDefaults({memberId: FATHER.id, order}),
+    [
+      {
+        genericName: 'Calcium',
+        strength: '500 mg',
+        dose: '1 tablet',
+        frequency: 'morning',
+        durationDays: 30,
+      },
+    ],
+  );
+  await screen.findByRole('checkbox', {name: /Calcium/});
+  expect(await submitOrder()).toMatchObject([
+    {prescriptionRecordId: PRESCRIPTION.id, lines: [CALCIUM]},
+  ]);
 });

@@ -1,0 +1,16 @@
+export const EMPTY_CARD = {
+  name: 'Meera',
+  dob: '2020-09-15',
+  gender: null,
+  address: '',
+  landmark: '',
+  bloodGroup: null,
+  conditions: [],
+  otherConditions: '',
+  allergies: [],
+  otherAllergies: '',
+  contacts: [],
+  hospitalName: '',
+  hospitalPhone: '',
+  medications: [],
+};
