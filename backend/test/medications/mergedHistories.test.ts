@@ -82,3 +82,16 @@ test.each([
     );
   },
 );
+
+test('a dose that is due during the merge is asked for once', async () => {
+  await advanceClockTo(server, '07:00');
+  const {daughter, father, fatherMemberId, mergeHistories} =
+    await createSeparateHistories(server);
+  await addMedication(daughter, fatherMemberId);
+  await addMedication(father, father.memberId, {times: ['08:00', '20:00']});
+  await advanceClockTo(server, '08:30');
+
+  await mergeHistories();
+
+  expect(await listTodaysDoses(father, father.memberId)).toHaveLength(2);
+});

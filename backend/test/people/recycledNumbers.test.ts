@@ -19,6 +19,7 @@ import {authRoutes} from '@kushalam/domain/contract/auth';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {DAY_MINUTES} from '@kushalam/domain/time';
 import {expect, test} from 'vitest';
+import {runOpsCommand} from '../support/runOpsCommand';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
@@ -60,6 +61,13 @@ test.each([
   const {phone} = await createProvider(server);
   await server.advanceClock(dayCount * DAY_MINUTES);
   expect((await signIn(server, phone)).user.verification).toBe(expected);
+});
+
+test('a provider whom operations verify after 90 days stays verified at sign-in', async () => {
+  const {phone} = await createProvider(server, {verification: 'pending'});
+  await server.advanceClock(90 * DAY_MINUTES);
+  await runOpsCommand(server, 'provider', 'verify', phone);
+  expect((await signIn(server, phone)).user.verification).toBe('verified');
 });
 
 test('a consult with a doctor who returns after 90 days is refunded', async () => {

@@ -30,7 +30,7 @@ function getRefundBasis(
     return 'unpaid';
   }
   if (state.isProviderAtFault) {
-    return state.items.some(item => item.isDelivered || item.isRefunded)
+    return state.items.some(item => !isOwed(item))
       ? 'undelivered_items'
       : 'provider_fault';
   }

@@ -46,6 +46,18 @@ function toMedicationFields(
   };
 }
 
+function splitWordsAndNumbers(name: string): string[] {
+  return name.toLowerCase().match(/[\p{L}\p{M}]+|\d+/gu) ?? [];
+}
+
+/** True for the medicine in any strength, because a new strength usually replaces the old one. */
+function hasGenericName(name: string, genericName: string): boolean {
+  const nameParts = splitWordsAndNumbers(name);
+  return splitWordsAndNumbers(genericName).every(
+    (part, index) => part === nameParts[index],
+  );
+}
+
 function isMorningAndNight(frequencies: Frequency[]): boolean {
   return frequencies.includes('morning') && frequencies.includes('night');
 }
@@ -87,14 +99,13 @@ export function listPrescriptionLines(
     if (!isUnfinished({...fields, active: true}, today)) {
       return 'ended';
     }
-    // Any strength counts, because a new strength usually replaces the old one.
     const isListed = medications.some(
       item =>
+        item.recordId !== recordId &&
         isUnfinished(item, today) &&
         hasCommonDay(item, fields) &&
-        normalizeName(item.name).startsWith(
-          normalizeName(medicine.genericName),
-        ),
+        (hasGenericName(item.name, medicine.genericName) ||
+          normalizeName(item.name) === normalizeName(fields.name)),
     );
     return isListed ? 'listed' : 'new';
   }

@@ -91,3 +91,16 @@ test("last month's five-day course is not started again", () => {
     {status: 'ended'},
   ]);
 });
+
+test('vitamin B1 is not taken for a listed vitamin B12', () => {
+  const listed = {
+    name: 'Vitamin B12 1500 mcg',
+    startDate: TODAY,
+    endDate: null,
+    active: true,
+  };
+
+  expect(
+    listLines([{...AMOXICILLIN, genericName: 'Vitamin B1'}], [listed]),
+  ).toMatchObject([{status: 'new'}]);
+});

@@ -37,9 +37,14 @@ export function syncCall(
       const mode = getConsultMode(media);
       await joinConsult(transaction, {bookingId, userId: user.id, mode});
     }
+    // Writing unchanged media could undo a concurrent reset by `updateQueue`.
     await transaction.query(
-      'UPDATE call_peers SET media = $2, online_until = $3 WHERE id = $1',
-      [peerId, media, new Date(now.getTime() + HEARTBEAT_TIMEOUT_MS)],
+      'UPDATE call_peers SET media = coalesce($2, media), online_until = $3 WHERE id = $1',
+      [
+        peerId,
+        hasNewMedia ? media : null,
+        new Date(now.getTime() + HEARTBEAT_TIMEOUT_MS),
+      ],
     );
     if (hasNewMedia || !peer.isOnline) {
       await publishEvent(

@@ -66,6 +66,11 @@ async function removeDuplicateDoses(
     if (times.length < course.times.length) {
       const changes = times.length > 0 ? {times} : {active: false};
       await saveEdit(transaction, course, {...course, ...changes});
+      await transaction.query(
+        `DELETE FROM dose_logs WHERE medication_id = $1 AND state IS NULL
+           AND to_char(scheduled_at AT TIME ZONE 'Asia/Kolkata', 'HH24:MI') = ANY ($2)`,
+        [course.id, coveredTimes],
+      );
       await publishEvent(transaction, 'medication.changed', {}, {patientId});
     }
     const remainder = {...course, times};

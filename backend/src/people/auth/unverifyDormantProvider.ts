@@ -1,7 +1,6 @@
 import {addMinutes} from '@kushalam/domain/time';
 import type {Transaction} from '../../platform/database';
 import {enqueueMessages} from '../../platform/work/outbox';
-import {setVerification} from '../providers/setVerification';
 import {IDLE_TIMEOUT_MINUTES} from './sessions';
 
 /** The kind of the outbox message `{providerId}` that releases the provider's jobs. */
@@ -13,12 +12,12 @@ export async function unverifyDormantProvider(
   phone: string,
 ): Promise<void> {
   const provider = await transaction.queryOptional<{id: string}>(
-    `SELECT users.id FROM users JOIN providers ON providers.user_id = users.id
-     WHERE phone = $1 AND last_active_at <= $2 AND verification = 'verified'`,
+    `UPDATE providers SET verification = 'pending' FROM users
+     WHERE users.id = user_id AND phone = $1 AND last_active_at <= $2 AND verification = 'verified'
+     RETURNING users.id`,
     [phone, addMinutes(transaction.now, -IDLE_TIMEOUT_MINUTES)],
   );
   if (provider) {
-    await setVerification(transaction, provider.id, 'pending');
     await enqueueMessages(transaction, {kind: PROVIDER_UNVERIFIED_KIND}, [
       {providerId: provider.id},
     ]);

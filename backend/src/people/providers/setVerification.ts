@@ -11,7 +11,13 @@ export async function setVerification(
     'UPDATE providers SET verification = $2 WHERE user_id = $1',
     [providerId, verification],
   );
-  if (verification !== 'verified') {
+  if (verification === 'verified') {
+    // Operations have just confirmed who holds the number, so it is not dormant.
+    await transaction.query(
+      'UPDATE users SET last_active_at = $2 WHERE id = $1',
+      [providerId, transaction.now],
+    );
+  } else {
     await transaction.query(
       'UPDATE consultants SET online_until = NULL WHERE provider_id = $1',
       [providerId],
