@@ -63,6 +63,8 @@ export async function createDoseLogQueue({
   const storedLogs = await loadUnsentLogs(keyValueStore);
   let lastSequence = storedLogs.at(-1)?.sequence ?? 0;
   let isSending = false;
+  // The logs that the server cannot have received.
+  const unattemptedIds = new Set<string>();
 
   async function sendLog(
     {id, medicationId, scheduledAt, state, loggedAt}: UnsentDoseLog,
@@ -92,9 +94,26 @@ export async function createDoseLogQueue({
     return logs.find(log => log.userId === userId);
   }
 
-  return createStore<DoseLogQueueState>((set, get) => ({
+  async function removeLog(id: string): Promise<void> {
+    queue.setState(({logs}) => ({logs: logs.filter(log => log.id !== id)}));
+    await removeUnsentLog(keyValueStore, id);
+  }
+
+  const queue = createStore<DoseLogQueueState>((set, get) => ({
     logs: storedLogs,
     async enqueueLog(userId, input) {
+      const previous = get().logs.findLast(
+        other =>
+          other.userId === userId && getDoseKey(other) === getDoseKey(input),
+      );
+      // Sending both would erase a log that somebody else made meanwhile.
+      if (
+        input.state === null &&
+        previous?.state &&
+        unattemptedIds.delete(previous.id)
+      ) {
+        return removeLog(previous.id);
+      }
       const log = {
         ...input,
         id: createUuid(),
@@ -102,6 +121,7 @@ export async function createDoseLogQueue({
         sequence: ++lastSequence,
       };
       await saveUnsentLog(keyValueStore, log);
+      unattemptedIds.add(log.id);
       set({logs: [...get().logs, log]});
     },
     async sendLogs(onRefusal) {
@@ -115,14 +135,14 @@ export async function createDoseLogQueue({
           log;
           log = findNextLog(get().logs)
         ) {
-          const {id} = log;
+          unattemptedIds.delete(log.id);
           await sendLog(log, onRefusal);
-          await removeUnsentLog(keyValueStore, id);
-          set({logs: get().logs.filter(other => other.id !== id)});
+          await removeLog(log.id);
         }
       } finally {
         isSending = false;
       }
     },
   }));
+  return queue;
 }

@@ -1,6 +1,7 @@
 import {
   CommonActions,
   useNavigation,
+  usePreventRemoveContext,
   useRoute,
   type NavigationAction,
 } from '@react-navigation/native';
@@ -13,7 +14,7 @@ type NextRoute = {
 interface ScreenExit {
   /** Removes this screen, or replaces it with `nextRoute`. */
   closeScreen: (nextRoute?: NextRoute) => void;
-  /** As `closeScreen`, and also removes the screens between this one and the first. */
+  /** As `closeScreen`, and also removes the screens before this one, back to the first or to one that holds unsaved input or a call. */
   closeFlow: (nextRoute?: NextRoute) => void;
 }
 
@@ -32,6 +33,7 @@ export function isScreenExit(
 export function useScreenExit(): ScreenExit {
   const navigation = useNavigation();
   const {key} = useRoute();
+  const {preventedRoutes} = usePreventRemoveContext();
 
   function removeRoutes(scope: 'screen' | 'flow', nextRoute?: NextRoute): void {
     const state = navigation.getState();
@@ -39,8 +41,12 @@ export function useScreenExit(): ScreenExit {
     if (!state || index < 1) {
       return;
     }
+    const guardedIndex = state.routes
+      .slice(0, index)
+      .findLastIndex(route => preventedRoutes[route.key]?.preventRemove);
+    const flowStartIndex = Math.max(guardedIndex, 0) + 1;
     const routes = [
-      ...state.routes.slice(0, scope === 'flow' ? 1 : index),
+      ...state.routes.slice(0, scope === 'flow' ? flowStartIndex : index),
       ...(nextRoute ? [nextRoute] : []),
       ...state.routes.slice(index + 1),
     ];
@@ -51,10 +57,6 @@ export function useScreenExit(): ScreenExit {
 
   return {
     closeScreen: nextRoute => removeRoutes('screen', nextRoute),
-    closeFlow(nextRoute) {
-      removeRoutes('flow', nextRoute);
-      // An earlier screen with unsaved input blocks that whole action.
-      removeRoutes('screen', nextRoute);
-    },
+    closeFlow: nextRoute => removeRoutes('flow', nextRoute),
   };
 }

@@ -1,7 +1,15 @@
 import type {NoticeTarget} from '@kushalam/domain/contract/notices';
+import {StackActions} from '@react-navigation/native';
 import {isRecordShown} from '../hooks/useShownRecord';
 import {navigationRef} from './navigationRef';
-import {openBookingScreen} from './openBookingScreen';
+
+/** `navigate` would replace an open thread, and lose its unsent message. */
+function openChat(bookingId: string): void {
+  const route = navigationRef.getCurrentRoute();
+  if (route?.name !== 'Chat' || route.params.bookingId !== bookingId) {
+    navigationRef.dispatch(StackActions.push('Chat', {bookingId}));
+  }
+}
 
 export function openNoticeTarget(target: NoticeTarget): void {
   switch (target.type) {
@@ -10,7 +18,7 @@ export function openNoticeTarget(target: NoticeTarget): void {
     case 'job':
       return navigationRef.navigate('JobDetail', {bookingId: target.id});
     case 'thread':
-      return openBookingScreen('Chat', target.id);
+      return openChat(target.id);
     case 'record':
       return navigationRef.navigate('RecordDetail', {recordId: target.id});
     case 'critical_result':

@@ -9,23 +9,20 @@ interface ToastOptions {
   message?: string;
   onPress?: () => void;
   isCritical?: boolean;
+  /** For a toast about the sign-out itself. */
+  outlastsSession?: boolean;
   /** True while the screen says the same thing. Such a toast is skipped, or hidden after navigating. */
   isRedundant?: () => boolean;
 }
 
-let isLatestToastRedundant: ToastOptions['isRedundant'];
+let latestToast: ToastOptions | undefined;
 
-export function showToast({
-  title,
-  message,
-  onPress,
-  isCritical,
-  isRedundant,
-}: ToastOptions): void {
+export function showToast(options: ToastOptions): void {
+  const {title, message, onPress, isCritical, isRedundant} = options;
   if (isRedundant?.()) {
     return;
   }
-  isLatestToastRedundant = isRedundant;
+  latestToast = options;
   Toast.show({
     type: isCritical ? 'error' : 'info',
     text1: title,
@@ -39,7 +36,13 @@ export function showToast({
 }
 
 export function hideRedundantToast(): void {
-  if (isLatestToastRedundant?.()) {
+  if (latestToast?.isRedundant?.()) {
+    Toast.hide();
+  }
+}
+
+export function hideSessionToast(): void {
+  if (!latestToast?.outlastsSession) {
     Toast.hide();
   }
 }

@@ -11,7 +11,7 @@ import {colors} from '../../theme';
 import {getErrorMessage, hasErrorCode} from '../../utils/apiError';
 import Button from '../Button';
 import Callout from '../Callout';
-import Composer from '../chat/Composer';
+import ThreadView from '../chat/ThreadView';
 import DiscardGuard from '../DiscardGuard';
 import LoadingState from '../LoadingState';
 import ScrollBody from '../ScrollBody';
@@ -40,37 +40,50 @@ export default function CallRoom({
   const awaitedName = useThreadHeader(thread)?.title ?? '';
   const [isChatOpen, setIsChatOpen] = useState(false);
   const {phase, error} = call.state;
+  const draftGuard = <DiscardGuard when={draft.hasContent} />;
 
   if (phase === 'joining') {
-    return <LoadingState />;
+    return (
+      <>
+        <LoadingState />
+        {draftGuard}
+      </>
+    );
   }
   if (phase === 'capture_failed') {
-    return <CaptureHelp call={call} onOpenChat={() => setIsChatOpen(true)} />;
+    return (
+      <>
+        <CaptureHelp call={call} onOpenChat={() => setIsChatOpen(true)} />
+        {draftGuard}
+      </>
+    );
   }
   if (phase === 'ended') {
     return (
       <>
-        <ScrollBody>
-          <Callout
-            icon="call-end"
-            title={t('calls.notInCall')}
-            message={getErrorMessage(error, language)}
-          />
-          {!hasErrorCode(error, 'call_ended') && (
-            <Button
-              icon="videocam"
-              label={t('calls.rejoin')}
-              onPress={onRejoin}
+        <View style={styles.endNotice}>
+          <ScrollBody>
+            <Callout
+              icon="call-end"
+              title={t('calls.notInCall')}
+              message={getErrorMessage(error, language)}
             />
-          )}
-          <Button
-            variant="secondary"
-            label={t('calls.backToBooking')}
-            onPress={navigation.goBack}
-          />
-        </ScrollBody>
-        {(isChatOpen || draft.hasContent) && <Composer draft={draft} />}
-        <DiscardGuard when={draft.hasContent} />
+            {!hasErrorCode(error, 'call_ended') && (
+              <Button
+                icon="videocam"
+                label={t('calls.rejoin')}
+                onPress={onRejoin}
+              />
+            )}
+            <Button
+              variant="secondary"
+              label={t('calls.backToBooking')}
+              onPress={navigation.goBack}
+            />
+          </ScrollBody>
+        </View>
+        <ThreadView thread={thread} draft={draft} />
+        {draftGuard}
       </>
     );
   }
@@ -102,5 +115,6 @@ export default function CallRoom({
 }
 
 const styles = StyleSheet.create({
+  endNotice: {flexShrink: 1},
   room: {flex: 1, backgroundColor: colors.ink},
 });

@@ -59,7 +59,11 @@ export default function MedicationEditor({
       <DoseTimesField control={control} />
       <CourseFields control={control} />
       {medication && (
-        <StopMedicationButton medication={medication} onChanged={closeEditor} />
+        <StopMedicationButton
+          medication={medication}
+          form={form}
+          onChanged={closeEditor}
+        />
       )}
     </FormScreen>
   );

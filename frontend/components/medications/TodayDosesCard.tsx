@@ -78,9 +78,8 @@ export default function TodayDosesCard({
         {dose?.state && (
           <Badge icon="check-circle" label={t('medications.dose.saved')} />
         )}
-        {dose && !dose.state && (
+        {dose && isDue && (
           <Button
-            variant={isDue ? 'primary' : 'white'}
             icon="check"
             label={t('medications.dose.take')}
             aria-label={`${t('medications.dose.take')}: ${dose.name}`}

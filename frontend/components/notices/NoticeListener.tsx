@@ -6,7 +6,7 @@ import {
   isTargetShown,
   openNoticeTarget,
 } from '../../navigation/openNoticeTarget';
-import {hideToast, showToast} from '../../utils/toast';
+import {hideSessionToast, showToast} from '../../utils/toast';
 
 /** Shows each new notice as a toast, and opens the target of a tapped system notification. */
 export default function NoticeListener(): null {
@@ -29,6 +29,6 @@ export default function NoticeListener(): null {
     [notifications],
   );
   // A notice must not stay on the screen after signing out.
-  useEffect(() => hideToast, []);
+  useEffect(() => hideSessionToast, []);
   return null;
 }

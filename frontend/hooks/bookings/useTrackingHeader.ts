@@ -3,6 +3,9 @@ import {joinDetails} from '@kushalam/domain/text';
 import {useTranslation} from 'react-i18next';
 import {useLanguage} from '../useLanguage';
 
+/** A hyphen and a word joiner. */
+const UNBREAKABLE_HYPHEN = '-\u2060';
+
 /** The header of a booking's or a job's detail screen. */
 export function useTrackingHeader(tracking: Tracking | undefined): {
   title: string;
@@ -18,7 +21,9 @@ export function useTrackingHeader(tracking: Tracking | undefined): {
     title: title[language],
     subtitle: joinDetails([
       patientName,
-      t('bookings.detail.reference', {reference}),
+      t('bookings.detail.reference', {
+        reference: reference.replace('-', UNBREAKABLE_HYPHEN),
+      }),
     ]),
   };
 }

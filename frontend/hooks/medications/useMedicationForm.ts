@@ -11,7 +11,10 @@ import {useDevice} from '../../device/DeviceContext';
 import {useApiMutation} from '../useApiMutation';
 import {useSchemaForm, type SchemaForm} from '../useSchemaForm';
 
-export type MedicationForm = SchemaForm<MedicationInput, MedicationFields>;
+export type MedicationForm = SchemaForm<MedicationInput, MedicationFields> & {
+  /** Validates the form and, if it is valid, passes its changed fields to `onValid`. */
+  readChanges: (onValid: (changes: Partial<MedicationFields>) => void) => void;
+};
 
 /** An edit sends only these, so that it keeps what another carer changed meanwhile. */
 function pickChangedFields(
@@ -46,7 +49,7 @@ export function useMedicationForm(
         },
   );
 
-  return useSchemaForm(medicationFieldsSchema, {
+  const form = useSchemaForm(medicationFieldsSchema, {
     defaultValues: initialFields,
     async onSubmit(fields) {
       await (medication
@@ -58,4 +61,11 @@ export function useMedicationForm(
       onSaved();
     },
   });
+  return {
+    ...form,
+    readChanges: onValid =>
+      void form.handleSubmit(fields =>
+        onValid(pickChangedFields(initialFields, fields)),
+      )(),
+  };
 }

@@ -61,7 +61,8 @@ export function useOrderForm(
       const lines = [
         ...prescription.options
           .filter(option => option.isIncluded)
-          .map(option => toOrderLine(option.medicine)),
+          .map(option => toOrderLine(option.medicine))
+          .filter(({name}) => !typedLines.some(line => line?.name === name)),
         ...typedLines.filter(line => line !== null),
       ];
       // The server reads an empty `lines` as the whole prescription, unticked medicines included.

@@ -8,8 +8,7 @@ import {matchAnalyte} from '@kushalam/domain/results/matchAnalyte';
 import type {Reading} from '@kushalam/domain/results/reading';
 import type {PrintedRow} from '@kushalam/domain/results/row';
 import {toIndiaDate} from '@kushalam/domain/time';
-import {useEffect, useRef, useState} from 'react';
-import {useWatch} from 'react-hook-form';
+import {useState} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useApiMutation} from '../useApiMutation';
 import {useLanguage} from '../useLanguage';
@@ -46,23 +45,10 @@ export function useNewRecord(
       creation.mutateAsync({
         body: {...submission, memberId, fileUrl: draft?.file.fileUrl ?? ''},
       }),
+    draft?.reading.collectedOn,
   );
-  const {control, formState, getValues, setValue} = form.fields;
+  const {formState, setValue} = form.fields;
   const {dirtyFields} = formState;
-
-  // Today's date would put an old report at the wrong end of its trends, so it is never assumed.
-  const defaultDate =
-    useWatch({control, name: 'type'}) === 'lab_report' ? '' : today;
-  const printedDate = draft?.reading.collectedOn;
-  const suggestedDate = useRef(today);
-  useEffect(() => {
-    const isDateEdited = getValues('date') !== suggestedDate.current;
-    const isNewlyRead = !!printedDate && printedDate !== suggestedDate.current;
-    suggestedDate.current = printedDate ?? defaultDate;
-    if (isNewlyRead || !isDateEdited) {
-      setValue('date', suggestedDate.current);
-    }
-  }, [printedDate, defaultDate, getValues, setValue]);
 
   function suggestTitle([firstRow, ...otherRows]: PrintedRow[]): string {
     if (!firstRow) {

@@ -1,12 +1,11 @@
 import {recordFieldsSchema} from '@kushalam/domain/contract/records';
 import {toReportRow, type PrintedRow} from '@kushalam/domain/results/row';
+import type {PlainDate} from '@kushalam/domain/time';
 import {useRef, useState} from 'react';
-import type {z} from 'zod';
 import {hasErrorCode} from '../../utils/apiError';
 import {useRowEditor, type RowEditor} from '../publishing/useRowEditor';
 import {useSchemaForm, type SchemaForm} from '../useSchemaForm';
-
-type RecordFields = z.infer<typeof recordFieldsSchema>;
+import {useSuggestedDate, type RecordFields} from './useSuggestedDate';
 
 export interface RecordSubmission extends RecordFields {
   rows: PrintedRow[];
@@ -28,6 +27,7 @@ export interface RecordForm {
 export function useRecordForm(
   initialValues: RecordFields & {results: PrintedRow[]},
   saveRecord: (submission: RecordSubmission) => Promise<unknown>,
+  printedDate?: PlainDate | null,
 ): RecordForm {
   const {title, type, date, results} = initialValues;
   const editor = useRowEditor(results);
@@ -57,6 +57,7 @@ export function useRecordForm(
       }
     },
   });
+  useSuggestedDate(fields, initialValues, printedDate);
 
   const isSubmitted = fields.isSubmitting || isSaved;
   return {

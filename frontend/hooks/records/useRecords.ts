@@ -53,9 +53,18 @@ export function useRecords(
     },
   );
   if (isOffline && all.dataUpdatedAt > filtered.dataUpdatedAt) {
+    // The filtered list's older copy may reach further back than the family's loaded pages.
+    const olderRecords = all.hasNextPage
+      ? filtered.items.filter(
+          ({id}) => !all.items.some(record => record.id === id),
+        )
+      : [];
     return {
       ...all,
-      items: all.items.filter(record => matchesFilter(record, filter)),
+      items: [
+        ...all.items.filter(record => matchesFilter(record, filter)),
+        ...olderRecords,
+      ],
     };
   }
   return hasFilter ? filtered : all;

@@ -119,9 +119,9 @@ export const records = {
     collectionDate: 'Date the sample was collected',
     save: 'Save record',
     saved: 'Record saved',
-    confirmTypeTitle: "Delete this record's values?",
+    confirmTypeTitle: "Delete this record's results?",
     confirmTypeMessage:
-      'Only a lab report has values and trends. The file stays in Records.',
+      'Only a lab report has results and trends. The file stays in Records.',
     confirmNameTitle: "Is this {{name}}'s report?",
     confirmName: 'Yes, save it',
     suggestedTitle: '{{name}} + {{count}} more',

@@ -36,6 +36,7 @@ export default function DeleteAccountScreen(): ReactElement {
       showToast({
         title: t('account.closed.title'),
         message: t('account.deletion.keepHint'),
+        outlastsSession: true,
       });
     },
   });

@@ -2,7 +2,7 @@ import {authRoutes} from '@kushalam/domain/contract/auth';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {medicationRoutes} from '@kushalam/domain/contract/medications';
 import {DAY_MINUTES} from '@kushalam/domain/time';
-import {act, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {METFORMIN} from '../support/medications';
 import {ASHA, FATHER, SELF} from '../support/people';
 import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
@@ -209,24 +209,50 @@ describe('dose logs', () => {
     },
   );
 
-  test('a log and its undo made offline arrive in order after a restart', async () => {
-    const {device, api} = await createPhone();
-    const app = await renderApp(device);
+  async function pressOnOfflineDose(device, buttonName) {
     act(() => {
       device.setOnline(false);
       device.reminders.tapReminder({memberId: SELF.id, time: '09:30'});
     });
-    await pressControl('button', 'Skip: Metformin');
-    await pressControl('button', 'Undo: Metformin');
-    app.unmount();
-    device.setOnline(true);
+    await pressControl('button', buttonName);
+  }
 
+  test('a log and its undo after a restart arrive in order', async () => {
+    const {device, api} = await createPhone();
+    const app = await renderApp(device);
+    await pressOnOfflineDose(device, 'Skip: Metformin');
+    app.unmount();
     await renderApp(device);
+    await pressOnOfflineDose(device, 'Undo: Metformin');
+
+    act(() => device.setOnline(true));
+    await flushUpdates();
 
     expect(listSentLogs(api).map(({state}) => state)).toEqual([
       'skipped',
       null,
     ]);
+  });
+
+  test("a log that is undone before it is sent cannot erase another person's", async () => {
+    const {device, api} = await createPhone();
+    await renderApp(device);
+    await pressOnOfflineDose(device, 'Skip: Metformin');
+    await pressControl('button', 'Undo: Metformin');
+
+    act(() => device.setOnline(true));
+    await flushUpdates();
+
+    expect(listSentLogs(api)).toEqual([]);
+  });
+
+  test('Home has no Taken button for a dose that is hours away', async () => {
+    const {device} = await createPhone({times: ['20:00']});
+
+    await renderApp(device);
+
+    expect(screen.getByText('8:00 pm')).toBeOnTheScreen();
+    expect(screen.queryByRole('button', {name: 'Taken: Metformin'})).toBeNull();
   });
 
   test('after Taken on Home, a second tap cannot reach the evening dose', async () => {
@@ -237,6 +263,23 @@ describe('dose logs', () => {
     await pressControl('button', 'Taken: Metformin');
 
     expect(screen.queryByRole('button', {name: 'Taken: Metformin'})).toBeNull();
+  });
+});
+
+test('a medicine that is resumed at an edited dose restarts at that dose', async () => {
+  const {device, api} = await createPhone({active: false});
+  await renderApp(device);
+  await pressControl('tab', /Medications/);
+  await pressControl('button', /Metformin/);
+  fireEvent.changeText(screen.getByDisplayValue('1 tablet'), 'Half a tablet');
+
+  await pressControl('button', 'Resume this medication');
+  await pressControl('button', 'Resume');
+
+  const [request] = api.listRequests(medicationRoutes.updateMedication);
+  expect(JSON.parse(request.data)).toEqual({
+    dose: 'Half a tablet',
+    active: true,
   });
 });
 

@@ -2,9 +2,10 @@ import {
   recordRoutes,
   type HealthRecord,
 } from '@kushalam/domain/contract/records';
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {createRecord} from '../support/records';
-import {pressControl, renderApp} from '../support/renderApp';
+import {flushUpdates, pressControl, renderApp} from '../support/renderApp';
+import {createProblem} from '../support/testApi';
 import {createTestPhone} from '../support/testPhone';
 
 async function openRecords(record: HealthRecord) {
@@ -39,4 +40,28 @@ test("a bill's row omits the line with the type and the provider", async () => {
     /Receipt: Electrolytes/,
   );
   expect(screen.getByTestId('record')).not.toHaveTextContent(/Godavari Labs/);
+});
+
+test("offline, a filter still finds a record beyond the family list's first page", async () => {
+  const {device, api} = await createTestPhone();
+  const prescription = {...createRecord('Eye clinic'), type: 'prescription'};
+  api.handleRoute(recordRoutes.listRecords, ({params}) => {
+    if (params.cursor) {
+      return createProblem('service_unavailable');
+    }
+    return params.type
+      ? {items: [prescription], nextCursor: null}
+      : {items: [createRecord('Scan')], nextCursor: 'next'};
+  });
+  await renderApp(device);
+  await pressControl('tab', /Records/);
+  await pressControl('radio', 'Prescription');
+  await pressControl('radio', 'All');
+  act(() => api.socket.sendEvent('member.changed'));
+  await flushUpdates();
+  act(() => device.setOnline(false));
+
+  await pressControl('radio', 'Prescription');
+
+  expect(screen.getByTestId('record')).toHaveTextContent(/Eye clinic/);
 });
