@@ -31,7 +31,11 @@ export default defineConfig({
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),
-      args: CHROMIUM_ARGUMENTS,
+      args: [
+        ...CHROMIUM_ARGUMENTS,
+        // A test's page ends before optimized code repays the time to compile it.
+        '--js-flags=--no-turbofan --no-maglev --min-semi-space-size=32',
+      ],
     },
   },
 });

@@ -112,6 +112,7 @@ test('a daughter deletes her account, then signs in and keeps it with her father
   await phone.expectAccessible();
   await pressButton(phone, 'Delete my account');
   await confirmDialog(phone, 'Delete');
+  await expect(page.getByText('Your account is closed')).toBeInViewport();
 
   await enterSignInCode(phone, server, daughter.phone);
   await pressButton(phone, 'Keep my account');

@@ -18,7 +18,7 @@ import {
   openBooking,
   openJob,
 } from '../support/bookings';
-import {expectAccessible} from '../support/pageChecks';
+import {expectAccessible, listTextsTopDown} from '../support/pageChecks';
 import {expect, test} from '../support/test';
 
 test('a father whose sample is rejected gives a free new one and gets his report', async ({
@@ -175,7 +175,9 @@ test('a daughter sees what needs her first, and narrows the list to her father',
   const {page} = await openPhone({person: daughter});
   await page.getByRole('tab', {name: 'Bookings'}).click();
   const sections = page.getByRole('heading', {level: 2});
-  await expect(sections).toHaveText(['Needs you', 'Upcoming', 'Past']);
+  await expect
+    .poll(() => listTextsTopDown(sections))
+    .toEqual(['Needs you', 'Upcoming', 'Past']);
 
   await page.getByRole('radio', {name: 'Ramarao'}).click();
   await expect(getButton(page, /Ramarao · /)).toHaveCount(2);

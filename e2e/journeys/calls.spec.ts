@@ -164,6 +164,7 @@ test('a father without a microphone follows the call of his daughter and the doc
   const daughterPhone = await openPhone({person: daughter, permissions});
   const {page} = await openPhone({person: father, permissions: ['camera']});
   await joinCall(doctorPage);
+  await expect(getButton(doctorPage, 'End call')).toBeVisible();
   await joinCall(daughterPhone.page);
 
   await joinCall(page);

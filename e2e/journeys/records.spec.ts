@@ -5,6 +5,7 @@ import {
   expectHeading,
   getButton,
 } from '../support/bookings';
+import {listTextsTopDown} from '../support/pageChecks';
 import {
   choosePdf,
   createCollectedJob,
@@ -37,18 +38,10 @@ async function openUpload(page) {
   await page.getByRole('radio', {name: 'Ramarao'}).click();
 }
 
-/** The list recycles its views, so the order in the page is not the order on the screen. */
 async function expectTopRecord(page, title) {
-  const getTopText = () =>
-    getRecordCards(page).evaluateAll(
-      cards =>
-        cards.sort(
-          (first, second) =>
-            first.getBoundingClientRect().top -
-            second.getBoundingClientRect().top,
-        )[0]?.textContent ?? '',
-    );
-  await expect.poll(getTopText).toContain(title);
+  await expect
+    .poll(async () => (await listTextsTopDown(getRecordCards(page)))[0] ?? '')
+    .toContain(title);
 }
 
 test('acceptance 8: a pinned record moves to the top and stays there after a restart', async ({
@@ -144,7 +137,7 @@ test('an unreadable lab report is not dated today', async ({
   const phone = await openPhone({person: daughter});
   const {page} = phone;
   await openUpload(page);
-  await choosePdf(phone, await createLockedPdf());
+  await choosePdf(phone, await createLockedPdf('secret'));
   await expect(getButton(page, /11 Jan 2027/)).toBeVisible();
 
   await page.getByRole('radio', {name: 'Lab report'}).click();
@@ -174,7 +167,7 @@ test("a daughter is asked before a change of type deletes a report's values", as
   await page.getByRole('radio', {name: 'Document'}).click();
   await getButton(page, 'Save record').click();
 
-  await expectHeading(page, "Delete this record's values?");
+  await expectHeading(page, "Delete this record's results?");
 });
 
 test("a daughter is asked before she files her father's report as her own", async ({

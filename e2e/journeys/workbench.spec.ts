@@ -150,7 +150,9 @@ test("a tap on the family's notification opens its booking", async ({
 
   await notification.click();
 
-  await expect(left.app.getByText(booking.reference).first()).toBeVisible();
+  await expect(
+    left.app.getByText(booking.reference.replace('-', '-\u2060')).first(),
+  ).toBeVisible();
 });
 
 test('the lab picks a generated report from its own file picker', async ({

@@ -1,5 +1,6 @@
 import type {Page} from '@playwright/test';
 import type {Labels} from './labels';
+import type {NetworkFault} from './networkFaults';
 import type {SceneData} from './seedSceneData';
 
 /** Who is signed in. */
@@ -20,10 +21,12 @@ export interface Scene {
   variant?: string;
   viewer: ViewerName;
   getParams?: (data: SceneData) => object;
+  /** Applies from before the route opens until the scene is left. */
+  networkFault?: NetworkFault;
   /** Continues from the opened screen, for example to a sheet. */
   interact?: (context: SceneContext) => Promise<void>;
 }
 
-export function getSceneName({route, variant}: Scene): string {
-  return variant ? `${route}-${variant}` : route;
+export function getSceneName({route, variant, networkFault}: Scene): string {
+  return [route, variant, networkFault].filter(Boolean).join('-');
 }

@@ -1,7 +1,9 @@
 /// <reference lib="dom" />
 import type {Language} from '@kushalam/domain/language';
 import type {Browser, Page, Request} from '@playwright/test';
+import {PHONE_ID} from '../support/Phone';
 import {loadLabels} from './labels';
+import {injectNetworkFault} from './networkFaults';
 import type {Scene, SceneContext, ViewerName} from './Scene';
 import type {SceneData} from './seedSceneData';
 import {VIEWER_SETUPS} from './viewers';
@@ -41,8 +43,13 @@ export class ScenePlayer {
   readonly page: Page;
   readonly pageErrors: string[] = [];
   private readonly pendingRequests = new Set<Request>();
+  private isLoadingExpected = false;
+  private removeNetworkFault?: () => Promise<void>;
 
-  private constructor(private readonly context: SceneContext) {
+  private constructor(
+    private readonly context: SceneContext,
+    private readonly apiUrl: string,
+  ) {
     this.page = context.page;
     this.page
       .on('pageerror', error => this.pageErrors.push(String(error.stack)))
@@ -67,10 +74,13 @@ export class ScenePlayer {
     });
     browserContext.setDefaultTimeout(TIMEOUT_MS);
     const page = await browserContext.newPage();
-    const player = new ScenePlayer({page, data, labels: loadLabels(language)});
+    const player = new ScenePlayer(
+      {page, data, labels: loadLabels(language)},
+      options.apiUrl,
+    );
     const query = new URLSearchParams({
       api: options.apiUrl,
-      phone: viewer,
+      phone: PHONE_ID,
       as: viewer === 'signedOut' ? 'nobody' : data.people[viewer].phone,
       language,
       fontScale: String(fontScale),
@@ -96,9 +106,14 @@ export class ScenePlayer {
   }
 
   /** Navigates as a tapped notice does, and resolves when the scene has loaded. */
-  async openScene({route, getParams, interact}: Scene): Promise<void> {
+  async openScene(scene: Scene): Promise<void> {
+    const {route, getParams, interact, networkFault} = scene;
     const params = getParams?.(this.context.data);
     const {tabs} = await this.listRoutes();
+    this.isLoadingExpected = networkFault === 'loading';
+    this.removeNetworkFault =
+      networkFault &&
+      (await injectNetworkFault(this.page, this.apiUrl, networkFault));
     await this.page.evaluate(
       target => navigationRef.navigate(target.name, target.params),
       tabs.includes(route)
@@ -106,7 +121,10 @@ export class ScenePlayer {
         : {name: route, params},
     );
     await this.waitUntilIdle();
-    await this.assertRouteLoaded(route);
+    await this.assertRouteFocused(route);
+    if (!networkFault) {
+      await this.assertNoErrorState(route);
+    }
     if (interact) {
       await interact(this.context);
       await this.waitUntilIdle();
@@ -131,9 +149,10 @@ export class ScenePlayer {
       await sheet.getByRole('button').last().click();
       await sheet.waitFor({state: 'detached'});
     }
+    await this.removeNetworkFault?.();
   }
 
-  /** Waits until no request is pending, no spinner shows and no sheet is fading in. */
+  /** Waits until no request is pending, no spinner shows and no sheet is fading in. A loading scene waits only for its render. */
   async waitUntilIdle(): Promise<void> {
     const busyElements = this.page
       .locator(
@@ -148,7 +167,8 @@ export class ScenePlayer {
       }
       await this.page.waitForTimeout(POLL_INTERVAL_MS);
       const isIdle =
-        (await busyElements.count()) === 0 && this.pendingRequests.size === 0;
+        this.isLoadingExpected ||
+        ((await busyElements.count()) === 0 && this.pendingRequests.size === 0);
       idlePollCount = isIdle ? idlePollCount + 1 : 0;
     }
   }
@@ -157,8 +177,7 @@ export class ScenePlayer {
     await this.page.context().close();
   }
 
-  /** Without this, an error state or the previous screen would pass as the scene. */
-  private async assertRouteLoaded(route: string): Promise<void> {
+  private async assertRouteFocused(route: string): Promise<void> {
     const currentRoute = await this.page.evaluate(
       () => navigationRef.getCurrentRoute()?.name,
     );
@@ -167,6 +186,9 @@ export class ScenePlayer {
         `Expected route ${route}, but ${currentRoute} is focused`,
       );
     }
+  }
+
+  private async assertNoErrorState(route: string): Promise<void> {
     const {loadFailed} = this.context.labels.common;
     if ((await this.page.getByText(loadFailed, {exact: true}).count()) > 0) {
       throw new Error(`Route ${route} shows its error state`);

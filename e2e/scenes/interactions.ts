@@ -22,9 +22,9 @@ export async function choosePdf(
     tapButton(page, labels.records.file.pickDocument),
   ]);
   await chooser.setFiles({
-    name: 'report.pdf',
+    name: 'results.pdf',
     mimeType: 'application/pdf',
     buffer,
   });
-  await page.getByRole('main').getByText('report.pdf').waitFor();
+  await page.getByRole('main').getByText('results.pdf').waitFor();
 }

@@ -5,8 +5,9 @@ import path from 'node:path';
 import {parseArgs} from 'node:util';
 import playwrightConfig from '../playwright.config';
 import startPreviewServer from '../support/globalSetup';
-import {groupByViewer, SCENES} from './catalogue';
+import {groupByViewer, listFaultScenes, SCENES} from './catalogue';
 import {listTextDefects} from './listTextDefects';
+import {NETWORK_FAULTS} from './networkFaults';
 import {getSceneName, type Scene} from './Scene';
 import {ScenePlayer} from './ScenePlayer';
 import {seedSceneData} from './seedSceneData';
@@ -17,12 +18,16 @@ const {values: options} = parseArgs({
     scene: {type: 'string', default: ''},
     language: {type: 'string', multiple: true, default: [...LANGUAGES]},
     width: {type: 'string'},
+    fault: {type: 'string'},
     'large-text': {type: 'boolean', default: false},
   },
 });
 const languages = languageSchema.array().parse(options.language);
 const scenePattern = new RegExp(options.scene, 'i');
-const scenes = SCENES.filter(scene => scenePattern.test(getSceneName(scene)));
+const networkFault = NETWORK_FAULTS.find(fault => fault === options.fault);
+const scenes = (networkFault ? listFaultScenes(networkFault) : SCENES).filter(
+  scene => scenePattern.test(getSceneName(scene)),
+);
 const viewports = VIEWPORTS.filter(
   ({width}) => !options.width || width === Number(options.width),
 );
@@ -31,6 +36,11 @@ const outputDirectory =
   process.env.SCREENSHOT_DIRECTORY ??
   path.join(import.meta.dirname, '../screenshots');
 
+if (options.fault && !networkFault) {
+  throw new Error(
+    `--fault must be one of ${NETWORK_FAULTS.join(', ')}, not ${options.fault}`,
+  );
+}
 if (scenes.length === 0) {
   throw new Error(`--scene ${options.scene} matches no scene`);
 }

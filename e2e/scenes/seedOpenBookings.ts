@@ -18,7 +18,7 @@ import {
 } from '@kushalam/dev-server/actions/consults';
 import {
   checkIn,
-  checkOut,
+  createCompletedHomeCare,
   createConfirmedHomeCare,
   recordVitals,
 } from '@kushalam/dev-server/actions/homeCare';
@@ -104,8 +104,7 @@ export async function seedConsults(
   }
 
   await setOnDemand(doctor);
-  const completed = await startConsult();
-  await completeConsult(doctor, completed.id);
+  const completed = await completeConsult(doctor, (await startConsult()).id);
   return {
     completed,
     started: await startConsult(),
@@ -118,11 +117,7 @@ export async function seedHomeCare(
   {carer, memberId}: BookingFamily,
   assistant: Person,
 ) {
-  const completed = await createConfirmedHomeCare(carer, assistant, {memberId});
-  await checkIn(assistant, completed.id);
-  await recordVitals(assistant, completed.id);
-  await checkOut(assistant, completed.id);
-
+  const completed = await createCompletedHomeCare(carer, assistant, {memberId});
   const started = await createConfirmedHomeCare(carer, assistant, {memberId});
   await checkIn(assistant, started.id);
   await recordVitals(assistant, started.id, {bpSys: 196, bpDia: 112, spo2: 96});
@@ -132,6 +127,7 @@ export async function seedHomeCare(
 export async function seedOrders(
   {server, carer, memberId}: BookingFamily,
   pharmacy: Person,
+  prescriptionRecordId: string | undefined,
 ) {
   const dispatched = await orderMedicines(carer, {memberId});
   await acceptQuote(carer, (await sendQuote(pharmacy, dispatched.id)).id);
@@ -143,7 +139,17 @@ export async function seedOrders(
   const competitor = await createPharmacy(server, {name: 'Lakshmi Medicals'});
   await sendQuote(pharmacy, quoted.id);
   await sendQuote(competitor, quoted.id, {pricesPaise: [9800, null]});
+
+  const accepted = await orderMedicines(carer, {
+    memberId,
+    prescriptionRecordId,
+  });
+  const quote = await sendQuote(pharmacy, accepted.id, {
+    needsPrescription: true,
+  });
+  await acceptQuote(carer, quote.id);
   return {
+    accepted,
     dispatched,
     quoted,
     requested: await orderMedicines(carer, {memberId}),

@@ -1,6 +1,9 @@
 import {linkAbha} from '@kushalam/dev-server/actions/abha';
 import {createDoctor} from '@kushalam/dev-server/actions/consults';
-import {addConsentedMember} from '@kushalam/dev-server/actions/family';
+import {
+  addConsentedMember,
+  addMemberByCode,
+} from '@kushalam/dev-server/actions/family';
 import {createCareAssistant} from '@kushalam/dev-server/actions/homeCare';
 import {addMedication} from '@kushalam/dev-server/actions/medications';
 import {createPharmacy} from '@kushalam/dev-server/actions/medicines';
@@ -10,9 +13,11 @@ import {
   signIn,
   signUp,
 } from '@kushalam/dev-server/actions/people';
+import {addRecord} from '@kushalam/dev-server/actions/reports';
 import {DEMO_PEOPLE} from '@kushalam/dev-server/demo/people';
 import {resetDemo} from '@kushalam/dev-server/demo/seedDemo';
 import type {DevServer} from '@kushalam/dev-server/DevServer';
+import {createLockedPdf} from '@kushalam/dev-server/reports/createLockedPdf';
 import {accountRoutes} from '@kushalam/domain/contract/account';
 import {familyRoutes} from '@kushalam/domain/contract/family';
 import {providerRoutes} from '@kushalam/domain/contract/providers';
@@ -76,6 +81,7 @@ export async function seedSceneData(server: DevServer) {
   await linkAbha(server, daughter, daughter.memberId);
 
   const {carer, memberId, pendingMemberId} = await seedSecondFamily(server);
+  await linkAbha(server, carer, memberId, 'lakshmi@abdm');
   const doctor = await createDoctor(server, {
     name: 'Dr. Anuradha Krishnamurthy',
     registrationNo: 'APMC/FMR/70219',
@@ -83,12 +89,42 @@ export async function seedSceneData(server: DevServer) {
   const assistant = await createCareAssistant(server, {name: 'Mary Joseph'});
   const pharmacy = await createPharmacy(server, {name: 'Balaji Medical Hall'});
   const family = {server, carer, memberId};
+  const labs = await seedLabBookings(family, lab);
+  const consults = await seedConsults(family, doctor);
   const bookings = {
-    labs: await seedLabBookings(family, lab),
-    consults: await seedConsults(family, doctor),
+    labs,
+    consults,
     homeCare: await seedHomeCare(family, assistant),
-    orders: await seedOrders(family, pharmacy),
+    orders: await seedOrders(
+      family,
+      pharmacy,
+      consults.completed.recordId ?? undefined,
+    ),
   };
+  await addMemberByCode(server, await signUp(server, {name: 'Anita Joseph'}), {
+    name: assistant.name,
+    phone: assistant.phone,
+    dob: '1968-03-09',
+  });
+  const uploadedReport = await addRecord(
+    carer,
+    await createLockedPdf('secret'),
+    {
+      memberId,
+      type: 'lab_report',
+      title: 'Urine test',
+      date: '2026-09-14',
+      rows: [
+        {
+          section: 'Urine chemistry',
+          test: 'Sodium',
+          value: '62',
+          unit: 'mmol/L',
+          range: '40 - 220',
+        },
+      ],
+    },
+  );
   const medication = await addMedication(carer, memberId);
   const emptyAccounts = await seedEmptyAccounts(server);
   await server.runDueWork();
@@ -118,6 +154,7 @@ export async function seedSceneData(server: DevServer) {
     /** The carer's member link to her father, the patient of `bookings`. */
     patientMemberId: memberId,
     pendingMemberId,
+    uploadedReportId: uploadedReport.id,
     medicationId: medication.id,
     bookings,
   };

@@ -1,4 +1,4 @@
-import {expect, type Page} from '@playwright/test';
+import {expect, type Locator, type Page} from '@playwright/test';
 import type AxeCore from 'axe-core';
 import {createRequire} from 'node:module';
 import path from 'node:path';
@@ -50,6 +50,19 @@ export async function expectAccessible(page: Page) {
     violations = await listViolations(page);
   }
   expect(violations, 'axe violations').toEqual([]);
+}
+
+/** A list recycles its views, so their order in the page is not their order on the screen. */
+export function listTextsTopDown(locator: Locator): Promise<string[]> {
+  return locator.evaluateAll(elements =>
+    elements
+      .sort(
+        (first, second) =>
+          first.getBoundingClientRect().top -
+          second.getBoundingClientRect().top,
+      )
+      .map(element => element.textContent ?? ''),
+  );
 }
 
 /** Writes `name`.png to SCREENSHOT_DIRECTORY, if that is set. */

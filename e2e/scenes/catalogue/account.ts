@@ -59,6 +59,12 @@ export const ACCOUNT_SCENES: Scene[] = [
   },
   {
     route: 'Abha',
+    variant: 'other-person',
+    viewer: 'carer',
+    getParams: data => ({memberId: data.patientMemberId}),
+  },
+  {
+    route: 'Abha',
     variant: 'empty',
     viewer: 'daughter',
     getParams: getFatherParams,

@@ -82,6 +82,7 @@ export const BOOKING_SCENES: Scene[] = [
       'home-care-started': ({homeCare}) => homeCare.started,
       'home-care-completed': ({homeCare}) => homeCare.completed,
       'order-quoted': ({orders}) => orders.quoted,
+      'order-accepted': ({orders}) => orders.accepted,
       'order-dispatched': ({orders}) => orders.dispatched,
     },
   ),
@@ -114,5 +115,11 @@ export const BOOKING_SCENES: Scene[] = [
     route: 'CallRoom',
     viewer: 'carer',
     getBooking: ({consults}) => consults.started,
+  }),
+  createBookingScene({
+    route: 'CallRoom',
+    variant: 'ended',
+    viewer: 'carer',
+    getBooking: ({consults}) => consults.completed,
   }),
 ];

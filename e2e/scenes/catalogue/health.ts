@@ -4,7 +4,8 @@ import {
   type RecordType,
 } from '@kushalam/domain/contract/records';
 import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
-import {choosePdf, createTap} from '../interactions';
+import {choosePdf, createTap, tapButton} from '../interactions';
+import {NETWORK_FAULTS} from '../networkFaults';
 import type {Scene} from '../Scene';
 import type {SceneData} from '../seedSceneData';
 
@@ -79,6 +80,24 @@ export const HEALTH_SCENES: Scene[] = [
     getParams: data => ({recordId: findRecord(data, 'document').id}),
   },
   {
+    route: 'EditRecord',
+    variant: 'type-change',
+    viewer: 'carer',
+    getParams: data => ({recordId: data.uploadedReportId}),
+    async interact({page, labels}) {
+      await page
+        .getByRole('radio', {name: labels.records.types.document})
+        .click();
+      await tapButton(page, labels.records.form.save);
+    },
+  },
+  {
+    route: 'RecordDetail',
+    variant: 'uploaded-report',
+    viewer: 'carer',
+    getParams: data => ({recordId: data.uploadedReportId}),
+  },
+  {
     route: 'LatestResults',
     viewer: 'daughter',
     getParams: ({demo}) => ({memberId: demo.motherMemberId}),
@@ -100,6 +119,16 @@ export const HEALTH_SCENES: Scene[] = [
     viewer: 'emptyAccount',
     getParams: data => ({...getEmptyParams(data), analyteCode: HBA1C}),
   },
+  // No other scene caches this trend on the father's phone.
+  ...NETWORK_FAULTS.map((networkFault): Scene => ({
+    route: 'Trend',
+    viewer: 'father',
+    getParams: ({people}) => ({
+      memberId: people.father.memberId,
+      analyteCode: HBA1C,
+    }),
+    networkFault,
+  })),
   {
     route: 'CriticalResult',
     viewer: 'carer',

@@ -1,3 +1,4 @@
+import type {NetworkFault} from '../networkFaults';
 import type {Scene, ViewerName} from '../Scene';
 import {ACCOUNT_SCENES} from './account';
 import {BOOKING_SCENES} from './bookings';
@@ -11,6 +12,18 @@ export const SCENES: Scene[] = [
   ...HEALTH_SCENES,
   ...PROVIDER_SCENES,
 ];
+
+/** Returns one scene for each route, opened during `networkFault`. */
+export function listFaultScenes(networkFault: NetworkFault): Scene[] {
+  return SCENES.filter(
+    scene => scene === SCENES.find(({route}) => route === scene.route),
+  ).map(({route, viewer, getParams}) => ({
+    route,
+    viewer,
+    getParams,
+    networkFault,
+  }));
+}
 
 export function groupByViewer(scenes: Scene[]): Map<ViewerName, Scene[]> {
   const groups = new Map<ViewerName, Scene[]>();

@@ -1,4 +1,4 @@
-import {choosePdf, createTap} from '../interactions';
+import {choosePdf, createTap, tapButton} from '../interactions';
 import type {Scene} from '../Scene';
 import {createBookingScene, createBookingScenes} from './createBookingScene';
 
@@ -7,7 +7,6 @@ export const PROVIDER_SCENES: Scene[] = [
 
   {route: 'ProviderHome', variant: 'lab', viewer: 'lab'},
   {route: 'ProviderHome', variant: 'lab-empty', viewer: 'idleLab'},
-  {route: 'Settings', variant: 'provider', viewer: 'lab'},
   ...createBookingScenes(
     {route: 'JobDetail', viewer: 'lab'},
     {
@@ -59,6 +58,18 @@ export const PROVIDER_SCENES: Scene[] = [
     getBooking: ({labs}) => labs.reported,
     interact: createTap(labels => labels.publishing.paste.title),
   }),
+  createBookingScene({
+    route: 'CorrectReport',
+    variant: 'review',
+    viewer: 'lab',
+    getBooking: ({labs}) => labs.reported,
+    async interact(context) {
+      await tapButton(context.page, context.labels.records.file.change);
+      await choosePdf(context, context.data.bookings.labs.unpublishedPdf);
+      await context.page.getByRole('main').getByText('HbA1c').waitFor();
+      await tapButton(context.page, context.labels.publishing.correct.action);
+    },
+  }),
   {
     route: 'ProviderHome',
     variant: 'call-record',
@@ -98,6 +109,8 @@ export const PROVIDER_SCENES: Scene[] = [
   }),
 
   {route: 'ProviderHome', variant: 'home-care', viewer: 'assistant'},
+  {route: 'Settings', variant: 'provider', viewer: 'assistant'},
+  {route: 'Consents', variant: 'provider', viewer: 'assistant'},
   createBookingScene({
     route: 'JobDetail',
     variant: 'home-care',
