@@ -35,7 +35,7 @@ const itemSchema = itemInputSchema
   )
   .transform(({price, ...item}) => ({...item, pricePaise: price}));
 
-export const quoteFormSchema = z
+const quoteFormSchema = z
   .object({
     items: z.array(itemSchema).pipe(newQuoteSchema.shape.items),
     deliveryFee: typedRupeesSchema.pipe(newQuoteSchema.shape.deliveryFeePaise),

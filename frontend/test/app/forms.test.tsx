@@ -89,14 +89,14 @@ test('a user who goes back from a filled form is asked first', async () => {
 /** Submits the form, and returns the function that lets its response arrive. */
 async function submitSlowForm() {
   const {api} = await fillAddMemberForm();
-  let resolveRequest;
+  let sendResponse;
   api.handleRoute(
     addMember,
-    () => new Promise(resolve => (resolveRequest = resolve)),
+    () => new Promise(resolve => (sendResponse = resolve)),
   );
   await submitForm();
   return async () => {
-    resolveRequest(FATHER);
+    sendResponse(FATHER);
     await flushUpdates();
   };
 }
