@@ -1,5 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import {EventEmitter, once} from 'node:events';
+import pLimit from 'p-limit';
 import {expect, onTestFinished, test, vi} from 'vitest';
 import {createLogger} from '../../src/platform/logger';
 import {
@@ -9,6 +10,8 @@ import {
 } from '../../src/platform/work/outbox';
 import {startWorker} from '../../src/platform/work/startWorker';
 import {runSweep, type Sweep} from '../../src/platform/work/sweep';
+import {listTasks} from '../../src/platform/work/tasks';
+import {createServices} from '../../src/services';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
@@ -154,4 +157,18 @@ test('the pool recovers when a connection is lost inside a transaction', async (
   );
   await expect(interrupted).rejects.toThrow();
   expect(await database.query('SELECT 1 AS value')).toEqual([{value: 1}]);
+});
+
+test('an index gives the next due time of every task', async () => {
+  const tasks = createServices(context).features.flatMap(feature =>
+    listTasks(context, feature, pLimit(1)),
+  );
+  await database.runTransaction(async transaction => {
+    await transaction.query('SET LOCAL enable_seqscan = off');
+    await transaction.query('SET LOCAL enable_bitmapscan = off');
+    for (const {nextDueTimeSql} of tasks) {
+      const plan = await transaction.query(`EXPLAIN ${nextDueTimeSql}`);
+      expect(JSON.stringify(plan), nextDueTimeSql).toContain('Index Only Scan');
+    }
+  });
 });

@@ -1,12 +1,8 @@
-import pLimit, {type LimitFunction} from 'p-limit';
+import pLimit from 'p-limit';
 import type {Context} from '../context';
 import type {Feature} from '../feature';
-import {deleteExpiredRows} from './deleteExpiredRows';
-import {createOutboxDispatcher} from './outbox';
-import {runSweep} from './sweep';
+import {listDueTasks, listTasks, type Task} from './tasks';
 
-const POLL_INTERVAL_MS = 1_000;
-const EXPIRY_INTERVAL_MS = 60_000;
 /** A sweep holds a connection, and the rest of the pool is for requests. */
 const MAX_CONCURRENT_SWEEPS = 2;
 
@@ -16,47 +12,15 @@ export interface Worker {
   stop(): Promise<void>;
 }
 
-interface Task {
-  intervalMs: number;
-  /** Returns the number of items that it handled or started. */
-  runBatch(): Promise<number>;
-  /** For a task whose items outlast `runBatch`. */
-  waitForItems?(): Promise<void>;
-}
-
-function listTasks(
-  context: Context,
-  feature: Feature,
-  limitSweeps: LimitFunction,
-): Task[] {
-  const {sweeps = [], outboxHandlers = [], expiringTables = []} = feature;
-  return [
-    ...sweeps.map(sweep => ({
-      intervalMs: POLL_INTERVAL_MS,
-      runBatch: () => limitSweeps(runSweep, context, sweep),
-    })),
-    ...outboxHandlers.map(handler => {
-      const dispatcher = createOutboxDispatcher(context, handler);
-      return {
-        intervalMs: POLL_INTERVAL_MS,
-        runBatch: () => dispatcher.startDeliveries(),
-        waitForItems: () => dispatcher.waitForDeliveries(),
-      };
-    }),
-    ...expiringTables.map(table => ({
-      intervalMs: EXPIRY_INTERVAL_MS,
-      runBatch: () => limitSweeps(deleteExpiredRows, context, table),
-    })),
-  ];
-}
-
-/** Polls each task on its own timer, so that a slow gateway delays no SMS and no deadline. */
+/** Runs each due task independently, so that a slow gateway delays no SMS and no deadline. */
 export function startWorker(context: Context, features: Feature[]): Worker {
   const limitSweeps = pLimit(MAX_CONCURRENT_SWEEPS);
   const tasks = features.flatMap(feature =>
     listTasks(context, feature, limitSweeps),
   );
   const activeRuns = new Map<Task, Promise<void>>();
+  /** By interval. */
+  const activePolls = new Map<number, Promise<void>>();
   let completedBatchCount = 0;
   let isStopped = false;
 
@@ -88,27 +52,46 @@ export function startWorker(context: Context, features: Feature[]): Worker {
     do {
       previousBatchCount = completedBatchCount;
       await waitForStartedItems();
+      const dueTasks = await listDueTasks(context, tasks);
       for (const task of tasks) {
         // An active run may have read the clock before it moved.
         await activeRuns.get(task);
-        await drainTask(task);
+        if (dueTasks.includes(task)) {
+          await drainTask(task);
+        }
         await task.waitForItems?.();
       }
     } while (completedBatchCount > previousBatchCount);
   }
 
-  const timers = tasks.map(task =>
-    setInterval(() => {
-      drainTask(task).catch((error: unknown) =>
-        context.logger.error({error}, 'background task failed'),
-      );
-    }, task.intervalMs),
+  function logError(error: unknown): void {
+    context.logger.error({error}, 'background task failed');
+  }
+
+  async function startDueTasks(intervalMs: number): Promise<void> {
+    const polledTasks = tasks.filter(task => task.intervalMs === intervalMs);
+    for (const task of await listDueTasks(context, polledTasks)) {
+      drainTask(task).catch(logError);
+    }
+  }
+
+  function pollUnlessActive(intervalMs: number): void {
+    if (!activePolls.has(intervalMs)) {
+      const poll = startDueTasks(intervalMs)
+        .catch(logError)
+        .finally(() => activePolls.delete(intervalMs));
+      activePolls.set(intervalMs, poll);
+    }
+  }
+
+  const timers = [...new Set(tasks.map(task => task.intervalMs))].map(
+    intervalMs => setInterval(pollUnlessActive, intervalMs, intervalMs),
   );
 
   async function stop(): Promise<void> {
     isStopped = true;
     timers.forEach(clearInterval);
-    await Promise.allSettled(activeRuns.values());
+    await Promise.allSettled([...activePolls.values(), ...activeRuns.values()]);
     await waitForStartedItems();
   }
 
