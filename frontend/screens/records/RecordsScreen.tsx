@@ -35,11 +35,12 @@ export default function RecordsScreen({
   const search = useDebouncedValue(searchText.trim()) || undefined;
   const query = useRecords({memberId, type, search});
   const records = query.items;
+  // Undefined until the family has loaded.
+  const targetMemberId = memberId ?? selectedMember?.id;
 
   function openForMember(routeName: 'UploadRecord' | 'LatestResults'): void {
-    const id = memberId ?? selectedMember?.id;
-    if (id) {
-      navigation.navigate(routeName, {memberId: id});
+    if (targetMemberId) {
+      navigation.navigate(routeName, {memberId: targetMemberId});
     }
   }
 
@@ -83,12 +84,14 @@ export default function RecordsScreen({
             variant="onDark"
             icon="insights"
             label={t('results.latest.title')}
+            disabled={!targetMemberId}
             onPress={() => openForMember('LatestResults')}
           />
           <IconButton
             variant="onDark"
             icon="add"
             label={t('records.list.add')}
+            disabled={!targetMemberId}
             onPress={() => openForMember('UploadRecord')}
           />
         </>

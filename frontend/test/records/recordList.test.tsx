@@ -1,3 +1,4 @@
+import {familyRoutes} from '@kushalam/domain/contract/family';
 import {
   recordRoutes,
   type HealthRecord,
@@ -64,4 +65,14 @@ test("offline, a filter still finds a record beyond the family list's first page
   await pressControl('radio', 'Prescription');
 
   expect(screen.getByTestId('record')).toHaveTextContent(/Eye clinic/);
+});
+
+test('Add a record is disabled until the family has loaded', async () => {
+  const {device, api} = await createTestPhone();
+  api.handleRoute(familyRoutes.listMembers, () => new Promise(() => {}));
+  await renderApp(device);
+
+  await pressControl('tab', /Records/);
+
+  expect(screen.getByRole('button', {name: 'Add a record'})).toBeDisabled();
 });
