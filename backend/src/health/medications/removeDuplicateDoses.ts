@@ -4,6 +4,7 @@ import {
   normalizeName,
 } from '@kushalam/domain/medications/schedule';
 import {toIndiaDate, type PlainDate} from '@kushalam/domain/time';
+import {getPatientName} from '../../people/family/getPatientName';
 import {PATIENTS_MERGED_KIND} from '../../people/family/mergePatients';
 import {notifyFamily} from '../../people/notices/sendNotice';
 import {createMessage, toSmsMessage} from '../../people/notices/templates';
@@ -31,13 +32,9 @@ async function notifyOfDuplicate(
   transaction: Transaction,
   patientId: string,
 ): Promise<void> {
-  const notice = createMessage(
-    duplicateMedicationNotice,
-    await transaction.queryOne<{patientName: string}>(
-      'SELECT name AS "patientName" FROM patients WHERE id = $1',
-      [patientId],
-    ),
-  );
+  const notice = createMessage(duplicateMedicationNotice, {
+    patientName: await getPatientName(transaction, patientId),
+  });
   await notifyFamily(transaction, patientId, {
     notice,
     sms: toSmsMessage(notice),

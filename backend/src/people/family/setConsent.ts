@@ -11,6 +11,7 @@ import {
   toSmsMessage,
   type NoticeTemplate,
 } from '../notices/templates';
+import {getPatientName} from './getPatientName';
 import type {MemberLink} from './memberLink';
 
 interface ConsentAction {
@@ -95,10 +96,7 @@ export async function notifyOtherManagers(
   template: NoticeTemplate<'patientName' | 'managerName'>,
   actorId = member.ownerId,
 ): Promise<void> {
-  const {patientName} = await transaction.queryOne<{patientName: string}>(
-    'SELECT name AS "patientName" FROM patients WHERE id = $1',
-    [member.patientId],
-  );
+  const patientName = await getPatientName(transaction, member.patientId);
   const notice = createMessage(template, {
     patientName,
     managerName: member.ownerName,
