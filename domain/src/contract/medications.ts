@@ -41,6 +41,12 @@ export const medicationFieldsSchema = editableFieldsSchema
 export type MedicationFields = z.output<typeof medicationFieldsSchema>;
 export type MedicationInput = z.input<typeof medicationFieldsSchema>;
 
+const courseSchema = editableFieldsSchema.extend({
+  /** The last dose time on `endDate`. Null if that day has every dose. */
+  endTime: doseTimeSchema.nullable(),
+});
+export type Course = z.infer<typeof courseSchema>;
+
 export const doseSchema = z.object({
   /** The id of the dose's log. Null until one is stored. */
   id: idSchema.nullable(),
@@ -56,7 +62,7 @@ export const doseSchema = z.object({
 });
 export type Dose = z.infer<typeof doseSchema>;
 
-export const medicationSchema = editableFieldsSchema.extend({
+export const medicationSchema = courseSchema.extend({
   id: idSchema,
   memberId: idSchema,
   /** False once stopped. A course that has passed its `endDate` stays true. */
@@ -96,7 +102,7 @@ export const adherenceSchema = z.object({
 });
 export type Adherence = z.infer<typeof adherenceSchema>;
 
-export const prescriptionLineSchema = editableFieldsSchema.extend({
+export const prescriptionLineSchema = courseSchema.extend({
   times: z.array(doseTimeSchema),
   /**
    * Only a `new` line is added. `listed` is on the list from another source, and

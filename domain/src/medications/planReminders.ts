@@ -9,7 +9,7 @@ import {
   toIndiaDate,
   type PlainDate,
 } from '../time';
-import {DAY_MS, listOccurrences} from './schedule';
+import {DAY_MS, getLastDoseDate, listOccurrences} from './schedule';
 
 /** iOS keeps this many pending notifications for an app. */
 export const IOS_REMINDER_LIMIT = 64;
@@ -69,10 +69,10 @@ function listFutureTimes(
   );
 }
 
-function getLastEndDate(medications: Medication[]): PlainDate | null {
+function getLastEndDate(medications: Medication[], time: string): PlainDate | null {
   const endDates = medications
     .filter(({active}) => active)
-    .map(({endDate}) => endDate);
+    .map(medication => getLastDoseDate(medication, time));
   return endDates.includes(null) ? null : (endDates.sort().at(-1) ?? null);
 }
 
@@ -103,7 +103,8 @@ function createGroup(
     time => time <= lastTime,
   ).length;
   const isDaily = lastTime - now.getTime() <= doseDayCount * DAY_MS;
-  return {target, occurrences, isDaily, endDate: getLastEndDate(medications)};
+  const endDate = getLastEndDate(medications, target.time);
+  return {target, occurrences, isDaily, endDate};
 }
 
 function groupDoses(

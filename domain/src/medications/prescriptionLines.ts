@@ -1,11 +1,11 @@
 import type {
+  Course,
   Medication,
-  MedicationFields,
   PrescriptionLine,
 } from '../contract/medications';
 import type {Frequency, PrescribedMedicine} from '../contract/prescriptions';
 import {addDays, fromIndiaTime, toIndiaDate, type PlainDate} from '../time';
-import {hasCommonDay, isUnfinished, normalizeName} from './schedule';
+import {hasCommonDay, hasRemainingDoses, normalizeName} from './schedule';
 
 const DEFAULT_TIMES: Record<Frequency, string[]> = {
   morning: ['08:00'],
@@ -23,26 +23,26 @@ export interface Prescription {
   medicines: PrescribedMedicine[];
 }
 
-type ListedMedication = MedicationFields &
+type ListedMedication = Course &
   Pick<Medication, 'active' | 'recordId'>;
 
-/** The course starts on the first day that still had a dose time when the doctor wrote it. */
-function toMedicationFields(
-  medicine: PrescribedMedicine,
-  issuedAt: string,
-): MedicationFields {
+/** The course starts with the first dose after `issuedAt`. The doses that its first day lacks are added at its end. */
+function toCourse(medicine: PrescribedMedicine, issuedAt: string): Course {
   const times = DEFAULT_TIMES[medicine.frequency];
   const issueDate = toIndiaDate(issuedAt);
-  const hasDoseLeft = times.some(
-    time => fromIndiaTime(issueDate, time) > new Date(issuedAt),
-  );
-  const startDate = hasDoseLeft ? issueDate : addDays(issueDate, 1);
+  const isPassed = (date: PlainDate, time: string): boolean =>
+    fromIndiaTime(date, time) <= new Date(issuedAt);
+  const startDate = times.every(time => isPassed(issueDate, time))
+    ? addDays(issueDate, 1)
+    : issueDate;
+  const endTime = times.findLast(time => isPassed(startDate, time)) ?? null;
   return {
     name: `${medicine.genericName} ${medicine.strength}`,
     dose: [medicine.dose, medicine.instructions].filter(Boolean).join(', '),
     times,
     startDate,
-    endDate: addDays(startDate, medicine.durationDays - 1),
+    endDate: addDays(startDate, medicine.durationDays - (endTime ? 0 : 1)),
+    endTime,
   };
 }
 
@@ -80,38 +80,38 @@ function isTaperStep(
 export function listPrescriptionLines(
   {recordId, issuedAt, medicines}: Prescription,
   medications: ListedMedication[],
-  today: PlainDate,
+  now: Date,
 ): PrescriptionLine[] {
   function getStatus(
     medicine: PrescribedMedicine,
-    fields: MedicationFields,
+    course: Course,
   ): PrescriptionLine['status'] {
-    if (fields.times.length === 0 || isTaperStep(medicine, medicines)) {
+    if (course.times.length === 0 || isTaperStep(medicine, medicines)) {
       return 'irregular';
     }
     if (
       medications.some(
-        item => item.recordId === recordId && item.name === fields.name,
+        item => item.recordId === recordId && item.name === course.name,
       )
     ) {
       return 'added';
     }
-    if (!isUnfinished({...fields, active: true}, today)) {
+    if (!hasRemainingDoses({...course, active: true}, now)) {
       return 'ended';
     }
     const isListed = medications.some(
       item =>
         item.recordId !== recordId &&
-        isUnfinished(item, today) &&
-        hasCommonDay(item, fields) &&
+        hasRemainingDoses(item, now) &&
+        hasCommonDay(item, course) &&
         (hasGenericName(item.name, medicine.genericName) ||
-          normalizeName(item.name) === normalizeName(fields.name)),
+          normalizeName(item.name) === normalizeName(course.name)),
     );
     return isListed ? 'listed' : 'new';
   }
 
   return medicines.map(medicine => {
-    const fields = toMedicationFields(medicine, issuedAt);
-    return {...fields, status: getStatus(medicine, fields)};
+    const course = toCourse(medicine, issuedAt);
+    return {...course, status: getStatus(medicine, course)};
   });
 }

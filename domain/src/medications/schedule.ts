@@ -1,5 +1,6 @@
 import type {Medication, MedicationFields} from '../contract/medications';
 import {
+  addDays,
   DAY_MINUTES,
   fromIndiaTime,
   MINUTE_MS,
@@ -12,7 +13,7 @@ export const DAY_MS = DAY_MINUTES * MINUTE_MS;
 
 export type Schedule = Pick<
   Medication,
-  'times' | 'startDate' | 'endDate' | 'active' | 'scheduledAfter'
+  'times' | 'startDate' | 'endDate' | 'endTime' | 'active' | 'scheduledAfter'
 >;
 
 /** Bounded by `until` (inclusive) or by `dayCount`. `after` is exclusive. */
@@ -20,11 +21,20 @@ type OccurrenceRange = {after: Instant} & (
   {until: Instant; dayCount?: never} | {dayCount: number; until?: never}
 );
 
+/** Returns the last day with a dose at `time`, or null for a course without an end. */
+export function getLastDoseDate(
+  {endDate, endTime}: Schedule,
+  time: string,
+): PlainDate | null {
+  return endDate && endTime && time > endTime ? addDays(endDate, -1) : endDate;
+}
+
 /** Returns the schedule's dose instants in `range`, as ascending epoch milliseconds. */
 export function listOccurrences(
-  {times, startDate, endDate, active, scheduledAfter}: Schedule,
+  schedule: Schedule,
   {after, until, dayCount = Infinity}: OccurrenceRange,
 ): number[] {
+  const {times, startDate, active, scheduledAfter} = schedule;
   const afterMs = Math.max(
     new Date(after).getTime(),
     Date.parse(scheduledAfter),
@@ -33,6 +43,7 @@ export function listOccurrences(
 
   function listDays(time: string): number[] {
     const startMs = fromIndiaTime(startDate, time).getTime();
+    const endDate = getLastDoseDate(schedule, time);
     const endMs = endDate ? fromIndiaTime(endDate, time).getTime() : Infinity;
     const elapsedDayCount = Math.floor((afterMs - startMs) / DAY_MS) + 1;
     const firstMs = startMs + Math.max(elapsedDayCount, 0) * DAY_MS;
@@ -73,12 +84,36 @@ export function getEditStart(
   return new Date(Math.max(now.getTime(), ...movedTimes));
 }
 
+/** Edited `times` keep the last day's number of doses. A new `endDate` has every dose. */
+export function getEditedEndTime(
+  previous: Schedule,
+  {times, endDate}: MedicationFields,
+): string | null {
+  const {endTime} = previous;
+  if (!endTime || endDate !== previous.endDate) {
+    return null;
+  }
+  const doseCount = previous.times.filter(time => time <= endTime).length;
+  return times.slice(0, doseCount).at(-1) ?? endTime;
+}
+
 /** True for a running course and for one that has yet to start. */
 export function isUnfinished(
   {active, endDate}: Pick<Medication, 'active' | 'endDate'>,
   today: PlainDate,
 ): boolean {
   return active && (endDate ?? today) >= today;
+}
+
+/** As `isUnfinished`, but false once `endTime` has passed, so that another course can follow that day. */
+export function hasRemainingDoses(
+  course: Pick<Medication, 'active' | 'endDate' | 'endTime'>,
+  now: Date,
+): boolean {
+  const {active, endDate, endTime} = course;
+  return endDate && endTime
+    ? active && fromIndiaTime(endDate, endTime) > now
+    : isUnfinished(course, toIndiaDate(now));
 }
 
 export function isCurrent(medication: Schedule, today: PlainDate): boolean {

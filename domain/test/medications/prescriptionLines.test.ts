@@ -1,5 +1,7 @@
 import {expect, test} from 'vitest';
 import {listPrescriptionLines} from '../../src/medications/prescriptionLines';
+import {listOccurrences} from '../../src/medications/schedule';
+import {fromIndiaTime} from '../../src/time';
 
 const TODAY = '2027-01-11';
 const AMOXICILLIN = {
@@ -16,22 +18,55 @@ function listLines(medicines, medications = [], today = TODAY) {
   return listPrescriptionLines(
     {recordId: 'record', issuedAt, medicines},
     medications,
-    today,
+    fromIndiaTime(today, '10:00'),
   );
 }
 
-test('twice a day for five days becomes a course with two times', () => {
+test('twice a day for five days, prescribed at 10:00, ends on the sixth morning', () => {
   expect(listLines([AMOXICILLIN])).toEqual([
     {
       name: 'Amoxicillin 500 mg',
       dose: '1 capsule, After food',
       times: ['08:00', '20:00'],
       startDate: TODAY,
-      endDate: '2027-01-15',
+      endDate: '2027-01-16',
+      endTime: '08:00',
       status: 'new',
     },
   ]);
 });
+
+test.each(['07:00', '08:00', '13:00', '19:59', '20:00'])(
+  'three times a day for five days, prescribed at %s, is 15 doses',
+  time => {
+    const now = fromIndiaTime(TODAY, time);
+    const issuedAt = now.toISOString();
+    const medicines = [{...AMOXICILLIN, frequency: 'three_times_daily'}];
+
+    const [line] = listPrescriptionLines({issuedAt, medicines}, [], now);
+
+    const schedule = {...line, active: true, scheduledAfter: issuedAt};
+    expect(listOccurrences(schedule, {after: now, dayCount: 30})).toHaveLength(15);
+  },
+);
+
+test.each([
+  ['08:00', 'new'],
+  ['14:00', 'listed'],
+])(
+  'a medicine prescribed again at 10:00, whose last course ends at %s that day, is %s',
+  (endTime, status) => {
+    const lastCourse = {
+      name: 'Amoxicillin 500 mg',
+      startDate: '2027-01-06',
+      endDate: TODAY,
+      endTime,
+      active: true,
+    };
+
+    expect(listLines([AMOXICILLIN], [lastCourse])).toMatchObject([{status}]);
+  },
+);
 
 test('a morning medicine prescribed at 10:00 starts the next day and keeps all its days', () => {
   expect(listLines([{...AMOXICILLIN, frequency: 'morning'}])).toMatchObject([

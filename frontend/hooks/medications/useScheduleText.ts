@@ -1,6 +1,6 @@
 import type {Schedule} from '@kushalam/domain/medications/schedule';
 import {joinDetails} from '@kushalam/domain/text';
-import {fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
+import {fromIndiaTime, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../useFormat';
 import {useNow} from '../useNow';
@@ -13,7 +13,14 @@ export function useScheduleText(): (
   const format = useFormat();
   const today = toIndiaDate(useNow());
 
-  return ({active, times, startDate, endDate}) => {
+  const formatTime = (time: string): string => format.time(fromIndiaTime(today, time));
+
+  function formatEnd(endDate: PlainDate, endTime: string | null): string {
+    const date = format.date(endDate);
+    return endTime ? `${date}, ${formatTime(endTime)}` : date;
+  }
+
+  return ({active, times, startDate, endDate, endTime}) => {
     if (!active) {
       return t('medications.list.stopped');
     }
@@ -21,10 +28,10 @@ export function useScheduleText(): (
       return t('medications.list.ended', {date: format.date(endDate)});
     }
     return joinDetails([
-      times.map(time => format.time(fromIndiaTime(today, time))).join(', '),
+      times.map(formatTime).join(', '),
       startDate > today &&
         t('medications.list.from', {date: format.date(startDate)}),
-      endDate && t('medications.list.until', {date: format.date(endDate)}),
+      endDate && t('medications.list.until', {date: formatEnd(endDate, endTime)}),
     ]);
   };
 }

@@ -8,6 +8,7 @@ export const METFORMIN = {
   times: ['09:30'],
   startDate: '2027-01-08',
   endDate: null,
+  endTime: null,
   active: true,
   recordId: null,
   scheduledAfter: '2027-01-08T00:00:00.000Z',

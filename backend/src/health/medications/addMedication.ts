@@ -1,6 +1,6 @@
 import type {
+  Course,
   Medication,
-  MedicationFields,
   medicationRoutes,
 } from '@kushalam/domain/contract/medications';
 import {requirePatientAccess} from '../../people/access/requirePatientAccess';
@@ -19,7 +19,7 @@ import {recordDueDoses} from './recordDueDoses';
 export async function insertMedications(
   transaction: Transaction,
   {patientId, recordId}: Pick<MedicationRow, 'patientId' | 'recordId'>,
-  additions: MedicationFields[],
+  additions: Course[],
 ): Promise<string[]> {
   const {now} = transaction;
   const existing = await lockMedicationList(transaction, patientId);
@@ -29,9 +29,9 @@ export async function insertMedications(
   }
   const medications = await transaction.query<MedicationRow>(
     `INSERT INTO medications AS medication (
-       patient_id, record_id, scheduled_after, created_at, name, dose, times, start_date, end_date)
+       patient_id, record_id, scheduled_after, created_at, name, dose, times, start_date, end_date, end_time)
      SELECT $1, $2, $3, $3, fields.* FROM json_to_recordset($4)
-       AS fields (name text, dose text, times text[], "startDate" date, "endDate" date)
+       AS fields (name text, dose text, times text[], "startDate" date, "endDate" date, "endTime" text)
      RETURNING ${MEDICATION_COLUMNS}, patient_id AS "patientId"`,
     [patientId, recordId, now, JSON.stringify(additions)],
   );
@@ -60,7 +60,7 @@ export async function addMedication(
       const [id] = await insertMedications(
         transaction,
         {patientId, recordId: null},
-        [body],
+        [{...body, endTime: null}],
       );
       return requireFound(id);
     },

@@ -1,22 +1,22 @@
 import {
   MAX_CURRENT_MEDICATION_COUNT,
+  type Course,
   type MedicationFields,
 } from '@kushalam/domain/contract/medications';
 import {
   hasDuplicateDose,
-  isUnfinished,
+  hasRemainingDoses,
 } from '@kushalam/domain/medications/schedule';
-import {toIndiaDate} from '@kushalam/domain/time';
 import {createFieldProblem, ProblemError} from '../../platform/problemError';
 
 /** Throws if `fields` would overfill the list, or repeat a dose that `others` already have. */
 export function checkMedicationList(
-  others: (MedicationFields & {active: boolean})[],
+  others: (Course & {active: boolean})[],
   fields: MedicationFields,
   now: Date,
 ): void {
   const unfinished = others.filter(other =>
-    isUnfinished(other, toIndiaDate(now)),
+    hasRemainingDoses(other, now),
   );
   if (unfinished.length >= MAX_CURRENT_MEDICATION_COUNT) {
     throw new ProblemError('too_many_medications');

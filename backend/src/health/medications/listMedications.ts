@@ -17,7 +17,7 @@ const ISO_FORMAT = `'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"'`;
 
 export const MEDICATION_COLUMNS = `
   medication.id, medication.name, medication.dose, medication.times, medication.active,
-  medication.start_date AS "startDate", medication.end_date AS "endDate",
+  medication.start_date AS "startDate", medication.end_date AS "endDate", medication.end_time AS "endTime",
   medication.record_id AS "recordId", medication.scheduled_after AS "scheduledAfter"`;
 
 /** Selects `Dose` rows. Timestamps are formatted here, because pg does not parse them inside JSON. */

@@ -6,7 +6,6 @@ import {
   listPrescriptionLines,
   type Prescription,
 } from '@kushalam/domain/medications/prescriptionLines';
-import {toIndiaDate} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
 import type {Queryable} from '../../platform/database';
 import type {RouteRequest, RouteResult} from '../../platform/http/endpoint';
@@ -53,10 +52,9 @@ export async function listPrescribedMedications(
   );
   const {memberId} = prescription;
   const medications = await findMedications(context, user.id, {memberId});
-  const today = toIndiaDate(context.clock.now());
   return {
     memberId,
-    items: listPrescriptionLines(prescription, medications, today),
+    items: listPrescriptionLines(prescription, medications, context.clock.now()),
   };
 }
 
@@ -74,7 +72,7 @@ export async function addPrescribedMedications(
       const lines = listPrescriptionLines(
         prescription,
         await lockMedicationList(transaction, prescription.patientId),
-        toIndiaDate(transaction.now),
+        transaction.now,
       );
       return insertMedications(
         transaction,

@@ -1,6 +1,6 @@
 import {
   hasDuplicateDose,
-  isUnfinished,
+  hasRemainingDoses,
   normalizeName,
 } from '@kushalam/domain/medications/schedule';
 import {toIndiaDate, type PlainDate} from '@kushalam/domain/time';
@@ -47,15 +47,16 @@ async function removeDuplicateDoses(
   transaction: Transaction,
   patientId: string,
 ): Promise<void> {
-  const today = toIndiaDate(transaction.now);
+  const {now} = transaction;
+  const today = toIndiaDate(now);
   const courses = await transaction.query<MedicationRow>(
     `${SELECT_MEDICATION_ROWS} WHERE patient_id = $1
-     ORDER BY end_date DESC NULLS FIRST, start_date, sequence FOR UPDATE`,
+     ORDER BY end_date DESC NULLS FIRST, end_time DESC NULLS FIRST, start_date, sequence FOR UPDATE`,
     [patientId],
   );
   const keptCourses: MedicationRow[] = [];
   let hasConflict = false;
-  for (const course of courses.filter(item => isUnfinished(item, today))) {
+  for (const course of courses.filter(item => hasRemainingDoses(item, now))) {
     const coveredTimes = keptCourses
       .filter(kept => coversCourse(kept, course, today))
       .flatMap(kept => kept.times);

@@ -27,7 +27,7 @@ export async function saveEdit(
   edited: MedicationRow,
 ): Promise<void> {
   const {now} = transaction;
-  const {id, name, dose, times, startDate, endDate, active} = edited;
+  const {id, name, dose, times, startDate, endDate, endTime, active} = edited;
   await recordDueDoses(transaction, [previous]);
   const version = active
     ? previous
@@ -43,8 +43,8 @@ export async function saveEdit(
   }).toISOString();
   await transaction.query(
     `UPDATE medications SET name = $2, dose = $3, times = $4, start_date = $5, end_date = $6,
-       active = $7, scheduled_after = $8, previous_versions = jsonb_path_query_array(
-         previous_versions || $9::jsonb, '$[last - ${MAX_VERSION_COUNT - 1} to last]')
+       end_time = $7, active = $8, scheduled_after = $9, previous_versions = jsonb_path_query_array(
+         previous_versions || $10::jsonb, '$[last - ${MAX_VERSION_COUNT - 1} to last]')
      WHERE id = $1`,
     [
       id,
@@ -53,6 +53,7 @@ export async function saveEdit(
       times,
       startDate,
       endDate,
+      endTime,
       active,
       scheduledAfter,
       version,
