@@ -24,7 +24,10 @@ export interface DoseLogQueueState {
   /** Every account's logs, oldest first. */
   logs: UnsentDoseLog[];
   /** Resolves once the log is on disk. */
-  enqueueLog: (userId: string, input: Required<DoseLogInput>) => Promise<void>;
+  enqueueLog: (
+    userId: string,
+    input: DoseLogInput & {loggedAt: string},
+  ) => Promise<void>;
   /** Sends the signed-in account's logs in order. Rejects, keeping the rest, at a temporary failure. */
   sendLogs: (onRefusal: () => void) => Promise<void>;
 }
@@ -63,17 +66,15 @@ export async function createDoseLogQueue({
   const storedLogs = await loadUnsentLogs(keyValueStore);
   let lastSequence = storedLogs.at(-1)?.sequence ?? 0;
   let isSending = false;
-  // The logs that the server cannot have received.
-  const unattemptedIds = new Set<string>();
 
   async function sendLog(
-    {id, medicationId, scheduledAt, state, loggedAt}: UnsentDoseLog,
+    {id, medicationId, scheduledAt, state, loggedAt, logId}: UnsentDoseLog,
     onRefusal: () => void,
   ): Promise<void> {
     try {
       const dose = await client.request(
         medicationRoutes.logDose,
-        {body: {medicationId, scheduledAt, state, loggedAt}},
+        {body: {medicationId, scheduledAt, state, loggedAt, logId}},
         {idempotencyKey: id},
       );
       cacheDose(queryClient, dose);
@@ -102,18 +103,6 @@ export async function createDoseLogQueue({
   const queue = createStore<DoseLogQueueState>((set, get) => ({
     logs: storedLogs,
     async enqueueLog(userId, input) {
-      const previous = get().logs.findLast(
-        other =>
-          other.userId === userId && getDoseKey(other) === getDoseKey(input),
-      );
-      // Sending both would erase a log that somebody else made meanwhile.
-      if (
-        input.state === null &&
-        previous?.state &&
-        unattemptedIds.delete(previous.id)
-      ) {
-        return removeLog(previous.id);
-      }
       const log = {
         ...input,
         id: createUuid(),
@@ -121,8 +110,14 @@ export async function createDoseLogQueue({
         sequence: ++lastSequence,
       };
       await saveUnsentLog(keyValueStore, log);
-      unattemptedIds.add(log.id);
+      const undoneLog = get().logs.find(
+        ({state, logId}) => state && logId && logId === log.logId,
+      );
       set({logs: [...get().logs, log]});
+      // Sending it could replace another person's log. The undo stays, in case an attempt arrived.
+      if (undoneLog) {
+        await removeLog(undoneLog.id);
+      }
     },
     async sendLogs(onRefusal) {
       if (isSending) {
@@ -135,7 +130,6 @@ export async function createDoseLogQueue({
           log;
           log = findNextLog(get().logs)
         ) {
-          unattemptedIds.delete(log.id);
           await sendLog(log, onRefusal);
           await removeLog(log.id);
         }

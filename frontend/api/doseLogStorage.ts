@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import type {KeyValueStore} from '../device/Device';
 
-/** A change to `unsentDoseLogSchema` needs a new version here, and a reader for the old one. */
+/** A change to `unsentDoseLogSchema` that stored logs would fail needs a new version here, and a reader for the old one. */
 const KEY_PREFIX = 'doseLog.v1.';
 
 /** It holds no name or medicine, so it may outlive the session that made it. */
@@ -14,6 +14,7 @@ const unsentDoseLogSchema = z.object({
   scheduledAt: z.string(),
   state: z.enum(['taken', 'skipped']).nullable(),
   loggedAt: z.string(),
+  logId: z.string().optional(),
 });
 export type UnsentDoseLog = z.infer<typeof unsentDoseLogSchema>;
 

@@ -109,6 +109,26 @@ test.each([
   expect(await logDose(null)).toMatchObject({state, loggedByName: null});
 });
 
+test('an undo that names a log removes it', async () => {
+  const {logDose} = await createCourse(server);
+  const logId = crypto.randomUUID();
+  await advanceClockTo(server, '11:00');
+  await logDose('taken', {logId});
+
+  expect(await logDose(null, {logId})).toMatchObject({state: 'missed'});
+});
+
+test("a daughter's late log and its undo leave her father's log", async () => {
+  const {logDose, daughter} = await createCourse(server);
+  const daughtersLog = {person: daughter, logId: crypto.randomUUID()};
+  await logDose('taken');
+  await logDose('taken', daughtersLog);
+
+  const dose = await logDose(null, daughtersLog);
+
+  expect(dose).toMatchObject({state: 'taken', loggedByName: 'Ramarao'});
+});
+
 test('a dose whose log was undone is still missed at its deadline', async () => {
   const {logDose, listDoses} = await createCourse(server);
   await advanceClockTo(server, '08:05');

@@ -83,6 +83,8 @@ export const doseLogInputSchema = z.object({
   state: z.enum(['taken', 'skipped']).nullable(),
   /** Defaults to the time of the request. */
   loggedAt: timestampSchema.optional(),
+  /** The id for the new log. With a null `state`, only the log with this id is undone. */
+  logId: idSchema.optional(),
 });
 export type DoseLogInput = z.infer<typeof doseLogInputSchema>;
 

@@ -1,7 +1,8 @@
 import type {Dose, DoseLogInput, Medication} from '../contract/medications';
 import {createUnloggedDose} from './doses';
 
-export interface PersonLog extends Required<DoseLogInput> {
+export interface PersonLog extends DoseLogInput {
+  loggedAt: string;
   loggedByName: string | null;
 }
 
@@ -12,16 +13,18 @@ export interface PersonLog extends Required<DoseLogInput> {
  */
 export function applyDoseLog(
   dose: Dose,
-  {state, loggedAt, loggedByName}: PersonLog,
+  {logId, state, loggedAt, loggedByName}: PersonLog,
 ): Dose {
   const isOutdated =
     dose.loggedAt !== null && Date.parse(dose.loggedAt) > Date.parse(loggedAt);
   const personState = dose.state === 'missed' ? null : dose.state;
-  if (isOutdated || personState === state) {
+  const id = logId ?? dose.id;
+  const isUndoOfOtherLog = state === null && id !== dose.id;
+  if (isOutdated || isUndoOfOtherLog || personState === state) {
     return dose;
   }
   return state
-    ? {...dose, state, loggedAt, loggedByName}
+    ? {...dose, id, state, loggedAt, loggedByName}
     : {...dose, state, loggedAt: null, loggedByName: null};
 }
 

@@ -29,7 +29,7 @@ export function useLogDoses(): (
   state: DoseLogInput['state'],
 ) => void {
   const {t} = useTranslation();
-  const {clock, haptics} = useDevice();
+  const {clock, createUuid, haptics} = useDevice();
   const {doseLogQueue} = useServices();
   const user = useUser();
 
@@ -38,11 +38,12 @@ export function useLogDoses(): (
       return;
     }
     const now = clock.now().toISOString();
-    const writes = doses.map(({medicationId, scheduledAt, loggedAt}) =>
+    const writes = doses.map(({id, medicationId, scheduledAt, loggedAt}) =>
       doseLogQueue.getState().enqueueLog(user.id, {
         medicationId,
         scheduledAt,
         state,
+        logId: state ? createUuid() : (id ?? undefined),
         // A slow clock must not make a correction look older than the log that it corrects.
         loggedAt: loggedAt && loggedAt > now ? loggedAt : now,
       }),

@@ -1,6 +1,10 @@
 import type {Schedule} from '@kushalam/domain/medications/schedule';
 import {joinDetails} from '@kushalam/domain/text';
-import {fromIndiaTime, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
+import {
+  fromIndiaTime,
+  toIndiaDate,
+  type PlainDate,
+} from '@kushalam/domain/time';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../useFormat';
 import {useNow} from '../useNow';
@@ -13,7 +17,8 @@ export function useScheduleText(): (
   const format = useFormat();
   const today = toIndiaDate(useNow());
 
-  const formatTime = (time: string): string => format.time(fromIndiaTime(today, time));
+  const formatTime = (time: string): string =>
+    format.time(fromIndiaTime(today, time));
 
   function formatEnd(endDate: PlainDate, endTime: string | null): string {
     const date = format.date(endDate);
@@ -31,7 +36,8 @@ export function useScheduleText(): (
       times.map(formatTime).join(', '),
       startDate > today &&
         t('medications.list.from', {date: format.date(startDate)}),
-      endDate && t('medications.list.until', {date: formatEnd(endDate, endTime)}),
+      endDate &&
+        t('medications.list.until', {date: formatEnd(endDate, endTime)}),
     ]);
   };
 }

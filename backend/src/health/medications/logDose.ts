@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import type {
   Dose,
   DoseLogInput,
@@ -61,7 +62,7 @@ function getLogTime(log: DoseLogInput, now: Date): Date {
 async function saveDose(
   transaction: Transaction,
   userId: string,
-  {medicationId, scheduledAt, name, dose, state, loggedAt}: Dose,
+  {id, medicationId, scheduledAt, name, dose, state, loggedAt}: Dose,
 ): Promise<void> {
   // A future dose without a log must follow later edits, so it has no row.
   if (state === null && new Date(scheduledAt) > transaction.now) {
@@ -72,9 +73,10 @@ async function saveDose(
     return;
   }
   await transaction.query(
-    `INSERT INTO dose_logs (medication_id, scheduled_at, name, dose, state, logged_at, logged_by)
-     VALUES ($1, $2, $3, $4, $5, $6, $7)
-     ON CONFLICT (medication_id, scheduled_at) DO UPDATE SET state = $5, logged_at = $6, logged_by = $7`,
+    `INSERT INTO dose_logs (medication_id, scheduled_at, name, dose, state, logged_at, logged_by, id)
+     VALUES ($1, $2, $3, $4, $5, $6, $7, $8)
+     ON CONFLICT (medication_id, scheduled_at)
+       DO UPDATE SET state = $5, logged_at = $6, logged_by = $7, id = excluded.id`,
     [
       medicationId,
       scheduledAt,
@@ -83,6 +85,7 @@ async function saveDose(
       state,
       loggedAt,
       loggedAt && userId,
+      id,
     ],
   );
 }
@@ -106,6 +109,7 @@ export async function logDose(
       const previous = await getDose(transaction, medication, scheduledAt);
       const dose = applyDoseLog(previous, {
         ...body,
+        logId: body.logId ?? (body.state ? randomUUID() : undefined),
         loggedAt,
         loggedByName: null,
       });
