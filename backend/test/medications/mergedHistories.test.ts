@@ -3,6 +3,7 @@ import {
   advanceClockTo,
   listTodaysDoses,
 } from '@kushalam/dev-server/actions/medications';
+import {medicationRoutes} from '@kushalam/domain/contract/medications';
 import {addDays, toIndiaDate, toIndiaWallClock} from '@kushalam/domain/time';
 import {expect, test} from 'vitest';
 import {listNotices} from '../bookings/scenario';
@@ -94,4 +95,25 @@ test('a dose that is due during the merge is asked for once', async () => {
   await mergeHistories();
 
   expect(await listTodaysDoses(father, father.memberId)).toHaveLength(2);
+});
+
+test('a dose that was taken just before the merge is not asked for again', async () => {
+  await advanceClockTo(server, '07:00');
+  const {daughter, father, fatherMemberId, mergeHistories} =
+    await createSeparateHistories(server);
+  await addMedication(daughter, fatherMemberId);
+  await addMedication(father, father.memberId);
+  await advanceClockTo(server, '08:30');
+  const [{medicationId, scheduledAt}] = await listTodaysDoses(
+    father,
+    father.memberId,
+  );
+  await father.call(medicationRoutes.logDose, {
+    body: {medicationId, scheduledAt, state: 'taken'},
+  });
+
+  await mergeHistories();
+
+  const doses = await listTodaysDoses(father, father.memberId);
+  expect(doses.filter(({state}) => state !== 'taken')).toEqual([]);
 });

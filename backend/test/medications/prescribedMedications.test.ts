@@ -8,7 +8,8 @@ import {expect, test} from 'vitest';
 import {setUpServer} from '../support/setUpServer';
 
 const server = await setUpServer();
-const {addPrescribedMedications, listDoses, listMedications, updateMedication} = medicationRoutes;
+const {addPrescribedMedications, listDoses, listMedications, updateMedication} =
+  medicationRoutes;
 
 async function prescribeForFather() {
   const family = await createFamily(server);
@@ -54,7 +55,9 @@ test.each([
       body,
     });
 
-    const doses = await daughter.call(listDoses, {query: {memberId, date: endDate}});
+    const doses = await daughter.call(listDoses, {
+      query: {memberId, date: endDate},
+    });
     expect(doses.items.map(({scheduledAt}) => new Date(scheduledAt))).toEqual(
       expectedTimes.map(time => fromIndiaTime(endDate, time)),
     );
@@ -71,6 +74,19 @@ test('a father and daughter who add the same prescription at once get it once', 
   );
 
   expect((await father.call(listMedications)).items).toHaveLength(1);
+});
+
+test('a prescribed medicine that was renamed to its brand is not added again', async () => {
+  const {daughter, params} = await prescribeForFather();
+  const {items} = await daughter.call(addPrescribedMedications, {params});
+  await daughter.call(updateMedication, {
+    params: {id: items[0].id},
+    body: {name: 'Glycomet'},
+  });
+
+  expect(await daughter.call(addPrescribedMedications, {params})).toEqual({
+    items: [],
+  });
 });
 
 test("a stranger cannot add another family's prescription", async () => {

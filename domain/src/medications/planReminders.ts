@@ -69,7 +69,10 @@ function listFutureTimes(
   );
 }
 
-function getLastEndDate(medications: Medication[], time: string): PlainDate | null {
+function getLastEndDate(
+  medications: Medication[],
+  time: string,
+): PlainDate | null {
   const endDates = medications
     .filter(({active}) => active)
     .map(medication => getLastDoseDate(medication, time));

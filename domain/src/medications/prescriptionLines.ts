@@ -21,10 +21,11 @@ export interface Prescription {
   recordId: string;
   issuedAt: string;
   medicines: PrescribedMedicine[];
+  /** The names under which its medicines were added, before any edit. */
+  addedNames: string[];
 }
 
-type ListedMedication = Course &
-  Pick<Medication, 'active' | 'recordId'>;
+type ListedMedication = Course & Pick<Medication, 'active' | 'recordId'>;
 
 /** The course starts with the first dose after `issuedAt`. The doses that its first day lacks are added at its end. */
 function toCourse(medicine: PrescribedMedicine, issuedAt: string): Course {
@@ -35,7 +36,8 @@ function toCourse(medicine: PrescribedMedicine, issuedAt: string): Course {
   const startDate = times.every(time => isPassed(issueDate, time))
     ? addDays(issueDate, 1)
     : issueDate;
-  const endTime = times.findLast(time => isPassed(startDate, time)) ?? null;
+  const endTime =
+    times.filter(time => isPassed(startDate, time)).at(-1) ?? null;
   return {
     name: `${medicine.genericName} ${medicine.strength}`,
     dose: [medicine.dose, medicine.instructions].filter(Boolean).join(', '),
@@ -78,7 +80,7 @@ function isTaperStep(
 }
 
 export function listPrescriptionLines(
-  {recordId, issuedAt, medicines}: Prescription,
+  {recordId, issuedAt, medicines, addedNames}: Prescription,
   medications: ListedMedication[],
   now: Date,
 ): PrescriptionLine[] {
@@ -89,11 +91,7 @@ export function listPrescriptionLines(
     if (course.times.length === 0 || isTaperStep(medicine, medicines)) {
       return 'irregular';
     }
-    if (
-      medications.some(
-        item => item.recordId === recordId && item.name === course.name,
-      )
-    ) {
+    if (addedNames.includes(course.name)) {
       return 'added';
     }
     if (!hasRemainingDoses({...course, active: true}, now)) {

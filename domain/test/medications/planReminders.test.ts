@@ -302,6 +302,21 @@ test('a dose of a short course that was taken early does not ring', () => {
   expect(planReminders([medication], NOON, 330)).toEqual([]);
 });
 
+test('a course that ends in the morning has no reminder on its last evening', () => {
+  const endDate = addDays(TODAY, 1);
+  const medication = createMedication({
+    times: ['08:00', '20:00'],
+    endDate,
+    endTime: '08:00',
+  });
+
+  expect(
+    planReminders([medication], NOON, 330).map(
+      ({trigger}) => new Date(trigger.at),
+    ),
+  ).toEqual([fromIndiaTime(TODAY, '20:00'), fromIndiaTime(endDate, '08:00')]);
+});
+
 test('a phone whose clock is two minutes slow keeps its daily trigger at dose time', () => {
   const medication = createMedication({
     times: ['12:01'],

@@ -16,7 +16,7 @@ const AMOXICILLIN = {
 function listLines(medicines, medications = [], today = TODAY) {
   const issuedAt = `${TODAY}T10:00:00+05:30`;
   return listPrescriptionLines(
-    {recordId: 'record', issuedAt, medicines},
+    {recordId: 'record', issuedAt, medicines, addedNames: []},
     medications,
     fromIndiaTime(today, '10:00'),
   );
@@ -43,10 +43,16 @@ test.each(['07:00', '08:00', '13:00', '19:59', '20:00'])(
     const issuedAt = now.toISOString();
     const medicines = [{...AMOXICILLIN, frequency: 'three_times_daily'}];
 
-    const [line] = listPrescriptionLines({issuedAt, medicines}, [], now);
+    const [line] = listPrescriptionLines(
+      {issuedAt, medicines, addedNames: []},
+      [],
+      now,
+    );
 
     const schedule = {...line, active: true, scheduledAfter: issuedAt};
-    expect(listOccurrences(schedule, {after: now, dayCount: 30})).toHaveLength(15);
+    expect(listOccurrences(schedule, {after: now, dayCount: 30})).toHaveLength(
+      15,
+    );
   },
 );
 

@@ -15,9 +15,7 @@ export function checkMedicationList(
   fields: MedicationFields,
   now: Date,
 ): void {
-  const unfinished = others.filter(other =>
-    hasRemainingDoses(other, now),
-  );
+  const unfinished = others.filter(other => hasRemainingDoses(other, now));
   if (unfinished.length >= MAX_CURRENT_MEDICATION_COUNT) {
     throw new ProblemError('too_many_medications');
   }

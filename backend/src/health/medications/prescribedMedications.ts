@@ -29,7 +29,9 @@ async function getPrescription(
   return requireFound(
     await database.queryOptional<PatientPrescription>(
       `SELECT records.id AS "recordId", records.created_at AS "issuedAt", patient_id AS "patientId",
-              access.member_id AS "memberId", coalesce(medicines, '[]') AS medicines
+              access.member_id AS "memberId", coalesce(medicines, '[]') AS medicines,
+              ARRAY(SELECT coalesce(previous_versions -> 0 ->> 'name', name)
+                    FROM medications WHERE record_id = records.id) AS "addedNames"
        FROM records JOIN patient_access access USING (patient_id)
        LEFT JOIN prescriptions ON prescriptions.record_id = records.id
        WHERE access.user_id = $1 AND records.id = $2 AND records.withdrawn_at IS NULL`,
@@ -54,7 +56,11 @@ export async function listPrescribedMedications(
   const medications = await findMedications(context, user.id, {memberId});
   return {
     memberId,
-    items: listPrescriptionLines(prescription, medications, context.clock.now()),
+    items: listPrescriptionLines(
+      prescription,
+      medications,
+      context.clock.now(),
+    ),
   };
 }
 
@@ -64,6 +70,13 @@ export async function addPrescribedMedications(
 ): Promise<RouteResult<AddRoute>> {
   const medicationIds = await context.database.runTransaction(
     async transaction => {
+      const {patientId} = await getPrescription(
+        transaction,
+        user.id,
+        params.id,
+      );
+      const medications = await lockMedicationList(transaction, patientId);
+      // Read again under the lock, so that `addedNames` includes a concurrent addition.
       const prescription = await getPrescription(
         transaction,
         user.id,
@@ -71,7 +84,7 @@ export async function addPrescribedMedications(
       );
       const lines = listPrescriptionLines(
         prescription,
-        await lockMedicationList(transaction, prescription.patientId),
+        medications,
         transaction.now,
       );
       return insertMedications(

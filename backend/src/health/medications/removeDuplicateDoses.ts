@@ -1,9 +1,10 @@
+import {MISSED_AFTER_MINUTES} from '@kushalam/domain/medications/doses';
 import {
   hasDuplicateDose,
   hasRemainingDoses,
   normalizeName,
 } from '@kushalam/domain/medications/schedule';
-import {toIndiaDate, type PlainDate} from '@kushalam/domain/time';
+import {addMinutes, toIndiaDate, type PlainDate} from '@kushalam/domain/time';
 import {getPatientName} from '../../people/family/getPatientName';
 import {PATIENTS_MERGED_KIND} from '../../people/family/mergePatients';
 import {notifyFamily} from '../../people/notices/sendNotice';
@@ -25,6 +26,31 @@ function coversCourse(
     hasDuplicateDose(longer, course) &&
     normalizeName(longer.dose) === normalizeName(course.dose) &&
     (longer.startDate <= today || longer.startDate <= course.startDate)
+  );
+}
+
+/** Withdraws `source`'s due doses at `target`'s times, and copies its logs so that `target` does not ask for those doses again. */
+async function transferOpenDoses(
+  transaction: Transaction,
+  source: MedicationRow,
+  target: MedicationRow,
+): Promise<void> {
+  const isCovered = `medication_id = $1
+    AND to_char(scheduled_at AT TIME ZONE 'Asia/Kolkata', 'HH24:MI') = ANY ($2)`;
+  await transaction.query(
+    `WITH withdrawn AS (DELETE FROM dose_logs WHERE ${isCovered} AND state IS NULL)
+     INSERT INTO dose_logs (medication_id, scheduled_at, name, dose, state, logged_at, logged_by)
+     SELECT $3, scheduled_at, name, dose, state, logged_at, logged_by FROM dose_logs
+     WHERE ${isCovered} AND logged_at IS NOT NULL AND scheduled_at > $4
+     ON CONFLICT (medication_id, scheduled_at) DO UPDATE
+       SET state = excluded.state, logged_at = excluded.logged_at, logged_by = excluded.logged_by
+       WHERE dose_logs.logged_at IS NULL`,
+    [
+      source.id,
+      target.times,
+      target.id,
+      addMinutes(transaction.now, -MISSED_AFTER_MINUTES),
+    ],
   );
 }
 
@@ -57,18 +83,17 @@ async function removeDuplicateDoses(
   const keptCourses: MedicationRow[] = [];
   let hasConflict = false;
   for (const course of courses.filter(item => hasRemainingDoses(item, now))) {
-    const coveredTimes = keptCourses
-      .filter(kept => coversCourse(kept, course, today))
-      .flatMap(kept => kept.times);
+    const coveringCourses = keptCourses.filter(kept =>
+      coversCourse(kept, course, today),
+    );
+    const coveredTimes = coveringCourses.flatMap(kept => kept.times);
     const times = course.times.filter(time => !coveredTimes.includes(time));
     if (times.length < course.times.length) {
       const changes = times.length > 0 ? {times} : {active: false};
       await saveEdit(transaction, course, {...course, ...changes});
-      await transaction.query(
-        `DELETE FROM dose_logs WHERE medication_id = $1 AND state IS NULL
-           AND to_char(scheduled_at AT TIME ZONE 'Asia/Kolkata', 'HH24:MI') = ANY ($2)`,
-        [course.id, coveredTimes],
-      );
+      for (const coveringCourse of coveringCourses) {
+        await transferOpenDoses(transaction, course, coveringCourse);
+      }
       await publishEvent(transaction, 'medication.changed', {}, {patientId});
     }
     const remainder = {...course, times};

@@ -2,7 +2,10 @@ import type {
   Medication,
   medicationRoutes,
 } from '@kushalam/domain/contract/medications';
-import {getEditedEndTime, hasRemainingDoses} from '@kushalam/domain/medications/schedule';
+import {
+  getEditedEndTime,
+  hasRemainingDoses,
+} from '@kushalam/domain/medications/schedule';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
