@@ -99,6 +99,27 @@ test('a collector who loses the connection keeps the form and sends it once', as
   await expect(getTimeline(page).getByText('Sample collected')).toHaveCount(1);
 });
 
+test('a collector who opens the emergency screen keeps what was typed in the sheet', async ({
+  server,
+  openPhone,
+}) => {
+  const {daughter, lab, memberId} = await createFamilyAndLab(server);
+  await createConfirmedBooking(daughter, lab, {memberId});
+  const {page} = await openPhone({person: lab});
+  await getButton(page, 'Start trip: Ramarao').click();
+  await page.getByLabel('Who is going?').fill('Suresh');
+
+  await page
+    .getByRole('dialog')
+    .getByTestId('emergency-banner')
+    .getByRole('button')
+    .last()
+    .click();
+  await getButton(page, 'Back').click();
+
+  await expect(page.getByLabel('Who is going?')).toHaveValue('Suresh');
+});
+
 test('a collector is told when the family cancels while the form is open', async ({
   server,
   openPhone,

@@ -15,6 +15,7 @@ import {
   View,
 } from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {FormDraftsContext, type FormDrafts} from '../hooks/useFormDraft';
 import {colors, radii, spacing} from '../theme';
 import EmergencyBanner from './emergency/EmergencyBanner';
 import IconButton from './IconButton';
@@ -30,9 +31,7 @@ interface SheetProps extends PropsWithChildren {
   footer?: ReactNode;
 }
 
-/** A modal bottom sheet. A modal blocks the screen's emergency banner, so it draws its own. */
-export default function Sheet({
-  isVisible,
+function VisibleSheet({
   title,
   onClose,
   footer,
@@ -42,9 +41,10 @@ export default function Sheet({
   const insets = useSafeAreaInsets();
   const bannerOffset = useContext(BannerOffsetContext);
   const [isBannerRaised, setIsBannerRaised] = useState(false);
+  const [formDrafts] = useState<FormDrafts>(() => new Map());
   // A modal would also cover a screen opened from it, such as the emergency screen.
   const isFocused = useIsFocused();
-  if (!isVisible || !isFocused) {
+  if (!isFocused) {
     return null;
   }
 
@@ -97,12 +97,19 @@ export default function Sheet({
               onPress={onClose}
             />
           </Row>
-          <ScrollBody style={styles.body}>{children}</ScrollBody>
+          <ScrollBody style={styles.body}>
+            <FormDraftsContext value={formDrafts}>{children}</FormDraftsContext>
+          </ScrollBody>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
       </KeyboardAvoidingView>
     </Modal>
   );
+}
+
+/** A modal bottom sheet. A modal blocks the screen's emergency banner, so it draws its own. */
+export default function Sheet(props: SheetProps): ReactElement | null {
+  return props.isVisible ? <VisibleSheet {...props} /> : null;
 }
 
 const styles = StyleSheet.create({

@@ -10,6 +10,7 @@ import {
 } from 'react-hook-form';
 import type {z} from 'zod';
 import {getProblem} from '../utils/apiError';
+import {useFormDraft} from './useFormDraft';
 
 export type SchemaForm<Input extends FieldValues, Output> = UseFormReturn<
   Input,
@@ -39,6 +40,7 @@ export function useSchemaForm<Input extends FieldValues, Output>(
     resolver: zodResolver(schema),
     defaultValues,
   });
+  useFormDraft(schema, form);
   const [submitError, setSubmitError] = useState<unknown>(null);
   const [isSaved, setIsSaved] = useState(false);
   const isInFlight = useRef(false);
