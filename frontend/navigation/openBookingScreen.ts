@@ -1,4 +1,6 @@
 import {StackActions} from '@react-navigation/native';
+import {i18n} from '../locales';
+import {showToast} from '../utils/toast';
 import {navigationRef} from './navigationRef';
 import type {RouteName, StackParamList} from './routes';
 
@@ -23,12 +25,13 @@ export function openBookingScreen(
     .getRootState()
     ?.routes.findLast(route => route.name === name)?.params as
     {bookingId: string} | undefined;
-  // Only one call runs at a time, so the call room is always reused.
-  const isOpen =
-    openParams && (name === 'CallRoom' || openParams.bookingId === bookingId);
-  navigationRef.dispatch(
-    isOpen
-      ? StackActions.popTo(name, {bookingId})
-      : StackActions.push(name, {bookingId}),
-  );
+  if (openParams?.bookingId === bookingId) {
+    navigationRef.dispatch(StackActions.popTo(name, openParams));
+  } else if (openParams && name === 'CallRoom') {
+    // Only one call runs at a time, and new params would end it without a confirmation.
+    navigationRef.dispatch(StackActions.popTo(name, openParams));
+    showToast({title: i18n.t('calls.leave.beforeJoining')});
+  } else {
+    navigationRef.dispatch(StackActions.push(name, {bookingId}));
+  }
 }

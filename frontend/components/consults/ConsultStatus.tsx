@@ -1,10 +1,10 @@
 import type {Booking} from '@kushalam/domain/contract/bookings';
-import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {useTranslation} from 'react-i18next';
 import {useFormat} from '../../hooks/useFormat';
 import {useIsOffline} from '../../hooks/useIsOffline';
 import {useNow} from '../../hooks/useNow';
+import {openBookingScreen} from '../../navigation/openBookingScreen';
 import Button from '../Button';
 import Text from '../Text';
 import QueueCountdown from './QueueCountdown';
@@ -17,7 +17,6 @@ export default function ConsultStatus({
 }): ReactElement | null {
   const {t} = useTranslation();
   const format = useFormat();
-  const navigation = useNavigation();
   const isOffline = useIsOffline();
   const now = useNow();
   const {consult, status, startsAt} = booking;
@@ -27,9 +26,7 @@ export default function ConsultStatus({
       <Button
         icon="videocam"
         label={t('jobs.actions.join_call')}
-        onPress={() =>
-          navigation.navigate('CallRoom', {bookingId: booking.id}, {pop: true})
-        }
+        onPress={() => openBookingScreen('CallRoom', booking.id)}
       />
     );
   }

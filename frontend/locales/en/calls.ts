@@ -55,6 +55,7 @@ export const calls = {
   leave: {
     title: 'Leave the call?',
     message: 'You can join again from the booking until the consult is over.',
+    beforeJoining: 'Leave this call before you join another.',
     unsentMessage: 'The message that you have not sent will be lost.',
     confirm: 'Leave',
     cancel: 'Stay',

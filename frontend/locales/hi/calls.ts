@@ -58,6 +58,7 @@ export const calls: typeof english = {
   leave: {
     title: 'कॉल छोड़ें?',
     message: 'परामर्श पूरा होने तक आप बुकिंग से फिर जुड़ सकते हैं।',
+    beforeJoining: 'दूसरी कॉल से जुड़ने से पहले यह कॉल छोड़ें।',
     unsentMessage: 'जो मैसेज आपने नहीं भेजा है, वह मिट जाएगा।',
     confirm: 'छोड़ें',
     cancel: 'कॉल में रहें',

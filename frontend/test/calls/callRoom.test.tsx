@@ -1,6 +1,8 @@
 import {chatRoutes} from '@kushalam/domain/contract/chat';
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import {BackHandler, Platform} from 'react-native';
+import {navigationRef} from '../../navigation/navigationRef';
+import {openBookingScreen} from '../../navigation/openBookingScreen';
 import {ApiError} from '../../utils/apiError';
 import {openThread} from '../chat/openThread';
 import {flushUpdates, pressControl} from '../support/renderApp';
@@ -19,6 +21,17 @@ test('a caller who joined from another phone is told so, and can take the call b
   await pressControl('button', 'Join again');
 
   expect(callClient.joinCall).toHaveBeenCalledTimes(2);
+});
+
+test('a caller who taps Join on another booking is returned to the running call', async () => {
+  await openThread('CallRoom');
+  const callRoute = navigationRef.getCurrentRoute();
+  act(() => navigationRef.navigate('Settings'));
+
+  act(() => openBookingScreen('CallRoom', 'booking-2'));
+
+  expect(await screen.findByText(/^Leave this call before/)).toBeOnTheScreen();
+  expect(navigationRef.getCurrentRoute()).toEqual(callRoute);
 });
 
 test('a caller keeps an unsent message when the call ends', async () => {
