@@ -62,7 +62,13 @@ export function useOrderForm(
         ...prescription.options
           .filter(option => option.isIncluded)
           .map(option => toOrderLine(option.medicine))
-          .filter(({name}) => !typedLines.some(line => line?.name === name)),
+          // A repeated order already has the prescription's lines as typed ones.
+          .filter(
+            ({name, quantity}) =>
+              !typedLines.some(
+                line => line?.name === name && line.quantity === quantity,
+              ),
+          ),
         ...typedLines.filter(line => line !== null),
       ];
       // The server reads an empty `lines` as the whole prescription, unticked medicines included.

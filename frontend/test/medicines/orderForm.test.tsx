@@ -1,3 +1,4 @@
+import {toOrderLine} from '@kushalam/domain/care/medicineOrders';
 import {addressRoutes} from '@kushalam/domain/contract/addresses';
 import {bookingRoutes} from '@kushalam/domain/contract/bookings';
 import {prescriptionRoutes} from '@kushalam/domain/contract/prescriptions';
@@ -12,6 +13,13 @@ import {pressControl, renderApp} from '../support/renderApp';
 import {createTestPhone} from '../support/testPhone';
 
 const CALCIUM = {name: 'Calcium 500 mg', quantity: '30 tablets'};
+const PRESCRIBED_CALCIUM = {
+  genericName: 'Calcium',
+  strength: '500 mg',
+  dose: '1 tablet',
+  frequency: 'morning',
+  durationDays: 30,
+};
 const PRESCRIPTION = {
   id: '00000000-0000-4000-8000-000000000041',
   title: 'Eye clinic',
@@ -87,21 +95,27 @@ test('a daughter who omits a quantity is asked for it and keeps the name', async
 });
 
 test('a repeated order keeps its prescription and asks for each medicine once', async () => {
-  const order = {lines: [CALCIUM], prescription: PRESCRIPTION};
+  const order = {
+    lines: [toOrderLine(PRESCRIBED_CALCIUM)],
+    prescription: PRESCRIPTION,
+  };
   const submitOrder = await openOrderForm(
     getReorderDefaults({memberId: FATHER.id, order}),
-    [
-      {
-        genericName: 'Calcium',
-        strength: '500 mg',
-        dose: '1 tablet',
-        frequency: 'morning',
-        durationDays: 30,
-      },
-    ],
+    [PRESCRIBED_CALCIUM],
   );
   await pressControl('checkbox', /Calcium/);
   expect(await submitOrder()).toMatchObject([
-    {prescriptionRecordId: PRESCRIPTION.id, lines: [CALCIUM]},
+    {prescriptionRecordId: PRESCRIPTION.id, lines: order.lines},
+  ]);
+});
+
+test('a ticked medicine is ordered beside a typed extra quantity of it', async () => {
+  const submitOrder = await openOrderForm(
+    {prescription: PRESCRIPTION, lines: [CALCIUM]},
+    [PRESCRIBED_CALCIUM],
+  );
+  await pressControl('checkbox', /Calcium/);
+  expect(await submitOrder()).toMatchObject([
+    {lines: [toOrderLine(PRESCRIBED_CALCIUM), CALCIUM]},
   ]);
 });
