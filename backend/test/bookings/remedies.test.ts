@@ -421,6 +421,14 @@ describe('a rejected sample', () => {
     expect((await scenario.readBooking(id)).status).toBe('report_ready');
   });
 
+  test("a missed recollection's test is shown as forfeited", async () => {
+    const {id} = await missRecollection();
+    expect((await scenario.readBooking(id)).items).toMatchObject([
+      {id: 'lipid_profile', state: 'delivered'},
+      {id: 'tsh', state: 'forfeited'},
+    ]);
+  });
+
   test('a lab that publishes a withdrawn report again does not owe a missed recollection', async () => {
     const {id, recordId} = await missRecollection();
     await withdrawReport(scenario.lab, id, recordId);

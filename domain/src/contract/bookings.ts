@@ -62,8 +62,8 @@ export const bookingItemSchema = z.object({
   id: z.string(),
   name: localizedTextSchema,
   pricePaise: paiseSchema,
-  /** For a lab test, `delivered` means reported. */
-  state: z.enum(['pending', 'delivered', 'refunded']),
+  /** For a lab test, `delivered` means reported. `forfeited` is cancelled without a refund. */
+  state: z.enum(['pending', 'delivered', 'refunded', 'forfeited']),
 });
 export type BookingItem = z.infer<typeof bookingItemSchema>;
 

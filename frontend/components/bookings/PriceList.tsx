@@ -24,7 +24,7 @@ export default function PriceList({
         <Row key={id} align="flex-start">
           <View style={styles.name}>
             <Text>{format.localize(name)}</Text>
-            {(state === 'delivered' || state === 'refunded') && (
+            {state && state !== 'pending' && (
               <Text variant="small" color="muted">
                 {t(`bookings.items.${state}`)}
               </Text>

@@ -76,6 +76,7 @@ export const bookings = {
     delivered: 'Done',
     // The refund may be partial; the timeline gives its amount.
     refunded: 'Cancelled',
+    forfeited: 'Not done',
   },
   actions: {
     reschedule: 'Reschedule',

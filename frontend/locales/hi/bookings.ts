@@ -76,6 +76,7 @@ export const bookings: typeof english = {
     total: 'कुल',
     delivered: 'पूरा हुआ',
     refunded: 'रद्द हुआ',
+    forfeited: 'नहीं हुआ',
   },
   actions: {
     reschedule: 'समय बदलें',

@@ -76,6 +76,7 @@ export const bookings: typeof english = {
     total: 'మొత్తం',
     delivered: 'పూర్తయింది',
     refunded: 'రద్దయింది',
+    forfeited: 'జరగలేదు',
   },
   actions: {
     reschedule: 'సమయం మార్చండి',

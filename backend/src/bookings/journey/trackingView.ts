@@ -33,7 +33,10 @@ function getItemState(item: JourneyItem): BookingItem['state'] {
   if (item.isDelivered) {
     return 'delivered';
   }
-  return item.isRefunded ? 'refunded' : 'pending';
+  if (item.isRefunded) {
+    return 'refunded';
+  }
+  return item.isForfeited ? 'forfeited' : 'pending';
 }
 
 export function toVisitDetails({
