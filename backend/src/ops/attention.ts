@@ -66,6 +66,14 @@ async function listFailingRefunds(transaction: Transaction): Promise<object[]> {
   }));
 }
 
+/** New providers, and dormant ones who have signed in again. */
+function listPendingProviders(transaction: Transaction): Promise<object[]> {
+  return transaction.query(
+    `SELECT name, kind, phone FROM providers JOIN users ON users.id = user_id
+     WHERE verification = 'pending' ORDER BY name`,
+  );
+}
+
 export async function listAttentionItems(
   transaction: Transaction,
 ): Promise<AttentionItems> {
@@ -73,6 +81,7 @@ export async function listAttentionItems(
     'Unacknowledged critical results': await listCriticalResults(transaction),
     'Overdue bookings': await listOverdueBookings(transaction),
     'Failing refunds': await listFailingRefunds(transaction),
+    'Providers to verify': await listPendingProviders(transaction),
   };
 }
 

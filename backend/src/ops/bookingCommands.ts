@@ -117,7 +117,7 @@ export function addBookingCommands(
   program
     .command('attention')
     .description(
-      'list overdue bookings, failing refunds and unacknowledged critical results',
+      'list overdue bookings, failing refunds, unacknowledged critical results and providers to verify',
     )
     .action(async () =>
       printAttentionItems(await runTransaction(listAttentionItems)),

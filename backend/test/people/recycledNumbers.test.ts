@@ -70,6 +70,14 @@ test('a provider whom operations verify after 90 days stays verified at sign-in'
   expect((await signIn(server, phone)).user.verification).toBe('verified');
 });
 
+test('a provider who returns after 90 days is listed for operations', async () => {
+  const {phone} = await createProvider(server);
+  await server.advanceClock(90 * DAY_MINUTES);
+  expect(await runOpsCommand(server, 'attention')).not.toContain(phone);
+  await signIn(server, phone);
+  expect(await runOpsCommand(server, 'attention')).toContain(phone);
+});
+
 test('a consult with a doctor who returns after 90 days is refunded', async () => {
   const doctor = await createDoctor(server);
   await server.advanceClock(90 * DAY_MINUTES);

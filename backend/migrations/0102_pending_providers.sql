@@ -1,0 +1,3 @@
+-- Up Migration
+
+CREATE INDEX ON providers (user_id) WHERE verification = 'pending';
