@@ -50,12 +50,12 @@ async function sendDownload(
   if (download.byteSize !== undefined) {
     response.setHeader('Content-Length', download.byteSize);
   }
-  try {
-    await pipeline(download.content, response);
-  } finally {
-    // Newer versions of Node leave the source open if the response has already closed.
+  if (response.destroyed) {
+    // The client disconnected. `pipeline` would throw, and in newer Node versions leave the source open.
     download.content.destroy();
+    return;
   }
+  await pipeline(download.content, response);
 }
 
 async function sendResult(
