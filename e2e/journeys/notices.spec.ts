@@ -21,6 +21,7 @@ test('a daughter with the app open gets a toast that opens what it is about', as
   const {page} = phone;
   await page.getByRole('button', {name: 'Settings'}).click();
   await phone.expectAccessible();
+  await phone.reconnectSocket();
 
   await revokeConsent(father, fatherMemberId);
   await page

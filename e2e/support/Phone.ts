@@ -8,6 +8,7 @@ import {readFile} from 'node:fs/promises';
 import {expectAccessible, saveScreenshot} from './pageChecks';
 
 export const PHONE_ID = 'test';
+const SOCKET_IO_CONNECT_PACKET = '40';
 
 type SystemSheetTitle =
   'Dialler' | 'New SMS' | 'Open link' | 'Share' | 'System settings';
@@ -37,6 +38,20 @@ export class Phone {
 
   async setAirplaneMode(isOn: boolean) {
     await this.changeSetting('isAirplaneMode', isOn);
+  }
+
+  /** Resolves once a new socket receives live events. Unlike a query, a toast is not recovered after a gap. */
+  async reconnectSocket() {
+    await this.setAirplaneMode(true);
+    const connected = this.page
+      .waitForEvent('websocket')
+      .then(socket =>
+        socket.waitForEvent('framereceived', ({payload}) =>
+          String(payload).startsWith(SOCKET_IO_CONNECT_PACKET),
+        ),
+      );
+    await this.setAirplaneMode(false);
+    await connected;
   }
 
   /** Makes the dialler fail to open, as on a tablet. */
