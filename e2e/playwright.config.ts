@@ -28,6 +28,8 @@ export default defineConfig({
     actionTimeout: 15_000,
     locale: 'en-IN',
     timezoneId: 'Asia/Kolkata',
+    // Without a GPU, a spinner costs a software-rendered frame 60 times a second.
+    contextOptions: {reducedMotion: 'reduce'},
     screenshot: 'only-on-failure',
     launchOptions: {
       executablePath: findChromium(),

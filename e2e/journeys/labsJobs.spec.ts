@@ -115,7 +115,7 @@ test('a collector who opens the emergency screen keeps what was typed in the she
     .getByRole('button')
     .last()
     .click();
-  await getButton(page, 'Back').click();
+  await getButton(page, 'Close').click();
 
   await expect(page.getByLabel('Who is going?')).toHaveValue('Suresh');
 });

@@ -134,7 +134,10 @@ test("a daughter adds her father's prescription in one tap, and is warned that n
   await getButton(page, 'Open Medications').click();
 
   await expect(
-    getButton(page, /Metformin 500 mg.*8:00 am, 8:00 pm · until 9 Feb 2027/),
+    getButton(
+      page,
+      /Metformin 500 mg.*8:00 am, 8:00 pm · until 10 Feb 2027, 8:00 am/,
+    ),
   ).toBeVisible();
   await expect(page.getByText("Reminders won't alert you")).toBeVisible();
   await phone.saveScreenshot('notifications-denied');

@@ -1,5 +1,4 @@
 import type {DevServer} from '@kushalam/dev-server/DevServer';
-import {startTestServer} from '@kushalam/dev-server/startTestServer';
 import type {Language} from '@kushalam/domain/language';
 import {
   test as base,
@@ -10,6 +9,7 @@ import {
 } from '@playwright/test';
 import {PagePool} from './PagePool';
 import {Phone, PHONE_ID} from './Phone';
+import {ServerPool} from './ServerPool';
 
 export interface PhoneOptions {
   /** Who is signed in. Omit it for a fresh install. */
@@ -41,14 +41,22 @@ interface Fixtures {
   openPhone: (options?: PhoneOptions) => Promise<Phone>;
 }
 
-export const test = base.extend<Fixtures, {pagePool: PagePool}>({
-  server: async ({}, use) => {
-    const server = await startTestServer({isClockFrozen: false});
-    let closing: Promise<void> | undefined;
-    const close = () => (closing ??= server.close());
-    await use({...server, close});
-    await close();
-  },
+interface WorkerFixtures {
+  serverPool: ServerPool;
+  pagePool: PagePool;
+}
+
+export const test = base.extend<Fixtures, WorkerFixtures>({
+  serverPool: [
+    async ({}, use) => {
+      const serverPool = new ServerPool();
+      await use(serverPool);
+      await serverPool.closeServer();
+    },
+    {scope: 'worker'},
+  ],
+
+  server: async ({serverPool}, use) => use(await serverPool.acquireServer()),
 
   pagePool: [({browser}, use) => use(new PagePool(browser)), {scope: 'worker'}],
 

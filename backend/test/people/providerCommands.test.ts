@@ -99,7 +99,9 @@ test('PIN codes and prefixes replace the earlier ones', async () => {
     '522002,',
     '560*',
   );
-  expect((await runProviderCommand('list')).stdout).toContain("'522002 560*'");
+  expect(await runOpsCommand(server, 'provider', 'list')).toContain(
+    '"522002 560*"',
+  );
 });
 
 test('a PIN code with a missing digit is refused by name', async () => {

@@ -16,3 +16,13 @@
     NotoSans-ExtraBold, NotoSansDevanagari-ExtraBold, NotoSansTelugu-ExtraBold,
     sans-serif;
 }
+
+/* A sheet waits for `animationend`, so animations are shortened and not removed. */
+@media (prefers-reduced-motion: reduce) {
+  * {
+    animation-duration: 1ms !important;
+    animation-iteration-count: 1 !important;
+    transition-duration: 0s !important;
+    caret-animation: manual;
+  }
+}
