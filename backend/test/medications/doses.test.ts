@@ -129,6 +129,15 @@ test("a daughter's late log and its undo leave her father's log", async () => {
   expect(dose).toMatchObject({state: 'taken', loggedByName: 'Ramarao'});
 });
 
+test("a daughter's late undo leaves a log that her father has since confirmed", async () => {
+  const {logDose, daughter} = await createCourse(server);
+  const daughtersLog = {person: daughter, logId: crypto.randomUUID()};
+  await logDose('taken', daughtersLog);
+  await logDose('taken');
+
+  expect(await logDose(null, daughtersLog)).toMatchObject({state: 'taken'});
+});
+
 test('a dose whose log was undone is still missed at its deadline', async () => {
   const {logDose, listDoses} = await createCourse(server);
   await advanceClockTo(server, '08:05');

@@ -114,6 +114,7 @@ test('a dose that was taken just before the merge is not asked for again', async
 
   await mergeHistories();
 
-  const doses = await listTodaysDoses(father, father.memberId);
-  expect(doses.filter(({state}) => state !== 'taken')).toEqual([]);
+  expect(await listTodaysDoses(father, father.memberId)).toMatchObject([
+    {state: 'taken'},
+  ]);
 });

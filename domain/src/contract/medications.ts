@@ -42,7 +42,7 @@ export type MedicationFields = z.output<typeof medicationFieldsSchema>;
 export type MedicationInput = z.input<typeof medicationFieldsSchema>;
 
 const courseSchema = editableFieldsSchema.extend({
-  /** The last dose time on `endDate`. Null if that day has every dose. */
+  /** A prescribed course's last dose time on `endDate`. If null, that day has every dose. */
   endTime: doseTimeSchema.nullable(),
 });
 export type Course = z.infer<typeof courseSchema>;

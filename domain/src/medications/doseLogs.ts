@@ -18,13 +18,13 @@ export function applyDoseLog(
   const isOutdated =
     dose.loggedAt !== null && Date.parse(dose.loggedAt) > Date.parse(loggedAt);
   const personState = dose.state === 'missed' ? null : dose.state;
-  const id = logId ?? dose.id;
-  const isUndoOfOtherLog = state === null && id !== dose.id;
+  const isUndoOfOtherLog =
+    state === null && logId !== undefined && logId !== dose.id;
   if (isOutdated || isUndoOfOtherLog || personState === state) {
     return dose;
   }
   return state
-    ? {...dose, id, state, loggedAt, loggedByName}
+    ? {...dose, id: logId ?? null, state, loggedAt, loggedByName}
     : {...dose, state, loggedAt: null, loggedByName: null};
 }
 

@@ -36,15 +36,17 @@ function toCourse(medicine: PrescribedMedicine, issuedAt: string): Course {
   const startDate = times.every(time => isPassed(issueDate, time))
     ? addDays(issueDate, 1)
     : issueDate;
-  const endTime =
-    times.filter(time => isPassed(startDate, time)).at(-1) ?? null;
+  const lastPassedTime = times.filter(time => isPassed(startDate, time)).at(-1);
   return {
     name: `${medicine.genericName} ${medicine.strength}`,
     dose: [medicine.dose, medicine.instructions].filter(Boolean).join(', '),
     times,
     startDate,
-    endDate: addDays(startDate, medicine.durationDays - (endTime ? 0 : 1)),
-    endTime,
+    endDate: addDays(
+      startDate,
+      medicine.durationDays - (lastPassedTime ? 0 : 1),
+    ),
+    endTime: lastPassedTime ?? times.at(-1) ?? null,
   };
 }
 

@@ -5,6 +5,7 @@ import {
   fromIndiaTime,
   MINUTE_MS,
   toIndiaDate,
+  toIndiaWallClock,
   type Instant,
   type PlainDate,
 } from '../time';
@@ -84,17 +85,39 @@ export function getEditStart(
   return new Date(Math.max(now.getTime(), ...movedTimes));
 }
 
-/** Edited `times` keep the last day's number of doses. A new `endDate` has every dose. */
-export function getEditedEndTime(
+/** Returns the end at which a course with an `endTime` keeps its number of doses after its times move. */
+export function getEditedEnd(
   previous: Schedule,
-  {times, endDate}: MedicationFields,
-): string | null {
-  const {endTime} = previous;
-  if (!endTime || endDate !== previous.endDate) {
-    return null;
+  edited: Schedule,
+  {storedTimes, now}: {storedTimes: number[]; now: Date},
+): Pick<Schedule, 'endDate' | 'endTime'> {
+  const {endDate, endTime} = previous;
+  if (!endDate || !endTime || edited.endDate !== endDate) {
+    return {endDate: edited.endDate, endTime: null};
   }
-  const doseCount = previous.times.filter(time => time <= endTime).length;
-  return times.slice(0, doseCount).at(-1) ?? endTime;
+  if (
+    edited.startDate !== previous.startDate ||
+    edited.times.length !== previous.times.length
+  ) {
+    return {endDate, endTime};
+  }
+  const range = {after: now, until: fromIndiaTime(addDays(endDate, 2))};
+  const listRemainingTimes = (schedule: Schedule): number[] =>
+    listOccurrences({...schedule, active: true}, range).filter(
+      time => !storedTimes.includes(time),
+    );
+  const doseCount = listRemainingTimes(previous).length;
+  const lastTime = listRemainingTimes({...edited, endDate: null})[
+    doseCount - 1
+  ];
+  if (lastTime === undefined) {
+    return {endDate, endTime};
+  }
+  const end = new Date(lastTime);
+  return {
+    endDate: toIndiaDate(end),
+    endTime: toIndiaWallClock(end).format('HH:mm'),
+  };
 }
 
 /** True for a running course and for one that has yet to start. */

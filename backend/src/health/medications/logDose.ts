@@ -59,6 +59,17 @@ function getLogTime(log: DoseLogInput, now: Date): Date {
   return loggedAt < now ? loggedAt : now;
 }
 
+/** A log that a second person confirms gets a new id, so that an undo queued by either leaves it. */
+async function renewLogId(
+  transaction: Transaction,
+  {medicationId, scheduledAt}: Dose,
+): Promise<void> {
+  await transaction.query(
+    'UPDATE dose_logs SET id = DEFAULT WHERE medication_id = $1 AND scheduled_at = $2',
+    [medicationId, scheduledAt],
+  );
+}
+
 async function saveDose(
   transaction: Transaction,
   userId: string,
@@ -116,8 +127,10 @@ export async function logDose(
       if (dose !== previous) {
         await saveDose(transaction, user.id, dose);
         await recordDueDoses(transaction, [medication]);
-        await publishEvent(transaction, 'medication.changed', {}, {patientId});
+      } else if (body.state && body.state === previous.state) {
+        await renewLogId(transaction, previous);
       }
+      await publishEvent(transaction, 'medication.changed', {}, {patientId});
       return id;
     },
   );

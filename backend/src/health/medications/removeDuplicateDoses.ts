@@ -29,22 +29,26 @@ function coversCourse(
   );
 }
 
-/** Withdraws `source`'s due doses at `target`'s times, and copies its logs so that `target` does not ask for those doses again. */
+/** Withdraws `source`'s due doses at `target`'s times, and moves its logs so that `target` does not ask for those doses again. */
 async function transferOpenDoses(
   transaction: Transaction,
   source: MedicationRow,
   target: MedicationRow,
 ): Promise<void> {
-  const isCovered = `medication_id = $1
-    AND to_char(scheduled_at AT TIME ZONE 'Asia/Kolkata', 'HH24:MI') = ANY ($2)`;
   await transaction.query(
-    `WITH withdrawn AS (DELETE FROM dose_logs WHERE ${isCovered} AND state IS NULL)
+    `WITH removed AS (
+       DELETE FROM dose_logs log
+       WHERE medication_id = $1
+         AND to_char(scheduled_at AT TIME ZONE 'Asia/Kolkata', 'HH24:MI') = ANY ($2)
+         AND (state IS NULL OR scheduled_at > $4 AND NOT EXISTS (
+           SELECT FROM dose_logs
+           WHERE medication_id = $3 AND scheduled_at = log.scheduled_at AND logged_at IS NOT NULL))
+       RETURNING *
+     )
      INSERT INTO dose_logs (medication_id, scheduled_at, name, dose, state, logged_at, logged_by)
-     SELECT $3, scheduled_at, name, dose, state, logged_at, logged_by FROM dose_logs
-     WHERE ${isCovered} AND logged_at IS NOT NULL AND scheduled_at > $4
+     SELECT $3, scheduled_at, name, dose, state, logged_at, logged_by FROM removed WHERE logged_at IS NOT NULL
      ON CONFLICT (medication_id, scheduled_at) DO UPDATE
-       SET state = excluded.state, logged_at = excluded.logged_at, logged_by = excluded.logged_by
-       WHERE dose_logs.logged_at IS NULL`,
+       SET state = excluded.state, logged_at = excluded.logged_at, logged_by = excluded.logged_by`,
     [
       source.id,
       target.times,
@@ -82,7 +86,10 @@ async function removeDuplicateDoses(
   );
   const keptCourses: MedicationRow[] = [];
   let hasConflict = false;
-  for (const course of courses.filter(item => hasRemainingDoses(item, now))) {
+  const openSince = addMinutes(now, -MISSED_AFTER_MINUTES);
+  for (const course of courses.filter(item =>
+    hasRemainingDoses(item, openSince),
+  )) {
     const coveringCourses = keptCourses.filter(kept =>
       coversCourse(kept, course, today),
     );

@@ -1,5 +1,8 @@
 import {MISSED_AFTER_MINUTES} from '@kushalam/domain/medications/doses';
-import {getEditStart} from '@kushalam/domain/medications/schedule';
+import {
+  getEditedEnd,
+  getEditStart,
+} from '@kushalam/domain/medications/schedule';
 import {addMinutes, fromIndiaTime, toIndiaDate} from '@kushalam/domain/time';
 import type {Transaction} from '../../platform/database';
 import type {MedicationRow} from './lockMedication';
@@ -27,7 +30,7 @@ export async function saveEdit(
   edited: MedicationRow,
 ): Promise<void> {
   const {now} = transaction;
-  const {id, name, dose, times, startDate, endDate, endTime, active} = edited;
+  const {id, name, dose, times, startDate, active} = edited;
   await recordDueDoses(transaction, [previous]);
   const version = active
     ? previous
@@ -37,10 +40,16 @@ export async function saveEdit(
      WHERE medication_id = $1 AND scheduled_at >= $2 AND scheduled_at < $2 + interval '1 day'`,
     [id, fromIndiaTime(toIndiaDate(now))],
   );
+  const storedTimes = storedDoses.map(dose => Date.parse(dose.scheduledAt));
   const scheduledAfter = getEditStart(previous, times, {
-    storedTimes: storedDoses.map(dose => Date.parse(dose.scheduledAt)),
+    storedTimes,
     now,
   }).toISOString();
+  const {endDate, endTime} = getEditedEnd(
+    previous,
+    {...edited, scheduledAfter},
+    {storedTimes, now},
+  );
   await transaction.query(
     `UPDATE medications SET name = $2, dose = $3, times = $4, start_date = $5, end_date = $6,
        end_time = $7, active = $8, scheduled_after = $9, previous_versions = jsonb_path_query_array(
@@ -59,5 +68,7 @@ export async function saveEdit(
       version,
     ],
   );
-  await recordDueDoses(transaction, [{...edited, scheduledAfter}]);
+  await recordDueDoses(transaction, [
+    {...edited, scheduledAfter, endDate, endTime},
+  ]);
 }

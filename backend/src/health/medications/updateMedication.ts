@@ -2,10 +2,8 @@ import type {
   Medication,
   medicationRoutes,
 } from '@kushalam/domain/contract/medications';
-import {
-  getEditedEndTime,
-  hasRemainingDoses,
-} from '@kushalam/domain/medications/schedule';
+import {isUnfinished} from '@kushalam/domain/medications/schedule';
+import {toIndiaDate} from '@kushalam/domain/time';
 import type {Context} from '../../platform/context';
 import type {Transaction} from '../../platform/database';
 import type {RouteRequest} from '../../platform/http/endpoint';
@@ -29,7 +27,7 @@ async function checkEdit(
   if (edited.endDate && edited.endDate < edited.startDate) {
     throw createFieldProblem('endDate', 'course_ends_before_start');
   }
-  if (hasRemainingDoses(edited, now)) {
+  if (isUnfinished(edited, toIndiaDate(now))) {
     const list = await lockMedicationList(transaction, edited.patientId);
     const others = list.filter(({id}) => id !== edited.id);
     checkMedicationList(others, edited, now);
@@ -51,8 +49,7 @@ export async function updateMedication(
     async transaction => {
       const previous = await lockMedication(transaction, user.id, params.id);
       const {id, patientId} = previous;
-      const fields = {...previous, ...body};
-      const edited = {...fields, endTime: getEditedEndTime(previous, fields)};
+      const edited = {...previous, ...body};
       await checkEdit(transaction, edited);
       await saveEdit(transaction, previous, edited);
       await publishEvent(transaction, 'medication.changed', {}, {patientId});
