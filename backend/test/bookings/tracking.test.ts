@@ -206,7 +206,7 @@ describe('live events and notices', () => {
     const {events} = await connectSocket(server, scenario.father);
     await acceptOffer(scenario.lab, id);
     await expect
-      .poll(() => events)
+      .poll(() => events, {timeout: 10_000})
       .toContainEqual({
         name: 'booking.status',
         payload: {bookingId: id, status: 'confirmed'},

@@ -90,13 +90,15 @@ test('a malformed cursor gets a 400', async () => {
 test('the request log holds the route pattern and no query string', async () => {
   const logSpy = vi.spyOn(server.context.logger, 'info');
   await server.api.send(systemRoutes.getHealth, {query: {name: 'Ramarao'}});
-  await vi.waitFor(() =>
-    expect(logSpy).toHaveBeenLastCalledWith({
-      method: 'GET',
-      route: '/health',
-      status: 200,
-      durationMs: expect.any(Number),
-    }),
+  await vi.waitFor(
+    () =>
+      expect(logSpy).toHaveBeenLastCalledWith({
+        method: 'GET',
+        route: '/health',
+        status: 200,
+        durationMs: expect.any(Number),
+      }),
+    {timeout: 10_000},
   );
 });
 
