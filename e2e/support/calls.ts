@@ -47,13 +47,38 @@ async function observeConnections(page: Page) {
           await super.addIceCandidate(candidate);
         }
       }
+
+      // On loopback, `roundTripTime` measures only CPU load, which must not start the fallback to audio.
+      override async getStats() {
+        const report = await super.getStats();
+        return new Map(
+          [...report].map(([id, statistic]) => [
+            id,
+            {...statistic, roundTripTime: 0},
+          ]),
+        );
+      }
     };
+  });
+}
+
+/** Captures small frames and unprocessed audio, because every phone encodes on the same CPU. */
+async function reduceCaptureQuality(page: Page) {
+  await page.evaluate(() => {
+    const {mediaDevices} = navigator;
+    const getUserMedia = mediaDevices.getUserMedia.bind(mediaDevices);
+    mediaDevices.getUserMedia = ({audio, video} = {}) =>
+      getUserMedia({
+        audio: audio && {echoCancellation: false},
+        video: video && {...(video as object), width: 160, height: 120},
+      });
   });
 }
 
 /** Goes from either Home to the call room of Ramarao's consult. */
 export async function joinCall(page: Page) {
   await observeConnections(page);
+  await reduceCaptureQuality(page);
   await getButton(page, /^Ramarao, 72|Ramarao · /)
     .first()
     .click();
